@@ -1,0 +1,1 @@
+export const idsOf = <Id extends string>(table: Record<Id, unknown>) => Object.keys(table) as Id[]
