@@ -16,9 +16,24 @@ export const SUBCATEGORIES = {
 	artists: under('Artists and writers', 'biography', 'drama', 'documentary', 'nonfiction'),
 	buddy: under('Buddy story', 'comedy', 'action'),
 	business: under('Money and business', 'drama', 'biography', 'documentary', 'nonfiction'),
-	'civil-rights': under('Civil rights', 'history', 'drama', 'biography', 'documentary', 'nonfiction'),
+	'civil-rights': under(
+		'Civil rights',
+		'history',
+		'drama',
+		'biography',
+		'documentary',
+		'nonfiction'
+	),
 	'cold-war': under('Cold War', 'history', 'war', 'thriller'),
-	'coming-of-age': under('Coming of age', 'drama', 'comedy', 'young-adult', 'family', 'classics', 'comics'),
+	'coming-of-age': under(
+		'Coming of age',
+		'drama',
+		'comedy',
+		'young-adult',
+		'family',
+		'classics',
+		'comics'
+	),
 	competition: under('Competition', 'reality'),
 	'con-artists': under('Con artists', 'crime', 'comedy', 'documentary'),
 	conspiracy: under('Conspiracy', 'thriller', 'mystery'),

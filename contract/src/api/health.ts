@@ -1,0 +1,12 @@
+import { z } from 'zod'
+import type { Endpoint } from '../endpoint.ts'
+
+export const healthEndpoints = {
+	getHealth: {
+		method: 'GET',
+		path: '/health',
+		summary: 'Answers once the server can serve',
+		access: 'public',
+		reply: z.object({ status: z.literal('ok'), version: z.string(), works: z.int() })
+	}
+} as const satisfies Record<string, Endpoint>

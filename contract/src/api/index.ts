@@ -1,0 +1,24 @@
+import { accountEndpoints } from './accounts.ts'
+import { availabilityEndpoints } from './availability.ts'
+import { bulletinEndpoints } from './bulletin.ts'
+import { healthEndpoints } from './health.ts'
+import { interactionEndpoints } from './interactions.ts'
+import { workEndpoints } from './works.ts'
+
+export * from './accounts.ts'
+export * from './availability.ts'
+export * from './bulletin.ts'
+export * from './interactions.ts'
+export * from './works.ts'
+
+export const endpoints = {
+	...accountEndpoints,
+	...availabilityEndpoints,
+	...bulletinEndpoints,
+	...healthEndpoints,
+	...interactionEndpoints,
+	...workEndpoints
+}
+
+export type Endpoints = typeof endpoints
+export type EndpointName = keyof Endpoints

@@ -1,0 +1,17 @@
+import { countries } from 'countries-list'
+import { z } from 'zod'
+
+export const COUNTRIES = Object.entries(countries).map(([code, { name, native }]) => ({
+	code,
+	name,
+	nativeName: native
+}))
+
+const NAMES = new Map(COUNTRIES.map(({ code, name }) => [code, name]))
+
+export const countryName = (code: string) => NAMES.get(code) ?? code
+
+export const Country = z
+	.string()
+	.toUpperCase()
+	.refine(code => NAMES.has(code), 'Use a two-letter country code, such as US.')

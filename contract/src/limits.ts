@@ -1,0 +1,12 @@
+export const LIMITS = {
+	bodyBytes: 64 * 1024,
+	changesPerBatch: 100,
+	codeDigits: 8,
+	codeMinutes: 10,
+	secondsBetweenCodes: 60,
+	displayName: { min: 1, max: 50 },
+	favouriteGenresAsked: 3,
+	onboardingWorks: 5,
+	daysWithoutRepeats: 60,
+	othersPerDay: 3
+} as const
