@@ -1,0 +1,4 @@
+// `--import tsx` leaves worker threads out; this preload covers them too.
+import { register } from 'tsx/esm/api'
+
+register()

@@ -1,0 +1,12 @@
+import type { Migration } from 'kysely'
+import * as platform from './0001-platform.ts'
+import * as accounts from './0002-accounts.ts'
+import * as taste from './0003-taste.ts'
+import * as bulletin from './0004-bulletin.ts'
+
+export const migrations: Record<string, Migration> = {
+	'0001-platform': platform,
+	'0002-accounts': accounts,
+	'0003-taste': taste,
+	'0004-bulletin': bulletin
+}

@@ -1,0 +1,8 @@
+import type { AccountTables } from '../../accounts/tables.ts'
+import type { BulletinTables } from '../../bulletin/tables.ts'
+import type { TasteTables } from '../../taste/tables.ts'
+
+export interface Tables extends AccountTables, BulletinTables, TasteTables {
+	rateLimits: { key: string; uses: number; resetsAt: number }
+	jobLeases: { name: string; dueAt: number }
+}

@@ -1,0 +1,75 @@
+import helmet from '@fastify/helmet'
+import swagger from '@fastify/swagger'
+import swaggerUi from '@fastify/swagger-ui'
+import { LIMITS } from '@tercet/contract'
+import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import {
+	jsonSchemaTransform,
+	jsonSchemaTransformObject,
+	serializerCompiler,
+	validatorCompiler
+} from 'fastify-type-provider-zod'
+import { VERSION } from '../../installation.ts'
+import { MINUTE } from '../clock.ts'
+import type { Platform } from '../platform.ts'
+import { serveBrowserApp } from './browserApp.ts'
+import { sendProblem } from './problems.ts'
+
+const describeApi = async (http: FastifyInstance) => {
+	await http.register(swagger, {
+		openapi: {
+			openapi: '3.1.0',
+			info: { title: 'Tercet', version: VERSION },
+			components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } }
+		},
+		transform: jsonSchemaTransform,
+		transformObject: jsonSchemaTransformObject
+	})
+	await http.register(swaggerUi, { routePrefix: '/docs', theme: { title: 'Tercet API' } })
+}
+
+// Many clients label every request as JSON, even one with nothing in it.
+const acceptEmptyJson = (http: FastifyInstance) => {
+	const parse = http.getDefaultJsonParser('error', 'error')
+	http.addContentTypeParser<string>(
+		'application/json',
+		{ parseAs: 'string' },
+		(request, body, done) => {
+			if (body) void parse(request, body, done)
+			else done(null)
+		}
+	)
+}
+
+export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 'log'>) => {
+	const http = fastify({
+		loggerInstance: log as FastifyBaseLogger,
+		// Fastify's own lines hold the whole address, share tokens included.
+		disableRequestLogging: true,
+		bodyLimit: LIMITS.bodyBytes,
+		requestTimeout: 2 * MINUTE,
+		trustProxy: settings.TERCET_TRUSTED_PROXIES ?? false,
+		frameworkErrors: sendProblem
+	})
+	http.setValidatorCompiler(validatorCompiler)
+	http.setSerializerCompiler(serializerCompiler)
+	http.setErrorHandler(sendProblem)
+	acceptEmptyJson(http)
+	http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
+		log.debug({ method, route: routeOptions.url, status: statusCode, ms: elapsedTime }, 'request')
+		done()
+	})
+
+	await http.register(helmet, {
+		contentSecurityPolicy: {
+			directives: {
+				imgSrc: ["'self'", 'data:', 'https:'],
+				// It would break the app on a home network, where there is no TLS.
+				upgradeInsecureRequests: null
+			}
+		}
+	})
+	await describeApi(http)
+	await serveBrowserApp(http)
+	return http
+}

@@ -1,0 +1,13 @@
+import { pino, type DestinationStream, type Logger } from 'pino'
+import type { Settings } from './settings.ts'
+
+export type Log = Logger
+
+// Drivers hang row values and recipients on their errors, so only these fields are kept.
+const describeError = ({ name, code, stack }: NodeJS.ErrnoException) => ({ name, code, stack })
+
+export const createLog = (level: Settings['LOG_LEVEL'], destination?: DestinationStream): Log =>
+	pino(
+		{ level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: describeError } },
+		destination ?? process.stderr
+	)

@@ -1,0 +1,46 @@
+import { resolve } from 'node:path'
+import envPaths from 'env-paths'
+import { z } from 'zod'
+
+const userFolders = envPaths('tercet', { suffix: '' })
+
+const Folder = z.string().transform(path => resolve(path))
+const Count = z.coerce.number().int().positive()
+
+const Settings = z
+	.object({
+		HOST: z.string().default('127.0.0.1'),
+		PORT: z.coerce.number().int().min(0).max(65535).default(4000),
+		PUBLIC_URL: z.url({ protocol: /^https?$/ }).optional(),
+		LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+		DATABASE_URL: z
+			.string()
+			.regex(/^postgres(ql)?:\/\//, 'expected postgres://…')
+			.optional(),
+		SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected smtp://… or smtps://…' }).optional(),
+		MAIL_FROM: z.string().includes('@').optional(),
+		TERCET_SECRET: z.string().min(16).optional(),
+		TERCET_DATA_DIR: Folder.default(userFolders.data),
+		TERCET_CACHE_DIR: Folder.default(userFolders.cache),
+		TERCET_CATALOGUE_DIR: Folder.optional(),
+		TERCET_TRUSTED_PROXIES: z.string().optional(),
+		TERCET_CODES_PER_CLIENT_HOUR: Count.default(30)
+	})
+	.refine(({ DATABASE_URL, TERCET_SECRET }) => !DATABASE_URL || TERCET_SECRET, {
+		path: ['TERCET_SECRET'],
+		error: 'must be set with DATABASE_URL, so that every server shares it'
+	})
+	.transform(({ PUBLIC_URL, ...settings }) => ({
+		...settings,
+		PUBLIC_URL: new URL(PUBLIC_URL ?? `http://localhost:${settings.PORT}`).origin
+	}))
+
+export type Settings = z.output<typeof Settings>
+
+export const readSettings = (environment: Record<string, string | undefined>): Settings => {
+	const given = Object.entries(environment).filter(([, value]) => value)
+	const { data, error } = Settings.safeParse(Object.fromEntries(given))
+	if (data) return data
+	const faults = error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`)
+	throw new Error(['Some settings are not valid.', ...faults].join('\n'))
+}

@@ -1,0 +1,26 @@
+import { extname } from 'node:path'
+import { parentPort, Worker, workerData } from 'node:worker_threads'
+
+/** The `<name>.thread` file beside the caller. The build makes each one an entry of its own. */
+export const threadFile = (name: string, callerUrl: string) =>
+	new URL(`./${name}.thread${extname(callerUrl)}`, callerUrl)
+
+/** Runs one task off the request thread. Its memory goes back to the system when it ends. */
+export const runInThread = <Output>(file: URL, input: unknown, signal?: AbortSignal) =>
+	new Promise<Output>((resolve, reject) => {
+		signal?.throwIfAborted()
+		const thread = new Worker(file, { workerData: input })
+		const stop = () => void thread.terminate()
+		signal?.addEventListener('abort', stop)
+		thread.once('message', resolve)
+		thread.once('error', reject)
+		thread.once('exit', () => {
+			signal?.removeEventListener('abort', stop)
+			reject(new Error('A background task stopped before it finished.'))
+		})
+	})
+
+/** The other half of `runInThread`, called by the thread's file. */
+export const answerWith = async (task: (input: never) => unknown) => {
+	parentPort?.postMessage(await task(workerData as never))
+}

@@ -1,0 +1,26 @@
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+	test: {
+		execArgv: ['--import', new URL('dev/typescript.js', import.meta.url).href],
+		testTimeout: 120_000,
+		hookTimeout: 180_000,
+		projects: [
+			{
+				extends: true,
+				test: { name: 'node', include: ['test/{contract,dev,server,unit}/**/*.test.ts'] }
+			},
+			{
+				extends: true,
+				test: {
+					name: 'postgres',
+					include: ['test/server/**/*.test.ts'],
+					env: { TERCET_TEST_ENGINE: 'postgres' }
+				}
+			},
+			{ extends: true, test: { name: 'browser', include: ['test/browser/**/*.test.ts'] } },
+			{ extends: true, test: { name: 'system', include: ['test/system/**/*.test.ts'] } },
+			{ extends: true, test: { name: 'real-data', include: ['test/real-data/**/*.test.ts'] } }
+		]
+	}
+})
