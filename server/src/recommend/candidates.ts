@@ -1,0 +1,50 @@
+import type { Medium } from '@tercet/contract'
+import type { ServiceFilter } from './person.ts'
+import { addAll, emptyRowSet, hasRow, keepOnly, removeRow, rowsBetween } from './rowSet.ts'
+import type { Taste } from './taste.ts'
+import type { WorkIndex } from './workIndex.ts'
+
+const rowsOnServices = (
+	index: WorkIndex,
+	{ country, serviceIds, droppedOffers }: ServiceFilter
+) => {
+	const rows = emptyRowSet(index.ids.length)
+	for (const serviceId of serviceIds) {
+		const listed = index.flatrate.get(country)?.get(serviceId)
+		if (!listed) continue
+		const gone = droppedOffers
+			.filter(offer => offer.country === country && offer.serviceId === serviceId)
+			.flatMap(offer => index.rowOf.get(offer.workId) ?? [])
+		const offered = gone.length > 0 ? listed.slice() : listed
+		for (const row of gone) removeRow(offered, row)
+		addAll(rows, offered)
+	}
+	return rows
+}
+
+/** Whether the service filter lets a work through. Books always pass. */
+export const passesServiceFilter = (index: WorkIndex, filter: ServiceFilter | null) => {
+	const offered = filter && rowsOnServices(index, filter)
+	return (workId: string) => {
+		const row = index.rowOf.get(workId)
+		return row !== undefined && (!offered || row >= index.spans.book.start || hasRow(offered, row))
+	}
+}
+
+/** The rows of a medium that a person may be offered: pickable, unseen and on their services. */
+export const findCandidates = (
+	{ index, person, seen }: Taste,
+	medium: Medium,
+	exceptWorkIds: readonly string[] = []
+): Int32Array => {
+	const allowed = index.pickable.slice()
+	if (person.serviceFilter && medium !== 'book') {
+		keepOnly(allowed, rowsOnServices(index, person.serviceFilter))
+	}
+	for (const row of seen) removeRow(allowed, row)
+	for (const workId of exceptWorkIds) {
+		const row = index.rowOf.get(workId)
+		if (row !== undefined) removeRow(allowed, row)
+	}
+	return rowsBetween(allowed, index.spans[medium].start, index.spans[medium].end)
+}

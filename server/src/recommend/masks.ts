@@ -1,0 +1,31 @@
+import { GENRE_IDS, TONE_IDS } from '@tercet/contract'
+
+const maskOver =
+	<Id>(all: readonly Id[]) =>
+	(ids: readonly Id[]) =>
+		ids.reduce((mask, id) => mask | (1 << all.indexOf(id)), 0)
+
+/** Genres and tones are held a bit each, in the taxonomy's order. */
+export const genreMask = maskOver(GENRE_IDS)
+export const toneMask = maskOver(TONE_IDS)
+
+export const lowestBit = (mask: number) => 31 - Math.clz32(mask & -mask)
+
+export const countBits = (mask: number) => {
+	let count = 0
+	for (let rest = mask; rest !== 0; rest &= rest - 1) count++
+	return count
+}
+
+export const sumOverBits = (values: readonly number[], mask: number) => {
+	let sum = 0
+	for (let rest = mask; rest !== 0; rest &= rest - 1) sum += values[lowestBit(rest)] ?? 0
+	return sum
+}
+
+export const addOverBits = (values: number[], mask: number, amount: number) => {
+	for (let rest = mask; rest !== 0; rest &= rest - 1) {
+		const bit = lowestBit(rest)
+		values[bit] = (values[bit] ?? 0) + amount
+	}
+}
