@@ -1,0 +1,30 @@
+import { readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { deserialize, serialize } from 'node:v8'
+import { codeStamp } from '../installation.ts'
+import type { Platform } from './platform.ts'
+
+/** Keeps something slow to build for the next start. Losing the file only costs that time. */
+export const keptOnDisk = async <Value>(
+	{ settings, log }: Pick<Platform, 'settings' | 'log'>,
+	{ name, version }: { name: string; version: string },
+	build: () => Promise<Value>
+) => {
+	const file = join(settings.TERCET_DATA_DIR, `${name}.cache`)
+	const key = `${codeStamp()} ${version}`
+	const kept = await readFile(file)
+		.then(bytes => deserialize(bytes) as { key: string; value: Value })
+		.catch(() => undefined)
+	if (kept?.key === key) return kept.value
+
+	const value = await build()
+	const draft = `${file}.${process.pid}`
+	try {
+		await writeFile(draft, serialize({ key, value }), { flush: true })
+		await rename(draft, file)
+	} catch (err) {
+		log.warn({ err, cache: name }, 'cache not saved')
+		await rm(draft, { force: true })
+	}
+	return value
+}
