@@ -6,6 +6,13 @@ export interface WorkOffer {
 	type: OfferType
 	/** The date of the source, not of the import. */
 	asOf: string
+	/** `original` for a service's own production, or else the source that listed it. */
+	basis?: string
+}
+
+/** Offers that differ only by country. A work can have hundreds, so they are stored this way. */
+export interface OfferGroup extends Omit<WorkOffer, 'country'> {
+	countries: string[]
 }
 
 /** All that the catalogue knows of a work: the merge of its source records. */
@@ -26,4 +33,26 @@ export interface CatalogueWork extends Omit<Work, 'availability'> {
 	recommendable: boolean
 	retired: boolean
 	offers: WorkOffer[]
+}
+
+export interface StoredWork extends Omit<CatalogueWork, 'offers'> {
+	offers: OfferGroup[]
+}
+
+export const ungroupOffers = (groups: OfferGroup[]): WorkOffer[] =>
+	groups.flatMap(({ countries, serviceId, type, asOf, basis }) =>
+		countries.map(country => ({ country, serviceId, type, asOf, basis }))
+	)
+
+/** The result is in a fixed order, so equal offers are stored as equal text. */
+export const groupOffers = (offers: Iterable<WorkOffer>): OfferGroup[] => {
+	const groups = new Map<string, OfferGroup>()
+	for (const { country, serviceId, type, asOf, basis } of offers) {
+		const key = `${serviceId} ${type} ${asOf} ${basis ?? ''}`
+		const group = groups.get(key)
+		if (group) group.countries.push(country)
+		else groups.set(key, { serviceId, type, asOf, basis, countries: [country] })
+	}
+	for (const { countries } of groups.values()) countries.sort()
+	return [...groups].sort(([a], [b]) => (a < b ? -1 : 1)).map(([, group]) => group)
 }

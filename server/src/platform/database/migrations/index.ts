@@ -3,10 +3,12 @@ import * as platform from './0001-platform.ts'
 import * as accounts from './0002-accounts.ts'
 import * as taste from './0003-taste.ts'
 import * as bulletin from './0004-bulletin.ts'
+import * as catalogue from './0005-catalogue.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
 	'0002-accounts': accounts,
 	'0003-taste': taste,
-	'0004-bulletin': bulletin
+	'0004-bulletin': bulletin,
+	'0005-catalogue': catalogue
 }

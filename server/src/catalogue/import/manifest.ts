@@ -1,0 +1,42 @@
+import { readFile, stat } from 'node:fs/promises'
+import { dirname, resolve } from 'node:path'
+import { Country, Day, OfferType, ServiceId, StorableText } from '@tercet/contract'
+import iconv from 'iconv-lite'
+import { z } from 'zod'
+import { Refusal } from '../../platform/refusal.ts'
+import { describeError } from './report.ts'
+
+const LARGEST_MANIFEST_BYTES = 1_000_000
+
+const SourceFile = z
+	.object({
+		file: z.string().min(1),
+		source: StorableText.min(1).max(100).optional(),
+		asOf: Day.optional(),
+		service: ServiceId.optional(),
+		country: Country.optional(),
+		type: OfferType.optional(),
+		skipCountries: z.array(Country).optional()
+	})
+	.refine(({ service, asOf }) => !service || asOf, {
+		path: ['asOf'],
+		error: 'A service’s catalogue needs its date.'
+	})
+
+/** A data file, with what a manifest says about it. */
+export type SourceFile = z.infer<typeof SourceFile>
+
+const Manifest = z.object({ sources: z.array(SourceFile) })
+
+/** The files that a manifest lists, or nothing if the file at this path is not a manifest. */
+export const readManifest = async (path: string): Promise<SourceFile[] | undefined> => {
+	if (!/\.json$/i.test(path) || (await stat(path)).size > LARGEST_MANIFEST_BYTES) return undefined
+	const text = iconv.decode(await readFile(path), 'utf8')
+	if (/^\s*\[|"externalId"\s*:/.test(text)) return undefined
+	try {
+		const { sources } = Manifest.parse(JSON.parse(text))
+		return sources.map(source => ({ ...source, file: resolve(dirname(path), source.file) }))
+	} catch (error) {
+		throw new Refusal(400, 'bad_manifest', `The manifest is not valid. ${describeError(error)}`)
+	}
+}

@@ -1,0 +1,58 @@
+import { open } from 'node:fs/promises'
+import { pipeline } from 'node:stream'
+import { createGunzip } from 'node:zlib'
+import { ZodError } from 'zod'
+import { openTable } from '../../platform/files/openTable.ts'
+import type { Table } from '../../platform/files/row.ts'
+import { Refusal } from '../../platform/refusal.ts'
+import type { Layout, Reading, ReadingContext } from './layout.ts'
+import { LAYOUTS } from './layouts/index.ts'
+import { describeError, noteRow, type FileReport } from './report.ts'
+
+/** Opens a data file, gzipped or not, for as long as `use` runs. */
+export const withDataFile = async <Result>(
+	path: string,
+	use: (table: Table<Layout>, fractionRead: () => number) => Result | Promise<Result>
+) => {
+	const handle = await open(path)
+	const file = handle.createReadStream()
+	try {
+		const stats = await handle.stat()
+		if (stats.isDirectory()) {
+			throw new Refusal(400, 'not_a_file', 'This is a folder. Name its manifest or its files.')
+		}
+		const bytes = /\.gz$/i.test(path)
+			? pipeline(file, createGunzip({ chunkSize: 65_536 }), () => undefined)
+			: file
+		return await use(await openTable(bytes, LAYOUTS), () => file.bytesRead / stats.size)
+	} finally {
+		file.destroy()
+	}
+}
+
+/** What the rows state. A bad row is skipped and named in the report. */
+export async function* readStatements(
+	{ layout, rows }: Table<Layout>,
+	shelfNames: ReadingContext['shelfNames'],
+	report: FileReport
+): AsyncIterable<Reading> {
+	let current = 0
+	const warn = (message: string) => noteRow(report.warnings, message, current)
+	const { read, finish } = layout.createReader({ shelfNames, warn })
+	for await (const { number, cells, fault } of rows) {
+		current = number
+		report.rows += 1
+		if (fault) {
+			noteRow(report.skipped, fault, number)
+			continue
+		}
+		try {
+			const reading = read(cells)
+			if (reading) yield reading
+		} catch (error) {
+			if (!(error instanceof ZodError)) throw error
+			noteRow(report.skipped, describeError(error), number)
+		}
+	}
+	yield* finish?.() ?? []
+}

@@ -1,0 +1,90 @@
+import { toJson } from '../../platform/database/columns.ts'
+import type { Database } from '../../platform/database/connect.ts'
+import { unique } from '../../platform/lists.ts'
+import { planAndWrite, type Plan } from '../changes.ts'
+import { identityOf } from './identity.ts'
+import { createMatcher, proposedId, searchKeysOf, type Arrival } from './matcher.ts'
+import type { SourceRecord } from './record.ts'
+import {
+	absorbWork,
+	markStale,
+	readCandidates,
+	readRecords,
+	saveAliases,
+	saveIdentities,
+	saveRecords
+} from './recordQueries.ts'
+
+export interface Placement {
+	workId: string
+	/** A record is `waiting` while it supplements a work that no source has described. */
+	outcome: 'added' | 'merged' | 'waiting'
+}
+
+/** The records that say something new. An older one never replaces a newer. */
+const findArrivals = async (db: Database, source: string, records: SourceRecord[]) => {
+	const lastByKey = new Map(records.map(record => [record.key, record]))
+	const stored = await readRecords(db, source, [...lastByKey.keys()])
+	return [...lastByKey.values()].flatMap(({ key, asOf, statement, workId }): Arrival[] => {
+		const held = stored.get(key)
+		const date = asOf ?? held?.asOf ?? null
+		if (date && held?.asOf && date < held.asOf) return []
+		if (date === held?.asOf && toJson(statement) === held.statement) return []
+		const identity = identityOf(statement)
+		return [{ key, asOf: date, statement, workId: held?.workId ?? workId, identity }]
+	})
+}
+
+const idsNamedBy = (arrival: Arrival) => [
+	arrival.workId ?? proposedId(arrival),
+	...(arrival.statement.exportedIds ?? [])
+]
+
+const plan = async (
+	db: Database,
+	source: string,
+	records: SourceRecord[]
+): Promise<Plan<Placement[]>> => {
+	const arrivals = await findArrivals(db, source, records)
+	if (arrivals.length === 0) return { result: [] }
+
+	const keys = arrivals.flatMap(searchKeysOf)
+	const { known, aliasIds } = await readCandidates(db, keys, arrivals.flatMap(idsNamedBy))
+	const { place, currentId, isTaken, works, absorbed } = createMatcher(known, aliasIds)
+	const placed = arrivals
+		.map(arrival => ({ arrival, ...place(arrival) }))
+		.map(placement => ({ ...placement, workId: currentId(placement.workId) }))
+	const touched = unique(placed.flatMap(({ workId }) => works.get(workId) ?? []))
+	const exportedAliases = placed.flatMap(({ arrival, workId }) =>
+		(arrival.statement.exportedIds ?? []).filter(id => !isTaken(id)).map(id => ({ id, workId }))
+	)
+
+	return {
+		result: placed.map(({ arrival, workId, wasKnown }) => {
+			if (wasKnown) return { workId, outcome: 'merged' }
+			return { workId, outcome: arrival.identity.described ? 'added' : 'waiting' }
+		}),
+		write: async (transaction, turn) => {
+			for (const work of known.filter(({ id }) => absorbed.has(id))) {
+				await absorbWork(transaction, work, currentId(work.id))
+			}
+			const rows = placed.map(({ arrival: { key, asOf, statement }, workId }) => ({
+				source,
+				key,
+				workId,
+				asOf,
+				turn,
+				statement: toJson(statement)
+			}))
+			await saveRecords(transaction, rows)
+			await saveIdentities(transaction, touched, known)
+			await saveAliases(transaction, exportedAliases)
+			const describedIds = touched.flatMap(({ id, identity }) => (identity.described ? id : []))
+			await markStale(transaction, describedIds)
+		}
+	}
+}
+
+/** Stores one batch in one transaction, leaving its works stale. Unchanged records give nothing. */
+export const storeRecords = (db: Database, source: string, records: SourceRecord[]) =>
+	planAndWrite(db, reader => plan(reader, source, records))

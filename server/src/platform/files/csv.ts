@@ -1,0 +1,87 @@
+import { Readable } from 'node:stream'
+import Papa from 'papaparse'
+import {
+	columnSpeller,
+	findLayout,
+	unknownLayout,
+	type FileLayout,
+	type Row,
+	type Table
+} from './row.ts'
+
+const SEPARATORS = [',', ';', '\t', '|']
+const ROWS_TO_FIND_HEADER = 30
+
+type Chunk = Papa.ParseResult<string[]>
+
+const parseChunks = (text: AsyncIterable<string>, delimiter: string): AsyncIterable<Chunk> => {
+	const input = Readable.from(text)
+	const chunks = new Readable({ objectMode: true, highWaterMark: 2, read: () => input.resume() })
+	chunks.once('close', () => input.destroy())
+	Papa.parse<string[]>(input, {
+		delimiter,
+		chunk: ({ data, errors }) => {
+			if (!chunks.push({ data, errors })) input.pause()
+		},
+		complete: () => chunks.push(null),
+		error: error => chunks.destroy(error)
+	})
+	return chunks
+}
+
+const isBlank = (cell: string) => cell.trim() === ''
+
+async function* readRows(
+	chunks: AsyncIterable<Chunk>,
+	layout: FileLayout,
+	header: string[],
+	headerNumber: number
+): AsyncIterable<Row> {
+	const columns = header.map(columnSpeller(layout))
+	const width = header.findLastIndex(name => !isBlank(name)) + 1
+	const toRow = (number: number, values: string[]): Row => {
+		const cells: Row['cells'] = {}
+		if (values.length < width || !values.slice(header.length).every(isBlank)) {
+			return { number, cells, fault: `It has ${values.length} cells, and the header ${width}.` }
+		}
+		columns.forEach((column, index) => {
+			if (column) cells[column] ??= values[index]?.trim()
+		})
+		return { number, cells }
+	}
+
+	let number = 0
+	for await (const { data, errors } of chunks) {
+		const unclosed = errors.find(({ code }) => code === 'MissingQuotes')
+		for (const values of data) {
+			number += 1
+			if (number <= headerNumber || values.every(isBlank)) continue
+			if (header.every((name, index) => name === values[index])) continue
+			if (unclosed && values === data.at(-1)) {
+				throw new Error(`a quote opened in row ${number} is never closed`)
+			}
+			yield toRow(number, values)
+		}
+	}
+}
+
+/** The separator is the one under which some early row reads as a known header. */
+export const openCsv = <Layout extends FileLayout>(
+	opening: string,
+	text: AsyncIterable<string>,
+	layouts: readonly Layout[]
+): Table<Layout> => {
+	const tried: string[][] = []
+	for (const delimiter of SEPARATORS) {
+		const { data } = Papa.parse<string[]>(opening, { delimiter, preview: ROWS_TO_FIND_HEADER })
+		for (const [index, header] of data.entries()) {
+			const layout = findLayout(layouts, header)
+			if (layout) {
+				const read = () => readRows(parseChunks(text, delimiter), layout, header, index + 1)
+				return { layout, rows: { [Symbol.asyncIterator]: () => read()[Symbol.asyncIterator]() } }
+			}
+			tried.push(header)
+		}
+	}
+	throw unknownLayout(layouts, tried)
+}
