@@ -10,8 +10,6 @@ export interface Mail {
 	html: string
 }
 
-export type SendMail = (mail: Mail) => Promise<void>
-
 const DEADLINE = 8 * SECOND
 
 // Nodemailer times each step of the exchange, so a slow server could outlast them all.
@@ -20,16 +18,15 @@ const deadline = async () => {
 	throw Object.assign(new Error('The mail server took too long.'), { code: 'ETIMEDOUT' })
 }
 
-export const createMailer = ({ SMTP_URL, MAIL_FROM }: Settings): SendMail => {
-	if (!SMTP_URL || !MAIL_FROM) {
-		throw new Error('Set SMTP_URL and MAIL_FROM: people sign in with a code sent by mail.')
-	}
-	const url = new URL(SMTP_URL)
+export const requireMailSettings = ({ SMTP_URL, MAIL_FROM }: Settings) => {
+	if (SMTP_URL && MAIL_FROM) return { url: new URL(SMTP_URL), from: MAIL_FROM }
+	throw new Error('Set SMTP_URL and MAIL_FROM: people sign in with a code sent by mail.')
+}
+
+export const sendMail = async (settings: Settings, mail: Mail) => {
+	const { url, from } = requireMailSettings(settings)
 	for (const step of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
 		url.searchParams.set(step, String(DEADLINE))
 	}
-	const transport = createTransport(url.href, { from: MAIL_FROM })
-	return async mail => {
-		await Promise.race([transport.sendMail(mail), deadline()])
-	}
+	await Promise.race([createTransport(url.href).sendMail({ from, ...mail }), deadline()])
 }

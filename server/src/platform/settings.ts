@@ -2,8 +2,6 @@ import { resolve } from 'node:path'
 import envPaths from 'env-paths'
 import { z } from 'zod'
 
-const userFolders = envPaths('tercet', { suffix: '' })
-
 const Folder = z.string().transform(path => resolve(path))
 const Count = z.coerce.number().int().positive()
 
@@ -20,8 +18,8 @@ const Settings = z
 		SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'expected smtp://… or smtps://…' }).optional(),
 		MAIL_FROM: z.string().includes('@').optional(),
 		TERCET_SECRET: z.string().min(16).optional(),
-		TERCET_DATA_DIR: Folder.default(userFolders.data),
-		TERCET_CACHE_DIR: Folder.default(userFolders.cache),
+		TERCET_DATA_DIR: Folder.prefault('.data'),
+		TERCET_CACHE_DIR: Folder.default(envPaths('tercet', { suffix: '' }).cache),
 		TERCET_CATALOGUE_DIR: Folder.optional(),
 		TERCET_TRUSTED_PROXIES: z.string().optional(),
 		TERCET_CODES_PER_CLIENT_HOUR: Count.default(30)

@@ -1,0 +1,59 @@
+import { setImmediate as letRequestsRun } from 'node:timers/promises'
+import { toAccount } from '../accounts/users.ts'
+import { MINUTE, SECOND } from '../platform/clock.ts'
+import { isPostgres, type Database } from '../platform/database/connect.ts'
+import type { Job } from '../platform/jobs.ts'
+import type { Platform } from '../platform/platform.ts'
+import type { Bulletins } from './bulletins.ts'
+import { storePlans, type Plan } from './entryRows.ts'
+
+const BATCH_SIZE = 50
+const LEASE = MINUTE
+
+// Moving the due time is the lease: if this worker dies, the batch falls due again.
+const claimDueAccounts = async (db: Database, time: number) => {
+	const rows = await db
+		.with(
+			name => name('due').materialized(),
+			query =>
+				query
+					.selectFrom('users')
+					.select('id')
+					.where('onboardingDone', '=', 1)
+					.where('bulletinDueAt', '<=', time)
+					.orderBy('bulletinDueAt')
+					.limit(BATCH_SIZE)
+					.$if(isPostgres(db), due => due.forUpdate().skipLocked())
+		)
+		.updateTable('users')
+		.set({ bulletinDueAt: time + LEASE })
+		.where('id', 'in', query => query.selectFrom('due').select('id'))
+		.returningAll()
+		.execute()
+	return rows.map(toAccount)
+}
+
+/** Makes each person's bulletin once their 04:00 has passed. Any number of workers can share it. */
+export const bulletinJob = ({ db, now, log }: Platform, bulletins: Bulletins): Job => ({
+	name: 'bulletins',
+	every: 15 * SECOND,
+	everywhere: true,
+	async run(signal) {
+		let people = 0
+		while (!signal.aborted) {
+			const accounts = await claimDueAccounts(db, now())
+			if (accounts.length === 0) break
+			const plans: Plan[] = []
+			for (const account of accounts) {
+				await bulletins.planToday(account).then(
+					plan => plans.push(plan),
+					(err: unknown) => log.error({ err }, 'bulletin not made')
+				)
+				await letRequestsRun()
+			}
+			if (plans.length > 0) await storePlans(db, plans)
+			people += plans.length
+		}
+		if (people > 0) log.info({ people }, 'bulletins made')
+	}
+})

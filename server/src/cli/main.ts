@@ -1,0 +1,26 @@
+import { existsSync } from 'node:fs'
+import { Command } from 'commander'
+import { VERSION } from '../installation.ts'
+import { addBulletinCommand } from './bulletin.ts'
+import { addServeCommands } from './serve.ts'
+
+const describe = (error: unknown): string => {
+	if (error instanceof AggregateError) return error.errors.map(describe).join('\n')
+	if (!(error instanceof Error)) return String(error)
+	return error.cause ? `${error.message}\n${describe(error.cause)}` : error.message
+}
+
+const program = new Command('tercet')
+	.description('One film, one series and one book, chosen for you every morning')
+	.version(VERSION)
+
+addServeCommands(program)
+addBulletinCommand(program)
+
+try {
+	if (existsSync('.env')) process.loadEnvFile()
+	await program.parseAsync()
+} catch (error) {
+	console.error(describe(error))
+	process.exitCode = 1
+}

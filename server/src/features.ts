@@ -1,0 +1,46 @@
+import { createCodes } from './accounts/codes.ts'
+import { createProfiles } from './accounts/profiles.ts'
+import { createSignIns } from './accounts/signIns.ts'
+import { createBulletins } from './bulletin/bulletins.ts'
+import { createEarlierBulletins } from './bulletin/earlier.ts'
+import { bulletinJob } from './bulletin/job.ts'
+import { openCatalogue } from './catalogue/catalogue.ts'
+import type { Job } from './platform/jobs.ts'
+import type { Platform } from './platform/platform.ts'
+import { createRateLimits } from './platform/rateLimits.ts'
+import { createInteractions } from './taste/interactions.ts'
+import { createRecommender } from './taste/recommender.ts'
+
+export type Features = Awaited<ReturnType<typeof openFeatures>>
+
+/** The one place where features are built and handed what they use. */
+export const openFeatures = async (platform: Platform) => {
+	const catalogue = await openCatalogue(platform)
+	const rateLimits = createRateLimits(platform)
+	const codes = createCodes(platform, rateLimits)
+	const signIns = createSignIns(platform, codes)
+	const interactions = createInteractions(platform)
+	const recommender = createRecommender(platform, catalogue)
+	const bulletins = createBulletins(platform, catalogue, recommender)
+
+	const jobs: Job[] = [
+		catalogue.watch,
+		bulletinJob(platform, bulletins),
+		interactions.sweep,
+		rateLimits.sweep,
+		signIns.sweep
+	]
+
+	return {
+		bulletins,
+		catalogue,
+		codes,
+		earlierBulletins: createEarlierBulletins(platform, catalogue),
+		interactions,
+		profiles: createProfiles(platform, catalogue),
+		recommender,
+		signIns,
+		jobs,
+		close: () => catalogue.close()
+	}
+}

@@ -1,0 +1,22 @@
+import { accountRoutes } from './accounts/routes.ts'
+import { bulletinRoutes } from './bulletin/routes.ts'
+import { catalogueRoutes } from './catalogue/routes.ts'
+import type { Features } from './features.ts'
+import { healthRoute } from './health.ts'
+import { createHttp } from './platform/http/createHttp.ts'
+import { createRoute } from './platform/http/route.ts'
+import type { Platform } from './platform/platform.ts'
+import { tasteRoutes } from './taste/routes.ts'
+
+export const createApi = async (platform: Platform, features: Features) => {
+	const http = await createHttp(platform)
+	const route = createRoute(http, features.signIns.authenticate)
+
+	accountRoutes(route, features)
+	bulletinRoutes(route, features)
+	catalogueRoutes(route, features)
+	healthRoute(route, features, platform)
+	tasteRoutes(route, features)
+
+	return http
+}

@@ -1,0 +1,79 @@
+import type { Account } from '../accounts/account.ts'
+import { serviceFilterState } from '../accounts/serviceFilter.ts'
+import type { Catalogue } from '../catalogue/catalogue.ts'
+import type { Platform } from '../platform/platform.ts'
+import { explain, type Explained } from '../recommend/explain.ts'
+import { writeReason, type NoteSubject } from '../recommend/notes/index.ts'
+import type { Person, ServiceFilter } from '../recommend/person.ts'
+import type { Ranked } from '../recommend/rank.ts'
+import { similarWorks } from '../recommend/similarWorks.ts'
+import { tasteOf, type Taste } from '../recommend/taste.ts'
+import { worksToRate } from '../recommend/worksToRate.ts'
+import { readHistory } from './interactionRows.ts'
+
+export type Recommender = ReturnType<typeof createRecommender>
+
+/** Feeds the pure pipeline from the database, and turns what it picks back into works. */
+export const createRecommender = ({ db }: Platform, catalogue: Catalogue) => {
+	const serviceFilterFor = async (account: Account): Promise<ServiceFilter | null> => {
+		if (serviceFilterState(account, catalogue.snapshot().directory) !== 'on') return null
+		const dropped = await catalogue.attachWorks(account.droppedOffers, account)
+		const droppedOffers = dropped.filter(
+			({ work, serviceId }) =>
+				!work.availability?.offers.some(
+					offer => offer.serviceId === serviceId && offer.type === 'flatrate'
+				)
+		)
+		return { country: account.country, serviceIds: account.serviceIds, droppedOffers }
+	}
+
+	const tasteFor = async (account: Account, known: Partial<Person> = {}) => {
+		const person: Person = {
+			favouriteGenres: account.favouriteGenres,
+			interactions: known.interactions ?? (await readHistory(db, account.id)),
+			serviceFilter: await serviceFilterFor(account),
+			recentPicks: [],
+			boosts: new Map(),
+			seed: account.id,
+			...known
+		}
+		return tasteOf(catalogue.snapshot().index, person)
+	}
+
+	const subjectOf = async (pick: Explained): Promise<NoteSubject> => {
+		const works = await catalogue.read([pick.workId, ...pick.likedIds])
+		const liked = pick.likedIds.flatMap(id => works.get(id) ?? [])
+		return { pick, work: await catalogue.readOne(pick.workId), liked }
+	}
+
+	const presentWorks = async (ids: string[], account: Account) => {
+		const rows = await catalogue.attachWorks(
+			ids.map(workId => ({ workId })),
+			account
+		)
+		return { works: rows.map(({ work }) => work) }
+	}
+
+	return {
+		serviceFilterFor,
+		tasteFor,
+		subjectOf,
+
+		/** Ranked works as result rows, each with its one-line reason. */
+		withReasons: (account: Account, taste: Taste, ranked: Ranked[]) =>
+			Promise.all(
+				ranked.map(async pick => {
+					const subject = await subjectOf(explain(taste, pick))
+					return { work: catalogue.present(subject.work, account), reason: writeReason(subject) }
+				})
+			),
+
+		async similarTo(account: Account, workId: string) {
+			const { id } = await catalogue.readOne(workId)
+			return presentWorks(similarWorks(await tasteFor(account), id), account)
+		},
+
+		worksToRate: async (account: Account) =>
+			presentWorks(worksToRate(await tasteFor(account)), account)
+	}
+}

@@ -1,0 +1,12 @@
+import { endpoints } from '@tercet/contract'
+import type { Features } from '../features.ts'
+import type { Route } from '../platform/http/route.ts'
+
+export const tasteRoutes = (route: Route, { interactions, recommender }: Features) => {
+	route(endpoints.changeInteractions, ({ user, body }) =>
+		interactions.change(user.id, body.changes)
+	)
+	route(endpoints.listInteractions, ({ user, query }) => interactions.list(user.id, query.cursor))
+	route(endpoints.listSimilarWorks, ({ user, params }) => recommender.similarTo(user, params.id))
+	route(endpoints.listWorksToRate, ({ user }) => recommender.worksToRate(user))
+}
