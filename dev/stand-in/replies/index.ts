@@ -1,0 +1,15 @@
+import { film, works } from '../works.ts'
+import { accountReplies } from './accounts.ts'
+import { bulletinReplies } from './bulletin.ts'
+import type { Canned } from './canned.ts'
+
+export const replies: Canned = {
+	getHealth: { status: 'ok', version: 'stand-in', works: works.length },
+	getWork: film,
+	listSimilarWorks: { works },
+	listWorksToRate: { works },
+	changeInteractions: { refused: [] },
+	listInteractions: { items: [], next: null },
+	...accountReplies,
+	...bulletinReplies
+}
