@@ -18,7 +18,14 @@ export default defineConfig({
 					env: { TERCET_TEST_ENGINE: 'postgres' }
 				}
 			},
-			{ extends: true, test: { name: 'browser', include: ['test/browser/**/*.test.ts'] } },
+			{
+				extends: true,
+				test: {
+					name: 'browser',
+					include: ['test/browser/**/*.test.ts'],
+					globalSetup: 'test/support/buildApp.ts'
+				}
+			},
 			{ extends: true, test: { name: 'system', include: ['test/system/**/*.test.ts'] } },
 			{ extends: true, test: { name: 'real-data', include: ['test/real-data/**/*.test.ts'] } }
 		]

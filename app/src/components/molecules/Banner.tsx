@@ -1,0 +1,40 @@
+import ErrorMark from '@material-symbols/svg-400/outlined/error.svg'
+import Info from '@material-symbols/svg-400/outlined/info.svg'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { useAnnouncement } from '@/hooks'
+import { RADIUS, SPACE } from '@/theme'
+import { Button, Icon, LOOKS, Text, type Look } from '../atoms'
+
+interface Props {
+	text: string
+	isError?: boolean
+	action?: { label: string; onPress: () => void }
+}
+
+/** A hint or a failure that stays in the page. */
+export const Banner = ({ text, isError, action }: Props) => {
+	const look = isError ? 'danger' : 'surface'
+	useAnnouncement(isError ? text : undefined)
+	return (
+		<View role={isError ? 'alert' : undefined} aria-live='polite' style={styles.banner(look)}>
+			<Icon icon={isError ? ErrorMark : Info} size={20} colour={LOOKS[look].label} />
+			<Text colour={LOOKS[look].label} style={styles.text}>
+				{text}
+			</Text>
+			{action && <Button {...action} look={look} style={styles.action} />}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	banner: (look: Look) => ({
+		flexDirection: 'row',
+		alignItems: 'center',
+		paddingLeft: 12,
+		borderRadius: RADIUS.control,
+		backgroundColor: theme.colours[LOOKS[look].fill]
+	}),
+	text: { flex: 1, padding: SPACE.gutter },
+	action: { maxWidth: '45%' }
+}))

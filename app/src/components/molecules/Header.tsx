@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { SPACE, TARGET } from '@/theme'
+import { ProgressBar, Text } from '../atoms'
+import { BackButton, type BackButtonProps } from './BackButton'
+
+export interface HeaderProps {
+	title: string
+	/** False on a tab, whose title is then large. */
+	back?: BackButtonProps | false
+	trailing?: ReactNode
+	/** Shown as "Step 2 of 5" over a bar. */
+	progress?: { unit: string; value: number; max: number }
+}
+
+export const Header = ({ title, back = {}, trailing, progress }: HeaderProps) => {
+	const position = progress ? `${progress.unit} ${progress.value} of ${progress.max}` : ''
+	return (
+		<View style={styles.header}>
+			<View style={styles.row}>
+				{back && (
+					<View style={styles.back}>
+						<BackButton {...back} />
+					</View>
+				)}
+				<Text
+					role='heading'
+					variant={back || progress ? 'heading' : 'title'}
+					numberOfLines={2}
+					style={styles.title}>
+					{title}
+				</Text>
+				{progress && (
+					<Text variant='meta' colour='muted' aria-live='polite'>
+						{position}
+					</Text>
+				)}
+				{trailing}
+			</View>
+			{progress && <ProgressBar label={position} value={progress.value} max={progress.max} />}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	header: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter, gap: 2 },
+	row: { minHeight: TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+	back: { marginLeft: -8 },
+	title: { flex: 1 }
+})

@@ -1,0 +1,104 @@
+import Swap from '@material-symbols/svg-400/outlined/autorenew.svg'
+import ThumbDownOn from '@material-symbols/svg-400/outlined/thumb_down-fill.svg'
+import ThumbDown from '@material-symbols/svg-400/outlined/thumb_down.svg'
+import ThumbUpOn from '@material-symbols/svg-400/outlined/thumb_up-fill.svg'
+import ThumbUp from '@material-symbols/svg-400/outlined/thumb_up.svg'
+import { LIMITS, MEDIUM_NAMES, type Work } from '@tercet/contract'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { useAppDispatch, useInteractions } from '@/hooks'
+import { setInteraction, useListWorksToRateQuery } from '@/store'
+import { SPACE } from '@/theme'
+import { dotted } from '@/utils'
+import { IconButton, Text, Wrap } from '../atoms'
+import { Poster, QueryState, StateBlock, WorkRowSkeletons } from '../molecules'
+
+const VERDICTS = [
+	{ kind: 'like', label: 'Like', off: ThumbUp, on: ThumbUpOn },
+	{ kind: 'dislike', label: 'Dislike', off: ThumbDown, on: ThumbDownOn }
+] as const
+
+const Row = ({ work, onSkip }: { work: Work; onSkip: () => void }) => {
+	const dispatch = useAppDispatch()
+	const { kinds } = useInteractions(work)
+	return (
+		<View role='group' aria-label={work.title} style={styles.row}>
+			<Poster work={work} width={64} />
+			<Wrap gap={SPACE.small} style={styles.beside}>
+				<View style={styles.words}>
+					<Text variant='row' numberOfLines={3}>
+						{work.title}
+					</Text>
+					<Text variant='meta' colour='muted'>
+						{dotted(MEDIUM_NAMES[work.medium].label, work.year)}
+					</Text>
+				</View>
+				<Wrap gap={SPACE.small}>
+					{VERDICTS.map(({ kind, label, off, on }) => {
+						const given = kinds.includes(kind)
+						return (
+							<IconButton
+								key={kind}
+								role='checkbox'
+								aria-checked={given}
+								label={label}
+								icon={given ? on : off}
+								look={given ? 'primary' : 'surface'}
+								onPress={() => dispatch(setInteraction(work.id, kind, !given))}
+							/>
+						)
+					})}
+					<IconButton label='Swap for another' icon={Swap} onPress={onSkip} />
+				</Wrap>
+			</Wrap>
+		</View>
+	)
+}
+
+/** Each skipped work gives its place to the next spare. */
+const onShow = (works: Work[], skipped: string[]) => {
+	const spares = works.slice(LIMITS.onboardingWorks)
+	return skipped.reduce(
+		(shown, id) => shown.flatMap(work => (work.id === id ? spares.splice(0, 1) : [work])),
+		works.slice(0, LIMITS.onboardingWorks)
+	)
+}
+
+/** Five well-known works to like or dislike. */
+export const QuickRatings = () => {
+	const query = useListWorksToRateQuery(undefined, { refetchOnReconnect: false })
+	const [skipped, setSkipped] = useState<string[]>([])
+	if (!query.data) return <QueryState query={query} skeleton={<WorkRowSkeletons />} />
+
+	const works = onShow(query.data.works, skipped)
+	if (works.length === 0) {
+		return (
+			<StateBlock
+				icon={ThumbUp}
+				title='That is all for now'
+				hint='You can like or dislike any work as you come across it.'
+			/>
+		)
+	}
+	return (
+		<View>
+			{works.map(work => (
+				<Row key={work.id} work={work} onSkip={() => setSkipped([...skipped, work.id])} />
+			))}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	row: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: 12,
+		paddingVertical: 8,
+		borderBottomWidth: 1,
+		borderBottomColor: theme.colours.divider
+	},
+	beside: { flex: 1 },
+	words: { flexGrow: 1, flexBasis: 110, gap: 2 }
+}))

@@ -1,0 +1,103 @@
+import { useIsFocused, useNavigationState, useScrollToTop } from '@react-navigation/native'
+import { useRef, useState, type ReactNode } from 'react'
+import { RefreshControl, ScrollView, StatusBar, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StyleSheet } from 'react-native-unistyles'
+import { SPACE } from '@/theme'
+import { Header, type HeaderProps } from '../molecules'
+
+const FILL = { flexGrow: 1 }
+
+/** Scrolled this far, art no longer lies under the status bar. */
+const PAST_ART = 120
+
+export interface ScreenProps extends Partial<HeaderProps> {
+	children: ReactNode
+	/** Stays under the content, where a thumb rests. */
+	footer?: ReactNode
+	/** False when the content is a list that scrolls by itself. */
+	scroll?: boolean
+	/** Lets art run to the edges and under the status bar. */
+	bleed?: boolean
+	/** Round buttons that stay in the top corners of a screen that bleeds. */
+	corners?: { left?: ReactNode; right?: ReactNode }
+	refresh?: { refreshing: boolean; onRefresh: () => void }
+}
+
+const LightStatusBar = () => useIsFocused() && <StatusBar barStyle='light-content' />
+
+/** The frame of every screen: safe areas, header, scrolling content and footer. */
+export const Screen = ({
+	title,
+	children,
+	footer,
+	scroll = true,
+	bleed,
+	corners,
+	refresh,
+	...header
+}: ScreenProps) => {
+	const { top, bottom } = useSafeAreaInsets()
+	const isTab = useNavigationState(({ type }) => type === 'tab')
+	const [pastArt, setPastArt] = useState(false)
+	const scroller = useRef<ScrollView>(null)
+	useScrollToTop(scroller)
+
+	return (
+		<View style={styles.screen(bleed ? 0 : top, isTab ? 0 : bottom)}>
+			{title !== undefined && <Header title={title} {...header} />}
+			{corners && <View style={[styles.corner(top), styles.left]}>{corners.left}</View>}
+			{corners && <View style={[styles.corner(top), styles.right]}>{corners.right}</View>}
+			{scroll ? (
+				<ScrollView
+					ref={scroller}
+					keyboardShouldPersistTaps='handled'
+					scrollEventThrottle={50}
+					onScroll={
+						bleed
+							? ({ nativeEvent }) => setPastArt(nativeEvent.contentOffset.y > PAST_ART)
+							: undefined
+					}
+					refreshControl={
+						refresh && <RefreshControl {...refresh} progressViewOffset={bleed ? top : 0} />
+					}
+					contentContainerStyle={FILL}>
+					<View style={[styles.content, !bleed && styles.padded]}>{children}</View>
+				</ScrollView>
+			) : (
+				<View style={[styles.fixed, !bleed && styles.padded]}>{children}</View>
+			)}
+			{footer ? <View style={styles.footer}>{footer}</View> : null}
+			{bleed && (pastArt ? <View style={styles.statusCover(top)} /> : <LightStatusBar />)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	screen: (paddingTop: number, paddingBottom: number) => ({
+		flex: 1,
+		paddingTop,
+		paddingBottom,
+		backgroundColor: theme.colours.page
+	}),
+	content: { flexGrow: 1, gap: SPACE.gutter, paddingBottom: SPACE.gutter },
+	fixed: { flex: 1, gap: SPACE.gutter },
+	padded: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter },
+	footer: { gap: SPACE.gutter, padding: SPACE.gutter },
+	corner: (top: number) => ({
+		position: 'absolute',
+		zIndex: 1,
+		top: top + SPACE.gutter,
+		flexDirection: 'row',
+		gap: SPACE.gutter
+	}),
+	left: { left: SPACE.gutter },
+	right: { right: SPACE.gutter },
+	statusCover: (height: number) => ({
+		position: 'absolute',
+		top: 0,
+		width: '100%',
+		height,
+		backgroundColor: theme.colours.page
+	})
+}))

@@ -1,0 +1,69 @@
+import { MEDIA, MEDIUM_NAMES, type Bulletin, type BulletinEntry } from '@tercet/contract'
+import { useRef, useState } from 'react'
+import { ScrollView, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
+import { StyleSheet } from 'react-native-unistyles'
+import { useColumn } from '@/hooks'
+import { RADIUS } from '@/theme'
+import { EmptySlotCard } from './EmptySlotCard'
+import { EntryCard } from './EntryCard'
+import { HeroHeading } from './HeroHeading'
+
+interface Props {
+	bulletin: Bulletin
+	onExplain: (entry: BulletinEntry) => void
+}
+
+/** Today's three, side by side. It moves only when the person moves it. */
+export const Hero = ({ bulletin: { date, entries, empty }, onExplain }: Props) => {
+	const { width } = useColumn()
+	const animated = !useReducedMotion()
+	const pager = useRef<ScrollView>(null)
+	const [page, setPage] = useState(0)
+
+	return (
+		<View style={styles.hero}>
+			<HeroHeading
+				date={date}
+				page={page}
+				onTurn={index => pager.current?.scrollTo({ x: index * width, animated })}
+			/>
+			<ScrollView
+				ref={pager}
+				horizontal
+				pagingEnabled
+				bounces={false}
+				showsHorizontalScrollIndicator={false}
+				scrollEventThrottle={32}
+				onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}>
+				{MEDIA.map(medium => {
+					const entry = entries.find(other => other.medium === medium)
+					const slot = empty.find(other => other.medium === medium)
+					return (
+						<View
+							key={medium}
+							role='group'
+							aria-label={`Today’s ${MEDIUM_NAMES[medium].one}`}
+							style={styles.page(width)}>
+							{entry ? (
+								<EntryCard entry={entry} onExplain={() => onExplain(entry)} />
+							) : (
+								slot && <EmptySlotCard slot={slot} />
+							)}
+						</View>
+					)
+				})}
+			</ScrollView>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	hero: {
+		overflow: 'hidden',
+		borderBottomLeftRadius: RADIUS.sheet,
+		borderBottomRightRadius: RADIUS.sheet,
+		backgroundColor: theme.colours.artGround
+	},
+	page: (width: number) => ({ width, flexGrow: 1 })
+}))

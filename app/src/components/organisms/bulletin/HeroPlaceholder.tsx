@@ -1,0 +1,33 @@
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Skeleton } from '@/components/atoms'
+import { QueryState, type QueryStatus } from '@/components/molecules'
+import { SPACE } from '@/theme'
+import { useHeroSize } from './heroSize'
+
+const WORDS_HEIGHT = 190
+
+/** Holds the hero's place while the bulletin loads, or says why it has not. */
+export const HeroPlaceholder = ({ query }: { query: QueryStatus }) => {
+	const { minHeight } = useHeroSize()
+	return (
+		<View style={styles.frame(minHeight)}>
+			<QueryState
+				query={query}
+				skeleton={
+					<View style={styles.skeletons}>
+						<Skeleton height={minHeight - WORDS_HEIGHT} />
+						<Skeleton width='55%' height={32} />
+						<Skeleton height={66} />
+						<Skeleton height={52} />
+					</View>
+				}
+			/>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	frame: (minHeight: number) => ({ minHeight, flexGrow: 1 }),
+	skeletons: { gap: SPACE.gutter }
+})

@@ -1,0 +1,4 @@
+export * from './Hero'
+export * from './HeroPlaceholder'
+export * from './PickCard'
+export * from './ServiceHint'

@@ -1,0 +1,3 @@
+export * from './GenresStep'
+export * from './RatingsStep'
+export * from './ServicesStep'

@@ -1,0 +1,3 @@
+export * from './CountryPicker'
+export * from './MyCountry'
+export * from './ServicePicker'

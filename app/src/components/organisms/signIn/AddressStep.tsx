@@ -1,0 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import { endpoints } from '@tercet/contract'
+import { useForm } from 'react-hook-form'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Button, Text } from '@/components/atoms'
+import { Banner, FormField } from '@/components/molecules'
+import { useAppSelector, type CodeRequest } from '@/hooks'
+import { SPACE } from '@/theme'
+import { FormScreen } from '../FormScreen'
+import { CoverFan } from './CoverFan'
+
+export const AddressStep = ({ request }: { request: CodeRequest }) => {
+	const expiredFor = useAppSelector(({ session }) =>
+		session.expired ? session.user?.email : undefined
+	)
+	const { control, handleSubmit } = useForm({
+		resolver: zodResolver(endpoints.requestCode.body),
+		defaultValues: { email: request.email || (expiredFor ?? '') }
+	})
+	const submit = () => void handleSubmit(({ email }) => request.send(email))()
+
+	return (
+		<FormScreen
+			footer={
+				<View style={styles.form}>
+					{request.failure && (
+						<Banner
+							isError
+							text={request.failure.detail}
+							action={{ label: 'Try again', onPress: submit }}
+						/>
+					)}
+					{expiredFor && !request.failure ? (
+						<Banner isError text='You were signed out. Sign in again to carry on.' />
+					) : null}
+					<FormField
+						control={control}
+						name='email'
+						label='E-mail address'
+						placeholder='name@example.com'
+						inputMode='email'
+						autoComplete='email'
+						autoCapitalize='none'
+						autoCorrect={false}
+						enterKeyHint='send'
+						onSubmitEditing={submit}
+					/>
+					<Button label='Send me a code' busy={request.isSending} onPress={submit} />
+					<Text variant='hint' colour='muted' centred>
+						No password needed. New here? This makes your account.
+					</Text>
+				</View>
+			}>
+			<View style={styles.welcome}>
+				<CoverFan />
+				<Text role='heading' variant='brand' centred maxFontSizeMultiplier={1.3}>
+					Tercet
+				</Text>
+				<Text variant='prose' colour='muted' centred>
+					One film, one series and one book,{'\n'}chosen for you every morning.
+				</Text>
+			</View>
+		</FormScreen>
+	)
+}
+
+const styles = StyleSheet.create({
+	welcome: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
+	form: {
+		width: '100%',
+		maxWidth: 420,
+		alignSelf: 'center',
+		gap: SPACE.gutter,
+		paddingBottom: SPACE.gutter
+	}
+})

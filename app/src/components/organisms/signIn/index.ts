@@ -1,0 +1,2 @@
+export * from './AddressStep'
+export * from './CodeStep'

@@ -1,0 +1,41 @@
+import { useState } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Text, Touchable } from '@/components/atoms'
+import { SPACE, TYPE } from '@/theme'
+
+const FOLDED_LINES = 7
+
+export const Summary = ({ text }: { text: string }) => {
+	const { fontScale } = useWindowDimensions()
+	const [open, setOpen] = useState(false)
+	const [fullHeight, setFullHeight] = useState(0)
+	const folds = Math.round(fullHeight / (TYPE.prose.lineHeight * fontScale)) > FOLDED_LINES
+
+	return (
+		<View style={styles.summary}>
+			{/* It is laid out whole once, which tells whether there is anything to fold. */}
+			<Text
+				variant='prose'
+				selectable={open || !folds}
+				numberOfLines={folds && !open ? FOLDED_LINES : undefined}
+				onLayout={({ nativeEvent }) =>
+					setFullHeight(Math.max(fullHeight, nativeEvent.layout.height))
+				}>
+				{text}
+			</Text>
+			{folds && (
+				<Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.fold}>
+					<Text variant='button' colour='primaryText'>
+						{open ? 'Show less' : 'Read more'}
+					</Text>
+				</Touchable>
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	summary: { paddingTop: SPACE.gutter },
+	fold: { alignSelf: 'flex-start', justifyContent: 'center' }
+})

@@ -1,0 +1,68 @@
+import { countryName, type Availability, type Offer } from '@tercet/contract'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Text } from '@/components/atoms'
+import { Facts, Section } from '@/components/molecules'
+import { useUser } from '@/hooks'
+import { RADIUS } from '@/theme'
+import { dotted, formatDate } from '@/utils'
+
+const WITHOUT_OFFERS = {
+	unavailable: 'Not streaming on any service we follow.',
+	unknown: 'Availability unknown. We have no data on this title here.'
+}
+
+const namesOf = (offers: Offer[]) =>
+	[...new Set(offers.map(({ serviceName }) => serviceName))].join(', ')
+
+/** Sources differ in age, and an old offer must not borrow a newer one's date. */
+const datesOf = ({ offers, asOf }: Availability) => {
+	const days = offers.map(offer => offer.asOf).sort()
+	const ends = new Set([days[0] ?? asOf, days.at(-1) ?? asOf])
+	return [...ends].flatMap(day => (day ? formatDate(day) : [])).join(' to ')
+}
+
+export const WhereToWatch = ({ availability }: { availability: Availability }) => {
+	const { serviceIds } = useUser()
+	const { state, offers, country } = availability
+	const subscriptions = offers.filter(({ type }) => type === 'flatrate')
+	const isMine = ({ serviceId }: Offer) => serviceIds.includes(serviceId)
+	const dates = state !== 'unknown' && datesOf(availability)
+
+	return (
+		<Section title='Where to watch'>
+			<View style={styles.card}>
+				{state !== 'available' && <Text>{WITHOUT_OFFERS[state]}</Text>}
+				<Facts
+					facts={[
+						{
+							label: 'On your services',
+							value: namesOf(subscriptions.filter(isMine)),
+							strong: true
+						},
+						{
+							label: 'Other subscriptions',
+							value: namesOf(subscriptions.filter(offer => !isMine(offer)))
+						},
+						{
+							label: 'Rent or buy',
+							value: namesOf(offers.filter(({ type }) => type !== 'flatrate'))
+						}
+					]}
+				/>
+				<Text variant='hint' colour='muted'>
+					{dotted(country && countryName(country), dates && `as of ${dates}`)}
+				</Text>
+			</View>
+		</Section>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	card: {
+		gap: 8,
+		padding: 12,
+		borderRadius: RADIUS.control,
+		backgroundColor: theme.colours.surface
+	}
+}))

@@ -1,0 +1,86 @@
+import type { Work } from '@tercet/contract'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StyleSheet } from 'react-native-unistyles'
+import { Badge, Scrim, Text, Wrap } from '@/components/atoms'
+import { Backdrop, Poster } from '@/components/molecules'
+import { useColumn } from '@/hooks'
+import { POSTER_WIDTH, RADIUS, SPACE } from '@/theme'
+import { genreLabels, workFacts } from '@/utils'
+
+const FRAME = 6
+const POSTER_RISE = 60
+const GENRES_SHOWN = 3
+
+interface Props {
+	work: Work
+	children: ReactNode
+}
+
+/** A work's backdrop, poster and title, with its content beneath or, given room, beside the poster. */
+export const WorkPanel = ({ work, children }: Props) => {
+	const { width, isWide } = useColumn()
+	const { top } = useSafeAreaInsets()
+	const artHeight = Math.round(Math.min(width * 0.5, 300) + top)
+	const content = <View style={styles.content}>{children}</View>
+
+	return (
+		<View>
+			<View style={styles.art(artHeight)}>
+				<Backdrop work={work} width={width} height={artHeight} />
+				<Scrim
+					stops={[
+						[0, 0.4],
+						[0.5, 0]
+					]}
+				/>
+			</View>
+			<View style={styles.panel}>
+				<View style={styles.lead}>
+					<View style={styles.poster}>
+						<Poster work={work} width={isWide ? POSTER_WIDTH.wide : POSTER_WIDTH.detail} />
+					</View>
+					<View style={styles.words}>
+						<Text role='heading' variant={isWide || work.title.length <= 12 ? 'title' : 'section'}>
+							{work.title}
+						</Text>
+						<Text variant='meta' colour='muted'>
+							{workFacts(work)}
+						</Text>
+						<Wrap gap={SPACE.small} style={styles.genres}>
+							{genreLabels(work)
+								.slice(0, GENRES_SHOWN)
+								.map(label => (
+									<Badge key={label} label={label} />
+								))}
+						</Wrap>
+						{isWide && content}
+					</View>
+				</View>
+				{!isWide && content}
+			</View>
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	art: (height: number) => ({ height }),
+	panel: {
+		marginTop: -RADIUS.panel,
+		paddingHorizontal: SPACE.gutter,
+		borderTopLeftRadius: RADIUS.panel,
+		borderTopRightRadius: RADIUS.panel,
+		backgroundColor: theme.colours.page
+	},
+	lead: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gutter },
+	poster: {
+		marginTop: -POSTER_RISE,
+		padding: FRAME,
+		borderRadius: RADIUS.control + FRAME,
+		backgroundColor: theme.colours.page
+	},
+	words: { flex: 1, gap: 2, paddingTop: 12 },
+	genres: { paddingTop: 6 },
+	content: { gap: SPACE.gutter, paddingTop: SPACE.gutter }
+}))

@@ -1,0 +1,4 @@
+export * from './Summary'
+export * from './WhereToWatch'
+export * from './WorkFacts'
+export * from './WorkPanel'

@@ -1,0 +1,1 @@
+export { getCountry as deviceCountry, getTimeZone as deviceTimeZone } from 'react-native-localize'

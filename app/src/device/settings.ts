@@ -1,0 +1,8 @@
+import Config from 'react-native-config'
+
+export const SERVER_URL = (Config.TERCET_SERVER_URL ?? '').replace(/\/$/, '')
+
+export const LINK_PREFIXES = [
+	'tercet://',
+	...(Config.TERCET_LINK_HOST ? [`https://${Config.TERCET_LINK_HOST}`] : [])
+]

@@ -1,0 +1,3 @@
+export const SERVER_URL = location.origin
+
+export const LINK_PREFIXES = [location.origin]

@@ -1,0 +1,7 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+
+/** Pushes, so that Back retraces a path from one work to the next. */
+export const useOpenWork = (): ((work: { id: string }) => void) => {
+	const navigation = useNavigation()
+	return ({ id }) => navigation.dispatch(StackActions.push('WorkDetail', { id }))
+}

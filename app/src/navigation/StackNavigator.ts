@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { EarlierPicks } from './screens/EarlierPicks'
+import { FavouriteGenres } from './screens/FavouriteGenres'
+import { MyServices } from './screens/MyServices'
+import { Onboarding } from './screens/Onboarding'
+import { SignIn } from './screens/SignIn'
+import { WorkDetail } from './screens/WorkDetail'
+import { YourName } from './screens/YourName'
+import { useIsOnboarding, useIsSettled, useIsSignedOut, useIsUnnamed } from './stages'
+import { TabNavigator } from './TabNavigator'
+
+/** The first screen whose `if` holds is where the app opens, so screens for everyone come last. */
+export const StackNavigator = createNativeStackNavigator({
+	screenOptions: { headerShown: false },
+	groups: {
+		Arriving: {
+			screens: {
+				SignIn: { if: useIsSignedOut, screen: SignIn, linking: 'sign-in' },
+				YourName: { if: useIsUnnamed, screen: YourName, linking: 'your-name' },
+				Onboarding: { if: useIsOnboarding, screen: Onboarding, linking: 'welcome' }
+			}
+		},
+		Settled: {
+			if: useIsSettled,
+			screens: {
+				Tabs: TabNavigator,
+				EarlierPicks: { screen: EarlierPicks, linking: 'earlier-picks' },
+				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
+				MyServices: { screen: MyServices, linking: 'my-services' },
+				WorkDetail: { screen: WorkDetail, linking: 'works/:id' }
+			}
+		}
+	}
+})
+
+type Stack = typeof StackNavigator
+
+declare module '@react-navigation/core' {
+	// eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how routes get their types
+	interface RootNavigator extends Stack {}
+}

@@ -1,0 +1,2 @@
+export * from './bulletin.api'
+export * from './bulletin.thunks'

@@ -1,0 +1,1 @@
+export { selectIsOnline } from './connection.slice'

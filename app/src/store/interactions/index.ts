@@ -1,0 +1,2 @@
+export { selectKinds, selectUnsentCount } from './interactions.slice'
+export * from './interactions.thunks'

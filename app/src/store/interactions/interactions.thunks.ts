@@ -1,0 +1,87 @@
+import { DISPLACED_KIND, LIMITS, type InteractionKind } from '@tercet/contract'
+import { randomId } from '@/device/randomId'
+import { api } from '../api'
+import type { AppThunk } from '../reducer'
+import { request } from '../request'
+import { showSnackbar } from '../snackbar'
+import {
+	batchAnswered,
+	changeQueued,
+	interactionsFetched,
+	selectKinds,
+	selectUnsentCount,
+	type KindsByWork
+} from './interactions.slice'
+
+/** Shows at once, and reaches the server when it can. Returns the way to undo it. */
+export const setInteraction =
+	(workId: string, kind: InteractionKind, on: boolean): AppThunk<() => void> =>
+	(dispatch, getState) => {
+		const { session, interactions } = getState()
+		const before = selectKinds(getState(), workId)
+		// The later change wins, so a change must be later than those it follows in the queue.
+		const last = interactions.queue.at(-1)
+		const at = new Date(Math.max(Date.now(), last ? Date.parse(last.at) + 1 : 0)).toISOString()
+		dispatch(changeQueued({ id: randomId(), workId, kind, on, at }))
+
+		return () => {
+			if (getState().session.token !== session.token) return
+			dispatch(setInteraction(workId, kind, before.includes(kind)))
+			const displaced = DISPLACED_KIND[kind]
+			if (displaced && before.includes(displaced)) dispatch(setInteraction(workId, displaced, true))
+		}
+	}
+
+const sendBatch = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+	if (!getState().session.token) return false
+	const changes = getState().interactions.queue.slice(0, LIMITS.changesPerBatch)
+	const { data } = await request(
+		{ name: 'changeInteractions', body: { changes } },
+		{ dispatch, getState }
+	)
+	if (!data) return false
+	const refused = data.refused.map(({ id }) => id)
+	dispatch(batchAnswered({ sent: changes.map(({ id }) => id), refused }))
+	dispatch(api.util.invalidateTags(['Taste']))
+	if (refused.length > 0)
+		showSnackbar({ text: 'A change was not saved, because that work has left the catalogue.' })
+	return true
+}
+
+const batchInFlight = new WeakMap<object, Promise<boolean>>()
+
+/** Sends the queue in order, one batch at a time. Resolves to whether it is now empty. */
+export const sendQueue = (): AppThunk<Promise<boolean>> => async (dispatch, getState) => {
+	while (selectUnsentCount(getState()) > 0) {
+		const batch =
+			batchInFlight.get(getState) ??
+			dispatch(sendBatch()).finally(() => batchInFlight.delete(getState))
+		batchInFlight.set(getState, batch)
+		if (!(await batch)) return false
+	}
+	return true
+}
+
+const fetchInteractions =
+	(): AppThunk<Promise<KindsByWork | null>> => async (dispatch, getState) => {
+		const kinds: KindsByWork = {}
+		const query: { cursor?: string } = {}
+		do {
+			const { data } = await request({ name: 'listInteractions', query }, { dispatch, getState })
+			if (!data) return null
+			for (const { workId, kind } of data.items) (kinds[workId] ??= []).push(kind)
+			query.cursor = data.next ?? undefined
+		} while (query.cursor)
+		return kinds
+	}
+
+/** Sends the queue, then takes over what the server holds. */
+export const syncInteractions = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+	if (!(await dispatch(sendQueue())) || !getState().session.token) return
+	const before = getState().interactions.confirmed
+	const fetched = await dispatch(fetchInteractions())
+	if (!fetched) return
+	// If a batch landed or the account changed meanwhile, these pages are already out of date.
+	if (getState().interactions.confirmed === before) dispatch(interactionsFetched(fetched))
+	else await dispatch(syncInteractions())
+}

@@ -1,0 +1,1 @@
+export { onboardingChoiceMade, onboardingStepOpened } from './onboarding.slice'

@@ -1,0 +1,1 @@
+export { preferencesChanged } from './preferences.slice'

@@ -1,0 +1,30 @@
+import { setupListeners } from '@reduxjs/toolkit/query'
+import { watchForeground } from '@/device/foreground'
+import { watchConnection } from '@/device/network'
+import { api } from './api'
+import { connectionChanged } from './connection/connection.slice'
+import { restorePreferences } from './preferences/preferences.storage'
+import type { AppThunk } from './reducer'
+import { catchUp, restoreSession } from './session/session.thunks'
+
+/** Restores what the device holds and follows its connection. Returns the way to stop. */
+export const start = (): AppThunk<() => void> => (dispatch, getState) => {
+	void dispatch(restorePreferences()).then(() => dispatch(restoreSession()))
+
+	return setupListeners(dispatch, (_, { onOnline, onOffline }) => {
+		const stopWatchingConnection = watchConnection(online => {
+			if (online === getState().connection.online) return
+			dispatch(connectionChanged(online))
+			dispatch(online ? onOnline() : onOffline())
+			if (online) void dispatch(catchUp())
+		})
+		const stopWatchingForeground = watchForeground(() => {
+			dispatch(api.util.invalidateTags(['Today']))
+			void dispatch(catchUp())
+		})
+		return () => {
+			stopWatchingConnection()
+			stopWatchingForeground()
+		}
+	})
+}

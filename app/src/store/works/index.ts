@@ -1,0 +1,2 @@
+export * from './works.api'
+export * from './works.selectors'

@@ -1,0 +1,4 @@
+export type { Colour } from './colours'
+export * from './metrics'
+export * from './typography'
+export * from './unistyles'

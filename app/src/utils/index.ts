@@ -1,0 +1,6 @@
+export * from './countries'
+export * from './dates'
+export * from './lists'
+export * from './notes'
+export * from './words'
+export * from './work'

@@ -1,0 +1,57 @@
+import { transformAsync } from '@babel/core'
+import react from '@vitejs/plugin-react'
+import { join } from 'node:path'
+import { defineConfig, loadEnv, normalizePath, type Plugin } from 'vite'
+import svgr from 'vite-plugin-svgr'
+
+const APP = import.meta.dirname
+const SOURCE = normalizePath(join(APP, 'src'))
+const STYLED = [`${SOURCE}/`, 'react-native-reanimated/lib/module/component/']
+const STYLED_PRIMITIVES =
+	'ActivityIndicator FlatList Image Pressable RefreshControl ScrollView Text TextInput View'
+
+const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json']
+
+// Without these two Babel plugins there are no styles and no animation, and no error either.
+const stylesAndWorklets = (): Plugin => ({
+	name: 'styles-and-worklets',
+	enforce: 'pre',
+	async transform(source, filename) {
+		if (!/\.(tsx?|js)$/.test(filename) || !STYLED.some(folder => filename.includes(folder))) return
+		const { code, map } = await transformAsync(source, {
+			filename,
+			cwd: APP,
+			babelrc: false,
+			configFile: false,
+			sourceMaps: true,
+			parserOpts: { plugins: filename.endsWith('.ts') ? ['typescript'] : ['typescript', 'jsx'] },
+			plugins: [['react-native-unistyles/plugin', { root: 'src' }], 'react-native-worklets/plugin']
+		})
+		return { code, map }
+	}
+})
+
+export default defineConfig(({ mode }) => {
+	const server = loadEnv(mode, APP, 'TERCET_').TERCET_SERVER_URL ?? 'http://127.0.0.1:4000'
+	return {
+		root: join(APP, 'web'),
+		cacheDir: join(APP, 'node_modules/.vite'),
+		plugins: [stylesAndWorklets(), svgr({ include: '**/*.svg' }), react()],
+		define: { __DEV__: mode === 'development', global: 'globalThis' },
+		resolve: {
+			extensions,
+			alias: [
+				{ find: /^react-native$/, replacement: 'react-native-web' },
+				{ find: /^@\//, replacement: `${SOURCE}/` }
+			]
+		},
+		optimizeDeps: {
+			include: STYLED_PRIMITIVES.split(' ').map(
+				name => `react-native-unistyles/components/native/${name}`
+			),
+			rolldownOptions: { resolve: { extensions }, plugins: [stylesAndWorklets()] }
+		},
+		server: { proxy: { '/v1': server, '/health': server } },
+		build: { outDir: join(APP, 'dist'), emptyOutDir: true, chunkSizeWarningLimit: 2500 }
+	}
+})

@@ -1,0 +1,7 @@
+/// <reference lib="dom" />
+import './withoutEval'
+import { createRoot } from 'react-dom/client'
+import { App } from '@/App'
+
+const root = document.getElementById('root')
+if (root) createRoot(root).render(<App />)
