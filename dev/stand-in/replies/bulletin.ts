@@ -31,5 +31,13 @@ export const bulletinReplies: Canned = {
 	markBulletinSeen: undefined,
 	pickAnother: bulletin,
 	pickFromOtherServices: bulletin,
-	listEarlierBulletins: { items: [{ ...bulletin, date: '2027-01-06' }], next: null }
+	listEarlierBulletins: {
+		items: [
+			{
+				date: '2027-01-06',
+				entries: bulletin.entries.map(({ medium, work, note }) => ({ medium, work, note }))
+			}
+		],
+		next: null
+	}
 }

@@ -1,0 +1,34 @@
+import { endpoints } from '@tercet/contract'
+import { afterAll, beforeAll, expect, test } from 'vitest'
+import { startTestServer } from '../support/server.ts'
+
+let server
+beforeAll(async () => {
+	server = await startTestServer({ works: [] })
+})
+afterAll(() => server.close())
+
+test('the OpenAPI document describes every endpoint of the contract', async () => {
+	const { paths } = await server.stranger.get('/docs/json')
+	for (const { method, path, summary } of Object.values(endpoints)) {
+		expect(paths[path.replace(/:(\w+)/g, '{$1}')][method.toLowerCase()].summary).toBe(summary)
+	}
+})
+
+test.each([
+	['broken JSON', '/v1/sign-in', '{"email":', 400, 'invalid-request'],
+	['no body', '/v1/sign-in', '', 400, 'invalid-input'],
+	['a body over 64 kB', '/v1/sign-in', `"${'a'.repeat(70_000)}"`, 413, 'too-large'],
+	['a broken address', '/v1/%zz', '', 400, 'invalid-request'],
+	['an unknown address', '/v1/nothing', '', 404, 'not-found']
+])('%s gets a problem', async (_, path, body, status, code) => {
+	const headers = { 'content-type': 'application/json' }
+	const response = await fetch(server.url + path, { method: 'POST', headers, body })
+	expect(response.headers.get('content-type')).toContain('application/problem+json')
+	expect(await response.json()).toMatchObject({ status, code, detail: expect.any(String) })
+})
+
+test('private replies are not cached', async () => {
+	const { headers } = await (await server.signIn()).send('GET', '/v1/me')
+	expect(headers.get('cache-control')).toBe('no-store')
+})
