@@ -33,7 +33,7 @@ export const passesServiceFilter = (index: WorkIndex, filter: ServiceFilter | nu
 
 /** The rows of a medium that a person may be offered: pickable, unseen and on their services. */
 export const findCandidates = (
-	{ index, person, seen }: Taste,
+	{ index, person, verdicts }: Taste,
 	medium: Medium,
 	exceptWorkIds: readonly string[] = []
 ): Int32Array => {
@@ -41,7 +41,7 @@ export const findCandidates = (
 	if (person.serviceFilter && medium !== 'book') {
 		keepOnly(allowed, rowsOnServices(index, person.serviceFilter))
 	}
-	for (const row of seen) removeRow(allowed, row)
+	for (const row of verdicts.keys()) removeRow(allowed, row)
 	for (const workId of exceptWorkIds) {
 		const row = index.rowOf.get(workId)
 		if (row !== undefined) removeRow(allowed, row)

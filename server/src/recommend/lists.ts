@@ -18,3 +18,15 @@ export const packLists = (lists: readonly ArrayLike<number>[]): Lists => {
 
 export const listAt = ({ starts, values }: Lists, position: number) =>
 	values.subarray(starts[position] ?? 0, starts[position + 1] ?? 0)
+
+/** Gives each distinct key the next free number. */
+export const numberIn = <Key>(numbers: Map<Key, number>, key: Key) => {
+	const known = numbers.get(key)
+	if (known !== undefined) return known
+	numbers.set(key, numbers.size)
+	return numbers.size - 1
+}
+
+export const addAt = (totals: Record<number, number>, position: number, amount: number) => {
+	totals[position] = (totals[position] ?? 0) + amount
+}

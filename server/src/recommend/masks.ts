@@ -17,13 +17,18 @@ export const countBits = (mask: number) => {
 	return count
 }
 
-export const sumOverBits = (values: readonly number[], mask: number) => {
+/** A number for each genre or each tone. */
+export type ByBit = Float64Array
+
+export const zeroByBit = (): ByBit => new Float64Array(32)
+
+export const sumOverBits = (values: ByBit, mask: number) => {
 	let sum = 0
 	for (let rest = mask; rest !== 0; rest &= rest - 1) sum += values[lowestBit(rest)] ?? 0
 	return sum
 }
 
-export const addOverBits = (values: number[], mask: number, amount: number) => {
+export const addOverBits = (values: ByBit, mask: number, amount: number) => {
 	for (let rest = mask; rest !== 0; rest &= rest - 1) {
 		const bit = lowestBit(rest)
 		values[bit] = (values[bit] ?? 0) + amount

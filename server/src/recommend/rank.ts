@@ -1,11 +1,14 @@
-import { type Medium, SCORE_WEIGHTS } from '@tercet/contract'
-import { countBits, genreMask } from './masks.ts'
+import type { Medium } from '@tercet/contract'
+import { gatherEvidence } from './score/evidence.ts'
+import { outlookOf } from './score/outlook.ts'
+import { createSieve, type Terms, termsOf } from './score/terms.ts'
+import { seededNumber } from './seededNumber.ts'
 import type { Taste } from './taste.ts'
 
 export interface Ranked {
 	workId: string
 	row: number
-	terms: { total: number; genre: number; similarity: number; editor: number }
+	terms: Terms
 }
 
 export interface RankOptions {
@@ -16,27 +19,52 @@ export interface RankOptions {
 	onePerFranchise?: boolean
 }
 
+interface Contender extends Ranked {
+	fit: number
+}
+
+/** The best of the candidates, best first. The person's seed breaks ties. */
 export const rank = (
-	{ index, person, liked }: Taste,
+	taste: Taste,
 	medium: Medium,
 	candidates: ArrayLike<number>,
-	{ limit, fit = () => 0 }: RankOptions
+	{ limit, fit: fitOf, onePerFranchise = false }: RankOptions
 ): Ranked[] => {
-	const favourites = genreMask(person.favouriteGenres[medium])
-	const likedGenres = liked.reduce((mask, row) => mask | (index.genres[row] ?? 0), 0)
-	return Array.from(candidates, row => {
-		const workId = index.ids[row] ?? ''
-		const genres = index.genres[row] ?? 0
-		const genre = 1 - Math.exp(-2 * countBits(genres & favourites))
-		const similarity = countBits(genres & likedGenres) / (countBits(genres | likedGenres) || 1)
-		const acclaim = 0.4 * (index.acclaim[row] ?? 0)
-		const editor = acclaim + (person.boosts.get(workId) ?? 0) * (1 - acclaim)
-		const total =
-			SCORE_WEIGHTS.genre * genre +
-			SCORE_WEIGHTS.similarity * similarity +
-			SCORE_WEIGHTS.editor * editor
-		return { workId, row, terms: { total, genre, similarity, editor } }
-	})
-		.sort((a, b) => fit(b.row) - fit(a.row) || b.terms.total - a.terms.total)
-		.slice(0, limit)
+	const { ids, franchise } = taste.index
+	const outlook = outlookOf(taste, medium)
+	const evidence = gatherEvidence(outlook)
+	const couldReach = createSieve(outlook, evidence)
+	const luck = ({ workId }: Ranked) => seededNumber(`${taste.person.seed} ${workId}`)
+	const beats = (a: Contender, b: Contender) =>
+		(a.fit - b.fit || a.terms.total - b.terms.total || luck(a) - luck(b)) > 0
+
+	const best = (rows: ArrayLike<number>, count: number, distinct: boolean) => {
+		const leaders: Contender[] = []
+		let leastFit = -Infinity
+		let leastTotal = -Infinity
+		for (let at = 0, end = rows.length; at < end; at++) {
+			const row = rows[at] ?? 0
+			const fit = fitOf ? fitOf(row) : 0
+			if (fit < leastFit || (fit === leastFit && !couldReach(row, leastTotal))) continue
+			const terms = termsOf(outlook, evidence, row)
+			if (fit === leastFit && terms.total < leastTotal) continue
+
+			const contender = { workId: ids[row] ?? '', row, terms, fit }
+			const rival = distinct && leaders.find(each => franchise[each.row] === franchise[row])
+			if (rival && beats(rival, contender)) continue
+			if (rival) leaders.splice(leaders.indexOf(rival), 1)
+			leaders.splice(leaders.findLastIndex(each => beats(each, contender)) + 1, 0, contender)
+			if (leaders.length > count) leaders.pop()
+			leastFit = leaders[count - 1]?.fit ?? -Infinity
+			leastTotal = leaders[count - 1]?.terms.total ?? -Infinity
+		}
+		return leaders
+	}
+
+	const leaders = best(candidates, limit, onePerFranchise)
+	if (leaders.length < Math.min(limit, candidates.length)) {
+		const heldBack = Array.from(candidates).filter(row => leaders.every(each => each.row !== row))
+		leaders.push(...best(heldBack, limit - leaders.length, false))
+	}
+	return leaders.map(({ workId, row, terms }) => ({ workId, row, terms }))
 }

@@ -1,23 +1,39 @@
+import { type Medium, perMedium } from '@tercet/contract'
+import { type Affinities, NO_AFFINITIES } from './affinities.ts'
+import { historyOf, type Verdict } from './history.ts'
+import { addOverBits, type ByBit, zeroByBit } from './masks.ts'
 import type { Person } from './person.ts'
-import type { WorkIndex } from './workIndex.ts'
+import { mediumOf, type WorkIndex } from './workIndex.ts'
 
-export interface Taste {
-	index: WorkIndex
-	person: Person
-	seen: number[]
-	liked: number[]
+interface MediumHistory {
+	/** The rows that they liked or merely saw, and those that they disliked, newest first. */
+	enjoyed: number[]
+	disliked: number[]
+	/** As Culture DNA counts them. */
+	genrePoints: ByBit
 }
 
-export const tasteOf = (index: WorkIndex, person: Person): Taste => {
-	const rows = (wanted: (kind: string) => boolean) =>
-		person.interactions
-			.filter(({ kind }) => wanted(kind))
-			.sort((a, b) => b.at - a.at)
-			.flatMap(({ workId }) => index.rowOf.get(workId) ?? [])
-	return {
-		index,
-		person,
-		seen: rows(kind => kind !== 'watchlist'),
-		liked: rows(kind => kind === 'like').slice(0, 20)
+/** A person, read against one index. Make it once and rank with it as often as needed. */
+export interface Taste {
+	index: WorkIndex
+	affinities: Affinities
+	person: Person
+	/** By row. */
+	verdicts: Map<number, Verdict>
+	histories: Record<Medium, MediumHistory>
+}
+
+const DNA_POINTS: Record<Verdict, number> = { liked: 2, seen: 1, disliked: -1 }
+
+export const tasteOf = (index: WorkIndex, person: Person, affinities = NO_AFFINITIES): Taste => {
+	const verdicts = historyOf(person.interactions, id => index.rowOf.get(id))
+	const histories = perMedium(
+		(): MediumHistory => ({ enjoyed: [], disliked: [], genrePoints: zeroByBit() })
+	)
+	for (const [row, verdict] of verdicts) {
+		const history = histories[mediumOf(index, row)]
+		history[verdict === 'disliked' ? 'disliked' : 'enjoyed'].push(row)
+		addOverBits(history.genrePoints, index.genres[row] ?? 0, DNA_POINTS[verdict])
 	}
+	return { index, affinities, person, verdicts, histories }
 }

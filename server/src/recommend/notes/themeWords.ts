@@ -1,0 +1,139 @@
+import type { Subcategory } from '@tercet/contract'
+import type { CatalogueWork } from '../../catalogue/work.ts'
+
+/** Subcategories that say what a work is: "another whodunit". */
+const FORMS: Partial<Record<Subcategory, string>> = {
+	'adult-animation': 'animation for adults',
+	'alternate-history': 'alternate history',
+	anime: 'anime',
+	anthology: 'anthology',
+	buddy: 'buddy story',
+	'coming-of-age': 'coming-of-age story',
+	competition: 'contest',
+	'cosy-mystery': 'cosy mystery',
+	courtroom: 'legal story',
+	cyberpunk: 'piece of cyberpunk',
+	'dark-comedy': 'dark comedy',
+	detective: 'detective story',
+	disaster: 'disaster story',
+	dystopia: 'dystopia',
+	'epic-fantasy': 'epic fantasy',
+	espionage: 'spy story',
+	'fairy-tale': 'fairy tale',
+	'family-saga': 'family saga',
+	'folk-horror': 'piece of folk horror',
+	gangster: 'gangster story',
+	'ghost-story': 'ghost story',
+	gothic: 'Gothic tale',
+	heist: 'heist story',
+	'magical-realism': 'work of magical realism',
+	memoir: 'memoir',
+	'mind-bender': 'mind-bender',
+	mockumentary: 'mockumentary',
+	musical: 'musical',
+	'neo-noir': 'modern noir',
+	'neo-western': 'modern western',
+	noir: 'noir',
+	parody: 'parody',
+	'period-drama': 'period piece',
+	'picture-book': 'picture book',
+	'police-procedural': 'police procedural',
+	'psychological-horror': 'piece of psychological horror',
+	'psychological-thriller': 'psychological thriller',
+	quest: 'quest',
+	'road-trip': 'road story',
+	'romantic-comedy': 'romantic comedy',
+	satire: 'satire',
+	sitcom: 'sitcom',
+	slasher: 'slasher',
+	'slice-of-life': 'slice of life',
+	'space-opera': 'space opera',
+	superhero: 'superhero story',
+	'talking-animals': 'animal tale',
+	'true-crime': 'true-crime story',
+	'true-story': 'story drawn from life',
+	'urban-fantasy': 'urban fantasy',
+	whodunit: 'whodunit'
+}
+
+// Only these themes are ever named. Raw keywords read badly, and some give the ending away.
+const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, aliens, ambition, art,
+	artificial intelligence, artists, assassins, astronauts, baseball, basketball, belonging, boxing,
+	brothers, bullying, bureaucracy, capitalism, censorship, chess, childhood, Christmas, civil rights,
+	class, colonialism, community, con artists, conformity, corruption, courage, dance, dinosaurs,
+	diplomacy, disability, divorce, dragons, duty, education, empire, evolution, exile, exploration,
+	faith, fame, family secrets, fascism, fashion, fate, fatherhood, female friendship, feminism,
+	first contact, first love, food, forbidden love, forgiveness, found family, free will, freedom,
+	friendship, gambling, genius, greed, grief, guilt, Hollywood, honour, hubris, idealism, identity,
+	imagination, immigration, immortality, isolation, jazz, jealousy, journalism, justice, kindness,
+	language, leadership, loneliness, loyalty, magic, marriage, martial arts, masculinity, memory,
+	mental health, money, monsters, mortality, motherhood, musicians, nature, nuclear war, obsession,
+	old age, paranoia, parenthood, philosophy, pirates, politics, poverty, power, prejudice,
+	propaganda, psychology, racism, rebellion, redemption, regret, religion, revenge, revolution,
+	rivalry, royalty, science, second chances, show business, siblings, sisters, slavery, solitude,
+	space, sport, storytelling, surveillance, survival, technology, terrorism, time travel, trauma,
+	underdogs, vampires, wealth, witches, zombies`
+
+const REWORDED = {
+	'ancient world': 'the ancient world',
+	'brother brother relationship': 'brothers',
+	business: 'business',
+	cia: 'the CIA',
+	'cold war': 'the Cold War',
+	conspiracy: 'a conspiracy',
+	'drug trade': 'the drug trade',
+	'dysfunctional family': 'a family at odds',
+	'father and daughter': 'fathers and daughters',
+	'father and son': 'fathers and sons',
+	'father daughter relationship': 'fathers and daughters',
+	'father son relationship': 'fathers and sons',
+	frontier: 'the frontier',
+	'high school': 'school life',
+	hitman: 'hired killers',
+	holocaust: 'the Holocaust',
+	journalist: 'journalism',
+	mafia: 'the Mafia',
+	medical: 'medicine',
+	medieval: 'a medieval world',
+	'mother and daughter': 'mothers and daughters',
+	'mother and son': 'mothers and sons',
+	'mother daughter relationship': 'mothers and daughters',
+	'mother son relationship': 'mothers and sons',
+	mythology: 'myth',
+	'post apocalyptic': 'life after the collapse',
+	prison: 'prison',
+	robot: 'robots',
+	seafaring: 'the sea',
+	'serial killer': 'a serial killer',
+	'sister sister relationship': 'sisters',
+	'small town': 'small-town life',
+	'star crossed': 'love against the odds',
+	supernatural: 'the supernatural',
+	travel: 'travel',
+	'vietnam war': 'the Vietnam War',
+	'world war one': 'the First World War',
+	'world war two': 'the Second World War'
+}
+
+const TOPICS = new Map([
+	...SAID_AS_THEY_ARE.split(/,\s+/).map(topic => [topic.toLowerCase(), topic] as const),
+	...Object.entries(REWORDED)
+])
+
+export const formsOf = (work: CatalogueWork) => work.subcategories.flatMap(id => FORMS[id] ?? [])
+
+/** What a work is about, in words that can follow "about". */
+export const topicsOf = ({ subcategories, keywords }: CatalogueWork) => {
+	const topics = new Set<string>()
+	for (const theme of [...subcategories, ...keywords]) {
+		const topic = TOPICS.get(theme.toLowerCase().replaceAll('-', ' '))
+		if (topic) topics.add(topic)
+	}
+	return [...topics]
+}
+
+/** One or two topics, and never two that would put "and" twice in a row. */
+export const fewTopics = (topics: readonly string[]) => {
+	const two = topics.slice(0, 2)
+	return two.some(topic => topic.includes(' and ')) ? two.slice(0, 1) : two
+}

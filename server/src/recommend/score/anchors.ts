@@ -1,0 +1,67 @@
+import { MEDIA, type Medium } from '@tercet/contract'
+import { listAt } from '../lists.ts'
+import { countBits, sumOverBits } from '../masks.ts'
+import type { Taste } from '../taste.ts'
+import type { WorkIndex } from '../workIndex.ts'
+import { type Constants, SHAPE } from './constants.ts'
+import type { Served } from './variety.ts'
+
+/** A work from someone's history that candidates are compared with. The weights sum to 1 or less. */
+export interface Anchor {
+	row: number
+	weight: number
+}
+
+const FROM_OTHER_MEDIUM = 12
+const DISLIKES_PER_MEDIUM = 8
+/** How sharply a like gives way to the others once the week's picks have answered it. */
+const TURN_TAKING = 0.8
+
+const scaledToOne = (anchors: Anchor[], total: number) => {
+	const sum = anchors.reduce((weights, anchor) => weights + anchor.weight, 0)
+	for (const anchor of anchors) anchor.weight *= Math.min(total, 1) / sum
+	return anchors
+}
+
+const timesAnswered = ({ genres, themes }: WorkIndex, served: Served, row: number) => {
+	const mask = genres[row] ?? 0
+	let times = sumOverBits(served.genres, mask) / (countBits(mask) || 1)
+	if (served.themes.size === 0) return times
+	for (const theme of listAt(themes.ofWork, row)) {
+		times += (served.themes.get(theme) ?? 0) * (themes.weights[theme] ?? 0) * (themes.scales[row] ?? 0)
+	}
+	return times
+}
+
+/** Their latest likes and viewings: the newer count more, and so do those of this medium. */
+export const likedAnchors = (
+	{ index, histories, verdicts }: Taste,
+	medium: Medium,
+	{ recency }: Constants,
+	served: Served
+) => {
+	const anchors: Anchor[] = []
+	let total = 0
+	for (const from of MEDIA) {
+		const isOwn = from === medium
+		const rows = histories[from].enjoyed.slice(0, isOwn ? SHAPE.anchors : FROM_OTHER_MEDIUM)
+		for (const [stepsAgo, row] of rows.entries()) {
+			const liking = verdicts.get(row) === 'liked' ? 1 : SHAPE.seen
+			const turn = 1 / (1 + TURN_TAKING * timesAnswered(index, served, row)) ** 2
+			const weight = liking * turn * (isOwn ? 1 : SHAPE.otherMedium) * (1 + stepsAgo) ** -recency
+			anchors.push({ row, weight })
+			total += liking
+		}
+	}
+	return scaledToOne(anchors, total)
+}
+
+export const dislikedAnchors = ({ histories }: Taste, medium: Medium) => {
+	const anchors = MEDIA.flatMap(from =>
+		histories[from].disliked.slice(0, DISLIKES_PER_MEDIUM).map((row, stepsAgo) => ({
+			row,
+			weight: (from === medium ? 1 : SHAPE.otherMedium) / Math.sqrt(1 + stepsAgo)
+		}))
+	)
+	return scaledToOne(anchors, 1)
+}
