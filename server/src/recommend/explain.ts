@@ -34,7 +34,8 @@ const HABIT_SHARE = 0.04
 const sharedWeights = ({ ofWork, weights }: Traits, row: number, other: number) => {
 	const own = listAt(ofWork, row)
 	const shared: number[] = []
-	for (const trait of listAt(ofWork, other)) if (own.includes(trait)) shared.push(weights[trait] ?? 0)
+	for (const trait of listAt(ofWork, other))
+		if (own.includes(trait)) shared.push(weights[trait] ?? 0)
 	return shared
 }
 
@@ -78,9 +79,9 @@ export const explain = (taste: Taste, ranked: Ranked): Explained => {
 	const { favourites, shares, isKnown } = outlook.leaning
 	const shareOf = (genre: Genre) => shares[GENRE_IDS.indexOf(genre)] ?? 0
 	const isFavourite = (genre: Genre) => (genreMask([genre]) & favourites) !== 0
-	const genres = GENRE_IDS.filter((_, bit) => isKnown && (index.genres[row] ?? 0) & (1 << bit)).sort(
-		(a, b) => shareOf(b) - shareOf(a)
-	)
+	const genres = GENRE_IDS.filter(
+		(_, bit) => isKnown && (index.genres[row] ?? 0) & (1 << bit)
+	).sort((a, b) => shareOf(b) - shareOf(a))
 	return {
 		...ranked,
 		likedIds: cited.map(like => like.workId),

@@ -24,7 +24,10 @@ export const leadingCast = ({ genres, cast }: CatalogueWork) =>
 
 const NAME = String.raw`\p{Lu}[\p{L}.-]*(?:(?<!\p{Ll}\.) (?:(?:le|du|de|van) )?\p{Lu}[\p{L}.-]*)+`
 const BOOK = '(?:novel|novella|book|memoir)'
-const CREDITED_AUTHOR = new RegExp(`${BOOK}[^.]{0,60}? by (${NAME})|(${NAME})['’]s? [^.]{0,30}${BOOK}`, 'u')
+const CREDITED_AUTHOR = new RegExp(
+	`${BOOK}[^.]{0,60}? by (${NAME})|(${NAME})['’]s? [^.]{0,30}${BOOK}`,
+	'u'
+)
 
 /** Imports name no source, but a summary may credit the author of a book of the same title. */
 const creditedSource = (work: CatalogueWork): CatalogueWork['adapts'] => {

@@ -27,9 +27,11 @@ const DNA_POINTS: Record<Verdict, number> = { liked: 2, seen: 1, disliked: -1 }
 
 export const tasteOf = (index: WorkIndex, person: Person, affinities = NO_AFFINITIES): Taste => {
 	const verdicts = historyOf(person.interactions, id => index.rowOf.get(id))
-	const histories = perMedium(
-		(): MediumHistory => ({ enjoyed: [], disliked: [], genrePoints: zeroByBit() })
-	)
+	const histories = perMedium((): MediumHistory => ({
+		enjoyed: [],
+		disliked: [],
+		genrePoints: zeroByBit()
+	}))
 	for (const [row, verdict] of verdicts) {
 		const history = histories[mediumOf(index, row)]
 		history[verdict === 'disliked' ? 'disliked' : 'enjoyed'].push(row)

@@ -42,7 +42,11 @@ const readSteps = async (histories: Histories) => {
 		const owner = person[at] ?? 0
 		return { start: starts[owner] ?? 0, end: starts[owner + 1] ?? 0 }
 	}
-	const works = Array.from(numbers, ([id, number]) => ({ id, number, steps: stepsAt[number] ?? [] }))
+	const works = Array.from(numbers, ([id, number]) => ({
+		id,
+		number,
+		steps: stepsAt[number] ?? []
+	}))
 		.filter(({ steps }) => steps.length >= PEOPLE_PER_LINK)
 		.sort((a, b) => b.steps.length - a.steps.length)
 		.slice(0, LIMITS.works)

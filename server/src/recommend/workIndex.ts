@@ -93,7 +93,9 @@ export const buildWorkIndex = async (
 
 	const byMedium = perMedium((): ReturnType<typeof read>[] => [])
 	for await (const work of source) byMedium[work.medium].push(read(work))
-	const shelves = MEDIA.map(medium => byMedium[medium].sort((a, b) => b.ratingCount - a.ratingCount))
+	const shelves = MEDIA.map(medium =>
+		byMedium[medium].sort((a, b) => b.ratingCount - a.ratingCount)
+	)
 	const works = shelves.flat()
 	const standing = shelves.flatMap(standings)
 

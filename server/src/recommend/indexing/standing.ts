@@ -11,7 +11,8 @@ const WELL_KNOWN = 1000
 
 const clamp = (value: number) => Math.min(Math.max(value, 0), 1)
 
-const mean = (values: number[]) => values.reduce((sum, each) => sum + each, 0) / (values.length || 1)
+const mean = (values: number[]) =>
+	values.reduce((sum, each) => sum + each, 0) / (values.length || 1)
 
 /**
  * Popularity and acclaim from 0 to 1 for the works of one medium, given most rated first. Both are

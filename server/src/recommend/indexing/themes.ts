@@ -64,7 +64,10 @@ export const createThemeReader = () => {
 		)
 		const unknown = UNKNOWN_THEMES * Math.log1p(Math.sqrt(works.length)) ** 2
 		const scales = Float32Array.from(works, (_, row) => {
-			const squares = Array.from(listAt(traits.ofWork, row), theme => (traits.weights[theme] ?? 0) ** 2)
+			const squares = Array.from(
+				listAt(traits.ofWork, row),
+				theme => (traits.weights[theme] ?? 0) ** 2
+			)
 			return squares.reduce((sum, square) => sum + square, unknown) ** -0.5
 		})
 		return { ...traits, scales }

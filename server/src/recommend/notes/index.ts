@@ -39,7 +39,8 @@ const draftsFor = ({ work }: NoteSubject, { sentences, leadIns }: Reason) => {
 	if (pitch) {
 		return sentences.flatMap((sentence, position) => {
 			const leadIn = leadIns[position]
-			const fits = leadIn && !(leadIn.endsWith(':') && `${leadIn.slice(0, -1)}${pitch}`.includes(':'))
+			const fits =
+				leadIn && !(leadIn.endsWith(':') && `${leadIn.slice(0, -1)}${pitch}`.includes(':'))
 			return fits ? [[pitch, sentence], [`${leadIn} ${pitch}`]] : [[pitch, sentence]]
 		})
 	}

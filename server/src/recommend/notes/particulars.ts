@@ -46,7 +46,11 @@ export const describeFromFacts = (work: CatalogueWork, said: string) => {
 	const creators = listOf(unsaid(mainCreators(work)))
 	const stars = listOf(unsaid(leadingCast(work)).slice(0, 2))
 	const length = lengthOf(work)
-	const details = [stars && `with ${stars}`, topics && `touching on ${topics}`, length && `told ${length}`]
+	const details = [
+		stars && `with ${stars}`,
+		topics && `touching on ${topics}`,
+		length && `told ${length}`
+	]
 	return [creators ? `${kind} ${BY[work.medium]} ${creators}` : kind, ...details]
 		.filter(Boolean)
 		.slice(0, 3)

@@ -28,7 +28,8 @@ const timesAnswered = ({ genres, themes }: WorkIndex, served: Served, row: numbe
 	let times = sumOverBits(served.genres, mask) / (countBits(mask) || 1)
 	if (served.themes.size === 0) return times
 	for (const theme of listAt(themes.ofWork, row)) {
-		times += (served.themes.get(theme) ?? 0) * (themes.weights[theme] ?? 0) * (themes.scales[row] ?? 0)
+		times +=
+			(served.themes.get(theme) ?? 0) * (themes.weights[theme] ?? 0) * (themes.scales[row] ?? 0)
 	}
 	return times
 }

@@ -24,15 +24,42 @@ export type Constants = typeof SCREEN_SHORT
 export const CONSTANTS = {
 	screen: {
 		short: SCREEN_SHORT,
-		long: { ...SCREEN_SHORT, dnaTrust: 0.7, recency: 0.7, era: 0.1, learned: 0.3, tiesHalf: 0.08, popularity: 0.24, themes: 0.15, ties: 0.12 }
+		long: {
+			...SCREEN_SHORT,
+			dnaTrust: 0.7,
+			recency: 0.7,
+			era: 0.1,
+			learned: 0.3,
+			tiesHalf: 0.08,
+			popularity: 0.24,
+			themes: 0.15,
+			ties: 0.12
+		}
 	},
 	book: {
 		short: { ...SCREEN_SHORT, acclaim: 0.07, favour: 0.08, era: 0.01 },
-		long: { ...SCREEN_SHORT, dnaTrust: 0.7, recency: 0.9, era: 0.04, learned: 0.2, learnedHalf: 0.08, tiesHalf: 0.08, popularity: 0.14, acclaim: 0.06 }
+		long: {
+			...SCREEN_SHORT,
+			dnaTrust: 0.7,
+			recency: 0.9,
+			era: 0.04,
+			learned: 0.2,
+			learnedHalf: 0.08,
+			tiesHalf: 0.08,
+			popularity: 0.14,
+			acclaim: 0.06
+		}
 	}
 }
 
-export const SHAPE = { seen: 0.35, otherMedium: 0.5, eraYears: 5, genreSpread: 0.5, anchors: 60, themes: 40 }
+export const SHAPE = {
+	seen: 0.35,
+	otherMedium: 0.5,
+	eraYears: 5,
+	genreSpread: 0.5,
+	anchors: 60,
+	themes: 40
+}
 
 export const TIE_WEIGHTS = { story: 3, franchise: 1.5, creator: 1, cast: 0.2 }
 

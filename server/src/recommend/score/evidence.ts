@@ -43,7 +43,9 @@ const spread = (
 		}
 	}
 	const weakest =
-		found.length > most ? new Float64Array(found.map(trait => sums[trait] ?? 0)).sort().at(-most) : 0
+		found.length > most
+			? new Float64Array(found.map(trait => sums[trait] ?? 0)).sort().at(-most)
+			: 0
 	for (const trait of found) {
 		const amount = sums[trait] ?? 0
 		sums[trait] = 0
@@ -60,7 +62,8 @@ const spread = (
 export const gatherEvidence = ({ taste, medium, liked, disliked }: Outlook): Evidence => {
 	const { ids, spans, themes, ties } = taste.index
 	if (evidence.themes.length < ids.length) evidence = emptyEvidence(ids.length)
-	for (const totals of Object.values(evidence)) totals.fill(0, spans[medium].start, spans[medium].end)
+	for (const totals of Object.values(evidence))
+		totals.fill(0, spans[medium].start, spans[medium].end)
 
 	spread(evidence.themes, liked, themes, themes.holders[medium], SHAPE.themes)
 	spread(evidence.ties, liked, ties, ties.holders[medium], MOST_TIES)

@@ -33,7 +33,8 @@ export const genreLeaning = (
 	const shares = zeroByBit().map((_, genre) => {
 		let points = 0
 		for (const from of MEDIA) {
-			points += (histories[from].genrePoints[genre] ?? 0) * (from === medium ? 1 : SHAPE.otherMedium)
+			points +=
+				(histories[from].genrePoints[genre] ?? 0) * (from === medium ? 1 : SHAPE.otherMedium)
 		}
 		return Math.max(points, 0)
 	})

@@ -31,7 +31,8 @@ export const eraOf = ({ year }: WorkIndex, anchors: readonly Anchor[]) => {
 	}
 	// One pass each way spreads every year's weight over its neighbours, fading with distance.
 	const fade = Math.exp(-1 / SHAPE.eraYears)
-	for (let slot = 1; slot < YEARS; slot++) era[slot] = (era[slot] ?? 0) + fade * (era[slot - 1] ?? 0)
+	for (let slot = 1; slot < YEARS; slot++)
+		era[slot] = (era[slot] ?? 0) + fade * (era[slot - 1] ?? 0)
 	for (let slot = YEARS - 2; slot >= 0; slot--) {
 		era[slot] = (1 - fade * fade) * (era[slot] ?? 0) + fade * (era[slot + 1] ?? 0)
 	}

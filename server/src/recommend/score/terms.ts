@@ -20,7 +20,9 @@ export const UNLIKE = { weight: 0.1, half: 0.3 }
 export const saturate = (amount: number, half: number) => amount / (amount + half)
 
 const weigh = (genre: number, similarity: number, editor: number) =>
-	SCORE_WEIGHTS.genre * genre + SCORE_WEIGHTS.similarity * similarity + SCORE_WEIGHTS.editor * editor
+	SCORE_WEIGHTS.genre * genre +
+	SCORE_WEIGHTS.similarity * similarity +
+	SCORE_WEIGHTS.editor * editor
 
 const sharedWithLikes = ({ constants, taste }: Outlook, evidence: Evidence, row: number) => {
 	const { favour } = taste.affinities
@@ -50,7 +52,8 @@ const resemblance = (outlook: Outlook, evidence: Evidence, row: number) => {
 
 /** The editor term of a work that no editor has chosen. */
 const standing = ({ constants, taste: { index } }: Outlook, row: number) =>
-	constants.popularity * (index.popularity[row] ?? 0) + constants.acclaim * (index.acclaim[row] ?? 0)
+	constants.popularity * (index.popularity[row] ?? 0) +
+	constants.acclaim * (index.acclaim[row] ?? 0)
 
 export const termsOf = (outlook: Outlook, evidence: Evidence, row: number): Terms => {
 	const { taste, leaning, constants, served, boosts } = outlook

@@ -33,7 +33,8 @@ export const servedLately = ({ index, person }: Taste, medium: Medium): Served =
 		if (row === undefined) continue
 		const fading = (days: number) => 1 - Math.max(daysAgo, 0) / days
 		add(served.franchises, index.franchise[row] ?? 0, fading(DAYS_TO_FADE.maker))
-		for (const tie of listAt(index.ties.ofWork, row)) add(served.ties, tie, fading(DAYS_TO_FADE.maker))
+		for (const tie of listAt(index.ties.ofWork, row))
+			add(served.ties, tie, fading(DAYS_TO_FADE.maker))
 
 		const freshness = fading(DAYS_TO_FADE.subject)
 		if (freshness <= 0 || mediumOf(index, row) !== medium) continue
