@@ -5,6 +5,7 @@ import { createBulletins } from './bulletin/bulletins.ts'
 import { createEarlierBulletins } from './bulletin/earlier.ts'
 import { bulletinJob } from './bulletin/job.ts'
 import { openCatalogue } from './catalogue/catalogue.ts'
+import { openLearning } from './learning/learning.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
@@ -20,13 +21,15 @@ export const openFeatures = async (platform: Platform) => {
 	const codes = createCodes(platform, rateLimits)
 	const signIns = createSignIns(platform, codes)
 	const interactions = createInteractions(platform)
-	const recommender = createRecommender(platform, catalogue)
+	const learning = await openLearning(platform)
+	const recommender = createRecommender(platform, catalogue, learning)
 	const bulletins = createBulletins(platform, catalogue, recommender)
 
 	const jobs: Job[] = [
 		catalogue.watch,
 		bulletinJob(platform, bulletins),
 		interactions.sweep,
+		...learning.jobs,
 		rateLimits.sweep,
 		signIns.sweep
 	]

@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/account.ts'
 import { serviceFilterState } from '../accounts/serviceFilter.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
+import type { Learning } from '../learning/learning.ts'
 import type { Platform } from '../platform/platform.ts'
 import { explain, type Explained } from '../recommend/explain.ts'
 import { writeReason, type NoteSubject } from '../recommend/notes/index.ts'
@@ -14,7 +15,7 @@ import { readHistory } from './interactionRows.ts'
 export type Recommender = ReturnType<typeof createRecommender>
 
 /** Feeds the pure pipeline from the database, and turns what it picks back into works. */
-export const createRecommender = ({ db }: Platform, catalogue: Catalogue) => {
+export const createRecommender = ({ db }: Platform, catalogue: Catalogue, learning: Learning) => {
 	const serviceFilterFor = async (account: Account): Promise<ServiceFilter | null> => {
 		if (serviceFilterState(account, catalogue.snapshot().directory) !== 'on') return null
 		const dropped = await catalogue.attachWorks(account.droppedOffers, account)
@@ -37,7 +38,8 @@ export const createRecommender = ({ db }: Platform, catalogue: Catalogue) => {
 			seed: account.id,
 			...known
 		}
-		return tasteOf(catalogue.snapshot().index, person)
+		const { index } = catalogue.snapshot()
+		return tasteOf(index, person, learning.affinitiesFor(index))
 	}
 
 	const subjectOf = async (pick: Explained): Promise<NoteSubject> => {

@@ -2,10 +2,17 @@ import type { AccountTables } from '../../accounts/tables.ts'
 import type { AvailabilityTables } from '../../availability/tables.ts'
 import type { BulletinTables } from '../../bulletin/tables.ts'
 import type { CatalogueTables } from '../../catalogue/tables.ts'
+import type { LearningTables } from '../../learning/tables.ts'
 import type { TasteTables } from '../../taste/tables.ts'
 
 export interface Tables
-	extends AccountTables, AvailabilityTables, BulletinTables, CatalogueTables, TasteTables {
+	extends
+		AccountTables,
+		AvailabilityTables,
+		BulletinTables,
+		CatalogueTables,
+		LearningTables,
+		TasteTables {
 	rateLimits: { key: string; uses: number; resetsAt: number }
 	jobLeases: { name: string; dueAt: number }
 }

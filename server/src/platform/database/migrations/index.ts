@@ -4,11 +4,13 @@ import * as accounts from './0002-accounts.ts'
 import * as taste from './0003-taste.ts'
 import * as bulletin from './0004-bulletin.ts'
 import * as catalogue from './0005-catalogue.ts'
+import * as learning from './0006-learning.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
 	'0002-accounts': accounts,
 	'0003-taste': taste,
 	'0004-bulletin': bulletin,
-	'0005-catalogue': catalogue
+	'0005-catalogue': catalogue,
+	'0006-learning': learning
 }
