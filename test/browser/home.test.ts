@@ -1,0 +1,129 @@
+import { afterAll, expect, test } from 'vitest'
+import { openApp } from '../support/browser.ts'
+import { startTestServer } from '../support/server.ts'
+import { inventWorks, offer } from '../support/works.ts'
+
+const server = await startTestServer({
+	works: inventWorks(12, (_, medium) => ({
+		availability: { film: [offer('netflix')], series: [offer('hulu')], book: [] }[medium]
+	}))
+})
+afterAll(() => server.close())
+
+const openHome = async (serviceIds = ['netflix', 'hulu']) => {
+	const person = await server.signIn({ country: 'US', serviceIds })
+	const app = await openApp(server, { person })
+	const film = app.find('group', 'Today’s film')
+	await film.waitFor()
+	return {
+		person,
+		app,
+		film,
+		title: () => film.getByRole('heading').textContent(),
+		action: (name: string) => film.getByRole('checkbox', { name, exact: true })
+	}
+}
+
+test('a film that was seen can be swapped three times a day', async () => {
+	const { app, film, title, action } = await openHome()
+	await action('Save').click()
+	await app.see('On your watchlist')
+	expect(await film.getByText('Show me another').count()).toBe(0)
+
+	const titles = [await title()]
+	for (const left of [3, 2, 1]) {
+		await action('Seen it').click()
+		await app.tap(`Show me another · ${left} left`)
+		await expect.poll(title).not.toBe(titles.at(-1))
+		titles.push(await title())
+	}
+	expect(new Set(titles).size).toBe(4)
+	await action('Dislike').click()
+	await app.see('A new film comes tomorrow')
+})
+
+test('undoing a dislike brings back the like that it replaced', async () => {
+	const { app, person, action } = await openHome()
+	const kinds = async () => (await person.get('/v1/interactions')).items.map(({ kind }) => kind)
+	await action('Like').click()
+	await action('Dislike').click()
+	expect(await action('Like').isChecked()).toBe(false)
+	await app.tap('Undo')
+	expect([await action('Like').isChecked(), await action('Dislike').isChecked()]).toEqual([true, false])
+	await action('Save').click()
+	await expect.poll(async () => (await kinds()).sort()).toEqual(['like', 'watchlist'])
+})
+
+test('a call that hangs gives up after 15 seconds and can be retried', async () => {
+	const { app } = await openHome()
+	await app.page.route('**/v1/bulletin/earlier', () => undefined, { times: 1 })
+	await Promise.all([app.page.waitForRequest('**/v1/bulletin/earlier'), app.tap(/^Earlier Picks/)])
+	await app.screenshot('loading')
+	await app.page.clock.fastForward(15_000)
+	await app.see('Tercet took too long to answer.')
+	await app.screenshot('timed-out')
+	await app.tap('Try again')
+	await app.see('No earlier picks yet')
+})
+
+test('with no server, Home starts from its cache, works open, and changes wait', async () => {
+	const { app, person, film, title } = await openHome()
+	const pick = await title()
+	expect(await app.violations()).toEqual([])
+	await app.page.route(/\/v1\/|\/health/, route => route.abort())
+	await app.page.reload()
+	await app.see('You are offline')
+	expect(await title()).toBe(pick)
+
+	await film.getByRole('button', { name: 'See details' }).click()
+	await app.see('Where to watch')
+	await app.tap('Save', 'checkbox')
+	await app.see('1 change to send')
+	await app.screenshot('work-detail-offline')
+	expect(await app.violations()).toEqual([])
+	await app.page.reload()
+	await app.see('1 change to send')
+
+	await app.page.unrouteAll()
+	await app.page.clock.fastForward(5000)
+	await expect.poll(async () => (await person.get('/v1/interactions')).items).toMatchObject([{ kind: 'watchlist' }])
+})
+
+test('an empty slot can be filled from other services, and says so', async () => {
+	const { app } = await openHome(['netflix'])
+	await app.tap('Series', 'tab')
+	await app.see('No series left on your services')
+	await app.screenshot('home-empty-slot')
+	await app.tap('Pick from other services')
+	await app.see(/^From other services$/)
+	expect(await app.find('group', 'Today’s series').textContent()).toContain('Hulu')
+})
+
+test('“Why this?” gives the three parts of the score and leads to Favourite Genres', async () => {
+	const { app, person, film } = await openHome()
+	const [{ score }] = (await person.get('/v1/bulletin')).entries
+	await film.getByRole('button', { name: 'Why this?' }).click()
+	for (const part of [score.genre, score.similarity, score.editor]) await app.see(part.text)
+	await app.screenshot('why-this')
+	expect(await app.violations()).toEqual([])
+
+	await app.tap('Change favourite genres')
+	await app.tap('Western', 'checkbox')
+	await app.tap('War', 'checkbox')
+	await app.screenshot('favourite-genres')
+	await expect.poll(async () => (await person.get('/v1/me')).favouriteGenres.film).toEqual(['western', 'war'])
+})
+
+test('returning the next day brings the new bulletin, and the old one is in Earlier Picks', async () => {
+	const { app, title } = await openHome()
+	const yesterday = await title()
+	server.clock.advance(24 * 60 * 60 * 1000)
+	await app.page.evaluate('document.dispatchEvent(new Event("visibilitychange"))')
+	await app.see('Friday’s three')
+	expect(await title()).not.toBe(yesterday)
+
+	await app.tap(/^Earlier Picks/)
+	await app.see('Thursday 7 January')
+	expect(await app.page.getByTestId('work-row').first().textContent()).toContain(yesterday)
+	await app.screenshot('earlier-picks')
+})
