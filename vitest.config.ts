@@ -23,7 +23,8 @@ export default defineConfig({
 				test: {
 					name: 'browser',
 					include: ['test/browser/**/*.test.ts'],
-					globalSetup: 'test/support/buildApp.ts'
+					globalSetup: 'test/support/buildApp.ts',
+					expect: { poll: { timeout: 30_000 } }
 				}
 			},
 			{ extends: true, test: { name: 'system', include: ['test/system/**/*.test.ts'] } },

@@ -49,7 +49,10 @@ test('undoing a dislike brings back the like that it replaced', async () => {
 	await action('Dislike').click()
 	expect(await action('Like').isChecked()).toBe(false)
 	await app.tap('Undo')
-	expect([await action('Like').isChecked(), await action('Dislike').isChecked()]).toEqual([true, false])
+	expect([await action('Like').isChecked(), await action('Dislike').isChecked()]).toEqual([
+		true,
+		false
+	])
 	await action('Save').click()
 	await expect.poll(async () => (await kinds()).sort()).toEqual(['like', 'watchlist'])
 })
@@ -86,7 +89,9 @@ test('with no server, Home starts from its cache, works open, and changes wait',
 
 	await app.page.unrouteAll()
 	await app.page.clock.fastForward(5000)
-	await expect.poll(async () => (await person.get('/v1/interactions')).items).toMatchObject([{ kind: 'watchlist' }])
+	await expect
+		.poll(async () => (await person.get('/v1/interactions')).items)
+		.toMatchObject([{ kind: 'watchlist' }])
 })
 
 test('an empty slot can be filled from other services, and says so', async () => {
@@ -111,7 +116,9 @@ test('“Why this?” gives the three parts of the score and leads to Favourite 
 	await app.tap('Western', 'checkbox')
 	await app.tap('War', 'checkbox')
 	await app.screenshot('favourite-genres')
-	await expect.poll(async () => (await person.get('/v1/me')).favouriteGenres.film).toEqual(['western', 'war'])
+	await expect
+		.poll(async () => (await person.get('/v1/me')).favouriteGenres.film)
+		.toEqual(['western', 'war'])
 })
 
 test('returning the next day brings the new bulletin, and the old one is in Earlier Picks', async () => {

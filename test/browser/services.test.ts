@@ -3,8 +3,14 @@ import { openApp } from '../support/browser.ts'
 import { startTestServer } from '../support/server.ts'
 import { inventWorks, offer } from '../support/works.ts'
 
-const availability = [offer('netflix', { asOf: '2025-03-01' }), offer('hulu'), offer('prime-video', { type: 'rent' })]
-const server = await startTestServer({ works: inventWorks(12, (_, medium) => (medium === 'book' ? {} : { availability })) })
+const availability = [
+	offer('netflix', { asOf: '2025-03-01' }),
+	offer('hulu'),
+	offer('prime-video', { type: 'rent' })
+]
+const server = await startTestServer({
+	works: inventWorks(12, (_, medium) => (medium === 'book' ? {} : { availability }))
+})
 afterAll(() => server.close())
 
 test('Home’s hint leads to My Services, where choices save themselves or roll back', async () => {
@@ -17,7 +23,9 @@ test('Home’s hint leads to My Services, where choices save themselves or roll 
 
 	await app.tap('Netflix 12 films · 12 series', 'checkbox')
 	await only.click()
-	await expect.poll(() => person.get('/v1/me')).toMatchObject({ serviceIds: ['netflix'], onlyMyServices: false })
+	await expect
+		.poll(() => person.get('/v1/me'))
+		.toMatchObject({ serviceIds: ['netflix'], onlyMyServices: false })
 	await app.screenshot('my-services')
 	expect(await app.violations()).toEqual([])
 
@@ -34,7 +42,9 @@ test('Where to watch tells the person’s services from the rest, and old data s
 	const app = await openApp(server, { person })
 	await app.see('as of Mar 2025')
 	await app.find('button', 'See details').first().click()
-	await app.see(/On your services\s*Netflix\s*Other subscriptions\s*Hulu\s*Rent or buy\s*Prime Video/)
+	await app.see(
+		/On your services\s*Netflix\s*Other subscriptions\s*Hulu\s*Rent or buy\s*Prime Video/
+	)
 	await app.see('United States · as of 1 Mar 2025 to 1 Jan 2027')
 	expect(await app.violations()).toEqual([])
 })

@@ -19,7 +19,8 @@ const signIn = async (app, email: string) => {
 	await app.see('Thursday’s three')
 }
 
-const filmLike = app => app.find('group', 'Today’s film').getByRole('checkbox', { name: 'Like', exact: true })
+const filmLike = app =>
+	app.find('group', 'Today’s film').getByRole('checkbox', { name: 'Like', exact: true })
 const storedToken = app => app.page.evaluate('localStorage.getItem("tercet.token")')
 const kindsOf = async person => (await person.get('/v1/interactions')).items.map(({ kind }) => kind)
 

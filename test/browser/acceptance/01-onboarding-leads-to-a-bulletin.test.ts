@@ -49,9 +49,13 @@ test('onboarding with 3 genres and 2 services leads to one film, series and book
 	})
 	const { entries } = await person.get('/v1/bulletin')
 	expect(entries.map(({ medium }) => medium)).toEqual(['film', 'series', 'book'])
-	expect(await app.page.getByTestId('note').allTextContents()).toEqual(entries.map(({ note }) => note.text))
+	expect(await app.page.getByTestId('note').allTextContents()).toEqual(
+		entries.map(({ note }) => note.text)
+	)
 	for (const { medium, work, note, state } of entries) {
-		expect(await app.find('group', `Today’s ${medium}`).getByRole('heading').textContent()).toBe(work.title)
+		expect(await app.find('group', `Today’s ${medium}`).getByRole('heading').textContent()).toBe(
+			work.title
+		)
 		expect(note.text).not.toBe('')
 		expect(state).toBe('seen')
 	}

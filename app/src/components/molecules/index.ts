@@ -1,3 +1,4 @@
+export * from './ArtBar'
 export * from './BackButton'
 export * from './Backdrop'
 export * from './Banner'

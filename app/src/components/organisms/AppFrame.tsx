@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react'
 import { StatusBar, View } from 'react-native'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
-import { useColumn } from '@/hooks'
+import { useAppSelector, useColumn } from '@/hooks'
+import { selectSignedInUser } from '@/store'
 import { OfflineStrip } from './OfflineStrip'
 import { Snackbar } from './Snackbar'
 
@@ -9,13 +10,15 @@ import { Snackbar } from './Snackbar'
 export const AppFrame = ({ children }: { children: ReactNode }) => {
 	const { theme } = useUnistyles()
 	const { width } = useColumn()
+	const userId = useAppSelector(state => selectSignedInUser(state)?.id)
 	return (
 		<View style={styles.page}>
 			<StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
 			<OfflineStrip>
 				<View role='main' style={styles.column(width)}>
 					{children}
-					<Snackbar />
+					{/* A message, and its retry, must not outlive the sign-in it was for. */}
+					<Snackbar key={userId} />
 				</View>
 			</OfflineStrip>
 		</View>

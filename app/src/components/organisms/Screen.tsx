@@ -1,10 +1,10 @@
-import { useIsFocused, useNavigationState, useScrollToTop } from '@react-navigation/native'
+import { useNavigationState, useScrollToTop } from '@react-navigation/native'
 import { useRef, useState, type ReactNode } from 'react'
-import { RefreshControl, ScrollView, StatusBar, View } from 'react-native'
+import { RefreshControl, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { SPACE } from '@/theme'
-import { Header, type HeaderProps } from '../molecules'
+import { ArtBar, Header, type Corners, type HeaderProps } from '../molecules'
 
 const FILL = { flexGrow: 1 }
 
@@ -20,11 +20,9 @@ export interface ScreenProps extends Partial<HeaderProps> {
 	/** Lets art run to the edges and under the status bar. */
 	bleed?: boolean
 	/** Round buttons that stay in the top corners of a screen that bleeds. */
-	corners?: { left?: ReactNode; right?: ReactNode }
+	corners?: Corners
 	refresh?: { refreshing: boolean; onRefresh: () => void }
 }
-
-const LightStatusBar = () => useIsFocused() && <StatusBar barStyle='light-content' />
 
 /** The frame of every screen: safe areas, header, scrolling content and footer. */
 export const Screen = ({
@@ -46,8 +44,7 @@ export const Screen = ({
 	return (
 		<View style={styles.screen(bleed ? 0 : top, isTab ? 0 : bottom)}>
 			{title !== undefined && <Header title={title} {...header} />}
-			{corners && <View style={[styles.corner(top), styles.left]}>{corners.left}</View>}
-			{corners && <View style={[styles.corner(top), styles.right]}>{corners.right}</View>}
+			{bleed && <ArtBar {...corners} solid={pastArt} />}
 			{scroll ? (
 				<ScrollView
 					ref={scroller}
@@ -68,7 +65,6 @@ export const Screen = ({
 				<View style={[styles.fixed, !bleed && styles.padded]}>{children}</View>
 			)}
 			{footer ? <View style={styles.footer}>{footer}</View> : null}
-			{bleed && (pastArt ? <View style={styles.statusCover(top)} /> : <LightStatusBar />)}
 		</View>
 	)
 }
@@ -83,21 +79,5 @@ const styles = StyleSheet.create(theme => ({
 	content: { flexGrow: 1, gap: SPACE.gutter, paddingBottom: SPACE.gutter },
 	fixed: { flex: 1, gap: SPACE.gutter },
 	padded: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter },
-	footer: { gap: SPACE.gutter, padding: SPACE.gutter },
-	corner: (top: number) => ({
-		position: 'absolute',
-		zIndex: 1,
-		top: top + SPACE.gutter,
-		flexDirection: 'row',
-		gap: SPACE.gutter
-	}),
-	left: { left: SPACE.gutter },
-	right: { right: SPACE.gutter },
-	statusCover: (height: number) => ({
-		position: 'absolute',
-		top: 0,
-		width: '100%',
-		height,
-		backgroundColor: theme.colours.page
-	})
+	footer: { gap: SPACE.gutter, padding: SPACE.gutter }
 }))

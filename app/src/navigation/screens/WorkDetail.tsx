@@ -20,7 +20,7 @@ export const WorkDetail = ({ route }: StaticScreenProps<{ id: string }>) => {
 		)
 
 	return (
-		<Screen key={id} bleed corners={{ left: <BackButton look='artShade' /> }}>
+		<Screen key={id} bleed corners={{ title: work.title, left: <BackButton look='artShade' /> }}>
 			<WorkPanel work={work}>
 				<WorkActions work={work} />
 				{work.availability && <WhereToWatch availability={work.availability} />}

@@ -9,7 +9,7 @@ import { dotted, genreLabels, noteCredit, workLength } from '@/utils'
 import { useHeroSize } from './heroSize'
 
 /** The art that stays clear between the heading and the words, and the fade into them. */
-const CLEAR_ART = 130
+const CLEAR_ART = 120
 const FADE = 90
 
 interface Props {
@@ -44,15 +44,11 @@ export const PickCard = ({ work, note, onPress, aboveTitle, besideCredit, childr
 				]}
 			/>
 			{/* A convenience for thumbs: "See details" is the control that assistive technology gets. */}
-			<Pressable
-				accessible={false}
-				tabIndex={-1}
-				onPress={onPress}
-				style={styles.face(headroom + CLEAR_ART)}>
+			<Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.face(headroom)}>
+				<View style={styles.clearing}>{aboveTitle}</View>
 				<View
 					onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height || wordsHeight)}
 					style={styles.words}>
-					{aboveTitle}
 					<Text role='heading' aria-level={2} variant='title' colour='onArt' numberOfLines={3}>
 						{work.title}
 					</Text>
@@ -92,6 +88,7 @@ const styles = StyleSheet.create(theme => ({
 		backgroundColor: theme.colours.artGround
 	}),
 	face: (paddingTop: number) => ({ flexGrow: 1, justifyContent: 'flex-end', paddingTop }),
+	clearing: { minHeight: CLEAR_ART, justifyContent: 'flex-end', paddingHorizontal: SPACE.inset },
 	words: { maxWidth: WIDE_FROM, paddingHorizontal: SPACE.inset, paddingBottom: SPACE.inset },
 	facts: { marginVertical: 4, marginRight: 3 },
 	note: { marginTop: 8 },

@@ -48,7 +48,7 @@ export const AddressStep = ({ request }: { request: CodeRequest }) => {
 					/>
 					<Button label='Send me a code' busy={request.isSending} onPress={submit} />
 					<Text variant='hint' colour='muted' centred>
-						No password needed. New here? This makes your account.
+						New or returning, you need no password.
 					</Text>
 				</View>
 			}>

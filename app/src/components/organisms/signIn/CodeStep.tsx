@@ -2,23 +2,29 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { LIMITS, SignInRequest } from '@tercet/contract'
 import { useForm } from 'react-hook-form'
 import { StyleSheet } from 'react-native-unistyles'
-import { Button } from '@/components/atoms'
+import { Button, Text } from '@/components/atoms'
 import { Banner, FormField, Question } from '@/components/molecules'
 import { deviceCountry, deviceTimeZone } from '@/device/locale'
 import { useAppDispatch, useSecondsUntil, useStepBack, type CodeRequest } from '@/hooks'
 import { failureOf, openSession, useSignInMutation } from '@/store'
-import { FONTS } from '@/theme'
+import { FONTS, SPACE } from '@/theme'
 import { FormScreen } from '../FormScreen'
 
 const CodeForm = SignInRequest.pick({ code: true })
 
 const ResendButton = ({ request }: { request: CodeRequest }) => {
 	const wait = useSecondsUntil(request.resendAt)
+	if (wait > 0) {
+		return (
+			<Text colour='muted' centred style={styles.wait}>
+				You can ask for a new code in {wait} s
+			</Text>
+		)
+	}
 	return (
 		<Button
-			look='link'
-			label={wait > 0 ? `Send a new code in ${wait} s` : 'Send a new code'}
-			disabled={wait > 0}
+			look='surface'
+			label='Send a new code'
 			busy={request.isSending}
 			onPress={() => void request.send(request.email)}
 		/>
@@ -91,5 +97,6 @@ export const CodeStep = ({ request }: { request: CodeRequest }) => {
 }
 
 const styles = StyleSheet.create({
+	wait: { padding: SPACE.inset },
 	code: { fontFamily: FONTS.semiBold, fontSize: 28, letterSpacing: 8, textAlign: 'center' }
 })

@@ -10,7 +10,8 @@ export const Summary = ({ text }: { text: string }) => {
 	const { fontScale } = useWindowDimensions()
 	const [open, setOpen] = useState(false)
 	const [fullHeight, setFullHeight] = useState(0)
-	const folds = Math.round(fullHeight / (TYPE.prose.lineHeight * fontScale)) > FOLDED_LINES
+	// Folding away a line or two would save less than its button takes.
+	const folds = Math.round(fullHeight / (TYPE.prose.lineHeight * fontScale)) > FOLDED_LINES + 2
 
 	return (
 		<View style={styles.summary}>
