@@ -1,28 +1,31 @@
 import { memo } from 'react'
-import { Text, View } from 'react-native'
-import { choosePalette, type CoverWork } from './design'
+import { View } from 'react-native'
+import { Path } from 'react-native-svg'
+import { choosePalette, COVER_CENTRE } from './design'
 import { Drawing } from './Drawing'
+import { Lettering } from './lettering/Lettering'
+import { TRIM } from './trim'
+import type { CoverWork } from './work'
 
-const FACES = { film: 'BebasNeue-Regular', series: 'Inter-Bold', book: 'Fraunces-SemiBold' }
+interface Props {
+	work: CoverWork
+	width: number
+}
 
 /** A 2:3 cover. It is decoration: whatever shows it also names the work. */
-export const Cover = memo(({ work, width }: { work: CoverWork; width: number }) => (
-	<View aria-hidden style={{ width, height: width * 1.5 }}>
-		<Drawing work={work} width={width} height={width * 1.5} scale={width / 100} centre={0.65} />
-		<Text
-			allowFontScaling={false}
-			numberOfLines={3}
-			style={{
-				position: 'absolute',
-				top: width * 0.1,
-				left: width * 0.08,
-				right: width * 0.08,
-				textAlign: 'center',
-				color: choosePalette(work).ink,
-				fontFamily: FACES[work.medium],
-				fontSize: width * 0.13
-			}}>
-			{work.title}
-		</Text>
-	</View>
-))
+export const Cover = memo(({ work, width }: Props) => {
+	const palette = choosePalette(work)
+	const size = { width, height: width * 1.5 }
+	const scale = width / 100
+
+	return (
+		<View aria-hidden style={size}>
+			<Drawing work={work} {...size} scale={scale} centre={COVER_CENTRE}>
+				{TRIM[work.medium](palette, work).map((layer, index) => (
+					<Path key={index} {...layer} />
+				))}
+			</Drawing>
+			<Lettering work={work} colour={palette.ink} scale={scale} />
+		</View>
+	)
+})

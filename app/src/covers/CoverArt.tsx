@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import type { CoverWork } from './design'
+import type { CoverWork } from './work'
 import { Drawing } from './Drawing'
 
 interface Props {

@@ -1,6 +1,7 @@
-import { useId } from 'react'
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
-import { choosePalette, drawWork, type CoverWork } from './design'
+import { useId, type ReactNode } from 'react'
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
+import { drawWork, SKY } from './design'
+import type { CoverWork } from './work'
 
 interface Props {
 	work: CoverWork
@@ -10,27 +11,23 @@ interface Props {
 	scale: number
 	/** How far down the subject stands, from 0 to 1. */
 	centre: number
+	children?: ReactNode
 }
 
-/** The sky stays nearly flat behind the title and brightens towards the horizon. */
-export const SKY = { from: -66, to: 22 }
-
-export const Drawing = ({ work, width, height, scale, centre }: Props) => {
+export const Drawing = ({ work, width, height, scale, centre, children }: Props) => {
 	// A browser resolves an id across the page, and paints nothing if it finds it on a hidden screen.
 	const gradientId = `sky${useId().replace(/\W/g, '')}`
-	const { sky, haze } = choosePalette(work)
 	const view = {
 		x: -width / scale / 2,
 		y: (-height / scale) * centre,
 		width: width / scale,
 		height: height / scale
 	}
-	const frame = {
+	const { palette, isMirrored, layers } = drawWork(work, {
 		left: view.x - 1,
 		right: 1 - view.x,
-		top: view.y - 1,
 		bottom: view.y + view.height + 1
-	}
+	})
 
 	return (
 		<Svg
@@ -46,14 +43,17 @@ export const Drawing = ({ work, width, height, scale, centre }: Props) => {
 					x2={0}
 					y1={SKY.from}
 					y2={SKY.to}>
-					<Stop offset={0} stopColor={sky} />
-					<Stop offset={1} stopColor={haze} />
+					<Stop offset={0} stopColor={palette.sky} />
+					<Stop offset={1} stopColor={palette.haze} />
 				</LinearGradient>
 			</Defs>
 			<Rect {...view} fill={`url(#${gradientId})`} />
-			{drawWork(work, frame).map((layer, index) => (
-				<Path key={index} {...layer} />
-			))}
+			<G transform={`scale(${isMirrored ? -1 : 1} 1)`}>
+				{layers.map((layer, index) => (
+					<Path key={index} {...layer} />
+				))}
+			</G>
+			{children}
 		</Svg>
 	)
 }

@@ -1,25 +1,16 @@
-import type { Work } from '@tercet/contract'
-import { createDice } from './dice'
-import { dunes, forest, mountains, sea, skyline } from './motifs/land'
+import { chooseMotif } from './cues/chooseMotif'
+import { MOTIFS, type MotifName } from './motifs'
 import { PALETTES, PALETTES_BY_TONE, USUAL_TONE } from './palettes'
 import type { Frame } from './scene'
+import { diceFor, type CoverWork } from './work'
 
-export type CoverWork = Pick<
-	Work,
-	| 'medium'
-	| 'title'
-	| 'year'
-	| 'seasons'
-	| 'creators'
-	| 'genres'
-	| 'subcategories'
-	| 'tones'
-	| 'keywords'
->
+/** The sky stays nearly flat behind the title, and brightens between these heights. */
+export const SKY = { from: -62, to: 22 }
 
-/** Seeded by what the work is rather than by its id, so every server draws it alike. */
-const diceFor = (work: CoverWork, purpose: string) =>
-	createDice([purpose, work.medium, work.title, work.year].join())
+/** A cover is 100 units by 150, with its subject this far down. */
+export const COVER_CENTRE = 0.65
+
+const READ_LEFT_TO_RIGHT: MotifName[] = ['fortune', 'globe', 'piano', 'pulse', 'record', 'supper']
 
 export const choosePalette = (work: CoverWork) => {
 	const dice = diceFor(work, 'palette')
@@ -30,9 +21,11 @@ export const choosePalette = (work: CoverWork) => {
 
 export const drawWork = (work: CoverWork, frame: Frame) => {
 	const dice = diceFor(work, 'drawing')
-	return dice.pick([dunes, forest, mountains, sea, skyline])({
-		...frame,
-		...choosePalette(work),
-		dice
-	})
+	const palette = choosePalette(work)
+	const motif = chooseMotif(work)
+	return {
+		palette,
+		isMirrored: dice.chance(0.5) && !READ_LEFT_TO_RIGHT.includes(motif),
+		layers: MOTIFS[motif]({ ...frame, ...palette, dice }).filter(layer => layer.d)
+	}
 }

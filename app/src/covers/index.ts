@@ -1,3 +1,3 @@
 export { Cover } from './Cover'
 export { CoverArt } from './CoverArt'
-export type { CoverWork } from './design'
+export type { CoverWork } from './work'

@@ -18,7 +18,6 @@ export interface Layer {
 export interface Frame {
 	left: number
 	right: number
-	top: number
 	bottom: number
 }
 

@@ -145,3 +145,11 @@ export const figure = (x: number, base: number, height: number) => {
 
 export const cloud = (x: number, y: number, size: number) =>
 	path`M${x - size * 2} ${y}a${size * 0.6} ${size * 0.6} 0 0 1 ${size} ${-size * 0.55}a${size} ${size} 0 0 1 ${size * 1.9} ${-size * 0.1}a${size * 0.7} ${size * 0.7} 0 0 1 ${size * 1.1} ${size * 0.65}Z`
+
+export const rain = ({ dice, left, right, paper }: Scene) =>
+	stroke(
+		paper,
+		0.4,
+		across(left, right, 2.5, x => path`M${x} ${dice.between(-38, 40)}l-2 8`),
+		0.45
+	)

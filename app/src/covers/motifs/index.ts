@@ -1,0 +1,27 @@
+import * as buildings from './buildings'
+import * as home from './home'
+import * as ideas from './ideas'
+import * as intrigue from './intrigue'
+import * as land from './land'
+import * as legend from './legend'
+import * as pastimes from './pastimes'
+import * as patterns from './patterns'
+import * as sky from './sky'
+import * as town from './town'
+import * as water from './water'
+
+export const MOTIFS = {
+	...buildings,
+	...home,
+	...ideas,
+	...intrigue,
+	...land,
+	...legend,
+	...pastimes,
+	...patterns,
+	...sky,
+	...town,
+	...water
+}
+
+export type MotifName = keyof typeof MOTIFS

@@ -1,0 +1,232 @@
+import { alcove, medallion } from '../backings'
+import { arc, box, disc, line, oval, path, polar, repeat, roundBox, star, times } from '../paths'
+import { fill, place, squareEnded, stroke, type Motif, type Scene } from '../scene'
+import { figure, ground, halo, rays, towers } from '../scenery'
+
+const brokenRings = ({ dice }: Scene, count: number, gap: number) =>
+	repeat(count, ring => {
+		const [start, pieces] = [dice.between(0, 360), 2 + Math.floor(ring / 2)]
+		const opening = 52 / (ring + 1)
+		return repeat(pieces, piece =>
+			arc(
+				(ring + 1) * gap,
+				start + (piece * 360) / pieces,
+				start + ((piece + 1) * 360) / pieces - opening
+			)
+		)
+	})
+
+export const maze: Motif = scene =>
+	place(
+		{ y: 5 },
+		fill(scene.deep, disc(0, 0, 43)),
+		squareEnded(stroke(scene.dice.pick([scene.glow, scene.haze]), 2.3, brokenRings(scene, 7, 5.5))),
+		fill(scene.accent, disc(0, 0, 3))
+	)
+
+export const spiral: Motif = scene => {
+	const twist = scene.dice.between(70, 130)
+	const edge = (from: number) =>
+		times(12, step => polar(step * 4, from + Math.sqrt(step / 11) * twist * 1.6))
+	return place(
+		{ y: 5 },
+		fill(scene.glow, disc(0, 0, 43)),
+		fill(
+			scene.accent,
+			repeat(8, arm => line(...edge(arm * 45), ...edge(arm * 45 + 22).reverse()))
+		),
+		stroke(scene.deep, 3, disc(0, 0, 43.5)),
+		fill(scene.glow, disc(0, 0, 13)),
+		fill(scene.deep, figure(0, 10, 20))
+	)
+}
+
+export const eye: Motif = scene => {
+	const x = scene.dice.between(-6, 6)
+	return [
+		rays(scene),
+		stroke(
+			scene.deep,
+			1.8,
+			repeat(9, lash => line(polar(40, lash * 12 - 48, 0, 22), polar(52, lash * 12 - 48, 0, 22)))
+		),
+		fill(scene.deep, 'M-46 0Q0-47 46 0Q0 45-46 0Z'),
+		fill(scene.paper, 'M-40 0Q0-38 40 0Q0 38-40 0Z'),
+		fill(scene.accent, disc(x, 0, 17)),
+		stroke(
+			scene.deep,
+			0.5,
+			repeat(24, fibre => line(polar(10, fibre * 15, x), polar(15, fibre * 15, x))),
+			0.4
+		),
+		fill(scene.deep, disc(x, 0, 8) + ground(scene, 46) + figure(0, 46.5, 16)),
+		fill(scene.paper, disc(x + 5, -5, 2.8))
+	]
+}
+
+export const keyhole: Motif = scene => [
+	...halo(scene, 0, 2, 36),
+	fill(
+		scene.deep,
+		scene.dice.pick([roundBox(-29, -37, 58, 82, 29), roundBox(-28, -36, 56, 80, 6), disc(0, 4, 41)])
+	),
+	fill(scene.glow, disc(0, -10, 14) + 'M-6 0H6L14 33H-14Z'),
+	fill(scene.accent, figure(0, 33, 24))
+]
+
+export const key: Motif = scene => [
+	...medallion(scene),
+	...place(
+		{ y: 4, turn: scene.dice.between(-50, 50) },
+		stroke(scene.glow, 3, disc(0, -25, 6) + disc(-7.5, -15, 6) + disc(7.5, -15, 6)),
+		fill(scene.glow, 'M-2-12H2V17H13v4H9v4h4v4H2v4H-2Z'),
+		fill(scene.accent, roundBox(-5, -6, 10, 4, 2))
+	)
+]
+
+export const lens: Motif = scene => [
+	fill(
+		scene.near,
+		repeat(
+			9,
+			step =>
+				oval(step * 13 - 56, 46 - step * 3 + (step % 2) * 6, 4, 2) +
+				disc(step * 13 - 62.5, 46.5 - step * 3 + (step % 2) * 6, 1.7)
+		),
+		0.55
+	),
+	...halo(scene, -6, -6, 32),
+	...place(
+		{ x: -6, y: -6, turn: scene.dice.between(-50, -25) },
+		fill(scene.deep, disc(0, 0, 28) + box(-2, 26, 4, 10) + roundBox(-4.5, 33, 9, 28, 4)),
+		fill(scene.paper, disc(0, 0, 24)),
+		stroke(scene.accent, 1.4, brokenRings(scene, 6, 3.2))
+	)
+]
+
+export const sights: Motif = scene => [
+	fill(scene.mid, towers(scene, 44, 52).walls),
+	fill(scene.deep, towers(scene, 56, 26, 15).walls),
+	...place(
+		{ x: scene.dice.between(-8, 8), y: -2 },
+		fill(scene.deep, disc(0, 0, 33)),
+		fill(scene.glow, disc(0, 0, 29)),
+		fill(scene.deep, figure(scene.dice.between(-9, 9), 20, 34)),
+		stroke(scene.accent, 1, disc(0, 0, 19) + 'M-37 0H-5M5 0H37M0-37V-5M0 5V37')
+	)
+]
+
+export const gem: Motif = scene => [
+	...medallion(scene),
+	stroke(
+		scene.accent,
+		0.6,
+		repeat(4, () =>
+			line([scene.left, scene.dice.between(-30, 50)], [scene.right, scene.dice.between(-30, 50)])
+		)
+	),
+	fill(scene.paper, 'M-16-17H16L28-3 0 31-28-3Z' + star(22, -20, 8, 4, 0.2)),
+	fill(scene.haze, 'M-16-17L-10-3H-28ZM0-17L10-3H-10ZM16-17L28-3H10Z', 0.6),
+	fill(scene.accent, 'M10-3H28L0 31ZM-28-3H-10L0 31Z', 0.75)
+]
+
+export const knife: Motif = scene => [
+	...medallion(scene),
+	...place(
+		{ y: 2, turn: scene.dice.between(12, 40) },
+		fill(scene.paper, 'M-5-10H9Q10 20-5 38Z'),
+		fill(scene.accent, 'M-5 16Q2 20 7 12Q4 28-5 38Z' + roundBox(-5.5, -36, 8.5, 25, 3)),
+		fill(scene.deep, box(-7, -12, 17, 3) + disc(-1.2, -29, 1) + disc(-1.2, -19, 1))
+	)
+]
+
+export const skull: Motif = scene => [
+	...medallion(scene),
+	...place(
+		{ y: 3, turn: scene.dice.between(-10, 10) },
+		fill(scene.paper, disc(0, -5, 22) + roundBox(-13, 8, 26, 18, 5)),
+		fill(
+			scene.deep,
+			oval(-9, -1, 6, 6.8) +
+				oval(9, -1, 6, 6.8) +
+				'M0 6l3.5 7h-7Z' +
+				repeat(3, tooth => box(tooth * 6 - 6.6, 19, 1.2, 7))
+		),
+		fill(scene.accent, disc(-9, 0, 1.8) + disc(9, 0, 1.8))
+	)
+]
+
+export const fedora: Motif = scene => [
+	fill(scene.mid, towers(scene, 46, 56).walls),
+	fill(scene.glow, disc(0, -2, scene.dice.between(30, 35))),
+	fill(
+		scene.deep,
+		'M-29-5Q-22-10-15-11L-12-26Q-6-29 0-26Q6-30 12-27L16-13Q24-14 30-12Q24-5 13-3Q13 8 8 14L17 10 20 21Q42 26 44 54H-44Q-42 26-20 21L-17 10-8 14Q-13 8-13-2Q-22-2-29-5Z' +
+			ground(scene, 50)
+	),
+	fill(scene.paper, 'M-8 17L0 21 8 17 0 46Z'),
+	fill(
+		scene.accent,
+		'M-15-11l1-5Q0-14 14.6-18L16-13Q0-8-15-11ZM0 21l3 3-1.5 3L3 36 0 46-3 36-1.5 27-3 24Z'
+	)
+]
+
+export const cards: Motif = scene => {
+	const face = roundBox(-16, -52, 32, 47, 3)
+	const spread = scene.dice.between(16, 24)
+	return [
+		...medallion(scene),
+		...place({ y: 33, turn: -spread }, fill(scene.deep, face)),
+		...place({ y: 32 }, fill(scene.accent, face)),
+		...place(
+			{ y: 33, turn: spread },
+			fill(scene.paper, face),
+			fill(
+				scene.deep,
+				'M0-41C14-30 11-20 1.5-25L4-17H-4L-1.5-25C-11-20-14-30 0-41Z' +
+					star(-11, -46, 2.6, 4, 0.6) +
+					star(11, -11, 2.6, 4, 0.6)
+			)
+		)
+	]
+}
+
+export const chess: Motif = scene => [
+	...alcove(scene),
+	fill(
+		scene.far,
+		repeat(
+			40,
+			square =>
+				path`M${(square % 20) * 20 - 200 + Math.floor(square / 20) * 10} ${33 + Math.floor(square / 20) * 10}h10v10h-10Z`
+		)
+	),
+	fill(
+		scene.paper,
+		scene.dice.pick([
+			'M-1.5-32h3v4h4v3h-4v4L10-18 6-5h4v3H5Q5 14 12 24H-12Q-5 14-5-2h-5V-5h4L-10-18-1.5-21v-4h-4v-3h4Z',
+			'M-12 24Q-12 10 0-2Q-6-3-13 3L-19-3Q-12-16-5-20L-4-27 2-21Q22-14 12 24Z'
+		]) + roundBox(-15, 25, 30, 7, 2)
+	),
+	fill(scene.accent, disc(25, 11, 4.5) + 'M22 14h6Q28 25 33 32H17Q22 25 22 14Z')
+]
+
+export const scales: Motif = scene => {
+	const tilt = scene.dice.between(2, 6)
+	const both = (draw: (x: number, y: number) => string) =>
+		draw(-20, -16 + tilt) + draw(20, -16 - tilt)
+	return [
+		...alcove(scene),
+		stroke(
+			scene.paper,
+			0.6,
+			both((x, y) => line([x - 9, y + 22], [x, y], [x + 9, y + 22]))
+		),
+		stroke(scene.glow, 2.4, line([-20, -16 + tilt], [20, -16 - tilt]) + 'M0-25V28'),
+		fill(scene.glow, disc(0, -16, 3.8) + 'M-14 32Q0 20 14 32Z'),
+		fill(
+			scene.accent,
+			both((x, y) => path`M${x - 11} ${y + 22}h22q-11 12 -22 0Z`)
+		)
+	]
+}
