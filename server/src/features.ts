@@ -11,6 +11,7 @@ import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
 import { createInteractions } from './taste/interactions.ts'
 import { createRecommender } from './taste/recommender.ts'
+import { createWizard } from './wizard/wizard.ts'
 
 export type Features = Awaited<ReturnType<typeof openFeatures>>
 
@@ -43,6 +44,7 @@ export const openFeatures = async (platform: Platform) => {
 		profiles: createProfiles(platform, catalogue),
 		recommender,
 		signIns,
+		wizard: createWizard(catalogue, recommender),
 		jobs,
 		close: () => catalogue.close()
 	}

@@ -7,6 +7,7 @@ import { createHttp } from './platform/http/createHttp.ts'
 import { createRoute } from './platform/http/route.ts'
 import type { Platform } from './platform/platform.ts'
 import { tasteRoutes } from './taste/routes.ts'
+import { wizardRoutes } from './wizard/routes.ts'
 
 export const createApi = async (platform: Platform, features: Features) => {
 	const http = await createHttp(platform)
@@ -17,6 +18,7 @@ export const createApi = async (platform: Platform, features: Features) => {
 	catalogueRoutes(route, features)
 	healthRoute(route, features, platform)
 	tasteRoutes(route, features)
+	wizardRoutes(route, features)
 
 	return http
 }

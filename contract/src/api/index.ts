@@ -3,12 +3,14 @@ import { availabilityEndpoints } from './availability.ts'
 import { bulletinEndpoints } from './bulletin.ts'
 import { healthEndpoints } from './health.ts'
 import { interactionEndpoints } from './interactions.ts'
+import { wizardEndpoints } from './wizard.ts'
 import { workEndpoints } from './works.ts'
 
 export * from './accounts.ts'
 export * from './availability.ts'
 export * from './bulletin.ts'
 export * from './interactions.ts'
+export * from './wizard.ts'
 export * from './works.ts'
 
 export const endpoints = {
@@ -17,6 +19,7 @@ export const endpoints = {
 	...bulletinEndpoints,
 	...healthEndpoints,
 	...interactionEndpoints,
+	...wizardEndpoints,
 	...workEndpoints
 }
 

@@ -29,6 +29,9 @@ export const Work = z
 	.meta({ id: 'Work' })
 export type Work = z.infer<typeof Work>
 
+export const Recommendation = z.object({ work: Work, reason: z.string() })
+export type Recommendation = z.infer<typeof Recommendation>
+
 const Works = z.object({ works: z.array(Work) })
 
 export const workEndpoints = {

@@ -2,6 +2,7 @@ import { film, works } from '../works.ts'
 import { accountReplies } from './accounts.ts'
 import { bulletinReplies } from './bulletin.ts'
 import type { Canned } from './canned.ts'
+import { wizardReplies } from './wizard.ts'
 
 export const replies: Canned = {
 	getHealth: { status: 'ok', version: 'stand-in', works: works.length },
@@ -11,5 +12,6 @@ export const replies: Canned = {
 	changeInteractions: { refused: [] },
 	listInteractions: { items: [], next: null },
 	...accountReplies,
-	...bulletinReplies
+	...bulletinReplies,
+	...wizardReplies
 }

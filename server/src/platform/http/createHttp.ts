@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
 import { LIMITS } from '@tercet/contract'
-import fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
 import {
 	jsonSchemaTransform,
 	jsonSchemaTransformObject,
@@ -43,9 +43,9 @@ const acceptEmptyJson = (http: FastifyInstance) => {
 
 export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 'log'>) => {
 	const http = fastify({
-		loggerInstance: log as FastifyBaseLogger,
+		loggerInstance: log,
 		// Fastify's own lines hold the whole address, share tokens included.
-		disableRequestLogging: true,
+		logController: new LogController({ disableRequestLogging: true }),
 		bodyLimit: LIMITS.bodyBytes,
 		requestTimeout: 2 * MINUTE,
 		trustProxy: settings.TERCET_TRUSTED_PROXIES ?? false,

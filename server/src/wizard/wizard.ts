@@ -1,0 +1,62 @@
+import { WIZARD_RESULTS, type WizardAnswers } from '@tercet/contract'
+import type { Account } from '../accounts/account.ts'
+import { serviceFilterState } from '../accounts/serviceFilter.ts'
+import type { Catalogue } from '../catalogue/catalogue.ts'
+import { findCandidates } from '../recommend/candidates.ts'
+import { rank } from '../recommend/rank.ts'
+import type { Recommender } from '../taste/recommender.ts'
+import { conditionsOf } from './conditions.ts'
+import { countMatches } from './counts.ts'
+import { findRelaxations } from './relaxations.ts'
+
+export const createWizard = (catalogue: Catalogue, recommender: Recommender) => {
+	const begin = async (
+		saved: Account,
+		{ medium, onlyMyServices, exceptWorkIds }: WizardAnswers
+	) => {
+		const account = { ...saved, onlyMyServices: onlyMyServices ?? saved.onlyMyServices }
+		const taste = await recommender.tasteFor(account)
+		return { account, taste, candidates: findCandidates(taste, medium, exceptWorkIds) }
+	}
+
+	return {
+		async count(saved: Account, answers: WizardAnswers) {
+			const { taste, candidates } = await begin(saved, answers)
+			return countMatches(taste.index, candidates, answers)
+		},
+
+		async run(saved: Account, request: WizardAnswers) {
+			const { medium, exceptWorkIds } = request
+			const { account, taste, candidates } = await begin(saved, request)
+			const { index, person } = taste
+			const { matches, fit } = conditionsOf(index, request)
+			const matching = candidates.filter(matches)
+			const best = rank(taste, medium, matching, {
+				limit: WIZARD_RESULTS,
+				fit,
+				onePerFranchise: true
+			})
+
+			const total = matching.length
+			const unfiltered = { ...taste, person: { ...person, serviceFilter: null } }
+			const relax = () =>
+				findRelaxations({
+					index,
+					request,
+					total,
+					candidates,
+					anywhere: person.serviceFilter
+						? findCandidates(unfiltered, medium, exceptWorkIds)
+						: undefined,
+					favouriteGenres: account.favouriteGenres[medium]
+				})
+
+			return {
+				results: await recommender.withReasons(account, taste, best),
+				total,
+				relaxations: total < WIZARD_RESULTS ? relax() : [],
+				serviceFilter: serviceFilterState(account, catalogue.snapshot().directory)
+			}
+		}
+	}
+}
