@@ -7,7 +7,7 @@ import {
 	type WizardAnswers,
 	type WizardCounts
 } from '@tercet/contract'
-import { addOverBits } from '../recommend/masks.ts'
+import { addOverBits, zeroByBit } from '../recommend/masks.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import { boundsOf, conditionsOf, isWithin } from './conditions.ts'
 
@@ -19,7 +19,7 @@ export const countMatches = (
 	const { medium } = answers
 	const { hasGenre, hasSubcategory, hasLength } = conditionsOf(index, answers)
 	const { starts, values } = index.subcategories
-	const byGenre = new Float64Array(GENRE_IDS.length)
+	const byGenre = zeroByBit()
 	const bySubcategory = SUBCATEGORY_IDS.map(id => ({ id, count: 0 }))
 	const lengths = LENGTH_PRESETS[medium].map(limits => ({
 		limits,

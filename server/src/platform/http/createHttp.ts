@@ -2,7 +2,7 @@ import helmet from '@fastify/helmet'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
 import { LIMITS } from '@tercet/contract'
-import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify'
+import fastify, { LogController, type FastifyInstance } from 'fastify'
 import {
 	jsonSchemaTransform,
 	jsonSchemaTransformObject,
@@ -42,7 +42,7 @@ const acceptEmptyJson = (http: FastifyInstance) => {
 }
 
 export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 'log'>) => {
-	const http = fastify({
+	const http: FastifyInstance = fastify({
 		loggerInstance: log,
 		// Fastify's own lines hold the whole address, share tokens included.
 		logController: new LogController({ disableRequestLogging: true }),
