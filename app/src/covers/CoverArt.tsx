@@ -1,6 +1,7 @@
 import { memo } from 'react'
-import type { CoverWork } from './work'
 import { Drawing } from './Drawing'
+import { STAGE } from './scene'
+import type { CoverWork } from './work'
 
 interface Props {
 	work: CoverWork
@@ -8,17 +9,20 @@ interface Props {
 	height: number
 }
 
+const SUBJECT_WITH_MARGIN = { width: 112, height: 98 }
+
 /** A cover's picture without its words, at any shape. A tall one leaves its foot free for text. */
 export const CoverArt = memo(({ work, width, height }: Props) => {
-	const scale = Math.min(width / 112, height / 98)
-	if (scale <= 0) return null
-	return (
-		<Drawing
-			work={work}
-			width={width}
-			height={height}
-			scale={scale}
-			centre={height > width ? 0.42 : 0.48}
-		/>
+	if (!width || !height) return null
+	const centre = width > height * 1.5 ? 0.48 : 0.42
+	const showingSubject = Math.min(
+		width / SUBJECT_WITH_MARGIN.width,
+		height / SUBJECT_WITH_MARGIN.height
 	)
+	const fillingFrame = Math.max(
+		width / (STAGE.right - STAGE.left),
+		(height * (1 - centre)) / STAGE.bottom
+	)
+	const scale = Math.max(showingSubject, fillingFrame)
+	return <Drawing work={work} width={width} height={height} scale={scale} centre={centre} />
 })

@@ -23,11 +23,7 @@ export const Drawing = ({ work, width, height, scale, centre, children }: Props)
 		width: width / scale,
 		height: height / scale
 	}
-	const { palette, isMirrored, layers } = drawWork(work, {
-		left: view.x - 1,
-		right: 1 - view.x,
-		bottom: view.y + view.height + 1
-	})
+	const { palette, isMirrored, layers } = drawWork(work)
 
 	return (
 		<Svg

@@ -1,8 +1,8 @@
 import { chooseMotif } from './cues/chooseMotif'
 import { MOTIFS, type MotifName } from './motifs'
-import { PALETTES, PALETTES_BY_TONE, USUAL_TONE } from './palettes'
-import type { Frame } from './scene'
-import { diceFor, type CoverWork } from './work'
+import { PALETTES, PALETTES_BY_TONE } from './palettes'
+import { STAGE } from './scene'
+import { diceFor, tonesOf, type CoverWork } from './work'
 
 /** The sky stays nearly flat behind the title, and brightens between these heights. */
 export const SKY = { from: -62, to: 22 }
@@ -14,18 +14,17 @@ const READ_LEFT_TO_RIGHT: MotifName[] = ['fortune', 'globe', 'piano', 'pulse', '
 
 export const choosePalette = (work: CoverWork) => {
 	const dice = diceFor(work, 'palette')
-	const tones = [...work.tones, ...work.genres.flatMap(genre => USUAL_TONE[genre] ?? [])]
-	const [first = 'reflective', second = first] = tones
+	const [first = 'reflective', second = first] = tonesOf(work)
 	return PALETTES[dice.pick(PALETTES_BY_TONE[dice.pick([first, first, second])])]
 }
 
-export const drawWork = (work: CoverWork, frame: Frame) => {
+export const drawWork = (work: CoverWork) => {
 	const dice = diceFor(work, 'drawing')
 	const palette = choosePalette(work)
 	const motif = chooseMotif(work)
 	return {
 		palette,
 		isMirrored: dice.chance(0.5) && !READ_LEFT_TO_RIGHT.includes(motif),
-		layers: MOTIFS[motif]({ ...frame, ...palette, dice }).filter(layer => layer.d)
+		layers: MOTIFS[motif]({ ...STAGE, ...palette, dice }).filter(layer => layer.d)
 	}
 }

@@ -1,4 +1,4 @@
-import type { Genre, Tone } from '@tercet/contract'
+import type { Tone } from '@tercet/contract'
 import { mix } from './colour'
 import type { Some } from './dice'
 
@@ -105,29 +105,4 @@ export const PALETTES_BY_TONE: Record<Tone, Palettes> = {
 	warm: ['apricot', 'coral', 'sand', 'butter', 'meadow', 'morning'],
 	whimsical: ['violet', 'lagoon', 'lilac', 'candy', 'aurora', 'meadow'],
 	witty: ['parchment', 'mint', 'butter', 'blush', 'cobalt', 'glacier']
-}
-
-/** Imported works often come without tones. */
-export const USUAL_TONE: Partial<Record<Genre, Tone>> = {
-	action: 'exciting',
-	adventure: 'epic',
-	animation: 'whimsical',
-	biography: 'moving',
-	comedy: 'funny',
-	comics: 'exciting',
-	crime: 'gritty',
-	drama: 'moving',
-	family: 'warm',
-	fantasy: 'dreamlike',
-	history: 'epic',
-	horror: 'scary',
-	music: 'stylish',
-	mystery: 'atmospheric',
-	reality: 'light',
-	romance: 'romantic',
-	'science-fiction': 'atmospheric',
-	thriller: 'tense',
-	war: 'bleak',
-	western: 'nostalgic',
-	'young-adult': 'bittersweet'
 }

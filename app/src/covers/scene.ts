@@ -14,14 +14,13 @@ export interface Layer {
 	transform?: string
 }
 
-/** The edges of the picture. The subject stands within 40 units of the origin; scenery runs on. */
-export interface Frame {
-	left: number
-	right: number
-	bottom: number
-}
+/**
+ * A subject stands within about 40 units of the origin, and scenery runs out to these edges. Every
+ * size crops this one stage, so a work's cover, hero and backdrop are the same picture.
+ */
+export const STAGE = { left: -90, right: 90, bottom: 110 }
 
-export type Scene = Frame & Palette & { dice: Dice }
+export type Scene = typeof STAGE & Palette & { dice: Dice }
 
 export type Motif = (scene: Scene) => Layer[]
 

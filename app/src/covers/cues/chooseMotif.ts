@@ -1,9 +1,10 @@
 import type { MotifName } from '../motifs'
-import { diceFor, type CoverWork } from '../work'
+import { diceFor, tonesOf, type CoverWork } from '../work'
+import { clashes } from './clashes'
 import { BY_GENRE, BY_SUBCATEGORY } from './taxonomy'
 import { WORDS } from './words'
 
-const WEIGHTS = { title: 6, keyword: 4, subcategory: 3, genre: 1.2 }
+const WEIGHTS = { title: 3.3, keyword: 4.4, subcategory: 3, genre: 1.4 }
 const KEYWORDS_READ = 12
 
 const BY_WORD = new Map(
@@ -22,8 +23,9 @@ export const chooseMotif = (work: CoverWork): MotifName => {
 	const votes = new Map<MotifName, number>()
 	const vote = (weight: number, ballots: MotifName[][]) =>
 		ballots.forEach((motifs, rank) => {
-			for (const motif of motifs)
-				votes.set(motif, (votes.get(motif) ?? 0) + weight / (1 + rank * 0.3))
+			// Squared, so that one strong cue beats a motif that merely suits everything a little.
+			const count = (weight / (1 + rank * 0.3)) ** 2
+			for (const motif of motifs) votes.set(motif, (votes.get(motif) ?? 0) + count)
 		})
 
 	vote(WEIGHTS.title, [motifsNamedBy(wordsOf(work.title))])
@@ -42,9 +44,12 @@ export const chooseMotif = (work: CoverWork): MotifName => {
 	)
 
 	const dice = diceFor(work, 'motif')
+	const tones = tonesOf(work)
 	const [winner] = Array.from(votes, ([motif, count]) => ({
 		motif,
-		score: count * dice.between(0.55, 1)
-	})).sort((a, b) => b.score - a.score)
+		score: count * dice.between(0.35, 1)
+	}))
+		.filter(({ motif }) => !clashes(motif, tones))
+		.sort((a, b) => b.score - a.score)
 	return winner?.motif ?? dice.pick(['tiles', 'ribbons', 'birds', 'doorway', 'lake'])
 }

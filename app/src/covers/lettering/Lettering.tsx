@@ -1,6 +1,6 @@
 import { Text, type TextStyle } from 'react-native'
 import type { CoverWork } from '../work'
-import { INTER } from './faces'
+import { BEBAS, INTER } from './faces'
 import { CREDIT, creditOf, setTitle, TREATMENTS } from './treatments'
 
 interface Props {
@@ -18,8 +18,8 @@ const SLACK = 6
 const ONE_LINE = { allowFontScaling: false, numberOfLines: 1, ellipsizeMode: 'clip' } as const
 
 export const Lettering = ({ work, colour, scale }: Props) => {
-	const { face, align, left, top, width } = TREATMENTS[work.medium]
-	const { lines, size } = setTitle(work)
+	const { align, left, top, width } = TREATMENTS[work.medium]
+	const { face, lines, size } = setTitle(work)
 	const credit = CREDIT.size * scale >= SMALLEST_CREDIT_POINTS ? creditOf(work) : ''
 	const pitch = size * face.leading
 
@@ -34,7 +34,11 @@ export const Lettering = ({ work, colour, scale }: Props) => {
 		lineHeight: fontSize * LINE_BOX * scale,
 		textAlign: align
 	})
-	const creditMiddle = top + lines.length * pitch + CREDIT.gap + CREDIT.size / 2
+	const creditMiddle =
+		top +
+		lines.length * pitch +
+		(face === BEBAS ? CREDIT.gap : CREDIT.gapUnderDescenders) +
+		CREDIT.size / 2
 
 	return (
 		<>

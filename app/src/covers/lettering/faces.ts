@@ -39,7 +39,7 @@ export const INTER = face('Inter-Bold', 1.12, {
 	80: 'GNOQ',
 	90: 'w',
 	95: 'Mm',
-	105: '%W…'
+	105: '%W…ЖМФШЩЫЮжшщю'
 })
 
 export const FRAUNCES = face('Fraunces-SemiBold', 1.14, {

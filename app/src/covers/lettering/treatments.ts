@@ -10,9 +10,9 @@ export const TREATMENTS = {
 		left: 7,
 		top: 10,
 		width: 86,
-		height: 38,
+		height: 37,
 		largest: 27,
-		smallest: 9
+		smallest: 8
 	},
 	series: {
 		face: INTER,
@@ -36,10 +36,15 @@ export const TREATMENTS = {
 	}
 } as const
 
-export const CREDIT = { size: 4.6, tracking: 0.5, gap: 2 }
+export const CREDIT = { size: 4.6, tracking: 0.5, gap: 1.5, gapUnderDescenders: 3.2 }
 
-export const setTitle = ({ medium, title }: Pick<CoverWork, 'medium' | 'title'>) =>
-	fit(medium === 'film' ? title.toUpperCase() : title, TREATMENTS[medium].face, TREATMENTS[medium])
+// Of the three faces only Inter has Greek and Cyrillic, and it sits best beside a system font.
+const BEYOND_LATIN = /[\u0370-\u1cff\u2e80-\ud7ff]/
+
+export const setTitle = ({ medium, title }: Pick<CoverWork, 'medium' | 'title'>) => {
+	const face = BEYOND_LATIN.test(title) ? INTER : TREATMENTS[medium].face
+	return { face, ...fit(face === BEBAS ? title.toUpperCase() : title, face, TREATMENTS[medium]) }
+}
 
 /** The small line under the title. A name too long for it is left out rather than cut. */
 export const creditOf = ({ medium, seasons, creators }: CoverWork) => {

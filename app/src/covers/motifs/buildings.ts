@@ -1,7 +1,19 @@
 import { mix } from '../colour'
 import { across, archway, box, disc, path, repeat, spike, times } from '../paths'
 import { fill, place, squareEnded, stroke, type Motif } from '../scene'
-import { figure, flock, ground, hills, knoll, pines, ridge, skyLife, sun, towers } from '../scenery'
+import {
+	figure,
+	flock,
+	ground,
+	hills,
+	knoll,
+	lowSun,
+	pines,
+	ridge,
+	skyLife,
+	sun,
+	towers
+} from '../scenery'
 
 const BARE_TREE = 'M0 0Q2-14-1-30M1-12Q-6-16-10-25M1-18Q7-21 10-30M-6-18l-7-1M6-23l7 1M-1-26l4-9'
 
@@ -70,9 +82,9 @@ export const columns: Motif = scene => {
 	const count = scene.dice.pick([4, 6])
 	return [
 		skyLife(scene),
-		fill(scene.accent, disc(0, -6, 31)),
+		fill(scene.accent, disc(20, -19, 18)),
 		fill(scene.mid, hills(scene, 22, 6)),
-		fill(scene.near, box(-28, -4, 56, 36)),
+		fill(scene.near, box(-30, -8, 60, 46) + spike(0, -7, 78, 19)),
 		fill(
 			scene.paper,
 			spike(0, -8, 70, 16) +
@@ -144,13 +156,11 @@ export const stairs: Motif = scene => {
 	const flight = (x: number, y: number, run: number) =>
 		path`M${x} ${y}` + repeat(22, () => path`h${run}v6`) + path`H${x}Z`
 	return [
-		...sun(scene, 16, -18, 17),
-		fill(scene.far, flight(-110, -62, 8)),
-		fill(scene.mid, flight(-110, -36, 8)),
-		fill(
-			scene.deep,
-			flight(22, -2, -8) + box(21, -2, scene.right, scene.bottom + 2) + figure(-6, 16.5, 17)
-		),
+		...lowSun(scene),
+		fill(scene.far, flight(-110, scene.dice.between(-78, -58), 8)),
+		fill(scene.mid, flight(-110, scene.dice.between(-48, -30), 8)),
+		fill(scene.deep, flight(22, -2, -8)),
+		fill(scene.deep, box(21, -2, scene.right, scene.bottom + 2) + figure(-6, 16.5, 17)),
 		fill(scene.accent, archway(30, -2, 12, 23))
 	]
 }

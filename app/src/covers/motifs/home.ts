@@ -237,3 +237,31 @@ export const party: Motif = scene => {
 		fill(scene.deep, knoll(scene, 0, 46) + figure(0, 47, 15))
 	]
 }
+
+export const perch: Motif = scene => {
+	const { dice } = scene
+	const bird = (x: number, y: number) => {
+		const side = dice.pick([1, -1])
+		return (
+			oval(x, y - 5, 4, 5.6) +
+			disc(x + side, y - 11.5, 2.9) +
+			leaf(x + side * 2, y - 11.5, 4.6, side * 90) +
+			leaf(x - side, y - 4, 12, 180 + side * 16, 16)
+		)
+	}
+	const [high, low] = [dice.between(-8, -2), dice.between(18, 24)]
+	return [
+		...sun(scene, dice.between(-10, 10), 0, 28),
+		fill(scene.mid, towers(scene, 54, 24, 11).walls),
+		stroke(
+			scene.deep,
+			0.6,
+			path`M${scene.left} ${high}H${scene.right}M${scene.left} ${low}H${scene.right}`
+		),
+		fill(
+			scene.deep,
+			repeat(dice.whole(2, 4), index => bird(index * 12 - 24, high)) + bird(-10, low)
+		),
+		fill(scene.accent, bird(dice.between(2, 20), low))
+	]
+}

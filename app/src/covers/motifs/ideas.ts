@@ -27,7 +27,10 @@ export const profile: Motif = scene => {
 			scene.glow,
 			disc(-2, -11, 6) + repeat(12, ray => leaf(...polar(8, ray * 30, -2, -11), 9, ray * 30, 20))
 		),
-		fill(scene.glow, 'M0-25A14 14 0 1 0 9-2A13 13 0 0 1 0-25Z' + star(8, -16, 4, 4, 0.3))
+		fill(
+			scene.glow,
+			'M0-25A14 14 0 1 0 9-2A13 13 0 0 1 0-25Z' + star(8, -16, 3, 4, 0.3) + star(14, -8, 2, 4, 0.3)
+		)
 	])
 	return [
 		...halo(scene, 0, -2, 36),
@@ -122,8 +125,8 @@ export const flask: Motif = scene => [
 
 export const pulse: Motif = scene => [
 	...medallion(scene),
-	fill(scene.accent, roundBox(-9, -22, 18, 52, 3) + roundBox(-26, -5, 52, 18, 3)),
-	stroke(scene.paper, 1.8, path`M${scene.left} 4H-16l4 -6l5 12l7 -28l7 40l5 -18H${scene.right}`)
+	fill(scene.paper, roundBox(-9, -22, 18, 52, 3) + roundBox(-26, -5, 52, 18, 3)),
+	stroke(scene.accent, 2, path`M${scene.left} 4H-16l4 -6l5 12l7 -28l7 40l5 -18H${scene.right}`)
 ]
 
 export const fortune: Motif = scene => {

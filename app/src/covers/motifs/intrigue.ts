@@ -99,8 +99,19 @@ export const lens: Motif = scene => [
 	...place(
 		{ x: -6, y: -6, turn: scene.dice.between(-50, -25) },
 		fill(scene.deep, disc(0, 0, 28) + box(-2, 26, 4, 10) + roundBox(-4.5, 33, 9, 28, 4)),
-		fill(scene.paper, disc(0, 0, 24)),
-		stroke(scene.accent, 1.4, brokenRings(scene, 6, 3.2))
+		fill(scene.paper, disc(0, 0, 24))
+	),
+	...place(
+		{ x: -6, y: -6 },
+		scene.dice.pick([
+			stroke(scene.accent, 1.4, brokenRings(scene, 6, 3.2)),
+			fill(scene.accent, figure(0, 17, 34) + oval(0, 17, 11, 1.5)),
+			fill(
+				scene.accent,
+				oval(-7, -1, 5, 9) + disc(-6, 13.5, 4) + oval(7, -9, 5, 9) + disc(6, 5.5, 4)
+			),
+			stroke(scene.accent, 2.6, 'M-18 0Q0-18 18 0Q0 18-18 0Z' + disc(0, 0, 5) + disc(0, 0, 3))
+		])
 	)
 ]
 

@@ -1,6 +1,6 @@
-import { across, archway, box, disc, leaf, path, repeat, roundBox, star, times } from '../paths'
-import { fill, place, squareEnded, stroke, type Motif } from '../scene'
-import { ground, hills, rays, sparkles } from '../scenery'
+import { across, archway, disc, leaf, path, repeat, roundBox, star } from '../paths'
+import { fill, place, stroke, type Motif } from '../scene'
+import { hills, rays, sparkles } from '../scenery'
 
 export const tiles: Motif = scene => {
 	const { dice } = scene
@@ -24,7 +24,7 @@ export const tiles: Motif = scene => {
 		fill(scene.accent, inks.accent),
 		fill(scene.paper, inks.paper),
 		fill(scene.deep, inks.deep),
-		fill(scene.mid, inks.mid)
+		fill(scene.isNight ? scene.glow : scene.mid, inks.mid)
 	]
 }
 
@@ -64,24 +64,26 @@ export const burst: Motif = scene => {
 			{ y: 5, turn: scene.dice.between(-12, 12) },
 			fill(scene.deep, star(2, 3, 45, points, 0.64)),
 			fill(scene.accent, star(0, 0, 42, points, 0.64)),
-			fill(scene.paper, 'M-2-23H12L4-5H14L-9 25-3 3H-13Z')
+			fill(
+				scene.paper,
+				scene.dice.pick([
+					'M-2-23H12L4-5H14L-9 25-3 3H-13Z',
+					'M-7-22H7L3.5 8h-7Z' + disc(0, 17, 5),
+					star(0, 1, 22)
+				])
+			)
 		)
 	]
 }
 
 export const ribbons: Motif = scene => {
-	const sway = scene.dice.between(20, 42)
-	const colours = [scene.paper, scene.accent, scene.mid, scene.near, scene.deep]
+	const [start, sway] = [scene.dice.between(-200, -100), scene.dice.between(20, 42)]
 	return [
-		fill(scene.glow, disc(scene.dice.between(8, 24), -17, 16)),
-		fill(scene.deep, ground(scene, 52)),
-		...times(5, band =>
-			squareEnded(
-				stroke(
-					colours[band] ?? scene.deep,
-					11 + band * 3,
-					path`M-210 ${band * 11 + 2}q35 ${-sway} 70 0t70 0t70 0t70 0t70 0t70 0`
-				)
+		fill(scene.glow, disc(scene.dice.between(8, 24), -19, 16)),
+		...[scene.paper, scene.accent, scene.mid, scene.near, scene.deep].map((colour, band) =>
+			fill(
+				colour,
+				path`M${start} ${band * 11 - 2}q35 ${band * 3 - sway} 70 0t70 0t70 0t70 0t70 0V${scene.bottom}H${start}Z`
 			)
 		)
 	]

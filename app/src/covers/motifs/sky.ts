@@ -121,10 +121,11 @@ export const crescent: Motif = scene => [
 	fill(scene.mid, disc(0, -2, 35), scene.isNight ? 0.4 : 1),
 	...place(
 		{ y: -2, turn: scene.dice.between(-35, -5) },
-		fill(scene.glow, 'M8-26A27 27 0 1 0 8 26A29 29 0 0 1 8-26Z' + star(12, 0, 7))
+		fill(scene.glow, 'M8-26A27 27 0 1 0 8 26A29 29 0 0 1 8-26Z')
 	),
 	sparkles(scene),
-	fill(scene.far, cloudBank(scene, 38)),
+	fill(scene.paper, cloud(scene.dice.between(8, 20), scene.dice.between(6, 18), 8)),
+	fill(scene.far, scene.dice.chance(0.5) ? cloudBank(scene, 38) : towers(scene, 48, 26, 10).walls),
 	fill(scene.near, cloudBank(scene, 52))
 ]
 
@@ -143,7 +144,7 @@ export const squadron: Motif = scene => {
 	const turn = scene.dice.between(15, 50)
 	return [
 		...halo(scene, 0, -6, 28),
-		fill(scene.glow, 'M-30 50L4-40H26ZM32 50L-34-40H-16Z', 0.22),
+		fill(scene.glow, 'M-30 50L110-70V-30ZM32 50L-110-66V-28Z', 0.22),
 		fill(scene.glow, disc(0, -8, 23)),
 		...place({ x: 2, y: -10, turn, scale: 1.25 }, fill(scene.deep, AEROPLANE)),
 		...place({ x: -31, y: 3, turn, scale: 0.6 }, fill(scene.deep, AEROPLANE)),

@@ -197,8 +197,8 @@ export const crowd: Motif = scene => {
 		rays(scene, 0, -4),
 		...sun(scene, 0, -8, 24),
 		fill(scene.far, row(2, 10)),
-		fill(scene.mid, row(12, 14)),
-		fill(scene.accent, person(0, -8, 24)),
+		fill(scene.accent, person(0, -16, 22)),
+		fill(scene.mid, row(13, 14)),
 		fill(scene.near, row(25, 19)),
 		fill(scene.deep, row(40, 27))
 	]

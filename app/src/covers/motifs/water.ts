@@ -184,3 +184,24 @@ export const lake: Motif = scene => [
 			)
 	)
 ]
+
+export const fin: Motif = scene => [
+	skyLife(scene),
+	...sun(scene, scene.dice.between(-12, 12), -6, 24),
+	fill(scene.far, waves(scene, 8, 10)),
+	fill(scene.deep, 'M-22 28Q-14-4 14-14Q6 6 18 28Z'),
+	fill(scene.mid, waves(scene, 21, 15)),
+	fill(scene.near, waves(scene, 32, 20)),
+	fill(scene.deep, waves(scene, 43, 27))
+]
+
+export const openSea: Motif = scene => [
+	skyLife(scene),
+	...sun(scene, scene.dice.between(-14, 14), -8, scene.dice.between(18, 25)),
+	fill(scene.far, waves(scene, 0, 8)),
+	fill(scene.paper, waves(scene, 8, 12)),
+	fill(scene.mid, waves(scene, 12, 12)),
+	fill(scene.accent, waves(scene, 23, 19)),
+	fill(scene.near, waves(scene, 28, 19)),
+	fill(scene.deep, waves(scene, 40, 28))
+]
