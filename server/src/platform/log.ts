@@ -1,7 +1,8 @@
-import { pino, type DestinationStream, type Logger } from 'pino'
+import type { FastifyBaseLogger } from 'fastify'
+import { pino, type DestinationStream } from 'pino'
 import type { Settings } from './settings.ts'
 
-export type Log = Logger
+export type Log = FastifyBaseLogger
 
 // Drivers hang row values and recipients on their errors, so only these fields are kept.
 const describeError = ({ name, code, stack }: NodeJS.ErrnoException) => ({ name, code, stack })

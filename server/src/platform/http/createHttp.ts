@@ -42,7 +42,7 @@ const acceptEmptyJson = (http: FastifyInstance) => {
 }
 
 export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 'log'>) => {
-	const http: FastifyInstance = fastify({
+	const http = fastify({
 		loggerInstance: log,
 		// Fastify's own lines hold the whole address, share tokens included.
 		logController: new LogController({ disableRequestLogging: true }),
