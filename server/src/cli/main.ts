@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs'
 import { Command } from 'commander'
 import { VERSION } from '../installation.ts'
 import { addBulletinCommand } from './bulletin.ts'
+import { addCatalogueCommands } from './catalogue.ts'
 import { addServeCommands } from './serve.ts'
 
 const describe = (error: unknown): string => {
@@ -15,6 +16,7 @@ const program = new Command('tercet')
 	.version(VERSION)
 
 addServeCommands(program)
+addCatalogueCommands(program)
 addBulletinCommand(program)
 
 try {

@@ -1,8 +1,12 @@
+import { basename } from 'node:path'
+import { recordOutcomes } from '../../availability/snapshotErrors.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { mergeStaleWorks } from '../merge/mergeStale.ts'
 import { importFile, type ImportRun } from './importFile.ts'
 import type { Layout } from './layout.ts'
+import { tercetLayout } from './layouts/tercet.ts'
+import { linkSequels } from './linkSequels.ts'
 import { readManifest, type SourceFile } from './manifest.ts'
 import { withDataFile } from './readFile.ts'
 import { createFileReport, describeError, type FileReport, type ImportReport } from './report.ts'
@@ -26,6 +30,15 @@ const blame = (report: FileReport) => (error: unknown) => {
 	return undefined
 }
 
+interface QueuedFile {
+	source: SourceFile
+	report: FileReport
+	stage: number
+}
+
+const toOutcome = ({ source: { file, service, country = '' }, report: { error } }: QueuedFile) =>
+	service ? { serviceId: service, country, error: error && `${basename(file)}: ${error}` } : []
+
 /** Imports manifests and data files. A file that fails has an `error`, and the rest go on. */
 export const importCatalogue = async (
 	{ db, now }: Pick<Platform, 'db' | 'now'>,
@@ -33,7 +46,7 @@ export const importCatalogue = async (
 	{ only = () => true, onProgress, ...options }: ImportOptions = {}
 ): Promise<ImportReport> => {
 	const files: FileReport[] = []
-	const queue: { source: SourceFile; report: FileReport; stage: number }[] = []
+	const queue: QueuedFile[] = []
 	for (const path of paths) {
 		const manifestReport = createFileReport(path)
 		const listed = await readManifest(path).catch(blame(manifestReport))
@@ -42,14 +55,14 @@ export const importCatalogue = async (
 			continue
 		}
 		for (const source of (listed ?? [{ file: path }]).filter(only)) {
-			const report = createFileReport(source.file)
+			const report = createFileReport(source.file, source.service)
 			const layout = await withDataFile(source.file, table => table.layout).catch(blame(report))
 			report.layout = layout?.name ?? null
 			queue.push({ source, report, stage: STAGES.indexOf(layout?.stage ?? 'ids') })
 		}
 	}
 
-	const run: ImportRun = { db, now, shelfNames: new Map(), ...options }
+	const run: ImportRun = { db, now, shelfNames: new Map(), seen: new Set(), ...options }
 	queue.sort((a, b) => a.stage - b.stage)
 	for (const [index, { source, report }] of queue.entries()) {
 		const advance = (fraction: number) =>
@@ -61,5 +74,13 @@ export const importCatalogue = async (
 	const works = await mergeStaleWorks(db, fraction =>
 		onProgress?.(READING_SHARE + fraction * (1 - READING_SHARE), 'merging')
 	)
+	if (
+		files.some(({ layout, error }) => layout !== tercetLayout.name && !error) &&
+		works.added + works.changed > 0
+	) {
+		await linkSequels(db)
+		await mergeStaleWorks(db)
+	}
+	await recordOutcomes(run, queue.flatMap(toOutcome))
 	return { files, works }
 }

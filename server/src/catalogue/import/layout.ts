@@ -1,10 +1,11 @@
 import { z } from 'zod'
 import type { FileLayout, Row } from '../../platform/files/row.ts'
 import type { Statement } from '../merge/record.ts'
+import { describeError } from './report.ts'
 
 export interface ReadingContext {
 	/** Goodreads shelf names by id, which one file of an import leaves for another. */
-	shelfNames: Map<string, string>
+	shelfNames: Map<number, string>
 	/** Tells the operator of something left out of a row that was otherwise read. */
 	warn: (message: string) => void
 }
@@ -34,6 +35,8 @@ export const defineLayout = <Shape extends z.ZodRawShape>(layout: {
 	stage?: Layout['stage']
 	cells: Shape
 	knownBy: (keyof Shape & string)[]
+	/** Skips a row for any bad cell. Otherwise a bad cell that the row can do without is left out. */
+	isStrict?: boolean
 	createReader: (context: ReadingContext) => Reader<z.output<z.ZodObject<Shape>>>
 }): Layout => {
 	const Cells = z.object(layout.cells)
@@ -44,7 +47,17 @@ export const defineLayout = <Shape extends z.ZodRawShape>(layout: {
 		optionalColumns: Object.keys(layout.cells),
 		createReader: context => {
 			const { read, finish } = layout.createReader(context)
-			return { read: cells => read(Cells.parse(cells)), finish }
+			const parse = (cells: Row['cells']) => {
+				const { data, error } = Cells.safeParse(cells)
+				if (!error) return data
+				const bad = error.issues.map(({ path }) => path[0])
+				const good = Object.entries(cells).filter(([column]) => !bad.includes(column))
+				const rest = Cells.safeParse(Object.fromEntries(good))
+				if (layout.isStrict || rest.error) throw error
+				context.warn(describeError(error))
+				return rest.data
+			}
+			return { read: cells => read(parse(cells)), finish }
 		}
 	}
 }

@@ -1,8 +1,9 @@
 import { readFile, stat } from 'node:fs/promises'
 import { dirname, resolve } from 'node:path'
 import { Country, Day, OfferType, ServiceId, StorableText } from '@tercet/contract'
-import iconv from 'iconv-lite'
+import { decodeBuffer } from 'encoding-sniffer'
 import { z } from 'zod'
+import { UNICODE } from '../../platform/files/openTable.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { describeError } from './report.ts'
 
@@ -26,12 +27,17 @@ const SourceFile = z
 /** A data file, with what a manifest says about it. */
 export type SourceFile = z.infer<typeof SourceFile>
 
+/** A file that is a service's whole catalogue on its date. */
+export type ServiceFile = SourceFile & { service: string; asOf: string }
+
+export const isServiceFile = (source: SourceFile): source is ServiceFile => Boolean(source.service)
+
 const Manifest = z.object({ sources: z.array(SourceFile) })
 
 /** The files that a manifest lists, or nothing if the file at this path is not a manifest. */
 export const readManifest = async (path: string): Promise<SourceFile[] | undefined> => {
 	if (!/\.json$/i.test(path) || (await stat(path)).size > LARGEST_MANIFEST_BYTES) return undefined
-	const text = iconv.decode(await readFile(path), 'utf8')
+	const text = decodeBuffer(await readFile(path), UNICODE)
 	if (/^\s*\[|"externalId"\s*:/.test(text)) return undefined
 	try {
 		const { sources } = Manifest.parse(JSON.parse(text))

@@ -2,17 +2,18 @@ import { open } from 'node:fs/promises'
 import { pipeline } from 'node:stream'
 import { createGunzip } from 'node:zlib'
 import { ZodError } from 'zod'
-import { openTable } from '../../platform/files/openTable.ts'
+import { openTable, type OpenTable } from '../../platform/files/openTable.ts'
 import type { Table } from '../../platform/files/row.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import type { Layout, Reading, ReadingContext } from './layout.ts'
 import { LAYOUTS } from './layouts/index.ts'
-import { describeError, noteRow, type FileReport } from './report.ts'
+import { countRows, describeError, noteRow, type FileReport } from './report.ts'
 
 /** Opens a data file, gzipped or not, for as long as `use` runs. */
 export const withDataFile = async <Result>(
 	path: string,
-	use: (table: Table<Layout>, fractionRead: () => number) => Result | Promise<Result>
+	use: (table: OpenTable<Layout>) => Result | Promise<Result>,
+	onProgress?: (fraction: number) => void
 ) => {
 	const handle = await open(path)
 	const file = handle.createReadStream()
@@ -24,7 +25,9 @@ export const withDataFile = async <Result>(
 		const bytes = /\.gz$/i.test(path)
 			? pipeline(file, createGunzip({ chunkSize: 65_536 }), () => undefined)
 			: file
-		return await use(await openTable(bytes, LAYOUTS), () => file.bytesRead / stats.size)
+		const table = await openTable(bytes, LAYOUTS)
+		file.on('data', () => onProgress?.(file.bytesRead / stats.size))
+		return await use(table)
 	} finally {
 		file.destroy()
 	}
@@ -53,6 +56,9 @@ export async function* readStatements(
 			if (!(error instanceof ZodError)) throw error
 			noteRow(report.skipped, describeError(error), number)
 		}
+	}
+	if (report.rows > 0 && countRows(report.skipped) === report.rows) {
+		throw new Refusal(400, 'no_good_rows', 'None of its rows could be read.')
 	}
 	yield* finish?.() ?? []
 }

@@ -10,6 +10,8 @@ export type RowsByReason = Map<string, { count: number; rows: number[] }>
 export interface FileReport {
 	file: string
 	layout: string | null
+	/** The service whose whole catalogue the file is. */
+	serviceId: string | null
 	rows: number
 	/** Records that began a work, joined or updated one, or wait for one to be described. */
 	added: number
@@ -28,9 +30,10 @@ export interface ImportReport {
 	works: MergeCounts
 }
 
-export const createFileReport = (file: string): FileReport => ({
+export const createFileReport = (file: string, serviceId: string | null = null): FileReport => ({
 	file,
 	layout: null,
+	serviceId,
 	rows: 0,
 	added: 0,
 	merged: 0,

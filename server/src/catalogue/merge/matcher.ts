@@ -45,7 +45,7 @@ const combineAll = (works: Candidate[], identity: Identity) =>
 	[...works.map(work => work.identity), identity].reduce(combineIdentities)
 
 /** Gives records their works, in memory: by id first, then by title, year and people. */
-export const createMatcher = (known: Candidate[], aliasIds: Set<string>) => {
+export const createMatcher = (known: Candidate[], aliases: Map<string, string>) => {
 	const works = new Map<string, Candidate>()
 	const idsByKey = new Map<string, Set<string>>()
 	/** From each work that proved to be another, to that other. */
@@ -60,7 +60,7 @@ export const createMatcher = (known: Candidate[], aliasIds: Set<string>) => {
 	known.forEach(remember)
 
 	const currentId = (id: string): string => {
-		const next = absorbed.get(id)
+		const next = absorbed.get(id) ?? aliases.get(id)
 		return next ? currentId(next) : id
 	}
 
@@ -85,7 +85,8 @@ export const createMatcher = (known: Candidate[], aliasIds: Set<string>) => {
 	}
 
 	const matchByLikeness = ({ identity, statement }: Arrival, matches: Candidate[]) => {
-		if (identity.titles.length === 0) return undefined
+		const isCorrection = statement.origin === 'editor' && statement.supplement
+		if (identity.titles.length === 0 || isCorrection) return undefined
 		const whole = combineAll(matches, identity)
 		const others = (keys: string[]) => find(keys, identity).filter(work => !matches.includes(work))
 		const byTitle = clearBest(others(titleKeysOf(identity)), other => likenessByTitle(whole, other))
@@ -93,9 +94,10 @@ export const createMatcher = (known: Candidate[], aliasIds: Set<string>) => {
 		return clearBest(others(directorKeysOf(identity)), other => likenessByDirector(whole, other))
 	}
 
-	const isTaken = (id: string) => works.has(id) || absorbed.has(id) || aliasIds.has(id)
+	const isTaken = (id: string) => works.has(id) || absorbed.has(id) || aliases.has(id)
 
-	const freeId = (id: string): string => (isTaken(id) ? freeId(toWorkId(id)) : id)
+	const freeId = (id: string, key: string): string =>
+		isTaken(id) ? freeId(toWorkId(`${id} ${key}`), key) : id
 
 	const place = (arrival: Arrival) => {
 		const { matches, identity } = matchById(arrival)
@@ -103,7 +105,7 @@ export const createMatcher = (known: Candidate[], aliasIds: Set<string>) => {
 		if (alike) matches.push(alike)
 
 		const described = matches.find(match => match.identity.described)
-		const id = (described ?? matches[0])?.id ?? freeId(proposedId(arrival))
+		const id = (described ?? matches[0])?.id ?? freeId(proposedId(arrival), arrival.key)
 		for (const match of matches.filter(other => other.id !== id)) {
 			works.delete(match.id)
 			absorbed.set(match.id, id)

@@ -4,7 +4,7 @@ import type { StoredWork } from '../work.ts'
 import { isStated, mergeFacts } from './facts.ts'
 import type { Candidate } from './matcher.ts'
 import { mergeOffers, type SnapshotsByShelf } from './offers.ts'
-import { isCurated, ORIGINS, type DatedStatement, type Facts } from './record.ts'
+import { describesWork, isCurated, ORIGINS, type DatedStatement, type Facts } from './record.ts'
 
 const BEST_KNOWN_SCHEMES = ['imdb', 'goodreads', 'tmdb', 'isbn']
 
@@ -13,14 +13,15 @@ const byTrust = (a: DatedStatement, b: DatedStatement) =>
 	(a.asOf && b.asOf ? b.asOf.localeCompare(a.asOf) : 0) ||
 	b.turn - a.turn
 
-const isCorrection = ({ origin, supplement }: DatedStatement) => origin === 'editor' && supplement
+const isCorrection = ({ origin }: DatedStatement) => origin === 'editor'
 
 /** A correction stands until the value that it would hide comes from a source of a later date. */
 const correctFacts = (statements: DatedStatement[]) => {
 	const sources = statements.filter(statement => !isCorrection(statement))
-	const merged = mergeFacts(sources)
+	const corrections = statements.filter(isCorrection)
+	const merged = mergeFacts([...sources, ...corrections.filter(describesWork)])
 	const facts = { ...merged }
-	for (const correction of statements.filter(isCorrection).reverse()) {
+	for (const correction of corrections.toReversed()) {
 		const later = mergeFacts(sources.filter(({ asOf }) => (asOf ?? '') > (correction.asOf ?? '')))
 		for (const field of Object.keys(merged) as (keyof Facts)[]) {
 			const isOverruled = isStated(later[field]) && isDeepStrictEqual(later[field], merged[field])

@@ -14,7 +14,8 @@ export const ORIGINS = [
 	'google-books',
 	'wikipedia',
 	'octopus',
-	'listing'
+	'listing',
+	'derived'
 ] as const
 
 export type Origin = (typeof ORIGINS)[number]
@@ -57,9 +58,12 @@ export const isCurated = ({ origin }: Statement) =>
 
 export const describesWork = ({ title, supplement }: Statement) => Boolean(title) && !supplement
 
-/** A row is known by the id that its own source gave it, which layouts list last. */
+/** The id that the row's own source gave it: our format has it first, and the layouts list it last. */
+export const ownIdOf = (statement: Statement) =>
+	statement.externalIds.at(isCurated(statement) ? 0 : -1)
+
 export const recordKey = (statement: Statement) => {
-	const { medium, externalIds, title = '', year } = statement
-	const id = externalIds.at(isCurated(statement) ? 0 : -1)
-	return `${medium} ${id ?? `${title} ${year ?? ''}`}`
+	const { medium, title, year, creators } = statement
+	const author = medium === 'book' ? creators?.[0] : undefined
+	return `${medium} ${ownIdOf(statement) ?? [title, year, author].join(' ').trim()}`
 }

@@ -2,6 +2,7 @@ import { queryInBatches } from '../../platform/database/batches.ts'
 import { fromJson, toJson } from '../../platform/database/columns.ts'
 import type { Database } from '../../platform/database/connect.ts'
 import { unique } from '../../platform/lists.ts'
+import { moveInteractions } from '../../taste/moveInteractions.ts'
 import type { CatalogueTables } from '../tables.ts'
 import { keysOf } from './identity.ts'
 import type { Candidate } from './matcher.ts'
@@ -30,11 +31,12 @@ export const readCandidates = async (db: Database, keys: string[], ids: string[]
 		db.selectFrom('workKeys').select('workId').where('key', 'in', batch)
 	)
 	const aliases = await queryInBatches(ids, batch =>
-		db.selectFrom('workAliases').select('id').where('id', 'in', batch)
+		db.selectFrom('workAliases').selectAll().where('id', 'in', batch)
 	)
+	const found = [...keyed, ...aliases].map(({ workId }) => workId)
 	return {
-		known: await readIdentities(db, unique([...ids, ...keyed.map(({ workId }) => workId)])),
-		aliasIds: new Set(aliases.map(({ id }) => id))
+		known: await readIdentities(db, unique([...ids, ...found])),
+		aliases: new Map(aliases.map(({ id, workId }) => [id, workId]))
 	}
 }
 
@@ -96,6 +98,7 @@ export const absorbWork = async (db: Database, { id, identity }: Candidate, work
 	if (!identity.described) return
 	await db.updateTable('workAliases').set({ workId }).where('workId', '=', id).execute()
 	await saveAliases(db, [{ id, workId }])
+	await moveInteractions(db, id, workId)
 }
 
 export const markStale = (db: Database, ids: string[]) =>

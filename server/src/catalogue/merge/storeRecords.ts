@@ -15,11 +15,11 @@ import {
 	saveRecords
 } from './recordQueries.ts'
 
-export interface Placement {
-	workId: string
-	/** A record is `waiting` while it supplements a work that no source has described. */
-	outcome: 'added' | 'merged' | 'waiting'
-}
+/** Small enough that a live server hardly waits for the lock. */
+export const RECORDS_PER_COMMIT = 500
+
+/** A record is `waiting` while it supplements a work that no source has described. */
+type Outcome = 'added' | 'merged' | 'waiting'
 
 /** The records that say something new. An older one never replaces a newer. */
 const findArrivals = async (db: Database, source: string, records: SourceRecord[]) => {
@@ -44,13 +44,13 @@ const plan = async (
 	db: Database,
 	source: string,
 	records: SourceRecord[]
-): Promise<Plan<Placement[]>> => {
+): Promise<Plan<Outcome[]>> => {
 	const arrivals = await findArrivals(db, source, records)
 	if (arrivals.length === 0) return { result: [] }
 
 	const keys = arrivals.flatMap(searchKeysOf)
-	const { known, aliasIds } = await readCandidates(db, keys, arrivals.flatMap(idsNamedBy))
-	const { place, currentId, isTaken, works, absorbed } = createMatcher(known, aliasIds)
+	const { known, aliases } = await readCandidates(db, keys, arrivals.flatMap(idsNamedBy))
+	const { place, currentId, isTaken, works, absorbed } = createMatcher(known, aliases)
 	const placed = arrivals
 		.map(arrival => ({ arrival, ...place(arrival) }))
 		.map(placement => ({ ...placement, workId: currentId(placement.workId) }))
@@ -60,9 +60,9 @@ const plan = async (
 	)
 
 	return {
-		result: placed.map(({ arrival, workId, wasKnown }) => {
-			if (wasKnown) return { workId, outcome: 'merged' }
-			return { workId, outcome: arrival.identity.described ? 'added' : 'waiting' }
+		result: placed.map(({ arrival, wasKnown }) => {
+			if (wasKnown) return 'merged'
+			return arrival.identity.described ? 'added' : 'waiting'
 		}),
 		write: async (transaction, turn) => {
 			for (const work of known.filter(({ id }) => absorbed.has(id))) {

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream'
+import { pipeline, Readable } from 'node:stream'
 import { streamArray, type StreamArrayItem } from 'stream-json/streamers/stream-array.js'
 import { peek } from './peek.ts'
 import {
@@ -42,8 +42,11 @@ export async function* readJsonLines(text: AsyncIterable<string>): AsyncIterable
 }
 
 export async function* readJsonArray(text: AsyncIterable<string>): AsyncIterable<Row> {
-	const items: AsyncIterable<StreamArrayItem> = Readable.from(text).compose(
-		streamArray.withParserAsStream({ streamValues: false })
+	const parser = streamArray.withParserAsStream({ streamValues: false })
+	const items: AsyncIterable<StreamArrayItem> = pipeline(
+		Readable.from(text),
+		parser,
+		() => undefined
 	)
 	for await (const { key, value } of items) yield toRow(key + 1, value)
 }

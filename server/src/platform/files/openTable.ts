@@ -1,5 +1,5 @@
 import { pipeline, Readable } from 'node:stream'
-import iconv from 'iconv-lite'
+import { DecodeStream } from 'encoding-sniffer'
 import { Refusal } from '../refusal.ts'
 import { openCsv } from './csv.ts'
 import { openJson, readJsonArray, readJsonLines } from './json.ts'
@@ -7,6 +7,15 @@ import { peek } from './peek.ts'
 import type { FileLayout, Row, Table } from './row.ts'
 
 const OPENING_CHARACTERS = 32_000
+const SLICE_BYTES = 65_536
+
+/** UTF-8, unless a byte-order mark says UTF-16. */
+export const UNICODE = { transportLayerEncodingLabel: 'utf-8' }
+
+export interface OpenTable<Layout> extends Table<Layout> {
+	/** Once the rows are read: whether the file stopped in the middle of its last one. */
+	isCutOff: () => boolean
+}
 
 const toRefusal = (error: unknown) => {
 	if (error instanceof Refusal) return error
@@ -14,19 +23,17 @@ const toRefusal = (error: unknown) => {
 	return new Refusal(400, 'unreadable_file', `The file is damaged or cut off: ${cause}.`)
 }
 
-async function* refuseDamage(rows: AsyncIterable<Row>) {
-	try {
-		yield* rows
-	} catch (error) {
-		throw toRefusal(error)
-	}
+function* slicesOf(bytes: Buffer) {
+	for (let start = 0; start < bytes.length; start += SLICE_BYTES)
+		yield bytes.subarray(start, start + SLICE_BYTES)
 }
 
-const open = async <Layout extends FileLayout>(bytes: Readable, layouts: readonly Layout[]) => {
-	// A failure anywhere in the pipeline reaches whoever reads its end.
-	const decoded = pipeline(bytes, iconv.decodeStream('utf8'), () => undefined)
+const open = async <Layout extends FileLayout>(
+	decoded: AsyncIterable<string>,
+	layouts: readonly Layout[]
+) => {
 	const { first, all: text } = await peek(
-		decoded as AsyncIterable<string>,
+		decoded,
 		chunks => chunks.join('').length > OPENING_CHARACTERS
 	)
 	const opening = first.join('')
@@ -43,11 +50,29 @@ const open = async <Layout extends FileLayout>(bytes: Readable, layouts: readonl
 export const openTable = async <Layout extends FileLayout>(
 	input: Readable | Buffer,
 	layouts: readonly Layout[]
-): Promise<Table<Layout>> => {
+): Promise<OpenTable<Layout>> => {
+	const bytes = Buffer.isBuffer(input) ? Readable.from(slicesOf(input)) : input
+	// A failure anywhere in the pipeline reaches whoever reads its end.
+	const decoded: AsyncIterable<string> = pipeline(bytes, new DecodeStream(UNICODE), () => undefined)
+	let lastChunk = ''
+	let lastRow: Row | undefined
+
+	async function* readText() {
+		for await (const chunk of decoded) yield (lastChunk = chunk)
+	}
+
+	async function* readRows(rows: AsyncIterable<Row>) {
+		try {
+			for await (const row of rows) yield (lastRow = row)
+		} catch (error) {
+			throw toRefusal(error)
+		}
+	}
+
 	try {
-		const bytes = Buffer.isBuffer(input) ? Readable.from(input) : input
-		const { layout, rows } = await open(bytes, layouts)
-		return { layout, rows: refuseDamage(rows) }
+		const { layout, rows } = await open(readText(), layouts)
+		const isCutOff = () => Boolean(lastRow?.fault) && !lastChunk.endsWith('\n')
+		return { layout, rows: readRows(rows), isCutOff }
 	} catch (error) {
 		throw toRefusal(error)
 	}

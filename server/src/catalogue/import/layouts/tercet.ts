@@ -76,6 +76,7 @@ const withoutNulls = <Fields extends object>(fields: Fields) =>
 export const tercetLayout = defineLayout({
 	name: 'Tercet',
 	cells,
+	isStrict: true,
 	knownBy: ['medium', 'externalId', 'title'],
 	createReader: ({ warn }) => {
 		const known = <Label extends string>(kind: string, labels: Label[], given: string[] = []) =>

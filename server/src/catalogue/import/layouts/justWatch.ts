@@ -1,0 +1,73 @@
+import * as cell from '../cells.ts'
+import { readLabels } from '../clean/labels.ts'
+import { defineLayout } from '../layout.ts'
+
+const CAST_KEPT = 6
+
+const id = cell.needed(cell.name).transform(text => `justwatch:${text.toLowerCase()}`)
+
+export const justWatchTitles = defineLayout({
+	name: 'JustWatch titles',
+	knownBy: ['id', 'title', 'type', 'release_year'],
+	cells: {
+		id,
+		title: cell.needed(cell.name),
+		type: cell.needed(cell.medium),
+		description: cell.summary,
+		release_year: cell.year,
+		runtime: cell.count,
+		genres: cell.list,
+		production_countries: cell.countries,
+		seasons: cell.count,
+		imdb_id: cell.imdbId,
+		imdb_score: cell.ratingOutOf(10),
+		imdb_votes: cell.count
+	},
+	createReader: () => ({
+		read: row => ({
+			origin: 'justwatch',
+			medium: row.type,
+			externalIds: cell.present(row.imdb_id, row.id),
+			title: row.title,
+			year: row.release_year,
+			...(row.type === 'film'
+				? { runtimeMin: row.runtime }
+				: { episodeMin: row.runtime, seasons: row.seasons }),
+			...readLabels(row.genres ?? []),
+			summary: row.description,
+			countries: row.production_countries,
+			rating: row.imdb_score,
+			ratingCount: row.imdb_votes
+		})
+	})
+})
+
+export const justWatchCredits = defineLayout({
+	name: 'JustWatch credits',
+	stage: 'ids',
+	knownBy: ['person_id', 'id', 'name', 'role'],
+	cells: { person_id: cell.count, id, name: cell.needed(cell.name), role: cell.needed(cell.name) },
+	createReader: () => {
+		const credits = new Map<string, { creators: string[]; cast: string[] }>()
+		return {
+			read: row => {
+				const people = credits.get(row.id) ?? { creators: [], cast: [] }
+				const names = row.role.toUpperCase() === 'DIRECTOR' ? people.creators : people.cast
+				if (names.length < CAST_KEPT && !names.includes(row.name)) names.push(row.name)
+				credits.set(row.id, people)
+				return undefined
+			},
+			finish: () =>
+				Array.from(credits, ([externalId, { creators, cast }]) => ({
+					origin: 'justwatch',
+					supplement: true,
+					externalIds: [externalId],
+					cast,
+					// Whoever directed some episodes did not create the series.
+					...(externalId.startsWith('justwatch:ts')
+						? { medium: 'series' }
+						: { medium: 'film', creators })
+				}))
+		}
+	}
+})
