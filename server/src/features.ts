@@ -1,6 +1,7 @@
 import { createCodes } from './accounts/codes.ts'
 import { createProfiles } from './accounts/profiles.ts'
 import { createSignIns } from './accounts/signIns.ts'
+import { refreshJob } from './availability/refreshJob.ts'
 import { createBulletins } from './bulletin/bulletins.ts'
 import { createEarlierBulletins } from './bulletin/earlier.ts'
 import { bulletinJob } from './bulletin/job.ts'
@@ -29,6 +30,7 @@ export const openFeatures = async (platform: Platform) => {
 	const jobs: Job[] = [
 		catalogue.watch,
 		bulletinJob(platform, bulletins),
+		refreshJob(platform),
 		interactions.sweep,
 		...learning.jobs,
 		rateLimits.sweep,
