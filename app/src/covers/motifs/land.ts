@@ -11,7 +11,8 @@ import {
 	ridge,
 	skyLife,
 	specks,
-	sun
+	sun,
+	towers
 } from '../scenery'
 
 export const mountains: Motif = scene => {
