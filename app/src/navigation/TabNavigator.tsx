@@ -1,8 +1,11 @@
+import ExploreOn from '@material-symbols/svg-400/outlined/explore-fill.svg'
+import ExploreOff from '@material-symbols/svg-400/outlined/explore.svg'
 import HomeOn from '@material-symbols/svg-400/outlined/home-fill.svg'
 import HomeOff from '@material-symbols/svg-400/outlined/home.svg'
 import ProfileOn from '@material-symbols/svg-400/outlined/person-fill.svg'
 import ProfileOff from '@material-symbols/svg-400/outlined/person.svg'
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { Explore } from './screens/Explore'
 import { Home } from './screens/Home'
 import { Profile } from './screens/Profile'
 import { TabBar, tabOptions } from './TabBar'
@@ -12,6 +15,11 @@ export const TabNavigator = createBottomTabNavigator({
 	screenOptions: { headerShown: false },
 	screens: {
 		Home: { screen: Home, linking: '', options: tabOptions('Home', HomeOff, HomeOn) },
+		Explore: {
+			screen: Explore,
+			linking: 'explore',
+			options: tabOptions('Explore', ExploreOff, ExploreOn)
+		},
 		Profile: {
 			screen: Profile,
 			linking: 'profile',

@@ -1,4 +1,5 @@
 export * from './ArtBar'
+export * from './ArtCard'
 export * from './BackButton'
 export * from './Backdrop'
 export * from './Banner'

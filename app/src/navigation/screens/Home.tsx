@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import { PreferenceRow } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
 import { Hero, HeroPlaceholder, ServiceHint } from '@/components/organisms/bulletin'
+import { Shortcuts } from '@/components/organisms/explore'
 import { useAppDispatch, useMarkSeen, usePullToRefresh } from '@/hooks'
 import { api, showFailure, useGetBulletinQuery } from '@/store'
 import { SPACE } from '@/theme'
@@ -35,6 +36,7 @@ export const Home = () => {
 		<Screen bleed refresh={refresh}>
 			<Hero bulletin={query.data} onExplain={entry => setWhy({ entry, visible: true })} />
 			<View style={styles.links}>
+				<Shortcuts />
 				<ServiceHint />
 				<PreferenceRow
 					look='surface'

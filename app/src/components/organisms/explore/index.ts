@@ -1,0 +1,2 @@
+export * from './FinderCards'
+export * from './Shortcuts'
