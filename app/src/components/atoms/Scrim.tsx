@@ -6,10 +6,12 @@ import { StyleSheet } from 'react-native-unistyles'
 interface Props {
 	/** From the top down: how far (0 to 1), and how dark it is there. */
 	stops: [offset: number, opacity: number][]
+	/** A dark shade of the art itself dims it without turning it grey. */
+	colour?: string
 }
 
 /** Darkens the art beneath it, so that white text can be read on any cover. */
-export const Scrim = ({ stops }: Props) => {
+export const Scrim = ({ stops, colour = 'black' }: Props) => {
 	const id = useId()
 	return (
 		<View aria-hidden style={styles.scrim}>
@@ -17,7 +19,7 @@ export const Scrim = ({ stops }: Props) => {
 				<Defs>
 					<LinearGradient id={id} x1='0' y1='0' x2='0' y2='1'>
 						{stops.map(([offset, opacity], index) => (
-							<Stop key={index} offset={offset} stopColor='black' stopOpacity={opacity} />
+							<Stop key={index} offset={offset} stopColor={colour} stopOpacity={opacity} />
 						))}
 					</LinearGradient>
 				</Defs>

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { pressWithSpace } from '@/device/keys'
 import { RADIUS, TARGET, type Colour } from '@/theme'
 
 interface Paint {
@@ -35,6 +36,7 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 export const Touchable = ({ look = 'plain', dimmed = true, style, ...props }: TouchableProps) => (
 	<Pressable
 		role='button'
+		{...pressWithSpace}
 		{...props}
 		style={({ pressed }) => [
 			styles.control(look, pressed),

@@ -4,13 +4,17 @@ import { Pressable, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Scrim, Text, Wrap } from '@/components/atoms'
 import { Backdrop, ServiceBadges } from '@/components/molecules'
+import { choosePalette } from '@/covers/design'
 import { SPACE, WIDE_FROM } from '@/theme'
 import { dotted, genreLabels, noteCredit, workLength } from '@/utils'
 import { useHeroSize } from './heroSize'
 
 /** The art that stays clear between the heading and the words, and the fade into them. */
 const CLEAR_ART = 120
-const FADE = 90
+const FADE = 60
+
+/** The art ends above the buttons, which lifts its subject clear of the title. */
+const ART_SHARE = 0.84
 
 interface Props {
 	work: Work
@@ -24,31 +28,37 @@ interface Props {
 /** How a pick looks: its art, facts and note. `EntryCard` adds what can be done with it. */
 export const PickCard = ({ work, note, onPress, aboveTitle, besideCredit, children }: Props) => {
 	const { width, minHeight, headroom } = useHeroSize()
-	const [height, setHeight] = useState(minHeight)
-	const [wordsHeight, setWordsHeight] = useState(minHeight * 0.4)
-	const wordsTop = height - wordsHeight
+	const [clearArt, setClearArt] = useState(minHeight / 3)
+	const shade = work.posterUrl ? 'black' : choosePalette(work).deep
+	const artHeight = Math.round(minHeight * ART_SHARE)
+	const wordsTop = Math.min(headroom + clearArt, artHeight - FADE)
+	const stop = (depth: number, opacity: number): [number, number] => [depth / artHeight, opacity]
 
 	return (
-		<View
-			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
-			style={styles.card(width, minHeight)}>
-			<Backdrop work={work} width={width} height={height} />
-			<Scrim
-				stops={[
-					[0, 0.65],
-					[(headroom - 50) / height, 0.55],
-					[(headroom + 40) / height, 0],
-					[(wordsTop - FADE) / height, 0],
-					[(wordsTop + SPACE.inset) / height, 0.66],
-					[1, 0.9]
-				]}
-			/>
+		<View style={styles.card(width, minHeight, shade)}>
+			<View style={styles.art(width, artHeight)}>
+				<Backdrop work={work} width={width} height={artHeight} />
+				<Scrim
+					colour={shade}
+					stops={[
+						stop(0, 0.82),
+						stop(headroom - FADE, 0.68),
+						stop(headroom, 0.26),
+						stop(headroom + FADE, 0),
+						stop(wordsTop - FADE, 0),
+						stop(wordsTop + SPACE.large, 0.78),
+						stop(artHeight - SPACE.gutter, 1)
+					]}
+				/>
+			</View>
 			{/* A convenience for thumbs: "See details" is the control that assistive technology gets. */}
 			<Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.face(headroom)}>
-				<View style={styles.clearing}>{aboveTitle}</View>
 				<View
-					onLayout={({ nativeEvent }) => setWordsHeight(nativeEvent.layout.height || wordsHeight)}
-					style={styles.words}>
+					onLayout={({ nativeEvent }) => setClearArt(nativeEvent.layout.height || clearArt)}
+					style={styles.clearing}>
+					{aboveTitle}
+				</View>
+				<View style={styles.words}>
 					<Text role='heading' aria-level={2} variant='title' colour='onArt' numberOfLines={3}>
 						{work.title}
 					</Text>
@@ -79,19 +89,24 @@ export const PickCard = ({ work, note, onPress, aboveTitle, besideCredit, childr
 	)
 }
 
-const styles = StyleSheet.create(theme => ({
-	card: (width: number, minHeight: number) => ({
+const styles = StyleSheet.create({
+	card: (width: number, minHeight: number, backgroundColor: string) => ({
 		flexGrow: 1,
 		width,
 		minHeight,
-		overflow: 'hidden',
-		backgroundColor: theme.colours.artGround
+		backgroundColor
 	}),
-	face: (paddingTop: number) => ({ flexGrow: 1, justifyContent: 'flex-end', paddingTop }),
-	clearing: { minHeight: CLEAR_ART, justifyContent: 'flex-end', paddingHorizontal: SPACE.inset },
+	art: (width: number, height: number) => ({ position: 'absolute', width, height }),
+	face: (paddingTop: number) => ({ flexGrow: 1, paddingTop }),
+	clearing: {
+		flexGrow: 1,
+		minHeight: CLEAR_ART,
+		justifyContent: 'flex-end',
+		paddingHorizontal: SPACE.inset
+	},
 	words: { maxWidth: WIDE_FROM, paddingHorizontal: SPACE.inset, paddingBottom: SPACE.inset },
 	facts: { marginVertical: 4, marginRight: 3 },
 	note: { marginTop: 8 },
 	credit: { flexDirection: 'row', alignItems: 'center' },
 	author: { flex: 1, marginVertical: SPACE.small }
-}))
+})

@@ -11,7 +11,7 @@ export const useHeroSize = () => {
 	const { height } = useWindowDimensions()
 	return {
 		width,
-		minHeight: Math.round(Math.min(Math.max(height * 0.68, 480), 680)),
+		minHeight: Math.round(Math.min(Math.max(height * 0.71, 540), 680)),
 		headroom: top + HEADING_HEIGHT
 	}
 }
