@@ -49,6 +49,7 @@ body,
 
 body {
 	overflow: hidden;
+	color-scheme: light dark;
 	background: light-dark(#f0f5f9, #1e1e1e);
 	-webkit-font-smoothing: antialiased;
 }
