@@ -73,6 +73,8 @@ export const openApp = async (
 		async screenshot(name: string) {
 			const folder = process.env.TERCET_SCREENSHOTS
 			if (!folder) return
+			// Icons can miss a change of scheme that arrives in the middle of a render.
+			await page.waitForTimeout(SETTLE_MS)
 			for (const colorScheme of ['dark', 'light'] as const) {
 				await page.emulateMedia({ colorScheme })
 				await page.waitForTimeout(SETTLE_MS)
