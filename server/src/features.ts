@@ -6,12 +6,15 @@ import { createBulletins } from './bulletin/bulletins.ts'
 import { createEarlierBulletins } from './bulletin/earlier.ts'
 import { bulletinJob } from './bulletin/job.ts'
 import { openCatalogue } from './catalogue/catalogue.ts'
+import { createGames } from './game/games.ts'
 import { openLearning } from './learning/learning.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
+import { createDna } from './taste/dna/dna.ts'
 import { createInteractions } from './taste/interactions.ts'
 import { createRecommender } from './taste/recommender.ts'
+import { createSavedLists } from './taste/savedLists.ts'
 import { createWizard } from './wizard/wizard.ts'
 
 export type Features = Awaited<ReturnType<typeof openFeatures>>
@@ -26,11 +29,15 @@ export const openFeatures = async (platform: Platform) => {
 	const learning = await openLearning(platform)
 	const recommender = createRecommender(platform, catalogue, learning)
 	const bulletins = createBulletins(platform, catalogue, recommender)
+	const dna = createDna(platform, catalogue)
+	const games = createGames(platform, catalogue, recommender)
 
 	const jobs: Job[] = [
 		catalogue.watch,
 		bulletinJob(platform, bulletins),
 		refreshJob(platform),
+		dna.job,
+		games.sweep,
 		interactions.sweep,
 		...learning.jobs,
 		rateLimits.sweep,
@@ -41,10 +48,13 @@ export const openFeatures = async (platform: Platform) => {
 		bulletins,
 		catalogue,
 		codes,
+		dna,
 		earlierBulletins: createEarlierBulletins(platform, catalogue),
+		games,
 		interactions,
 		profiles: createProfiles(platform, catalogue),
 		recommender,
+		savedLists: createSavedLists(platform, catalogue, recommender),
 		signIns,
 		wizard: createWizard(catalogue, recommender),
 		jobs,

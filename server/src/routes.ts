@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.ts'
 import { bulletinRoutes } from './bulletin/routes.ts'
 import { catalogueRoutes } from './catalogue/routes.ts'
 import type { Features } from './features.ts'
+import { gameRoutes } from './game/routes.ts'
 import { healthRoute } from './health.ts'
 import { createHttp } from './platform/http/createHttp.ts'
 import { createRoute } from './platform/http/route.ts'
@@ -16,6 +17,7 @@ export const createApi = async (platform: Platform, features: Features) => {
 	accountRoutes(route, features)
 	bulletinRoutes(route, features)
 	catalogueRoutes(route, features)
+	gameRoutes(route, features)
 	healthRoute(route, features, platform)
 	tasteRoutes(route, features)
 	wizardRoutes(route, features)

@@ -1,15 +1,21 @@
 import { accountEndpoints } from './accounts.ts'
 import { availabilityEndpoints } from './availability.ts'
 import { bulletinEndpoints } from './bulletin.ts'
+import { dnaEndpoints } from './dna.ts'
+import { gameEndpoints } from './game.ts'
 import { healthEndpoints } from './health.ts'
 import { interactionEndpoints } from './interactions.ts'
+import { savedEndpoints } from './saved.ts'
 import { wizardEndpoints } from './wizard.ts'
 import { workEndpoints } from './works.ts'
 
 export * from './accounts.ts'
 export * from './availability.ts'
 export * from './bulletin.ts'
+export * from './dna.ts'
+export * from './game.ts'
 export * from './interactions.ts'
+export * from './saved.ts'
 export * from './wizard.ts'
 export * from './works.ts'
 
@@ -17,8 +23,11 @@ export const endpoints = {
 	...accountEndpoints,
 	...availabilityEndpoints,
 	...bulletinEndpoints,
+	...dnaEndpoints,
+	...gameEndpoints,
 	...healthEndpoints,
 	...interactionEndpoints,
+	...savedEndpoints,
 	...wizardEndpoints,
 	...workEndpoints
 }

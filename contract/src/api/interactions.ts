@@ -29,7 +29,8 @@ export const InteractionChange = z.object({
 	workId: Id,
 	kind: InteractionKind,
 	on: z.boolean(),
-	at: Instant
+	at: Instant,
+	undo: z.boolean().optional().describe('What it turns back on keeps the date that it had')
 })
 export type InteractionChange = z.infer<typeof InteractionChange>
 

@@ -2,6 +2,7 @@ import { film, works } from '../works.ts'
 import { accountReplies } from './accounts.ts'
 import { bulletinReplies } from './bulletin.ts'
 import type { Canned } from './canned.ts'
+import { tasteReplies } from './taste.ts'
 import { wizardReplies } from './wizard.ts'
 
 export const replies: Canned = {
@@ -13,5 +14,6 @@ export const replies: Canned = {
 	listInteractions: { items: [], next: null },
 	...accountReplies,
 	...bulletinReplies,
+	...tasteReplies,
 	...wizardReplies
 }

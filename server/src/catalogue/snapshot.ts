@@ -8,6 +8,8 @@ import type { WorkIndex } from '../recommend/workIndex.ts'
 export interface Snapshot {
 	version: string
 	index: WorkIndex
+	/** Each row's place in the order of titles. */
+	alphabetical: Int32Array
 	directory: ServiceDirectory
 }
 

@@ -1,8 +1,13 @@
 import type { InteractionKind } from '@tercet/contract'
+import { sql } from 'kysely'
 import type { Database } from '../platform/database/connect.ts'
+import { markDnaStale } from './dna/staleness.ts'
 import type { TasteTables } from './tables.ts'
 
-export type InteractionRow = TasteTables['interactions']
+export type InteractionRow = Omit<TasteTables['interactions'], 'since'> & {
+	/** Null keeps the date that is stored. */
+	since?: number | null
+}
 
 export interface PastInteraction {
 	workId: string
@@ -17,27 +22,43 @@ export const saveInteractions = async (db: Database, rows: InteractionRow[]) => 
 	if (latest.size === 0) return
 	await db
 		.insertInto('interactions')
-		.values([...latest.values()])
+		.values(
+			Array.from(latest.values(), row => ({ since: row.isOn ? row.createdAt : null, ...row }))
+		)
 		.onConflict(conflict =>
 			conflict
 				.columns(['userId', 'workId', 'kind'])
 				.doUpdateSet(row => ({
 					id: row.ref('excluded.id'),
 					isOn: row.ref('excluded.isOn'),
-					createdAt: row.ref('excluded.createdAt')
+					createdAt: row.ref('excluded.createdAt'),
+					since: row.fn.coalesce('excluded.since', 'interactions.since')
 				}))
 				.whereRef('interactions.createdAt', '<=', 'excluded.createdAt')
 		)
 		.execute()
+	const latestByUser = new Map(inTimeOrder.map(row => [row.userId, row.createdAt]))
+	for (const [userId, at] of latestByUser) await markDnaStale(db, userId, at)
 }
+
+export const INTERACTED_AT = sql<number>`coalesce(since, "createdAt")`
 
 export const interactionsOf = (db: Database, userId: string) =>
 	db
 		.selectFrom('interactions')
-		.select(['workId', 'kind', 'createdAt as at'])
+		.select(['workId', 'kind', INTERACTED_AT.as('at')])
 		.where('userId', '=', userId)
 		.where('isOn', '=', 1)
 
 /** All that is now on, oldest first. */
 export const readHistory = (db: Database, userId: string): Promise<PastInteraction[]> =>
-	interactionsOf(db, userId).orderBy('createdAt').orderBy('workId').execute()
+	interactionsOf(db, userId).orderBy('at').orderBy('workId').execute()
+
+/** Each work that has any of the kinds on, with the time of the latest. */
+export const readLatestByWork = (db: Database, userId: string, kinds: InteractionKind[]) =>
+	interactionsOf(db, userId)
+		.clearSelect()
+		.select(({ fn }) => ['workId', fn.max(INTERACTED_AT).as('at')])
+		.where('kind', 'in', kinds)
+		.groupBy('workId')
+		.execute()

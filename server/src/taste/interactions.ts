@@ -16,7 +16,12 @@ import { toFlag } from '../platform/database/columns.ts'
 import type { Database } from '../platform/database/connect.ts'
 import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
-import { interactionsOf, saveInteractions, type InteractionRow } from './interactionRows.ts'
+import {
+	INTERACTED_AT,
+	interactionsOf,
+	saveInteractions,
+	type InteractionRow
+} from './interactionRows.ts'
 
 const PAGE_SIZE = 1000
 const REMEMBER_CHANGES_FOR = 90 * DAY
@@ -24,9 +29,17 @@ const REMEMBER_CHANGES_FOR = 90 * DAY
 const Position = z.tuple([z.int(), Id, InteractionKind])
 
 const toRows = (userId: string, change: InteractionChange, now: number): InteractionRow[] => {
-	const { id, workId, kind, on } = change
+	const { id, workId, kind, on, undo } = change
 	const createdAt = Math.min(Date.parse(change.at), now)
-	const row = { id, userId, workId, kind, isOn: toFlag(on), createdAt }
+	const row = {
+		id,
+		userId,
+		workId,
+		kind,
+		isOn: toFlag(on),
+		createdAt,
+		...(undo && { since: null })
+	}
 	const displaced = on ? DISPLACED_KIND[kind] : undefined
 	return displaced ? [row, { ...row, kind: displaced, isOn: 0 }] : [row]
 }
@@ -84,9 +97,9 @@ export const createInteractions = ({ db, now }: Platform) => ({
 		const after = readCursor(cursor, Position)
 		const rows = await interactionsOf(db, userId)
 			.$if(after !== undefined, query =>
-				query.where(sql<boolean>`("createdAt", "workId", kind) < (${sql.join(after ?? [])})`)
+				query.where(sql<boolean>`(${INTERACTED_AT}, "workId", kind) < (${sql.join(after ?? [])})`)
 			)
-			.orderBy('createdAt', 'desc')
+			.orderBy('at', 'desc')
 			.orderBy('workId', 'desc')
 			.orderBy('kind', 'desc')
 			.limit(PAGE_SIZE + 1)

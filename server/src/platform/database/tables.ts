@@ -2,6 +2,7 @@ import type { AccountTables } from '../../accounts/tables.ts'
 import type { AvailabilityTables } from '../../availability/tables.ts'
 import type { BulletinTables } from '../../bulletin/tables.ts'
 import type { CatalogueTables } from '../../catalogue/tables.ts'
+import type { GameTables } from '../../game/tables.ts'
 import type { LearningTables } from '../../learning/tables.ts'
 import type { TasteTables } from '../../taste/tables.ts'
 
@@ -11,6 +12,7 @@ export interface Tables
 		AvailabilityTables,
 		BulletinTables,
 		CatalogueTables,
+		GameTables,
 		LearningTables,
 		TasteTables {
 	rateLimits: { key: string; uses: number; resetsAt: number }

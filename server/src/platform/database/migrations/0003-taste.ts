@@ -10,6 +10,7 @@ export const up = async ({ schema }: Kysely<unknown>) => {
 		.addColumn('kind', 'text', required)
 		.addColumn('isOn', 'integer', required)
 		.addColumn('createdAt', 'bigint', required)
+		.addColumn('since', 'bigint')
 		.addPrimaryKeyConstraint('interactionsKey', ['userId', 'workId', 'kind'])
 		.execute()
 	await schema.createIndex('interactionsByWork').on('interactions').column('workId').execute()

@@ -5,6 +5,8 @@ import * as taste from './0003-taste.ts'
 import * as bulletin from './0004-bulletin.ts'
 import * as catalogue from './0005-catalogue.ts'
 import * as learning from './0006-learning.ts'
+import * as game from './0009-game.ts'
+import * as dna from './0010-dna.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
@@ -12,5 +14,7 @@ export const migrations: Record<string, Migration> = {
 	'0003-taste': taste,
 	'0004-bulletin': bulletin,
 	'0005-catalogue': catalogue,
-	'0006-learning': learning
+	'0006-learning': learning,
+	'0009-game': game,
+	'0010-dna': dna
 }
