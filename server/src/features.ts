@@ -11,6 +11,7 @@ import { openLearning } from './learning/learning.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
+import { createShares } from './sharing/shares.ts'
 import { createDna } from './taste/dna/dna.ts'
 import { createInteractions } from './taste/interactions.ts'
 import { createRecommender } from './taste/recommender.ts'
@@ -55,6 +56,7 @@ export const openFeatures = async (platform: Platform) => {
 		profiles: createProfiles(platform, catalogue),
 		recommender,
 		savedLists: createSavedLists(platform, catalogue, recommender),
+		shares: createShares(platform, catalogue),
 		signIns,
 		wizard: createWizard(catalogue, recommender),
 		jobs,

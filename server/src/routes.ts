@@ -7,6 +7,8 @@ import { healthRoute } from './health.ts'
 import { createHttp } from './platform/http/createHttp.ts'
 import { createRoute } from './platform/http/route.ts'
 import type { Platform } from './platform/platform.ts'
+import { serveLinkPages } from './sharing/linkPages.ts'
+import { sharingRoutes } from './sharing/routes.ts'
 import { tasteRoutes } from './taste/routes.ts'
 import { wizardRoutes } from './wizard/routes.ts'
 
@@ -19,8 +21,10 @@ export const createApi = async (platform: Platform, features: Features) => {
 	catalogueRoutes(route, features)
 	gameRoutes(route, features)
 	healthRoute(route, features, platform)
+	sharingRoutes(route, features)
 	tasteRoutes(route, features)
 	wizardRoutes(route, features)
+	serveLinkPages(http, features, platform)
 
 	return http
 }

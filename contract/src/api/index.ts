@@ -6,6 +6,7 @@ import { gameEndpoints } from './game.ts'
 import { healthEndpoints } from './health.ts'
 import { interactionEndpoints } from './interactions.ts'
 import { savedEndpoints } from './saved.ts'
+import { sharingEndpoints } from './sharing.ts'
 import { wizardEndpoints } from './wizard.ts'
 import { workEndpoints } from './works.ts'
 
@@ -16,6 +17,7 @@ export * from './dna.ts'
 export * from './game.ts'
 export * from './interactions.ts'
 export * from './saved.ts'
+export * from './sharing.ts'
 export * from './wizard.ts'
 export * from './works.ts'
 
@@ -28,6 +30,7 @@ export const endpoints = {
 	...healthEndpoints,
 	...interactionEndpoints,
 	...savedEndpoints,
+	...sharingEndpoints,
 	...wizardEndpoints,
 	...workEndpoints
 }

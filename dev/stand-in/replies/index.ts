@@ -2,6 +2,7 @@ import { film, works } from '../works.ts'
 import { accountReplies } from './accounts.ts'
 import { bulletinReplies } from './bulletin.ts'
 import type { Canned } from './canned.ts'
+import { sharingReplies } from './sharing.ts'
 import { tasteReplies } from './taste.ts'
 import { wizardReplies } from './wizard.ts'
 
@@ -14,6 +15,7 @@ export const replies: Canned = {
 	listInteractions: { items: [], next: null },
 	...accountReplies,
 	...bulletinReplies,
+	...sharingReplies,
 	...tasteReplies,
 	...wizardReplies
 }

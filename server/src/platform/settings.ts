@@ -4,6 +4,10 @@ import { z } from 'zod'
 
 const Folder = z.string().transform(path => resolve(path))
 const Count = z.coerce.number().int().positive()
+const Fingerprints = z
+	.string()
+	.transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
+	.pipe(z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'expected SHA-256 as AB:CD:…')))
 
 const Settings = z
 	.object({
@@ -21,6 +25,9 @@ const Settings = z
 		TERCET_DATA_DIR: Folder.prefault('.data'),
 		TERCET_CACHE_DIR: Folder.default(envPaths('tercet', { suffix: '' }).cache),
 		TERCET_CATALOGUE_DIR: Folder.optional(),
+		TERCET_APP_ID: z.string().default('app.tercet'),
+		TERCET_APPLE_TEAM_ID: z.string().length(10).optional(),
+		TERCET_ANDROID_FINGERPRINTS: Fingerprints.optional(),
 		TERCET_TRUSTED_PROXIES: z.string().optional(),
 		TERCET_CODES_PER_CLIENT_HOUR: Count.default(30)
 	})

@@ -4,6 +4,7 @@ import type { BulletinTables } from '../../bulletin/tables.ts'
 import type { CatalogueTables } from '../../catalogue/tables.ts'
 import type { GameTables } from '../../game/tables.ts'
 import type { LearningTables } from '../../learning/tables.ts'
+import type { SharingTables } from '../../sharing/tables.ts'
 import type { TasteTables } from '../../taste/tables.ts'
 
 export interface Tables
@@ -14,6 +15,7 @@ export interface Tables
 		CatalogueTables,
 		GameTables,
 		LearningTables,
+		SharingTables,
 		TasteTables {
 	rateLimits: { key: string; uses: number; resetsAt: number }
 	jobLeases: { name: string; dueAt: number }

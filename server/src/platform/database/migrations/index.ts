@@ -7,6 +7,7 @@ import * as catalogue from './0005-catalogue.ts'
 import * as learning from './0006-learning.ts'
 import * as game from './0009-game.ts'
 import * as dna from './0010-dna.ts'
+import * as sharing from './0011-sharing.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
@@ -16,5 +17,6 @@ export const migrations: Record<string, Migration> = {
 	'0005-catalogue': catalogue,
 	'0006-learning': learning,
 	'0009-game': game,
-	'0010-dna': dna
+	'0010-dna': dna,
+	'0011-sharing': sharing
 }
