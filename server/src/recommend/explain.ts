@@ -6,7 +6,7 @@ import { countBits, genreMask } from './masks.ts'
 import type { Ranked } from './rank.ts'
 import type { Anchor } from './score/anchors.ts'
 import { type Outlook, outlookOf } from './score/outlook.ts'
-import { saturate } from './score/terms.ts'
+import { saturate } from './score/saturate.ts'
 import type { Taste } from './taste.ts'
 import { mediumOf } from './workIndex.ts'
 

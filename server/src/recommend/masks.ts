@@ -18,9 +18,9 @@ export const countBits = (mask: number) => {
 }
 
 /** A number for each genre or each tone. */
-export type ByBit = Float64Array
+export type ByBit = number[]
 
-export const zeroByBit = (): ByBit => new Float64Array(32)
+export const zeroByBit = (): ByBit => new Array<number>(32).fill(0)
 
 export const sumOverBits = (values: ByBit, mask: number) => {
 	let sum = 0

@@ -1,7 +1,6 @@
 import type { Medium } from '@tercet/contract'
-import { gatherEvidence } from './score/evidence.ts'
 import { outlookOf } from './score/outlook.ts'
-import { createSieve, type Terms, termsOf } from './score/terms.ts'
+import { createScorer, type Terms } from './score/terms.ts'
 import { seededNumber } from './seededNumber.ts'
 import type { Taste } from './taste.ts'
 
@@ -31,9 +30,7 @@ export const rank = (
 	{ limit, fit: fitOf, onePerFranchise = false }: RankOptions
 ): Ranked[] => {
 	const { ids, franchise } = taste.index
-	const outlook = outlookOf(taste, medium)
-	const evidence = gatherEvidence(outlook)
-	const couldReach = createSieve(outlook, evidence)
+	const score = createScorer(outlookOf(taste, medium))
 	const luck = ({ workId }: Ranked) => seededNumber(`${taste.person.seed} ${workId}`)
 	const beats = (a: Contender, b: Contender) =>
 		(a.fit - b.fit || a.terms.total - b.terms.total || luck(a) - luck(b)) > 0
@@ -45,9 +42,9 @@ export const rank = (
 		for (let at = 0, end = rows.length; at < end; at++) {
 			const row = rows[at] ?? 0
 			const fit = fitOf ? fitOf(row) : 0
-			if (fit < leastFit || (fit === leastFit && !couldReach(row, leastTotal))) continue
-			const terms = termsOf(outlook, evidence, row)
-			if (fit === leastFit && terms.total < leastTotal) continue
+			if (fit < leastFit) continue
+			const terms = score(row, fit === leastFit ? leastTotal : 0)
+			if (!terms) continue
 
 			const contender = { workId: ids[row] ?? '', row, terms, fit }
 			const rival = distinct && leaders.find(each => franchise[each.row] === franchise[row])

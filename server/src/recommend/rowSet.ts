@@ -1,3 +1,5 @@
+import { lowestBit } from './masks.ts'
+
 /** A set of index rows, a bit each: 65,000 works take 8 kB. */
 export type RowSet = Int32Array
 
@@ -24,6 +26,11 @@ export const keepOnly = (set: RowSet, others: RowSet) => {
 export const rowsBetween = (set: RowSet, start: number, end: number) => {
 	const rows = new Int32Array(end - start)
 	let count = 0
-	for (let row = start; row < end; row++) if (hasRow(set, row)) rows[count++] = row
+	for (let word = start >> 5; word << 5 < end; word++) {
+		for (let rest = set[word] ?? 0; rest !== 0; rest &= rest - 1) {
+			const row = (word << 5) + lowestBit(rest)
+			if (row >= start && row < end) rows[count++] = row
+		}
+	}
 	return rows.subarray(0, count)
 }

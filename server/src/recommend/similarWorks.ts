@@ -5,7 +5,7 @@ import { type Taste, tasteOf } from './taste.ts'
 import { mediumOf } from './workIndex.ts'
 
 const PER_MEDIUM = 4
-const SHORTLIST = 16
+const SHORTLIST = 12
 
 /**
  * The ids of up to twelve works like this one, the three media taking turns: of the best picks for

@@ -5,12 +5,12 @@ import type { TimedInteraction } from './person.ts'
 import { TRAINING } from './score/constants.ts'
 
 /** These bound the time and memory of training, and the size of its result. */
-const LIMITS = { steps: 1_000_000, stepsPerPerson: 500, works: 10_000, linksPerWork: 80 }
+export const LIMITS = { steps: 1_000_000, stepsPerPerson: 500, works: 10_000, linksPerWork: 80 }
 
 /** A link that one person alone made would show their history to others. */
 const PEOPLE_PER_LINK = 2
 
-const ENJOYMENT: Record<Verdict, number> = { liked: 1, seen: 0.35, disliked: 0 }
+export const ENJOYMENT: Record<Verdict, number> = { liked: 1, seen: 0.35, disliked: 0 }
 
 type Histories = Iterable<TimedInteraction[]> | AsyncIterable<TimedInteraction[]>
 

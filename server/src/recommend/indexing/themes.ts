@@ -1,3 +1,4 @@
+import { SUBCATEGORY_IDS } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { themeKey, themesOf } from '../kinship.ts'
 import { listAt, numberIn } from '../lists.ts'
@@ -21,6 +22,9 @@ const KEYWORD_SHARE_OF_MENTIONS = 0.12
 /** Added to every work as if it had these too, so that one shared keyword is no perfect match. */
 const UNKNOWN_THEMES = 2
 
+/** A subcategory says more about a work than a keyword that is as rare. */
+const SUBCATEGORY_WEIGHT = 1.8
+
 export const createThemeReader = () => {
 	const numbers = new Map<string, number>()
 	const spellings = new Map<string, number>()
@@ -34,6 +38,8 @@ export const createThemeReader = () => {
 			})
 		)
 	]
+
+	const subcategories = new Set(numbersOf(SUBCATEGORY_IDS))
 
 	const read = (work: CatalogueWork): ThemeReading => {
 		const stated = numbersOf(themesOf(work))
@@ -59,8 +65,12 @@ export const createThemeReader = () => {
 				.sort((a, b) => keywordShare(b) - keywordShare(a))
 				.slice(0, ENOUGH_THEMES)
 		])
-		const traits = indexTraits(works, { lists, traitCount: numbers.size }, (_, holderCount) =>
-			Math.log1p(works.length / (holderCount + works.length / 2000))
+		const traits = indexTraits(
+			works,
+			{ lists, traitCount: numbers.size },
+			(theme, holderCount) =>
+				(subcategories.has(theme) ? SUBCATEGORY_WEIGHT : 1) *
+				Math.log1p(works.length / (holderCount + works.length / 2000))
 		)
 		const unknown = UNKNOWN_THEMES * Math.log1p(Math.sqrt(works.length)) ** 2
 		const scales = Float32Array.from(works, (_, row) => {

@@ -1,6 +1,7 @@
-import { genreName } from './genreWords.ts'
-import { listOf } from './prose.ts'
+import { genreName, genreNoun, mostTelling } from './genreWords.ts'
+import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject, Reason } from './reason.ts'
+import { tellingTone } from './themeWords.ts'
 
 // Reasons that need no liked work.
 
@@ -19,7 +20,7 @@ export const favouriteGenre = (subject: NoteSubject): Reason | null => {
 	const [name, second] = pick.favouriteGenres.map(genre => genreName(genre, work.medium))
 	if (!name) return null
 	const both = second ? `${name} and ${second}` : name
-	const [tone] = work.tones.filter(each => !['funny', 'romantic', 'scary'].includes(each))
+	const tone = tellingTone(work.tones)
 	const reputation = reputationOf(subject)
 	return {
 		line: tone ? `${tone}, and suits your taste for ${both}` : `Suits your taste for ${both}`,
@@ -32,11 +33,11 @@ export const favouriteGenre = (subject: NoteSubject): Reason | null => {
 				: `This one answers your taste for ${name}`,
 			reputation
 				? `${reputation}, it suits your taste for ${both}`
-				: `Your taste for ${both} put it first today`,
+				: `Your taste for ${both} helped it to the top today`,
 			`One for the side of you that chose ${name}`
 		],
 		leadIns: [
-			`For your taste in ${both}, here is`,
+			`For your taste in ${both}:`,
 			tone ? `Something ${tone} for a fan of ${name}:` : `One for a fan of ${name}:`,
 			`Since you asked for ${name}, try`
 		]
@@ -57,51 +58,53 @@ export const habitualGenre = ({ pick, work }: NoteSubject): Reason | null => {
 	}
 }
 
-export const standing = (subject: NoteSubject): Reason => {
-	const reputation = reputationOf(subject)
-	if (subject.pick.known.genres) {
-		const outside = 'outside your usual genres'
-		return {
-			line: reputation ? `${reputation}, though ${outside}` : `A step ${outside}`,
-			sentences: [
-				reputation ? `It lies ${outside}, but it is ${reputation}` : `This one lies ${outside}`,
-				'Take it as a change from your usual genres'
-			],
-			leadIns: [`From ${outside} comes`, 'For a change from your usual genres, try']
-		}
-	}
-	if (!reputation) {
-		return {
-			line: 'A place to start',
-			sentences: [
-				'Take it as a first guess at your taste',
-				'Rate it either way and tomorrow’s pick will be closer',
-				'It is a guess for now, until you have liked something'
-			],
-			leadIns: ['While your taste is still a blank page, try', 'As a place to start, here is']
-		}
-	}
+export const editorsChoice = ({ pick }: NoteSubject): Reason | null => {
+	if (pick.boost === 0) return null
 	return {
-		line: reputation,
-		sentences: [
-			`It is ${reputation}, which makes it a fair guess until you have liked something`,
-			`${reputation}, it is a good test of your taste`,
-			`This one is ${reputation}; rate it either way and tomorrow’s pick will be closer`,
-			`It is here on reputation, being ${reputation}`
-		],
-		leadIns: [
-			`${reputation}, and so a good place to start:`,
-			`Until your own taste shows, here is something ${reputation}:`,
-			`Chosen because it is ${reputation}:`
-		]
+		line: 'Featured on Tercet this week',
+		sentences: ['It is one of this week’s featured works'],
+		leadIns: ['Featured on Tercet this week:']
 	}
 }
 
-export const editorsChoice = ({ pick }: NoteSubject): Reason | null =>
-	pick.boost > 0
-		? {
-				line: 'An editors’ choice',
-				sentences: ['It is one of Tercet’s current editorial choices'],
-				leadIns: ['From Tercet’s current editorial choices comes']
-			}
-		: null
+export const changeOfGenre = (subject: NoteSubject): Reason | null => {
+	if (!subject.pick.known.genres) return null
+	const reputation = reputationOf(subject)
+	const outside = 'outside your usual genres'
+	return {
+		line: reputation ? `${reputation}, though ${outside}` : `A step ${outside}`,
+		sentences: [
+			reputation ? `It lies ${outside}, but it is ${reputation}` : `This one lies ${outside}`,
+			'Take it as a change from your usual genres',
+			`Today’s pick ventures ${outside}`
+		],
+		leadIns: [`From ${outside}:`, 'For a change from your usual genres, try']
+	}
+}
+
+/** For someone of whom nothing is known, genres take turns and reputation decides within them. */
+export const firstGuess = (subject: NoteSubject): Reason => {
+	const { genres, tones, medium } = subject.work
+	const genre = mostTelling(genres)
+	const name = genre ? genreName(genre, medium) : 'something new'
+	const tone = tellingTone(tones)
+	const reputation = reputationOf(subject)
+	const praise = reputation.split(' and ').at(-1)
+	const kind = withArticle([praise, genreNoun(genre, medium)].join(' ').trim())
+	return {
+		line: reputation || `${kind} to start from`,
+		sentences: [
+			reputation
+				? `It is ${reputation}, which makes it a fair guess until you have liked something`
+				: 'It is a guess until you have liked something',
+			`Consider it a test of your appetite for ${name}`,
+			`Genres take turns until you choose some, and today it is ${name}`,
+			`It is ${kind} to go on with; rate it either way and tomorrow’s pick will be closer`
+		],
+		leadIns: [
+			`${kind} to start from:`,
+			`To find out how you feel about ${name}, try`,
+			`Something ${tone ?? 'to try'}, while your taste is still a blank page:`
+		]
+	}
+}

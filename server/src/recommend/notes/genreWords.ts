@@ -16,7 +16,7 @@ const WORDS: Record<Genre, Words> = {
 	horror: ['horror', 'horror #'],
 	'science-fiction': ['science fiction', 'science fiction #'],
 	fantasy: ['fantasy', 'fantasy'],
-	war: ['war stories', 'war story'],
+	war: ['war stories', 'war #'],
 	comedy: ['comedy', 'comedy'],
 	thriller: ['thrillers', 'thriller'],
 	mystery: ['mysteries', 'mystery'],
@@ -49,6 +49,8 @@ const TELLING_ORDER = Object.keys(WORDS) as Genre[]
 export const mostTelling = (genres: readonly Genre[]) =>
 	TELLING_ORDER.find(genre => genres.includes(genre))
 
-/** "thriller", "animated series", "work of non-fiction". */
-export const genreNoun = (genre: Genre | undefined, medium: Medium) =>
-	genre ? wordsFor(genre, medium)[1].replace('#', medium) : medium
+/** "thriller", "animated series". For works of two media, `called` is a word that suits both. */
+export const genreNoun = (genre: Genre | undefined, medium: Medium, called: string = medium) => {
+	if (!genre) return called
+	return (called === medium ? wordsFor(genre, medium) : WORDS[genre])[1].replace('#', called)
+}

@@ -1,7 +1,14 @@
 import { MEDIA, type Score } from '@tercet/contract'
-import { editorsChoice, favouriteGenre, habitualGenre, standing } from './generalReasons.ts'
-import { pairedByPeople, sameGenre, sameSubject, sameTone } from './likenessReasons.ts'
-import { describeFromFacts, premiseOf } from './particulars.ts'
+import { describeFromFacts } from './facts.ts'
+import {
+	changeOfGenre,
+	editorsChoice,
+	favouriteGenre,
+	firstGuess,
+	habitualGenre
+} from './generalReasons.ts'
+import { pairedByPeople, sameGenre, sameSubject, sameTones } from './likenessReasons.ts'
+import { premiseOf } from './premise.ts'
 import { asSentence, capitalised, inTurn } from './prose.ts'
 import type { NoteSubject, Reason } from './reason.ts'
 import { scoreInWords } from './scoreInWords.ts'
@@ -17,7 +24,7 @@ const LIKE_REASONS = [
 	sameSubject,
 	sameStar,
 	pairedByPeople,
-	sameTone,
+	sameTones,
 	sameGenre
 ]
 
@@ -29,34 +36,45 @@ const reasonFor = (subject: NoteSubject): Reason => {
 		}
 	}
 	return (
-		favouriteGenre(subject) ?? habitualGenre(subject) ?? editorsChoice(subject) ?? standing(subject)
+		favouriteGenre(subject) ??
+		habitualGenre(subject) ??
+		editorsChoice(subject) ??
+		changeOfGenre(subject) ??
+		firstGuess(subject)
 	)
 }
 
-/** Each draft is a note's one or two sentences. Neighbouring drafts differ in shape. */
-const draftsFor = ({ work }: NoteSubject, { sentences, leadIns }: Reason) => {
-	const { pitch } = work
-	if (pitch) {
-		return sentences.flatMap((sentence, position) => {
-			const leadIn = leadIns[position]
-			const fits =
-				leadIn && !(leadIn.endsWith(':') && `${leadIn.slice(0, -1)}${pitch}`.includes(':'))
-			return fits ? [[pitch, sentence], [`${leadIn} ${pitch}`]] : [[pitch, sentence]]
-		})
-	}
-	const premise = premiseOf(work)
-	return sentences.map((sentence, position) => {
-		if (!premise) return [describeFromFacts(work, sentence), sentence]
-		return position === 1 ? [sentence, premise] : [premise, sentence]
+/** The pitch opens the note one day and closes it the next. */
+const withPitch = (pitch: string, { sentences, leadIns }: Reason, turn: number) => {
+	const drafts = sentences.flatMap((sentence, position) => {
+		const joined = leadIns.slice(position, position + 1).map(leadIn => `${leadIn} ${pitch}`)
+		const readable = joined.filter(text => text.split(': ').length <= 2)
+		return [[pitch, sentence], ...readable.map(text => [text])]
 	})
+	return inTurn(drafts, turn) ?? []
+}
+
+const REASON_FIRST_EVERY = 5
+
+const withoutPitch = ({ work }: NoteSubject, { sentences }: Reason, turn: number) => {
+	const sentence = inTurn(sentences, turn) ?? ''
+	const premise = premiseOf(work)
+	if (!premise) return [describeFromFacts(work, sentence), sentence]
+	// Beside a sentence from the story, "it" could mean anything in it.
+	const reason = premise.startsWith('This ')
+		? sentence
+		: sentence.replace(/^It /, `This ${work.medium} `).replace(/^This \w+ is (an?) /, 'This is $1 ')
+	return turn % REASON_FIRST_EVERY === 0 ? [reason, premise] : [premise, reason]
 }
 
 /** One true line for a result row. */
 export const writeReason = (subject: NoteSubject): string => capitalised(reasonFor(subject).line)
 
-/** `turn` varies the wording: pass the bulletin date as a count of days. */
-export const writeNote = (subject: NoteSubject, turn: number): { note: string; score: Score } => {
-	const drafts = draftsFor(subject, reasonFor(subject))
-	const draft = inTurn(drafts, turn + 2 * MEDIA.indexOf(subject.work.medium)) ?? []
-	return { note: draft.map(asSentence).join(' '), score: scoreInWords(subject) }
+/** `day` varies the wording: pass the bulletin date as a count of days. */
+export const writeNote = (subject: NoteSubject, day: number): { note: string; score: Score } => {
+	const { pitch, medium } = subject.work
+	const reason = reasonFor(subject)
+	const turn = day + 2 * MEDIA.indexOf(medium)
+	const sentences = pitch ? withPitch(pitch, reason, turn) : withoutPitch(subject, reason, turn)
+	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }
 }

@@ -1,62 +1,71 @@
-import { genreName, genreNoun, mostTelling } from './genreWords.ts'
+import { genreNoun, mostTelling } from './genreWords.ts'
 import { listOf, withArticle } from './prose.ts'
-import { fewTopics, formsOf, topicsOf } from './themeWords.ts'
-import type { LikeReason } from './tieReasons.ts'
+import type { LikeReason, Reason } from './reason.ts'
+import { fewTopics, formsOf, tellingTone, topicsOf } from './themeWords.ts'
 
 // Reasons from a resemblance between the pick and a liked work.
 
 const inBoth = <Item>(items: readonly Item[], others: readonly Item[]) =>
 	items.filter(item => others.includes(item))
 
+const another = (form: string, inFull: string, title: string, named: string): Reason => ({
+	line: `Another ${form}, since you liked ${title}`,
+	sentences: [
+		`You liked ${title}, and this is another ${inFull}`,
+		`It is ${withArticle(inFull)}, as was ${named}`,
+		`Since you liked ${title}, here is another ${inFull}`
+	],
+	leadIns: [
+		`Another ${form}, since you liked ${title}:`,
+		`${withArticle(form)} to set beside ${named}:`
+	]
+})
+
+const asLiked = (title: string, medium: string, pickMedium: string) =>
+	`${title}, ${medium === pickMedium ? 'which' : `a ${medium}`} you liked`
+
 export const sameSubject: LikeReason = ({ work }, liked) => {
 	const { title } = liked
-	const [form] = inBoth(formsOf(work), formsOf(liked))
+	const named = asLiked(title, liked.medium, work.medium)
+	const notInPitch = (words: string) => !work.pitch?.includes(words)
+	const form = inBoth(formsOf(work), formsOf(liked)).find(notInPitch)
 	const topics = listOf(fewTopics(inBoth(topicsOf(work), topicsOf(liked))))
-	const aside = liked.medium === work.medium ? 'which you liked' : `a ${liked.medium} you liked`
 	if (form) {
-		const kind = topics && !form.includes(' of ') ? `${form} about ${topics}` : form
-		return {
-			line: `Another ${form}, since you liked ${title}`,
-			sentences: [
-				`You liked ${title}, and this is another ${kind}`,
-				`It is ${withArticle(kind)}, as was ${title}, ${aside}`,
-				`Since you liked ${title}, here is another ${kind}`
-			],
-			leadIns: [
-				`Another ${form}, since you liked ${title}:`,
-				`${withArticle(form)} to set beside ${title}, ${aside}:`
-			]
-		}
+		const inFull = topics && !form.includes(' of ') ? `${form} about ${topics}` : form
+		return another(form, inFull, title, named)
 	}
 	if (!topics) return null
 	return {
-		line: `Touches on ${topics}, as does ${title}, ${aside}`,
+		line: `More on ${topics}, since you liked ${title}`,
 		sentences: [
-			`It has to do with ${topics}, as did ${title}, ${aside}`,
-			`You liked ${title}, which also touches on ${topics}`,
-			`What links it to ${title}, ${aside}, is an interest in ${topics}`
+			`It has to do with ${topics}, as did ${named}`,
+			`You liked ${title}, and both touch on ${topics}`,
+			`It shares some ground with ${named}: ${topics}`
 		],
 		leadIns: [
 			`More on ${topics}, since you liked ${title}:`,
-			`You liked ${title}, and for another angle on ${topics} here is`
+			`You liked ${title}, so for another angle on ${topics}, try`
 		]
 	}
 }
 
-export const sameTone: LikeReason = ({ work }, liked) => {
-	const tones = listOf(inBoth(work.tones, liked.tones).slice(0, 2))
-	if (!tones) return null
+export const sameTones: LikeReason = ({ work }, liked) => {
+	const shared = inBoth(work.tones, liked.tones)
+	if (shared.length < 2) return null
+	const tones = listOf(shared.slice(0, 2))
+	const adjectives = shared.slice(0, 2).join(', ')
 	const { title } = liked
+	const named = asLiked(title, liked.medium, work.medium)
 	return {
-		line: `${tones}, as is ${title}, which you liked`,
+		line: `${tones}, as is ${named}`,
 		sentences: [
-			`You liked ${title}, and this is ${tones} too`,
-			`It shares ${withArticle(tones)} streak with ${title}, which you liked`,
-			`If you liked ${title} for its ${tones} side, this has one too`
+			`You liked ${title}, and this too is ${tones}`,
+			`It shares ${withArticle(adjectives)} streak with ${named}`,
+			`If you liked ${title} for being ${tones}, this is both`
 		],
 		leadIns: [
 			`Something else ${tones}, since you liked ${title}:`,
-			`In the ${tones} vein of ${title}, which you liked, here is`
+			`In the ${adjectives} vein of ${named}:`
 		]
 	}
 }
@@ -66,25 +75,23 @@ export const pairedByPeople: LikeReason = ({ pick }, { id, title }) => {
 	return {
 		line: `Others here pair it with ${title}, which you liked`,
 		sentences: [
-			`You liked ${title}, and others on Tercet who chose that chose this too`,
-			`In other people’s histories it keeps company with ${title}, which you liked`
+			`You liked ${title}, and others on Tercet who chose it chose this too`,
+			`In other people’s histories it keeps company with ${title}, which you liked`,
+			`Others here have paired it with ${title}, which you liked`
 		],
-		leadIns: [`You liked ${title}, and others who chose it also found their way to`]
+		leadIns: [
+			`You liked ${title}, and others who chose it also found their way to`,
+			`From people who, like you, made time for ${title}:`
+		]
 	}
 }
 
 export const sameGenre: LikeReason = ({ work }, liked) => {
 	const genre = mostTelling(inBoth(work.genres, liked.genres))
-	// Half of everything is a drama, so sharing that says nothing.
-	if (!genre || genre === 'drama') return null
-	const name = genreName(genre, work.medium)
-	const { title } = liked
-	return {
-		line: `More ${name}, since you liked ${title}`,
-		sentences: [
-			`You liked ${title}, so this stays with ${name}`,
-			`It is shelved under ${name} with ${title}, which you liked`
-		],
-		leadIns: [`${withArticle(genreNoun(genre, work.medium))} to follow ${title}, which you liked:`]
-	}
+	const tone = tellingTone(inBoth(work.tones, liked.tones))
+	// Half of everything is a drama, so sharing only that says nothing.
+	if (!genre || (genre === 'drama' && !tone)) return null
+	const noun = genreNoun(genre, work.medium, liked.medium === work.medium ? work.medium : 'story')
+	const kind = tone && !noun.includes(' of ') ? `${tone} ${noun}` : noun
+	return another(kind, kind, liked.title, asLiked(liked.title, liked.medium, work.medium))
 }

@@ -17,3 +17,5 @@ export interface Reason {
 	/** Openings that a noun phrase for the work completes. */
 	leadIns: string[]
 }
+
+export type LikeReason = (subject: NoteSubject, liked: CatalogueWork) => Reason | null

@@ -1,4 +1,4 @@
-import type { Subcategory } from '@tercet/contract'
+import type { Subcategory, Tone } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 
 /** Subcategories that say what a work is: "another whodunit". */
@@ -6,7 +6,6 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	'adult-animation': 'animation for adults',
 	'alternate-history': 'alternate history',
 	anime: 'anime',
-	anthology: 'anthology',
 	buddy: 'buddy story',
 	'coming-of-age': 'coming-of-age story',
 	competition: 'contest',
@@ -44,11 +43,13 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	'road-trip': 'road story',
 	'romantic-comedy': 'romantic comedy',
 	satire: 'satire',
+	'serial-killer': 'serial-killer story',
 	sitcom: 'sitcom',
 	slasher: 'slasher',
 	'slice-of-life': 'slice of life',
 	'space-opera': 'space opera',
 	superhero: 'superhero story',
+	supernatural: 'supernatural tale',
 	'talking-animals': 'animal tale',
 	'true-crime': 'true-crime story',
 	'true-story': 'story drawn from life',
@@ -59,7 +60,7 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 // Only these themes are ever named. Raw keywords read badly, and some give the ending away.
 const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, aliens, ambition, art,
 	artificial intelligence, artists, assassins, astronauts, baseball, basketball, belonging, boxing,
-	brothers, bullying, bureaucracy, capitalism, censorship, chess, childhood, Christmas, civil rights,
+	brothers, bullying, business, capitalism, censorship, chess, childhood, Christmas, civil rights,
 	class, colonialism, community, con artists, conformity, corruption, courage, dance, dinosaurs,
 	diplomacy, disability, divorce, dragons, duty, education, empire, evolution, exile, exploration,
 	faith, fame, family secrets, fascism, fashion, fate, fatherhood, female friendship, feminism,
@@ -72,17 +73,16 @@ const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, aliens, ambit
 	propaganda, psychology, racism, rebellion, redemption, regret, religion, revenge, revolution,
 	rivalry, royalty, science, second chances, show business, siblings, sisters, slavery, solitude,
 	space, sport, storytelling, surveillance, survival, technology, terrorism, time travel, trauma,
-	underdogs, vampires, wealth, witches, zombies`
+	travel, underdogs, vampires, wealth, witches, zombies`
 
 const REWORDED = {
 	'ancient world': 'the ancient world',
 	'brother brother relationship': 'brothers',
-	business: 'business',
 	cia: 'the CIA',
 	'cold war': 'the Cold War',
-	conspiracy: 'a conspiracy',
+	conspiracy: 'conspiracy',
 	'drug trade': 'the drug trade',
-	'dysfunctional family': 'a family at odds',
+	'dysfunctional family': 'families at odds',
 	'father and daughter': 'fathers and daughters',
 	'father and son': 'fathers and sons',
 	'father daughter relationship': 'fathers and daughters',
@@ -94,22 +94,19 @@ const REWORDED = {
 	journalist: 'journalism',
 	mafia: 'the Mafia',
 	medical: 'medicine',
-	medieval: 'a medieval world',
+	medieval: 'the medieval world',
 	'mother and daughter': 'mothers and daughters',
 	'mother and son': 'mothers and sons',
 	'mother daughter relationship': 'mothers and daughters',
 	'mother son relationship': 'mothers and sons',
 	mythology: 'myth',
 	'post apocalyptic': 'life after the collapse',
-	prison: 'prison',
+	prison: 'life behind bars',
 	robot: 'robots',
 	seafaring: 'the sea',
-	'serial killer': 'a serial killer',
 	'sister sister relationship': 'sisters',
 	'small town': 'small-town life',
 	'star crossed': 'love against the odds',
-	supernatural: 'the supernatural',
-	travel: 'travel',
 	'vietnam war': 'the Vietnam War',
 	'world war one': 'the First World War',
 	'world war two': 'the Second World War'
@@ -137,3 +134,9 @@ export const fewTopics = (topics: readonly string[]) => {
 	const two = topics.slice(0, 2)
 	return two.some(topic => topic.includes(' and ')) ? two.slice(0, 1) : two
 }
+
+const IMPLIED_BY_GENRE: readonly Tone[] = ['funny', 'romantic', 'scary']
+
+/** The first tone that adds something to a genre's name: nobody says "a funny comedy". */
+export const tellingTone = (tones: readonly Tone[]) =>
+	tones.find(tone => !IMPLIED_BY_GENRE.includes(tone))

@@ -1,11 +1,8 @@
-import type { CatalogueWork } from '../../catalogue/work.ts'
 import { adaptedStory, leadingCast, mainCreators, nameKey, ownStory } from '../kinship.ts'
 import { listOf } from './prose.ts'
-import type { NoteSubject, Reason } from './reason.ts'
+import type { LikeReason } from './reason.ts'
 
 // Reasons from a hard fact that the pick shares with a liked work.
-
-export type LikeReason = (subject: NoteSubject, liked: CatalogueWork) => Reason | null
 
 const sharedNames = (names: string[], others: string[]) =>
 	listOf(names.filter(name => others.some(other => nameKey(other) === nameKey(name))))
@@ -15,31 +12,34 @@ export const sameStory: LikeReason = ({ work }, liked) => {
 	const { medium } = work
 	const version = liked.medium === medium && liked.year ? liked.year : liked.medium
 	const other = `the ${version} ${liked.title}`
+	const asTheyMetIt = `${liked.title} ${liked.medium === 'book' ? 'on the page' : 'on screen'}`
+	const crossesToScreen = (liked.medium === 'book') !== (medium === 'book')
+	const enjoyed = `You liked ${crossesToScreen ? asTheyMetIt : other}`
 	if (source && source === ownStory(liked)) {
 		return {
 			line: `Adapted from ${other}, which you liked`,
 			sentences: [
-				`It is adapted from ${other}, which you liked`,
-				`You liked ${other}, and this is what became of it on screen`
+				`${enjoyed}, and this is the ${medium} it became`,
+				`${enjoyed}; see what this ${medium} makes of it`
 			],
-			leadIns: [`You liked ${other}, and here it is as a ${medium}:`]
+			leadIns: [`${enjoyed}, so here is the ${medium} it became:`]
 		}
 	}
 	if (likedSource && likedSource === ownStory(work)) {
 		return {
 			line: `The ${medium} behind ${other}, which you liked`,
 			sentences: [
-				`This is the ${medium} behind ${other}, which you liked`,
-				`You liked ${other}, and this is where it began`
+				`${enjoyed}, and this is the ${medium} behind it`,
+				`${enjoyed}, and this is where it began`
 			],
-			leadIns: [`You liked ${other}, so here is the ${medium} it came from:`]
+			leadIns: [`${enjoyed}, so here is the ${medium} it came from:`]
 		}
 	}
 	if (!source || source !== likedSource) return null
 	return {
 		line: `From the same source as ${other}, which you liked`,
 		sentences: [`It draws on the same source as ${other}, which you liked`],
-		leadIns: [`From the same source as ${other}, which you liked, comes`]
+		leadIns: [`From the same source as ${other}, which you liked:`]
 	}
 }
 
@@ -54,14 +54,14 @@ export const sameFranchise: LikeReason = ({ work }, { franchise, title, medium }
 				`You liked ${title}, and this is the next in the series`,
 				`It follows ${title}, which you liked`
 			],
-			leadIns: [`You liked ${title}, and next comes`, `After ${title}, which you liked, comes`]
+			leadIns: [`You liked ${title}, so on to the next:`, `Next after ${title}, which you liked:`]
 		}
 	}
 	const other = title === work.title ? `the ${medium} ${title}` : title
 	return {
 		line: `From the same world as ${other}, which you liked`,
 		sentences: [`It belongs to the same world as ${other}, which you liked`],
-		leadIns: [`Back to the world of ${other}, which you liked, for`]
+		leadIns: [`Back to the world of ${other}, which you liked:`]
 	}
 }
 
@@ -96,6 +96,6 @@ export const sameStar: LikeReason = ({ work }, liked) => {
 			`It stars ${names}, as did ${title}, which you liked`,
 			`You liked ${title}, and this has ${names} too`
 		],
-		leadIns: [`You liked ${title}, so follow ${names} into`]
+		leadIns: [`You liked ${title}, so here is more of ${names}:`]
 	}
 }

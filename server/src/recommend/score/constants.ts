@@ -1,82 +1,159 @@
 import type { Medium } from '@tercet/contract'
 
-const SCREEN_SHORT = {
+export interface Constants {
+	// Genre match
+	/** How far Culture DNA counts beside the genres that someone chose. */
+	dnaTrust: number
+	/** The part of the term that only a chosen genre can earn. */
+	favourite: number
+	genreHalf: number
+
+	// Similarity: the most that each signal can add, and the amount of it that adds half of that
+	/** A like fades as (1 + steps ago) to the power of minus this. */
+	recency: number
+	genres: number
+	tones: number
+	era: number
+	themes: number
+	themesHalf: number
+	ties: number
+	tiesHalf: number
+	learned: number
+	learnedHalf: number
+	favour: number
+
+	// The editor term of a work that no editor chose
+	popularity: number
+	acclaim: number
+}
+
+/** No public ratings cover series or taste across media, so these were set by reading bulletins. */
+const UNTRIED: Constants = {
 	dnaTrust: 0.25,
-	genreHalf: 0.012,
-	favourite: 0.02,
+	favourite: 0.05,
+	genreHalf: 0.006,
 	recency: 0.3,
-	genres: 0.05,
-	tones: 0.08,
-	era: 0.03,
-	themes: 0.2,
+	genres: 0.14,
+	tones: 0.14,
+	era: 0.02,
+	themes: 0.24,
 	themesHalf: 0.25,
 	ties: 0.15,
 	tiesHalf: 0.2,
-	learned: 0.15,
+	learned: 0.17,
 	learnedHalf: 0.15,
-	favour: 0.02,
-	popularity: 0.3,
+	favour: 0.04,
+	popularity: 0.26,
 	acclaim: 0.14
 }
 
-export type Constants = typeof SCREEN_SHORT
+// The rest were tuned on public ratings: see docs/measurements/ranking.md.
+const FILM_SHORT: Constants = {
+	dnaTrust: 0.2,
+	favourite: 0.03,
+	genreHalf: 0.004,
+	recency: 0.5,
+	genres: 0.025,
+	tones: 0.14,
+	era: 0.06,
+	themes: 0.16,
+	themesHalf: 0.3,
+	ties: 0.15,
+	tiesHalf: 0.2,
+	learned: 0.17,
+	learnedHalf: 0.18,
+	favour: 0.08,
+	popularity: 0.36,
+	acclaim: 0.18
+}
 
-export const CONSTANTS = {
-	screen: {
-		short: SCREEN_SHORT,
-		long: {
-			...SCREEN_SHORT,
-			dnaTrust: 0.7,
-			recency: 0.7,
-			era: 0.1,
-			learned: 0.3,
-			tiesHalf: 0.08,
-			popularity: 0.24,
-			themes: 0.15,
-			ties: 0.12
-		}
+const FILM_LONG: Constants = {
+	dnaTrust: 0.52,
+	favourite: 0.02,
+	genreHalf: 0.004,
+	recency: 0.9,
+	genres: 0.025,
+	tones: 0.12,
+	era: 0.16,
+	themes: 0.15,
+	themesHalf: 0.25,
+	ties: 0.12,
+	tiesHalf: 0.1,
+	learned: 0.36,
+	learnedHalf: 0.14,
+	favour: 0.015,
+	popularity: 0.25,
+	acclaim: 0.12
+}
+
+const BOOK_SHORT: Constants = {
+	dnaTrust: 0.41,
+	favourite: 0.023,
+	genreHalf: 0.004,
+	recency: 0.6,
+	genres: 0.016,
+	tones: 0.14,
+	era: 0.006,
+	themes: 0.1,
+	themesHalf: 0.48,
+	ties: 0.067,
+	tiesHalf: 0.048,
+	learned: 0.33,
+	learnedHalf: 0.08,
+	favour: 0.22,
+	popularity: 0.34,
+	acclaim: 0.17
+}
+
+const BOOK_LONG: Constants = {
+	dnaTrust: 0.6,
+	favourite: 0.02,
+	genreHalf: 0.005,
+	recency: 0.9,
+	genres: 0.02,
+	tones: 0.1,
+	era: 0.05,
+	themes: 0.13,
+	themesHalf: 0.4,
+	ties: 0.18,
+	tiesHalf: 0.1,
+	learned: 0.25,
+	learnedHalf: 0.08,
+	favour: 0.04,
+	popularity: 0.17,
+	acclaim: 0.07
+}
+
+export const CONSTANTS: Record<Medium, { short: Constants; long: Constants }> = {
+	film: { short: FILM_SHORT, long: FILM_LONG },
+	series: {
+		short: UNTRIED,
+		long: { ...UNTRIED, dnaTrust: 0.55, recency: 0.7, era: 0.05, tiesHalf: 0.1 }
 	},
-	book: {
-		short: { ...SCREEN_SHORT, acclaim: 0.07, favour: 0.08, era: 0.01 },
-		long: {
-			...SCREEN_SHORT,
-			dnaTrust: 0.7,
-			recency: 0.9,
-			era: 0.04,
-			learned: 0.2,
-			learnedHalf: 0.08,
-			tiesHalf: 0.08,
-			popularity: 0.14,
-			acclaim: 0.06
-		}
-	}
+	book: { short: BOOK_SHORT, long: BOOK_LONG }
 }
 
-export const SHAPE = {
-	seen: 0.35,
-	otherMedium: 0.5,
-	eraYears: 5,
-	genreSpread: 0.5,
-	anchors: 60,
-	themes: 40
-}
+export const SHAPE = { seen: 0.35, otherMedium: 0.5, eraYears: 4, anchors: 30, themes: 24 }
 
-export const TIE_WEIGHTS = { story: 3, franchise: 1.5, creator: 1, cast: 0.2 }
+export const TIE_WEIGHTS = { story: 4, franchise: 3, creator: 1, cast: 0.2 }
 
-export const TRAINING = { together: 2, before: 0.4, reach: 15, shrink: 5, popularityDiscount: 0.5 }
+export const TRAINING = { together: 3, before: 0.2, reach: 20, shrink: 3, popularityDiscount: 0.5 }
 
 const SHORT_HISTORY = 5
 const LONG_HISTORY = 25
 
-/** The constants slide from one set to the other as a history grows. */
-export const constantsFor = (medium: Medium, historyLength: number): Constants => {
-	const { short, long } = CONSTANTS[medium === 'book' ? 'book' : 'screen']
-	if (historyLength <= SHORT_HISTORY) return short
-	if (historyLength >= LONG_HISTORY) return long
-	const progress = (historyLength - SHORT_HISTORY) / (LONG_HISTORY - SHORT_HISTORY)
-	const blend = { ...short }
-	for (const name of Object.keys(blend) as (keyof Constants)[]) {
-		blend[name] += progress * (long[name] - short[name])
-	}
+const NAMES = Object.keys(UNTRIED) as (keyof Constants)[]
+
+const between = (from: Constants, to: Constants, progress: number) => {
+	const blend = { ...UNTRIED }
+	for (const name of NAMES) blend[name] = from[name] + progress * (to[name] - from[name])
 	return blend
+}
+
+/** The constants slide from one set to the next as someone's history in the medium grows. */
+export const constantsFor = (medium: Medium, historyLength: number) => {
+	const { short, long } = CONSTANTS[medium]
+	if (historyLength <= SHORT_HISTORY) return between(UNTRIED, short, historyLength / SHORT_HISTORY)
+	const progress = (historyLength - SHORT_HISTORY) / (LONG_HISTORY - SHORT_HISTORY)
+	return between(short, long, Math.min(progress, 1))
 }

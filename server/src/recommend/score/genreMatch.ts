@@ -1,7 +1,10 @@
 import { GENRE_IDS, MEDIA, type Medium } from '@tercet/contract'
-import { addOverBits, type ByBit, countBits, genreMask, sumOverBits, zeroByBit } from '../masks.ts'
+import { addAt } from '../lists.ts'
+import { addOverBits, type ByBit, countBits, genreMask, zeroByBit } from '../masks.ts'
 import type { Taste } from '../taste.ts'
 import { type Constants, SHAPE } from './constants.ts'
+import { lengthOf, overlap } from './profile.ts'
+import { saturate } from './saturate.ts'
 import type { Served } from './variety.ts'
 
 export interface GenreLeaning {
@@ -16,11 +19,12 @@ export interface GenreLeaning {
 }
 
 const RESTING = 1
-const WEARINESS = 0.004
+const WEARINESS = 0.002
 /** With nothing known of someone, every work is half a match. */
 const UNKNOWN_MATCH = 0.5
-
-const sum = (values: ByBit) => values.reduce((total, value) => total + value, 0)
+/** Choosing more genres than this does not thin out each one's share. */
+const MOST_DIVIDED = 5
+const EVERY_GENRE = genreMask(GENRE_IDS)
 
 export const genreLeaning = (
 	{ person, histories }: Taste,
@@ -30,22 +34,18 @@ export const genreLeaning = (
 ): GenreLeaning => {
 	const chosen = person.favouriteGenres
 	const favourites = genreMask(chosen[medium]) || genreMask(MEDIA.flatMap(from => chosen[from]))
-	const shares = zeroByBit().map((_, genre) => {
-		let points = 0
-		for (const from of MEDIA) {
-			points +=
-				(histories[from].genrePoints[genre] ?? 0) * (from === medium ? 1 : SHAPE.otherMedium)
-		}
-		return Math.max(points, 0)
-	})
-	const points = sum(shares)
-	const isKnown = favourites !== 0 || points > 0
-	let trust = favourites === 0 ? 1 : dnaTrust
-	if (points === 0) trust = 0
-	else shares.set(shares.map(share => (trust * share) / points))
+	const points = zeroByBit()
+	for (const from of MEDIA) {
+		const weight = from === medium ? 1 : SHAPE.otherMedium
+		histories[from].genrePoints.forEach((own, genre) => addAt(points, genre, weight * own))
+	}
+	const allPoints = points.reduce((sum, each) => sum + Math.max(each, 0), 0)
+	const isKnown = favourites !== 0 || allPoints > 0
+	const trust = favourites !== 0 && allPoints > 0 ? dnaTrust : Number(allPoints > 0)
 
-	const stated = isKnown ? favourites : genreMask(GENRE_IDS)
-	addOverBits(shares, stated, (1 - trust) / Math.min(countBits(stated), 5))
+	const shares = points.map(each => (each > 0 ? (trust * each) / allPoints : 0))
+	const stated = isKnown ? favourites : EVERY_GENRE
+	addOverBits(shares, stated, (1 - trust) / Math.min(countBits(stated), MOST_DIVIDED))
 	return {
 		favourites,
 		shares: shares.map((share, genre) => share / (1 + RESTING * (served.genres[genre] ?? 0))),
@@ -54,17 +54,26 @@ export const genreLeaning = (
 	}
 }
 
+const matchOf = (
+	leaning: GenreLeaning,
+	constants: Constants,
+	share: number,
+	isFavourite: boolean
+) => {
+	const { favourite, genreHalf } = constants
+	const match = (1 - favourite) * saturate(share, genreHalf) + (isFavourite ? favourite : 0)
+	return leaning.isKnown ? match : UNKNOWN_MATCH * match
+}
+
 /**
  * It saturates, so that every work in a loved genre scores near 1 and the other terms decide among
  * them. Listing many genres gains a work little.
  */
 export const genreMatch = (leaning: GenreLeaning, constants: Constants, genres: number) => {
-	if (genres === 0) return 0
-	const count = countBits(genres)
-	const share = sumOverBits(leaning.shares, genres) / Math.sqrt(count)
-	const match =
-		((1 - constants.favourite) * share) / (share + constants.genreHalf) +
-		(genres & leaning.favourites ? constants.favourite : 0)
-	const freshness = 1 - sumOverBits(leaning.weariness, genres) / Math.sqrt(count)
-	return match * freshness * (leaning.isKnown ? 1 : UNKNOWN_MATCH)
+	const isFavourite = (genres & leaning.favourites) !== 0
+	const match = matchOf(leaning, constants, overlap(leaning.shares, genres), isFavourite)
+	return match * (1 - overlap(leaning.weariness, genres))
 }
+
+export const bestGenreMatch = (leaning: GenreLeaning, constants: Constants) =>
+	matchOf(leaning, constants, lengthOf(leaning.shares), leaning.favourites !== 0)

@@ -6,10 +6,10 @@ import { genreLeaning } from './genreMatch.ts'
 import { eraOf, profileOf } from './profile.ts'
 import { servedLately } from './variety.ts'
 
-/** A taste as it bears on one medium today: all that the terms need besides the work. */
-export const outlookOf = (taste: Taste, medium: Medium) => {
-	const { index, person, verdicts } = taste
-	const constants = constantsFor(medium, verdicts.size)
+const buildOutlook = (taste: Taste, medium: Medium) => {
+	const { index, person, histories } = taste
+	const history = histories[medium]
+	const constants = constantsFor(medium, history.enjoyed.length + history.disliked.length)
 	const served = servedLately(taste, medium)
 	const liked = likedAnchors(taste, medium, constants, served)
 	const disliked = dislikedAnchors(taste, medium)
@@ -35,4 +35,13 @@ export const outlookOf = (taste: Taste, medium: Medium) => {
 	}
 }
 
-export type Outlook = ReturnType<typeof outlookOf>
+/** A taste as it bears on one medium today: all that the terms need besides the work. */
+export type Outlook = ReturnType<typeof buildOutlook>
+
+let latest: Outlook | undefined
+
+/** Remembers the latest, since a ranking is explained straight after it is made. */
+export const outlookOf = (taste: Taste, medium: Medium) => {
+	if (latest?.taste !== taste || latest.medium !== medium) latest = buildOutlook(taste, medium)
+	return latest
+}

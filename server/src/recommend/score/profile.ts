@@ -17,6 +17,10 @@ export const profileOf = (masks: Int32Array, anchors: readonly Anchor[]) => {
 export const overlap = (profile: ByBit, mask: number) =>
 	mask === 0 ? 0 : sumOverBits(profile, mask) / Math.sqrt(countBits(mask))
 
+/** Also the most that any work can overlap with it. */
+export const lengthOf = (profile: ByBit) =>
+	Math.sqrt(profile.reduce((sum, value) => sum + value * value, 0))
+
 const FIRST_YEAR = 1890
 const YEARS = 170
 
@@ -24,7 +28,7 @@ const yearSlot = (year: number) => Math.min(Math.max(year - FIRST_YEAR, 0), YEAR
 
 /** For each year, how near it is to the years of the anchors, from 0 to 1. */
 export const eraOf = ({ year }: WorkIndex, anchors: readonly Anchor[]) => {
-	const era = new Float64Array(YEARS)
+	const era = new Array<number>(YEARS).fill(0)
 	for (const { row, weight } of anchors) {
 		const slot = yearSlot(year[row] ?? 0)
 		if (year[row]) era[slot] = (era[slot] ?? 0) + weight
@@ -39,5 +43,5 @@ export const eraOf = ({ year }: WorkIndex, anchors: readonly Anchor[]) => {
 	return era
 }
 
-export const nearnessInYears = (era: Float64Array, year: number) =>
+export const nearnessInYears = (era: readonly number[], year: number) =>
 	year === 0 ? 0 : Math.sqrt(era[yearSlot(year)] ?? 0)

@@ -11,12 +11,14 @@ export interface Served {
 	themes: Map<number, number>
 	ties: Map<number, number>
 	franchises: Map<number, number>
+	/** The sum of their popularity. */
+	fame: number
 }
 
 const DAYS_TO_FADE = { subject: 8, maker: 14 }
 
 /** The share of its genre and similarity terms that a work loses for each of these. */
-const LOSSES = { earlierPartUnseen: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
+export const LOSSES = { earlierPartUnseen: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
 
 const add = (totals: Map<number, number>, key: number, amount: number) =>
 	totals.set(key, (totals.get(key) ?? 0) + amount)
@@ -26,7 +28,8 @@ export const servedLately = ({ index, person }: Taste, medium: Medium): Served =
 		genres: zeroByBit(),
 		themes: new Map(),
 		ties: new Map(),
-		franchises: new Map()
+		franchises: new Map(),
+		fame: 0
 	}
 	for (const { workId, daysAgo } of person.recentPicks) {
 		const row = daysAgo < DAYS_TO_FADE.maker ? index.rowOf.get(workId) : undefined
@@ -38,11 +41,15 @@ export const servedLately = ({ index, person }: Taste, medium: Medium): Served =
 
 		const freshness = fading(DAYS_TO_FADE.subject)
 		if (freshness <= 0 || mediumOf(index, row) !== medium) continue
+		served.fame += freshness * (index.popularity[row] ?? 0)
 		addOverBits(served.genres, index.genres[row] ?? 0, freshness)
 		for (const theme of listAt(index.themes.ofWork, row)) add(served.themes, theme, freshness)
 	}
 	return served
 }
+
+/** After a run of famous picks, reputation counts for about half, and taste decides more. */
+export const regardForStanding = ({ fame }: Served) => 1 / (1 + 0.35 * fame)
 
 /** 1 for most works; less for a sequel ahead of its turn, or more from a recent pick's makers. */
 export const timeliness = ({ index, verdicts }: Taste, served: Served, row: number) => {
