@@ -1,7 +1,7 @@
 import { memo } from 'react'
 import { View } from 'react-native'
 import { Path } from 'react-native-svg'
-import { choosePalette, COVER_CENTRE } from './design'
+import { chooseArt, choosePalette, COVER_CENTRE } from './design'
 import { Drawing } from './Drawing'
 import { Lettering } from './lettering/Lettering'
 import { TRIM } from './trim'
@@ -14,13 +14,14 @@ interface Props {
 
 /** A 2:3 cover. It is decoration: whatever shows it also names the work. */
 export const Cover = memo(({ work, width }: Props) => {
+	if (!width) return null
 	const palette = choosePalette(work)
 	const size = { width, height: width * 1.5 }
 	const scale = width / 100
 
 	return (
 		<View aria-hidden style={size}>
-			<Drawing work={work} {...size} scale={scale} centre={COVER_CENTRE}>
+			<Drawing art={chooseArt(work)} {...size} scale={scale} centre={COVER_CENTRE}>
 				{TRIM[work.medium](palette, work).map((layer, index) => (
 					<Path key={index} {...layer} />
 				))}

@@ -1,6 +1,6 @@
 import { memo } from 'react'
-import { Drawing } from './Drawing'
-import { STAGE } from './scene'
+import { chooseArt } from './design'
+import { Illustration } from './Illustration'
 import type { CoverWork } from './work'
 
 interface Props {
@@ -9,20 +9,7 @@ interface Props {
 	height: number
 }
 
-const SUBJECT_WITH_MARGIN = { width: 112, height: 98 }
-
-/** A cover's picture without its words, at any shape. A tall one leaves its foot free for text. */
-export const CoverArt = memo(({ work, width, height }: Props) => {
-	if (!width || !height) return null
-	const centre = width > height * 1.5 ? 0.48 : 0.42
-	const showingSubject = Math.min(
-		width / SUBJECT_WITH_MARGIN.width,
-		height / SUBJECT_WITH_MARGIN.height
-	)
-	const fillingFrame = Math.max(
-		width / (STAGE.right - STAGE.left),
-		(height * (1 - centre)) / STAGE.bottom
-	)
-	const scale = Math.max(showingSubject, fillingFrame)
-	return <Drawing work={work} width={width} height={height} scale={scale} centre={centre} />
-})
+/** A cover's picture without its words. */
+export const CoverArt = memo(({ work, ...size }: Props) => (
+	<Illustration art={chooseArt(work)} {...size} />
+))

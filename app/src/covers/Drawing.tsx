@@ -1,10 +1,10 @@
 import { useId, type ReactNode } from 'react'
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg'
-import { drawWork, SKY } from './design'
-import type { CoverWork } from './work'
+import { draw, SKY, type Art } from './design'
+import { PALETTES } from './palettes'
 
 interface Props {
-	work: CoverWork
+	art: Art
 	width: number
 	height: number
 	/** Points to one unit of the scene. */
@@ -14,7 +14,7 @@ interface Props {
 	children?: ReactNode
 }
 
-export const Drawing = ({ work, width, height, scale, centre, children }: Props) => {
+export const Drawing = ({ art, width, height, scale, centre, children }: Props) => {
 	// A browser resolves an id across the page, and paints nothing if it finds it on a hidden screen.
 	const gradientId = `sky${useId().replace(/\W/g, '')}`
 	const view = {
@@ -23,7 +23,8 @@ export const Drawing = ({ work, width, height, scale, centre, children }: Props)
 		width: width / scale,
 		height: height / scale
 	}
-	const { palette, isMirrored, layers } = drawWork(work)
+	const palette = PALETTES[art.palette]
+	const { isMirrored, layers } = draw(art)
 
 	return (
 		<Svg

@@ -1,3 +1,5 @@
 export { Cover } from './Cover'
 export { CoverArt } from './CoverArt'
+export { choosePalette, type Art } from './design'
+export { Illustration } from './Illustration'
 export type { CoverWork } from './work'

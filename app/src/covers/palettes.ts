@@ -73,9 +73,9 @@ export const PALETTES = {
 	tangerine: day('#ffab3d', '#ff7b47', '#c23545', '#2e0f2c', '#fff3d4', '#26479e')
 }
 
-type Palettes = Some<keyof typeof PALETTES>
+export type PaletteName = keyof typeof PALETTES
 
-export const PALETTES_BY_TONE: Record<Tone, Palettes> = {
+export const PALETTES_BY_TONE: Record<Tone, Some<PaletteName>> = {
 	atmospheric: ['abyss', 'fir', 'storm', 'harbour', 'indigo', 'fog', 'aurora'],
 	bittersweet: ['dusk', 'apricot', 'harbour', 'lilac', 'plum', 'parchment'],
 	bleak: ['fog', 'noir', 'storm', 'olive', 'bronze'],

@@ -15,8 +15,10 @@ export type CoverWork = Pick<
 >
 
 /** Seeded by what the work is rather than by its id, so every server's copy is drawn alike. */
+export const seedOf = (work: CoverWork) => [work.medium, work.title, work.year].join()
+
 export const diceFor = (work: CoverWork, purpose: string) =>
-	createDice([purpose, work.medium, work.title, work.year].join())
+	createDice(`${purpose},${seedOf(work)}`)
 
 const USUAL_TONE: Partial<Record<Genre, Tone>> = {
 	action: 'exciting',

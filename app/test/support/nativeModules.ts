@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup'
 import 'react-native-unistyles/mocks'
+import '@/theme/unistyles'
 import '@shopify/flash-list/jestSetup'
 // The picker's guide names this file, which its package does not export.
 import '../../../node_modules/@react-native-documents/picker/jest/build/jest/setup'

@@ -16,11 +16,14 @@ interface Piece {
 
 const STEP = 0.5
 
-/** Words, or single letters where a word is too long for any line, as in Chinese or Japanese. */
+// Chinese and Japanese have no spaces, and may break between any two characters.
+const UNSPACED = /[\u3040-\u30ff\u3400-\u9fff]/
+
+/** Words and their hyphenated parts, or single letters where a word is too long for any line. */
 const piecesOf = (text: string, face: Face, longest: number) =>
 	text.split(/\s+/).flatMap(word => {
 		const parts = (word.match(/[^-]+-*|-+/g) ?? []).flatMap(part =>
-			measure(part, face) > longest ? lettersOf(part) : part
+			UNSPACED.test(part) || measure(part, face) > longest ? lettersOf(part) : part
 		)
 		return parts.map((part, index) => ({
 			text: part,

@@ -123,6 +123,7 @@ const PAGODA =
 		const [y, reach] = [floor * 12 - 16, 12 + floor * 3.5]
 		return path`M${-reach} ${y - 2}Q-5 ${y - 2} 0 ${y - 9}Q5 ${y - 2} ${reach} ${y - 2}l-4 4H${reach / 2}v11H${-reach / 2}v-11H${4 - reach}Z`
 	}) + box(-0.5, -34, 1, 12)
+
 const TORII =
 	'M-31-17Q0-11 31-17L28-10H19V-3h7v4H19L21 40H15V1H-15V40h-6L-19 1h-7V-3h7V-10H-28ZM-15-9V-3H-2V-9ZM2-9V-3H15V-9Z'
 

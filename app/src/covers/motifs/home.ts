@@ -1,5 +1,5 @@
 import { alcove, medallion } from '../backings'
-import { across, box, disc, leaf, oval, path, polar, repeat, roundBox, times } from '../paths'
+import { across, box, disc, leaf, oval, path, polar, repeat, roundBox } from '../paths'
 import { fill, place, stroke, type Motif } from '../scene'
 import {
 	figure,
@@ -7,7 +7,6 @@ import {
 	halo,
 	hills,
 	knoll,
-	lowSun,
 	rain,
 	skyLife,
 	sparkles,
@@ -171,50 +170,6 @@ export const umbrella: Motif = scene => [
 	stroke(scene.far, 0.5, oval(-26, 46, 9, 1.6) + oval(24, 48, 12, 2))
 ]
 
-export const cat: Motif = scene => [
-	skyLife(scene),
-	...sun(scene, scene.dice.between(-5, 5), -2, 30),
-	fill(scene.mid, towers(scene, 44, 28).walls),
-	stroke(scene.deep, 3.4, 'M8 33C28 36 18 14 27 12'),
-	fill(
-		scene.deep,
-		'M-11-20L-5-14H2L8-20Q12-4 4 0Q18 16 12 36H-14Q-18 16-7 0Q-15-4-11-20Z' + ground(scene, 35)
-	),
-	fill(scene.glow, leaf(-8, -8, 5, 100, 45) + leaf(5, -8, 5, 260, 45)),
-	fill(scene.accent, roundBox(-8, -0.5, 13, 2.4, 1.2))
-]
-
-export const paw: Motif = scene => [
-	...medallion(scene),
-	...place(
-		{ y: 4, turn: scene.dice.between(-20, 20) },
-		fill(scene.paper, 'M0-2C9-2 10 6 15 11C21 20 12 25 0 21C-12 25-21 20-15 11C-10 6-9-2 0-2Z'),
-		fill(
-			scene.glow,
-			oval(-8, -15, 6, 8.5) + oval(8, -15, 6, 8.5) + oval(-21, -2, 5.2, 7) + oval(21, -2, 5.2, 7)
-		)
-	)
-]
-
-const SWALLOW =
-	'M16-3L11-5Q8-8 4-4Q2-18-14-24Q-6-12-5-1L-24 2-14 5-22 12-4 5Q-4 14-10 22Q5 16 7 3Q11 1 12-2Z'
-
-export const birds: Motif = scene => [
-	...lowSun(scene),
-	fill(scene.far, hills(scene, 32, 6)),
-	fill(scene.near, hills(scene, 46, 5)),
-	...place(
-		{ x: 6, y: -6, turn: scene.dice.between(-40, -15), scale: 1.15 },
-		fill(scene.deep, SWALLOW)
-	),
-	...times(2, index =>
-		place(
-			{ x: index * 58 - 29, y: scene.dice.between(10, 22), turn: -30, scale: 0.48 },
-			fill(scene.accent, SWALLOW)
-		)
-	).flat()
-]
-
 export const party: Motif = scene => {
 	const balloons = [
 		[-21, -8],
@@ -235,33 +190,5 @@ export const party: Motif = scene => {
 			fill(colours[index] ?? scene.paper, oval(x, y, 12, 14.5) + path`M${x} ${y + 13}l2 4h-4Z`)
 		),
 		fill(scene.deep, knoll(scene, 0, 46) + figure(0, 47, 15))
-	]
-}
-
-export const perch: Motif = scene => {
-	const { dice } = scene
-	const bird = (x: number, y: number) => {
-		const side = dice.pick([1, -1])
-		return (
-			oval(x, y - 5, 4, 5.6) +
-			disc(x + side, y - 11.5, 2.9) +
-			leaf(x + side * 2, y - 11.5, 4.6, side * 90) +
-			leaf(x - side, y - 4, 12, 180 + side * 16, 16)
-		)
-	}
-	const [high, low] = [dice.between(-8, -2), dice.between(18, 24)]
-	return [
-		...sun(scene, dice.between(-10, 10), 0, 28),
-		fill(scene.mid, towers(scene, 54, 24, 11).walls),
-		stroke(
-			scene.deep,
-			0.6,
-			path`M${scene.left} ${high}H${scene.right}M${scene.left} ${low}H${scene.right}`
-		),
-		fill(
-			scene.deep,
-			repeat(dice.whole(2, 4), index => bird(index * 12 - 24, high)) + bird(-10, low)
-		),
-		fill(scene.accent, bird(dice.between(2, 20), low))
 	]
 }

@@ -1,7 +1,10 @@
 import * as buildings from './buildings'
+import * as creatures from './creatures'
+import * as crime from './crime'
 import * as home from './home'
 import * as ideas from './ideas'
 import * as intrigue from './intrigue'
+import * as journeys from './journeys'
 import * as land from './land'
 import * as legend from './legend'
 import * as pastimes from './pastimes'
@@ -12,9 +15,12 @@ import * as water from './water'
 
 export const MOTIFS = {
 	...buildings,
+	...creatures,
+	...crime,
 	...home,
 	...ideas,
 	...intrigue,
+	...journeys,
 	...land,
 	...legend,
 	...pastimes,

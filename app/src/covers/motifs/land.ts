@@ -11,8 +11,7 @@ import {
 	ridge,
 	skyLife,
 	specks,
-	sun,
-	towers
+	sun
 } from '../scenery'
 
 export const mountains: Motif = scene => {
@@ -151,34 +150,6 @@ export const tree: Motif = scene => {
 		fill(scene.deep, 'M-6 37Q-1 28-1.5 4h3Q1 28 6 37Z' + knoll(scene, 0, 35) + figure(16, 37, 12))
 	]
 }
-
-const carFromBehind: Motif = scene => [
-	fill(scene.deep, 'M-1.5 11h3L110 120H-110Z'),
-	fill(
-		scene.glow,
-		repeat(7, index => spike(0, 15 + index * index * 2.2, 0.5 + index * 0.6, 2 + index * 2))
-	),
-	fill(scene.accent, 'M-12 43v-7l2-2 3-7H7l3 7 2 2v7Z'),
-	fill(scene.near, 'M-8 34l2-5.5H6L8 34Z' + box(-11, 43, 4, 3) + box(7, 43, 4, 3)),
-	fill(scene.paper, box(-10.5, 37, 4.5, 2) + box(6, 37, 4.5, 2))
-]
-
-const carPassing: Motif = scene => [
-	fill(scene.near, hills(scene, 26, 3)),
-	fill(scene.glow, 'M26 27L90 12V40Z', 0.4),
-	fill(scene.accent, 'M-30 34V26l9-2 7-9H4l9 9 14 2 1 8Z'),
-	fill(scene.paper, 'M-17 24l4.5-7H-6v7ZM-4 17H3l7 7H-4Z'),
-	fill(scene.deep, disc(-18, 34, 5.5) + disc(16, 34, 5.5) + ground(scene, 39)),
-	fill(scene.paper, disc(-18, 34, 2) + disc(16, 34, 2))
-]
-
-export const road: Motif = scene => [
-	skyLife(scene),
-	...sun(scene, scene.dice.between(-14, 14), -6, scene.dice.between(16, 27)),
-	fill(scene.far, scene.dice.chance(0.5) ? ridge(scene, 12, 18) : towers(scene, 12, 26, 8).walls),
-	fill(scene.mid, ground(scene, 11)),
-	...scene.dice.pick([carFromBehind, carPassing])(scene)
-]
 
 export const volcano: Motif = scene => [
 	fill(

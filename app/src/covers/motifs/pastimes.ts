@@ -1,7 +1,7 @@
 import { alcove, medallion } from '../backings'
 import { across, arc, box, disc, oval, path, polar, repeat, roundBox, star } from '../paths'
 import { fill, place, stroke, type Motif } from '../scene'
-import { ground, hills, knoll, rays, skyLife, sparkles, sun } from '../scenery'
+import { ground, rays, sparkles, sun } from '../scenery'
 
 export const record: Motif = scene => [
 	rays(scene, 0, 5),
@@ -112,15 +112,6 @@ export const stadium: Motif = scene => [
 		'M-2 17L-9 7-7 6 0 14 7 6 9 7 3 18V27L6 39H3L0 30-3 39H-6L-3 27Z' + disc(0, 10, 2.7)
 	),
 	fill(scene.accent, 'M-4 15H4L3 27H-3Z')
-]
-
-export const bicycle: Motif = scene => [
-	skyLife(scene),
-	...sun(scene, scene.dice.between(-8, 8), 4, 31),
-	fill(scene.mid, hills(scene, 33, 4)),
-	stroke(scene.deep, 1.7, disc(-19, 22, 12) + disc(19, 22, 12) + 'M-12 0h8M12 3L11-3h6'),
-	stroke(scene.accent, 1.9, 'M-19 22L-7 5H13L-2 22ZM-8 1L-2 22M12 3L19 22'),
-	fill(scene.deep, knoll(scene, 0, 33))
 ]
 
 export const supper: Motif = scene => [

@@ -1,4 +1,4 @@
-import { across, arc, box, disc, leaf, oval, path, polar, repeat, star } from '../paths'
+import { across, arc, box, disc, leaf, oval, polar, repeat, star } from '../paths'
 import { fill, place, stroke, type Motif, type Scene } from '../scene'
 import {
 	cloud,

@@ -1,18 +1,6 @@
 import { across, archway, box, disc, oval, path, polygon, repeat, roundBox, spike } from '../paths'
 import { fill, place, stroke, type Motif } from '../scene'
-import {
-	figure,
-	ground,
-	hills,
-	knoll,
-	lowSun,
-	rain,
-	rays,
-	ridge,
-	skyLife,
-	sun,
-	towers
-} from '../scenery'
+import { figure, ground, hills, knoll, lowSun, rain, rays, skyLife, sun, towers } from '../scenery'
 
 export const skyline: Motif = scene => {
 	const { walls, windows } = towers(scene, 52, 46, 14)
@@ -152,39 +140,6 @@ export const ruins: Motif = scene => {
 		fill(scene.deep, knoll(scene, 0, 37) + figure(0, 38, 24))
 	]
 }
-
-export const train: Motif = scene => [
-	...lowSun(scene),
-	fill(scene.far, ridge(scene, 24, 28, 18)),
-	fill(scene.mid, hills(scene, 38, 5)),
-	fill(
-		scene.paper,
-		repeat(7, index =>
-			disc(26 - index * 7, -9 - Math.sqrt(index) * 7, 2 + index * scene.dice.between(0.8, 1.2))
-		),
-		0.85
-	),
-	fill(
-		scene.accent,
-		across(-122, -14, 18, x => roundBox(x, 2, 16.5, 9, 1.5))
-	),
-	fill(
-		scene.deep,
-		'M4 12V-1H14V3H24V-4h4V3h2l5 9Z' +
-			across(
-				scene.left - 6,
-				scene.right,
-				22,
-				x => path`M${x} 11.5h22.2V56h-2.5V27a8.6 8.6 0 0 0 -17.2 0V56h-2.5Z`
-			) +
-			ground(scene, 52)
-	),
-	fill(
-		scene.glow,
-		across(-122, -14, 18, x => repeat(3, bay => box(x + 2 + bay * 4.7, 4, 3, 3))) +
-			box(6.5, 1.5, 4.5, 4)
-	)
-]
 
 export const crowd: Motif = scene => {
 	const person = (x: number, y: number, size: number) =>

@@ -1,4 +1,4 @@
-import { across, box, disc, leaf, line, path, polygon, repeat } from '../paths'
+import { across, box, disc, leaf, line, path, repeat } from '../paths'
 import { fill, place, stroke, type Motif, type Scene } from '../scene'
 import { ground, hills, lowSun, skyLife, sun, towers, waves } from '../scenery'
 
@@ -14,6 +14,7 @@ const glitter = ({ dice, glow }: Scene, x: number, y: number) =>
 	)
 
 const SLOOP = 'M1-30Q22-8 23 15H1ZM-2-23V15H-22Q-14-6-2-23Z'
+
 const SQUARE_RIG = repeat(2, mast =>
 	repeat(
 		3,
@@ -59,64 +60,6 @@ export const lighthouse: Motif = scene => [
 	fill(scene.mid, waves(scene, 38, 16)),
 	fill(scene.near, waves(scene, 45, 22))
 ]
-
-export const whale: Motif = scene => [
-	...sun(scene, scene.dice.between(-24, 24), -21, 13),
-	fill(scene.deep, 'M-8-21H10l-4 5H-5ZM1-22V-35l8 13Z'),
-	fill(scene.mid, waves(scene, -18, 11)),
-	fill(
-		scene.glow,
-		repeat(3, index =>
-			polygon(
-				[index * 20 - 26, -15],
-				[index * 20 - 18, -15],
-				[index * 40 - 26, 60],
-				[index * 40 - 48, 60]
-			)
-		),
-		0.1
-	),
-	fill(scene.near, hills(scene, 45, 5, 30)),
-	...place(
-		{ y: 14, turn: scene.dice.between(-6, 14) },
-		fill(
-			scene.deep,
-			'M-38 0Q-39-14-20-14C4-14 18 6 27-8Q20-11 19-18Q27-18 30-13Q34-18 42-17Q40-9 34-7C30 12 8 17-6 16L2 25Q-10 24-15 15Q-37 13-38 0Z'
-		),
-		fill(scene.paper, 'M-37 4Q-24 8-12 5Q-12 11-15 15Q-33 13-37 4Z' + disc(-20, 0, 1.2))
-	)
-]
-
-export const shoal: Motif = scene => {
-	const { dice } = scene
-	const fish = (x: number, y: number, size: number) =>
-		leaf(x, y, size, 90, 38) +
-		polygon([x + 1, y], [x - size * 0.28, y + size * 0.2], [x - size * 0.28, y - size * 0.2])
-	return [
-		fill(scene.far, waves(scene, -36, 12)),
-		fill(scene.mid, waves(scene, -28, 18)),
-		fill(
-			scene.near,
-			repeat(6, row =>
-				across(scene.left + (row % 2) * 9, scene.right, 20, x =>
-					fish(x + dice.between(-3, 3), row * 10 - 16 + dice.between(-2, 2), 10)
-				)
-			)
-		),
-		...place(
-			{ x: 14, y: 8, turn: dice.between(168, 192) },
-			fill(scene.glow, fish(0, 0, 38)),
-			fill(scene.accent, 'M12-7q4 7 0 14h5q4-7 0-14Z' + disc(29, 1, 1.5))
-		),
-		fill(
-			scene.deep,
-			hills(scene, 48, 3) +
-				across(scene.left, scene.right, 7, x =>
-					leaf(x, 54, dice.between(10, 30), dice.between(-15, 15), 10)
-				)
-		)
-	]
-}
 
 export const island: Motif = scene => {
 	const palm = (x: number, y: number, size: number) =>
@@ -183,16 +126,6 @@ export const lake: Motif = scene => [
 				)
 			)
 	)
-]
-
-export const fin: Motif = scene => [
-	skyLife(scene),
-	...sun(scene, scene.dice.between(-12, 12), -6, 24),
-	fill(scene.far, waves(scene, 8, 10)),
-	fill(scene.deep, 'M-22 28Q-14-4 14-14Q6 6 18 28Z'),
-	fill(scene.mid, waves(scene, 21, 15)),
-	fill(scene.near, waves(scene, 32, 20)),
-	fill(scene.deep, waves(scene, 43, 27))
 ]
 
 export const openSea: Motif = scene => [
