@@ -4,6 +4,7 @@ import { FavouriteGenres } from './screens/FavouriteGenres'
 import { MyServices } from './screens/MyServices'
 import { Onboarding } from './screens/Onboarding'
 import { SignIn } from './screens/SignIn'
+import { Wizard } from './screens/Wizard'
 import { WorkDetail } from './screens/WorkDetail'
 import { YourName } from './screens/YourName'
 import { useIsOnboarding, useIsSettled, useIsSignedOut, useIsUnnamed } from './stages'
@@ -27,6 +28,7 @@ export const StackNavigator = createNativeStackNavigator({
 				EarlierPicks: { screen: EarlierPicks, linking: 'earlier-picks' },
 				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
 				MyServices: { screen: MyServices, linking: 'my-services' },
+				Wizard: { screen: Wizard, linking: 'wizard' },
 				WorkDetail: { screen: WorkDetail, linking: 'works/:id' }
 			}
 		}

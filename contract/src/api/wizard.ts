@@ -7,6 +7,9 @@ import { Recommendation } from './works.ts'
 
 export const WIZARD_RESULTS = 5
 
+/** The most results that a request can name as already shown. */
+export const WIZARD_MOST_SHOWN = 500
+
 /** The values that each length limit may take. All limits are inclusive. */
 export const LENGTH_RANGES = {
 	maxRuntimeMin: { min: 60, max: 240 },
@@ -31,17 +34,21 @@ export const LengthLimits = z.object({
 })
 export type LengthLimits = z.infer<typeof LengthLimits>
 
+const ANY_LENGTH: LengthLimits = {}
+
 export const LENGTH_PRESETS: Record<Medium, LengthLimits[]> = {
-	film: [90, 100, 120, 150].map(maxRuntimeMin => ({ maxRuntimeMin })),
+	film: [...[90, 100, 120, 150].map(maxRuntimeMin => ({ maxRuntimeMin })), ANY_LENGTH],
 	series: [
 		...[1, 2, 3, 5].map(maxSeasons => ({ maxSeasons })),
-		...[25, 30, 45, 60].map(maxEpisodeMin => ({ maxEpisodeMin }))
+		...[25, 30, 45, 60].map(maxEpisodeMin => ({ maxEpisodeMin })),
+		ANY_LENGTH
 	],
 	book: [
 		{ maxPages: 200 },
 		{ minPages: 200, maxPages: 350 },
 		{ minPages: 350, maxPages: 500 },
-		{ minPages: 500 }
+		{ minPages: 500 },
+		ANY_LENGTH
 	]
 }
 
@@ -53,7 +60,11 @@ export const WizardAnswers = z
 		subcategories: z.array(Subcategory).max(200).optional(),
 		...LengthLimits.shape,
 		onlyMyServices: z.boolean().optional().describe('Overrides the saved choice for this run'),
-		exceptWorkIds: z.array(Id).max(500).optional().describe('Results that were already shown')
+		exceptWorkIds: z
+			.array(Id)
+			.max(WIZARD_MOST_SHOWN)
+			.optional()
+			.describe('Results that were already shown')
 	})
 	.refine(({ minPages = 0, maxPages = Infinity }) => minPages <= maxPages, {
 		path: ['minPages'],

@@ -9,12 +9,15 @@ interface Props extends TouchableProps {
 	label: string
 	/** Makes it a checkbox, or with `role='radio'` one of a set. Without it, it is a button. */
 	selected?: boolean
+	/** Quieter words after the label, such as a count. */
+	detail?: string
 	trailingIcon?: IconSource
 }
 
 export const Chip = ({
 	label,
 	selected,
+	detail,
 	trailingIcon,
 	role = selected === undefined ? 'button' : 'checkbox',
 	style,
@@ -33,6 +36,11 @@ export const Chip = ({
 			<Text variant='control' colour={colour} style={styles.label}>
 				{label}
 			</Text>
+			{detail ? (
+				<Text variant='meta' colour={selected ? colour : 'muted'}>
+					{detail}
+				</Text>
+			) : null}
 			{trailingIcon && <Icon icon={trailingIcon} size={18} colour={colour} />}
 		</Touchable>
 	)

@@ -6,11 +6,11 @@ import ThumbUpOn from '@material-symbols/svg-400/outlined/thumb_up-fill.svg'
 import ThumbUp from '@material-symbols/svg-400/outlined/thumb_up.svg'
 import EyeOn from '@material-symbols/svg-400/outlined/visibility-fill.svg'
 import Eye from '@material-symbols/svg-400/outlined/visibility.svg'
-import { finishedKind, type Work } from '@tercet/contract'
+import { finishedKind, type InteractionKind, type Work } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { useInteractions } from '@/hooks'
-import { SPACE } from '@/theme'
+import { POSTER_WIDTH, SPACE, TARGET } from '@/theme'
 import { Tile } from '../atoms'
 
 const ACTIONS = {
@@ -25,19 +25,26 @@ const ACTIONS = {
 }
 
 const ON_PAGE = { on: 'primary', off: 'surface' } as const
+const IN_ROW = { on: 'link', off: 'plain' } as const
 const ON_ART = { on: 'artPrimary', off: 'artSurface' } as const
 
 interface Props {
 	work: Work
 	onArt?: boolean
+	/** A quiet line under a suggestion, which has no Like because it is not yet seen. */
+	inRow?: boolean
 }
 
 /** Like, Dislike, Seen it or Read it, and Save. Each answers at once and offers an undo. */
-export const WorkActions = ({ work, onArt }: Props) => {
+export const WorkActions = ({ work, onArt, inRow }: Props) => {
 	const { kinds, toggle } = useInteractions(work)
-	const offered = ['like', 'dislike', finishedKind(work.medium), 'watchlist'] as const
+	const finished = finishedKind(work.medium)
+	const offered: InteractionKind[] = inRow
+		? ['watchlist', finished, 'dislike']
+		: ['like', 'dislike', finished, 'watchlist']
+	const offArt = inRow ? IN_ROW : ON_PAGE
 	return (
-		<View style={styles.row(onArt ? SPACE.small : 8)}>
+		<View style={[styles.row(onArt ? SPACE.small : 8), inRow && styles.underWords]}>
 			{offered.map(kind => {
 				const state = kinds.includes(kind) ? 'on' : 'off'
 				return (
@@ -49,9 +56,9 @@ export const WorkActions = ({ work, onArt }: Props) => {
 						role='checkbox'
 						aria-label={ACTIONS[kind].off.label}
 						aria-checked={state === 'on'}
-						look={(onArt ? ON_ART : ON_PAGE)[state]}
+						look={(onArt ? ON_ART : offArt)[state]}
 						onPress={() => toggle(kind)}
-						style={onArt && styles.compact}
+						style={[onArt && styles.compact, inRow && styles.inline]}
 					/>
 				)
 			})}
@@ -61,5 +68,12 @@ export const WorkActions = ({ work, onArt }: Props) => {
 
 const styles = StyleSheet.create({
 	row: (gap: number) => ({ flexDirection: 'row', gap }),
-	compact: { minHeight: 52 }
+	compact: { minHeight: 52 },
+	inline: {
+		minHeight: TARGET,
+		flexDirection: 'row',
+		justifyContent: 'flex-start',
+		gap: SPACE.small
+	},
+	underWords: { marginLeft: POSTER_WIDTH.row + SPACE.inset, marginVertical: -SPACE.gutter, gap: 0 }
 })

@@ -4,6 +4,7 @@ import { Screen } from '@/components/organisms'
 import { MyCountry, ServicePicker } from '@/components/organisms/services'
 import { useAutosave, useUser } from '@/hooks'
 import { useSetMyServicesMutation, useUpdateMeMutation } from '@/store'
+import { canFilterByServices } from '@/utils'
 
 const FILTER_HINTS: Record<ServiceFilterState, string> = {
 	on: 'Films and series come from what you pay for',
@@ -22,7 +23,7 @@ export const MyServices = () => {
 	const [owned, setOwned] = useAutosave(user.serviceIds, serviceIds =>
 		setMyServices({ body: { serviceIds } })
 	)
-	const canFilter = user.serviceFilter === 'on' || user.serviceFilter === 'off'
+	const canFilter = canFilterByServices(user)
 
 	return (
 		<Screen title='My Services'>

@@ -3,6 +3,7 @@ import { countryName, type StreamingService, type User } from '@tercet/contract'
 import { Banner } from '@/components/molecules'
 import { useUser } from '@/hooks'
 import { useListServicesQuery } from '@/store'
+import { canFilterByServices } from '@/utils'
 
 const hintFor = ({ serviceFilter, country }: User, services: StreamingService[]) => {
 	if (services.every(({ films, series }) => films + series === 0)) {
@@ -17,7 +18,7 @@ const hintFor = ({ serviceFilter, country }: User, services: StreamingService[])
 export const ServiceHint = () => {
 	const navigation = useNavigation()
 	const user = useUser()
-	const skip = user.serviceFilter === 'on' || user.serviceFilter === 'off'
+	const skip = canFilterByServices(user)
 	const { currentData } = useListServicesQuery({ query: { country: user.country } }, { skip })
 	if (skip || !currentData) return null
 

@@ -1,3 +1,4 @@
+import Wand from '@material-symbols/svg-400/outlined/wand_stars.svg'
 import type { NavigationProp } from '@react-navigation/native'
 import type { ArtCardProps } from '@/components/molecules'
 
@@ -6,4 +7,12 @@ interface Finder extends Pick<ArtCardProps, 'title' | 'pitch' | 'icon' | 'art'> 
 }
 
 /** The ways to find something. Each is a card on Explore and a shortcut on Home. */
-export const FINDERS: Finder[] = []
+export const FINDERS: Finder[] = [
+	{
+		title: 'Wizard',
+		pitch: 'Five that fit the time you have tonight',
+		icon: Wand,
+		art: { title: 'wizard', tones: ['dreamlike'] },
+		open: navigation => navigation.navigate('Wizard')
+	}
+]

@@ -1,0 +1,37 @@
+import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
+import Book from '@material-symbols/svg-400/outlined/menu_book.svg'
+import Film from '@material-symbols/svg-400/outlined/movie.svg'
+import { MEDIA, MEDIUM_NAMES, type Medium } from '@tercet/contract'
+import { ArtCard, Question, type ArtCardProps } from '@/components/molecules'
+
+const CARDS: Record<Medium, Pick<ArtCardProps, 'pitch' | 'icon' | 'art'>> = {
+	film: {
+		pitch: 'A whole story in one evening',
+		icon: Film,
+		art: { title: 'cinema', tones: ['stylish'] }
+	},
+	series: {
+		pitch: 'Something to settle into',
+		icon: Television,
+		art: { title: 'sofa', tones: ['tense'] }
+	},
+	book: {
+		pitch: 'A few chapters before bed',
+		icon: Book,
+		art: { title: 'book', tones: ['bittersweet'] }
+	}
+}
+
+export const MediumCards = ({ onChoose }: { onChoose: (medium: Medium) => void }) => (
+	<>
+		<Question title='What are you after?' hint='A few quick questions, then your best five.' />
+		{MEDIA.map(medium => (
+			<ArtCard
+				key={medium}
+				title={MEDIUM_NAMES[medium].label}
+				{...CARDS[medium]}
+				onPress={() => onChoose(medium)}
+			/>
+		))}
+	</>
+)

@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import CloudOff from '@material-symbols/svg-400/outlined/cloud_off.svg'
+import type { Medium } from '@tercet/contract'
+import { useEffect, useState } from 'react'
+import { FormProvider, useForm } from 'react-hook-form'
+import { StateBlock } from '@/components/molecules'
+import { Screen } from '@/components/organisms'
+import {
+	MediumCards,
+	QuestionScreen,
+	ResultsScreen,
+	STEPS,
+	toRequest,
+	useAnswers,
+	WizardForm,
+	type Step
+} from '@/components/organisms/wizard'
+import { useIsOnline, useStepBack, useUser } from '@/hooks'
+import { keepChoices, noChoices, readLastChoices } from '@/store'
+
+export const Wizard = () => {
+	const user = useUser()
+	const isOnline = useIsOnline()
+	const form = useForm<WizardForm>({
+		resolver: zodResolver(WizardForm),
+		defaultValues: { ...noChoices('film'), onlyMyServices: user.onlyMyServices }
+	})
+	const answers = useAnswers(form.control)
+	const [step, setStep] = useState<Step>('medium')
+	const [isRevising, setIsRevising] = useState(false)
+	useEffect(() => {
+		if (step !== 'medium') void keepChoices(user.id, answers)
+	}, [user.id, answers, step])
+
+	const position = STEPS.indexOf(step)
+	const move = (by: number) => {
+		setStep(isRevising ? 'results' : (STEPS[position + by] ?? step))
+		setIsRevising(false)
+	}
+	const stepBack = position > 0 ? () => move(-1) : undefined
+	useStepBack(stepBack)
+
+	const begin = async (medium: Medium) => {
+		form.reset({ ...answers, ...(await readLastChoices(user.id, medium)) })
+		setStep('genres')
+	}
+	const revise = (question: Step) => {
+		setStep(question)
+		setIsRevising(true)
+	}
+
+	const header = {
+		title: step === 'results' ? 'Your best matches' : 'Wizard',
+		back: { onPress: stepBack },
+		progress: { unit: 'Step', value: position + 1, max: STEPS.length }
+	}
+	const request = toRequest(answers)
+
+	if (!isOnline && step !== 'results')
+		return (
+			<Screen {...header}>
+				<StateBlock
+					icon={CloudOff}
+					title='The wizard needs a connection'
+					hint='Your answers are kept. Carry on when you are back online.'
+				/>
+			</Screen>
+		)
+
+	if (step === 'medium')
+		return (
+			<Screen {...header}>
+				<MediumCards onChoose={medium => void begin(medium)} />
+			</Screen>
+		)
+
+	return (
+		<FormProvider {...form}>
+			{step === 'results' ? (
+				<ResultsScreen
+					key={JSON.stringify(request)}
+					{...header}
+					request={request}
+					onRevise={revise}
+				/>
+			) : (
+				<QuestionScreen {...header} step={step} isRevising={isRevising} onNext={() => move(1)} />
+			)}
+		</FormProvider>
+	)
+}

@@ -1,0 +1,2 @@
+export * from './wizard.api'
+export * from './wizard.choices'
