@@ -21,11 +21,7 @@ const cell = <Value>(expected: string, read: (text: string) => Value | null) =>
 		})
 
 export const needed = <Value>(optional: z.ZodType<Value | undefined>) =>
-	optional.transform((value, context) => {
-		if (value) return value
-		context.addIssue('is empty')
-		return z.NEVER
-	})
+	optional.pipe(z.custom<Value>(Boolean, 'is empty'))
 
 // U+FFFD is what the bytes of another encoding turn into.
 const readName = (text: string) =>

@@ -4,14 +4,12 @@ import type { Platform } from '../../platform/platform.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { mergeStaleWorks } from '../merge/mergeStale.ts'
 import { importFile, type ImportRun } from './importFile.ts'
-import type { Layout } from './layout.ts'
+import { STAGES } from './layout.ts'
 import { tercetLayout } from './layouts/tercet.ts'
 import { linkSequels } from './linkSequels.ts'
 import { readManifest, type SourceFile } from './manifest.ts'
 import { withDataFile } from './readFile.ts'
 import { createFileReport, describeError, type FileReport, type ImportReport } from './report.ts'
-
-const STAGES: Layout['stage'][] = ['ids', 'works', 'offers']
 
 /** The part of the progress that reading takes. Merging takes the rest. */
 const READING_SHARE = 0.7

@@ -3,6 +3,8 @@ import type { FileLayout, Row } from '../../platform/files/row.ts'
 import type { Statement } from '../merge/record.ts'
 import { describeError } from './report.ts'
 
+export const STAGES = ['ids', 'works', 'untranslated', 'offers'] as const
+
 export interface ReadingContext {
 	/** Goodreads shelf names by id, which one file of an import leaves for another. */
 	shelfNames: Map<number, string>
@@ -23,8 +25,8 @@ interface Reader<Cells> {
 
 export interface Layout extends FileLayout {
 	name: string
-	/** Files are read in this order, so that ids are known before titles have to be compared. */
-	stage: 'ids' | 'works' | 'offers'
+	/** Files are read in this order, so that each match is made on the most that can be known. */
+	stage: (typeof STAGES)[number]
 	/** The reader throws a `ZodError` for a bad row. */
 	createReader: (context: ReadingContext) => Reader<Row['cells']>
 }

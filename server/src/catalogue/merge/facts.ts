@@ -83,7 +83,8 @@ const chooseLabels = (statements: Statement[], year: number | null, countries: s
 export const mergeFacts = (statements: Statement[]): Facts => {
 	const curated = statements.filter(isCurated)
 	const imported = statements.filter(statement => !isCurated(statement))
-	const leading = statements.find(describesWork)
+	const describing = statements.filter(describesWork)
+	const leading = describing.find(({ untranslated }) => !untranslated) ?? describing[0]
 	const title = leading?.title ?? ''
 	const titles = statements.flatMap(each => [
 		each.title ?? title,

@@ -58,8 +58,8 @@ export const combineIdentities = (a: Identity, b: Identity): Identity => ({
 
 export const titleKeysOf = ({ titles, shortTitles }: Identity) => [...titles, ...shortTitles]
 
-export const directorKeysOf = ({ creators: [director], years: [year], runtimes }: Identity) =>
-	director && year && runtimes.length > 0 ? [directorKey(director, year)] : []
+export const directorKeysOf = ({ medium, creators: [director], years: [year] }: Identity) =>
+	medium === 'film' && director && year ? [directorKey(director, year)] : []
 
 export const keysOf = (identity: Identity) => [
 	...identity.externalIds.map(idKey),

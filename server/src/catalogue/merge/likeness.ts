@@ -62,9 +62,8 @@ export const likenessByTitle = (a: Identity, b: Identity) => {
 }
 
 /** The same for two films that share only a director and a year. */
-export const likenessByDirector = (a: Identity, b: Identity) =>
-	Number(
-		!knownToDiffer(a, b) &&
-			smallestGap(a.runtimes, b.runtimes) <= 4 &&
-			comparePeople(a.cast, b.cast) !== 'different'
-	)
+export const likenessByDirector = (a: Identity, b: Identity) => {
+	if (knownToDiffer(a, b) || comparePeople(a.cast, b.cast) === 'different') return 0
+	const sharedCast = a.cast.filter(person => b.cast.includes(person)).length
+	return Number(smallestGap(a.runtimes, b.runtimes) <= 4) + Number(sharedCast >= 2)
+}

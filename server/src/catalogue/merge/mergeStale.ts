@@ -16,8 +16,9 @@ export interface MergeCounts {
 }
 
 const mergeFromRecords = async (db: Database, ids: string[]) => {
-	const works = await readIdentities(db, ids)
-	const records = await queryInBatches(ids, batch =>
+	const works = (await readIdentities(db, ids)).filter(({ identity }) => identity.described)
+	const describedIds = works.map(({ id }) => id)
+	const records = await queryInBatches(describedIds, batch =>
 		db.selectFrom('sourceRecords').selectAll().where('workId', 'in', batch)
 	)
 	const serviceIds = unique(works.flatMap(({ identity }) => identity.serviceIds))

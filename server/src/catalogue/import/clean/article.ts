@@ -5,11 +5,11 @@ const DEFINES_A_FILM =
 
 const OPENS_THE_PLOT = new RegExp(
 	[
-		'\\b(?<!as )(?:follows|tells (?:the|a|of)|(?:is|film|documentary|comedy|drama) about|story (?:of|about))\\b',
+		'\\b(?<!as )(?:follows(?! the (?:plot|book|novel))|(?:re)?tells (?:the|a|of)|(?:film|story) sees|takes place|(?:is|film|documentary|comedy|drama) about|story (?:of|about))\\b',
 		'\\b(?:cent(?:er|re)(?:s|d|ed) (?:on|around)|revolves|concerns|focus(?:es|ing) on|deals with|involves)\\b',
 		'\\b(?:depict(?:s|ing)|chronicl(?:es|ing)|recounts|examines|explores|documents|dramati[sz](?:es|ing))\\b',
 		'^(?:In the (?:film|story|movie|plot)|Set (?:in|during|on|against)|(?:The|Its) (?:plot|storyline))\\b',
-		'\\b(?:as|plays|portrays) .{0,40}\\b(?:an?|two|three) .{3,80}\\b(?:who|whose|after|trying)\\b'
+		'\\b(?:as|plays|portrays) .{0,70}\\b(?:an?|two|three) .{3,80}\\b(?:who|whose|after|trying|attempting)\\b'
 	].join('|')
 )
 
@@ -23,6 +23,16 @@ const DIRECTORS = new RegExp(
 	`[dD]irected(?:(?:,|,? and) [a-z-]+){0,3},? by (${NAME})(?: and (${NAME}))?`,
 	'u'
 )
+
+const CREATORS = new RegExp(
+	`(?:Created|(?:series|sitcom|show|drama|comedy|was),? created) (?:and [a-z]+ )?by (${NAME})(?: and (${NAME}))?`,
+	'u'
+)
+
+const namesIn = (text: string, credit: RegExp) => credit.exec(text)?.slice(1).filter(Boolean) ?? []
+
+/** No source lists the creators of a series, but many summaries name them. */
+export const creatorsNamedIn = (summary = '') => namesIn(summary, CREATORS)
 
 const DESCRIBED_AS =
 	/\b(?:neo-noir|neo-western|romantic comedy|(?:black|dark) comedy|psychological (?:thriller|horror)|folk horror|coming-of-age|post-apocalyptic|dystopian|mockumentary|heist|buddy|parody|gangster|road|zombie|vampire|monster|anthology|gothic|cyberpunk|space opera|prison|survival|period|epic)\b/g
@@ -46,11 +56,11 @@ export const readArticle = (opening: string, year: number | undefined) => {
 			index > start && TALKS_OF_THE_MAKING.test(sentence) && !OPENS_THE_PLOT.test(sentence)
 	)
 	const plot = start < 0 ? [] : sentences.splice(start, end < 0 ? Infinity : end - start)
-	const [, ...directors] = DIRECTORS.exec(opening) ?? []
+
 	return {
 		summary: plot.join(' '),
 		otherSummaries: [sentences.join(' ')],
-		creators: directors.filter(Boolean),
+		creators: namesIn(opening, DIRECTORS),
 		labels: kind.toLowerCase().match(DESCRIBED_AS) ?? []
 	}
 }

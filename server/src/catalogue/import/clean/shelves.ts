@@ -8,9 +8,9 @@ const words = (text: string) => text.trim().split(/\s+/)
 const GENRE_SHELVES: Partial<Record<Genre, string[]>> = {
 	adventure: words('adventure action-adventure'),
 	biography: words('biography memoir memoirs autobiography biographies'),
-	classics: words('classics classic'),
+	classics: words('classics clàssics classic'),
 	comedy: words('humor humour comedy funny satire'),
-	comics: words('graphic-novels comics graphic-novel manga'),
+	comics: words('graphic-novels comics cómics graphic-novel manga'),
 	crime: words('crime crime-fiction true-crime detective noir'),
 	drama: words(
 		'literary-fiction literature contemporary-fiction general-fiction literary drama plays'

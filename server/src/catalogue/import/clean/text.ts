@@ -1,13 +1,13 @@
 import he from 'he'
 
+const withoutTags = (html: string) =>
+	html.replace(/<\/?(br|p|div|li|blockquote)\b[^<>]*>/gi, ' ').replace(/<\/?[a-z][^<>]*>/gi, '')
+
+const ODD_SPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu
+
 /** Plain text on one line. Entities are decoded last and once, so an escaped tag stays text. */
 export const plainText = (text: string) =>
-	he
-		.decode(
-			text.replace(/<\/?(br|p|div|li|blockquote)\b[^<>]*>/gi, ' ').replace(/<\/?[a-z][^<>]*>/gi, '')
-		)
-		.replace(/[\s\p{Cc}]+/gu, ' ')
-		.trim()
+	(/[<&]/.test(text) ? he.decode(withoutTags(text)) : text).replace(ODD_SPACE, ' ').trim()
 
 const SENTENCE_BREAK =
 	/ (?<=[.!?]["”’]? )(?<!\b(?:[A-Z]|Mrs?|Ms|Dr|St|Jr|Sr|Bros|Inc|Co|Lt|Col|Gen|Sgt|Capt|Rev|Prof|Vol|No|vs?)\. )(?=["“]?[\p{Lu}\d])/u
@@ -22,7 +22,7 @@ const CATALOGUER_NOTE =
 	/(^|<br ?\/?>)(?:(?!<br).){0,160}(librarian['’]?s? note|alternat(iv)?e cover|\bISBN)(?:(?!<br).){0,600}(?=<br|$)/gi
 
 const SALES_TALK =
-	/best-?sell|\b(winner of|award-winning|prize-winning|copies (sold|in print)|million copies|major motion picture|this (\w+ ){0,3}edition|(new|an) introduction (and notes )?by|first printing|all rights reserved)\b|^(reprint|reissue|original|from the \w+( \w+)? edition)\b/i
+	/best-?sell|\b(winner of|award-winning|prize-winning|copies (sold|in print)|million copies|major motion picture|this (\w+ ){0,3}edition|(new|an) introduction (and notes )?by|first printing|paperback|hardcover|all rights reserved)\b|^(reprint|reissue|original|from the \w+( \w+)? edition)\b/i
 
 /** A description without its markup or placeholder. */
 export const cleanSummary = (description: string) => {

@@ -29,6 +29,7 @@ const readShared = (row: z.output<z.ZodObject<typeof shared>>) => ({
 
 export const imdbFilms = defineLayout({
 	name: 'IMDb films',
+	stage: 'untranslated',
 	knownBy: ['Series_Title', 'Released_Year', 'Overview'],
 	cells: { ...shared, Released_Year: cell.year, Runtime: cell.count, Director: cell.name },
 	createReader: () => ({

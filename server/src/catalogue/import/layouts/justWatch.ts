@@ -1,4 +1,5 @@
 import * as cell from '../cells.ts'
+import { creatorsNamedIn } from '../clean/article.ts'
 import { readLabels } from '../clean/labels.ts'
 import { defineLayout } from '../layout.ts'
 
@@ -32,7 +33,11 @@ export const justWatchTitles = defineLayout({
 			year: row.release_year,
 			...(row.type === 'film'
 				? { runtimeMin: row.runtime }
-				: { episodeMin: row.runtime, seasons: row.seasons }),
+				: {
+						episodeMin: row.runtime,
+						seasons: row.seasons,
+						creators: creatorsNamedIn(row.description)
+					}),
 			...readLabels(row.genres ?? []),
 			summary: row.description,
 			countries: row.production_countries,

@@ -20,7 +20,7 @@ export const TONE_CUES: Record<Tone, Cues> = {
 	dreamlike: { sure: ['magical-realism'], hints: ['mind-bender'], phrases: 'surreal\\w*|dreamlike|hallucinat\\w+|psychedelic' },
 	eerie: { sure: ['ghost-story', 'folk-horror', 'psychological-horror'], hints: ['supernatural', 'gothic', 'horror'], phrases: 'eerie|uncanny|creepy|unsettling|strange (?:occurrence|happening)' },
 	epic: { sure: ['epic-fantasy', 'space-opera', 'ancient-world'], hints: ['family-saga', 'medieval', 'mythology', 'quest'], phrases: 'epic|sweeping' },
-	exciting: { sure: ['action', 'heist'], hints: ['adventure', 'espionage', 'quest', 'disaster', 'survival', 'seafaring'], phrases: 'action-packed|fast-paced|swashbuckl\\w+' },
+	exciting: { sure: ['action', 'adventure', 'heist'], hints: [ 'espionage', 'quest', 'disaster', 'survival', 'seafaring'], phrases: 'action-packed|fast-paced|swashbuckl\\w+' },
 	funny: { sure: ['comedy'], phrases: 'hilarious|laugh-out-loud' },
 	gentle: { sure: ['picture-book', 'nature', 'slice-of-life'], hints: ['talking-animals', 'family', 'poetry'], phrases: 'preschool\\w*|soothing' },
 	gritty: { sure: ['drug-trade', 'gangster', 'prison', 'vietnam-war'], hints: ['police-procedural', 'neo-noir', 'neo-western'], phrases: 'gritty|inner[- ]city|street gang|police (?:brutality|corruption)' },
@@ -34,10 +34,10 @@ export const TONE_CUES: Record<Tone, Cues> = {
 	stylish: { sure: ['cyberpunk'], hints: ['heist', 'neo-noir', 'con-artists', 'espionage'], phrases: 'stylish|styli[sz]ed|glamorous' },
 	scary: { sure: ['horror'] },
 	tense: { sure: ['thriller'], hints: ['survival', 'conspiracy', 'espionage', 'courtroom', 'disaster', 'crime', 'war'], phrases: 'suspenseful|hostage|cat[- ]and[- ]mouse|race against time' },
-	twisty: { sure: ['whodunit', 'psychological-thriller', 'mind-bender'], hints: ['mystery', 'conspiracy', 'con-artists', 'detective'], phrases: 'twists|(?:twist|surprise) ending|plot twist|double-cross\\w*' },
+	twisty: { sure: ['whodunit', 'psychological-thriller', 'mind-bender', 'mystery'], hints: [ 'conspiracy', 'con-artists', 'detective'], phrases: 'twists and turns|(?:twist|surprise) ending|double-cross\\w*' },
 	uplifting: { hints: ['sport', 'musical', 'true-story'], phrases: 'uplifting|inspiring|inspirational|feel-good|underdog' },
 	violent: { sure: ['slasher'], hints: ['revenge', 'gangster', 'martial-arts', 'zombies', 'drug-trade', 'serial-killer'], phrases: 'gore|gory|violence|bloodbath|killing spree|massacre' },
 	warm: { hints: ['family', 'friendship', 'sitcom', 'romantic-comedy', 'slice-of-life'], phrases: 'heart-?warming|heartfelt|warm-?hearted|unlikely friendship' },
-	whimsical: { sure: ['fairy-tale'], hints: ['talking-animals', 'magic', 'magical-realism', 'picture-book'], phrases: 'whims(?:y|ical)|enchanting|fanciful' },
-	witty: { sure: ['satire'], hints: ['stand-up', 'dark-comedy'], phrases: 'witty|wry|comedy of manners|wit' }
+	whimsical: { sure: ['fairy-tale'], hints: ['family', 'talking-animals', 'magic', 'magical-realism', 'picture-book'], phrases: 'whims(?:y|ical)|enchanting|fanciful' },
+	witty: { sure: ['satire'], hints: ['stand-up', 'dark-comedy'], phrases: 'witty|wry|comedy of manners' }
 }
