@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 import { Provider } from 'react-redux'
-import { AppFrame } from '@/components/organisms'
+import { AppFrame, CrashGuard } from '@/components/organisms'
 import { Navigation } from '@/navigation/Navigation'
 import { createStore, start } from '@/store'
 
@@ -18,7 +18,9 @@ export const App = () => {
 				<SafeAreaProvider initialMetrics={initialWindowMetrics}>
 					<KeyboardProvider>
 						<AppFrame>
-							<Navigation />
+							<CrashGuard>
+								<Navigation />
+							</CrashGuard>
 						</AppFrame>
 					</KeyboardProvider>
 				</SafeAreaProvider>

@@ -94,6 +94,7 @@ test('signing out with an unsent change asks first, then forgets it', async () =
 	await app.page.route('**/v1/interactions', route => route.abort())
 	await filmLike(app).click()
 	await app.tap('Profile', 'tab')
+	await app.tap('Account')
 	await app.tap('Sign out')
 	await app.see('You would lose 1 change')
 	await app.screenshot('sign-out')

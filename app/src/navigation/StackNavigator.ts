@@ -1,8 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { sharePath } from '@tercet/contract'
+import { About } from './screens/About'
+import { Account } from './screens/Account'
 import { EarlierPicks } from './screens/EarlierPicks'
 import { FavouriteGenres } from './screens/FavouriteGenres'
 import { MyServices } from './screens/MyServices'
 import { Onboarding } from './screens/Onboarding'
+import { Privacy } from './screens/Privacy'
+import { SharedLink } from './screens/SharedLink'
+import { SharedWithMe } from './screens/SharedWithMe'
 import { SignIn } from './screens/SignIn'
 import { Wizard } from './screens/Wizard'
 import { WorkDetail } from './screens/WorkDetail'
@@ -25,11 +31,20 @@ export const StackNavigator = createNativeStackNavigator({
 			if: useIsSettled,
 			screens: {
 				Tabs: TabNavigator,
+				About: { screen: About, linking: 'about' },
+				Account: { screen: Account, linking: 'account' },
 				EarlierPicks: { screen: EarlierPicks, linking: 'earlier-picks' },
 				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
 				MyServices: { screen: MyServices, linking: 'my-services' },
+				SharedWithMe: { screen: SharedWithMe, linking: 'shared-with-me' },
 				Wizard: { screen: Wizard, linking: 'wizard' },
 				WorkDetail: { screen: WorkDetail, linking: 'works/:id' }
+			}
+		},
+		ForEveryone: {
+			screens: {
+				Privacy: { screen: Privacy, linking: 'privacy' },
+				SharedLink: { screen: SharedLink, linking: sharePath(':token') }
 			}
 		}
 	}

@@ -11,6 +11,7 @@ import { interactionsSlice } from './interactions/interactions.slice'
 import { onboardingSlice } from './onboarding/onboarding.slice'
 import { preferencesSlice } from './preferences/preferences.slice'
 import { sessionSlice } from './session/session.slice'
+import { waitingLinksSlice } from './sharing/sharing.slice'
 
 export const reducer = combineSlices(
 	api,
@@ -18,7 +19,8 @@ export const reducer = combineSlices(
 	interactionsSlice,
 	onboardingSlice,
 	preferencesSlice,
-	sessionSlice
+	sessionSlice,
+	waitingLinksSlice
 )
 
 export type RootState = ReturnType<typeof reducer>

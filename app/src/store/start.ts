@@ -6,10 +6,13 @@ import { connectionChanged } from './connection/connection.slice'
 import { restorePreferences } from './preferences/preferences.storage'
 import type { AppThunk } from './reducer'
 import { catchUp, restoreSession } from './session/session.thunks'
+import { restoreWaitingLinks } from './sharing/sharing.thunks'
 
 /** Restores what the device holds and follows its connection. Returns the way to stop. */
 export const start = (): AppThunk<() => void> => (dispatch, getState) => {
-	void dispatch(restorePreferences()).then(() => dispatch(restoreSession()))
+	void Promise.all([dispatch(restorePreferences()), dispatch(restoreWaitingLinks())]).then(() =>
+		dispatch(restoreSession())
+	)
 
 	return setupListeners(dispatch, (_, { onOnline, onOffline }) => {
 		const stopWatchingConnection = watchConnection(online => {

@@ -2,6 +2,8 @@ export const USER_KEY = 'user'
 
 export const PREFERENCES_KEY = 'preferences'
 
+export const WAITING_LINKS_KEY = 'waiting-links'
+
 /** Everything under here can be spared, and is dropped whenever a sign-in ends. */
 export const CACHE_ROOT = 'cache/'
 

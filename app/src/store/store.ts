@@ -5,6 +5,7 @@ import { listenToInteractions } from './interactions/interactions.listeners'
 import { listenToPreferences } from './preferences/preferences.storage'
 import { reducer, type AppDispatch, type RootState } from './reducer'
 import { listenToSession } from './session/session.listeners'
+import { listenToSharing } from './sharing/sharing.listeners'
 
 export const createStore = () => {
 	const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>()
@@ -12,6 +13,7 @@ export const createStore = () => {
 	listenToInteractions(startListening)
 	listenToPreferences(startListening)
 	listenToSession(startListening)
+	listenToSharing(startListening)
 
 	return configureStore({
 		reducer,

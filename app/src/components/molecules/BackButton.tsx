@@ -1,5 +1,6 @@
 import ArrowBack from '@material-symbols/svg-400/outlined/arrow_back.svg'
-import { StackActions, useNavigation } from '@react-navigation/native'
+import { useNavigation } from '@react-navigation/native'
+import { useGoToStart } from '@/hooks'
 import { IconButton, type IconSource, type Look } from '../atoms'
 
 export interface BackButtonProps {
@@ -16,13 +17,9 @@ export const BackButton = ({
 	onPress
 }: BackButtonProps) => {
 	const navigation = useNavigation()
-
-	const goBack = () => {
-		// A screen opened by a link has nothing behind it.
-		const first = navigation.getState()?.routeNames[0]
-		if (navigation.canGoBack()) navigation.goBack()
-		else if (first) navigation.dispatch(StackActions.replace(first))
-	}
+	const goToStart = useGoToStart()
+	// A screen opened by a link has nothing behind it.
+	const goBack = () => (navigation.canGoBack() ? navigation.goBack() : goToStart())
 
 	return <IconButton icon={icon} label={label} look={look} round onPress={onPress ?? goBack} />
 }

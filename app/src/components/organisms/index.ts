@@ -1,5 +1,6 @@
 export * from './AppFrame'
 export * from './Confirmation'
+export * from './CrashGuard'
 export * from './FormScreen'
 export * from './GenrePicker'
 export * from './OfflineStrip'

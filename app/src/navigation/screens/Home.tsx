@@ -8,7 +8,7 @@ import { PreferenceRow } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
 import { Hero, HeroPlaceholder, ServiceHint } from '@/components/organisms/bulletin'
 import { Shortcuts } from '@/components/organisms/explore'
-import { useAppDispatch, useMarkSeen, usePullToRefresh } from '@/hooks'
+import { useAppDispatch, useMarkSeen, usePullToRefresh, useWaitingLinks } from '@/hooks'
 import { api, showFailure, useGetBulletinQuery } from '@/store'
 import { SPACE } from '@/theme'
 import { WhyThis } from '../modals/WhyThis'
@@ -19,6 +19,7 @@ export const Home = () => {
 	const query = useGetBulletinQuery()
 	const [why, setWhy] = useState<{ entry: BulletinEntry; visible: boolean }>()
 	useMarkSeen(query.data)
+	useWaitingLinks()
 	const refresh = usePullToRefresh(async () => {
 		dispatch(api.util.invalidateTags(['Today']))
 		const { error } = await query.refetch()

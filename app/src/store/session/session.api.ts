@@ -16,6 +16,7 @@ export const sessionApi = api.injectEndpoints({
 			...call('updateMe'),
 			invalidatesTags: (user, _, { body }) => (user ? staleAfter(body) : [])
 		}),
+		deleteMe: build.mutation(call('deleteMe')),
 		setMyServices: build.mutation({
 			...call('setMyServices'),
 			invalidatesTags: ['Availability']
@@ -27,5 +28,6 @@ export const {
 	useRequestCodeMutation,
 	useSignInMutation,
 	useUpdateMeMutation,
+	useDeleteMeMutation,
 	useSetMyServicesMutation
 } = sessionApi

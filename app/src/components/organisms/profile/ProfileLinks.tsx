@@ -1,27 +1,31 @@
+import Person from '@material-symbols/svg-400/outlined/account_circle.svg'
+import Inbox from '@material-symbols/svg-400/outlined/inbox.svg'
 import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
 import Masks from '@material-symbols/svg-400/outlined/theater_comedy.svg'
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { PreferenceRow } from '@/components/molecules'
-import { SignOutButton } from '../SignOutButton'
 
 export const ProfileLinks = () => {
 	const navigation = useNavigation()
 	return (
-		<>
-			<View>
-				<PreferenceRow
-					icon={Television}
-					label='My Services'
-					onPress={() => navigation.navigate('MyServices')}
-				/>
-				<PreferenceRow
-					icon={Masks}
-					label='Favourite Genres'
-					onPress={() => navigation.navigate('FavouriteGenres')}
-				/>
-			</View>
-			<SignOutButton />
-		</>
+		<View>
+			<PreferenceRow
+				icon={Television}
+				label='My Services'
+				onPress={() => navigation.navigate('MyServices')}
+			/>
+			<PreferenceRow
+				icon={Masks}
+				label='Favourite Genres'
+				onPress={() => navigation.navigate('FavouriteGenres')}
+			/>
+			<PreferenceRow
+				icon={Inbox}
+				label='Shared With Me'
+				onPress={() => navigation.navigate('SharedWithMe')}
+			/>
+			<PreferenceRow icon={Person} label='Account' onPress={() => navigation.navigate('Account')} />
+		</View>
 	)
 }

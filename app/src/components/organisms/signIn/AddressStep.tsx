@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import { useNavigation } from '@react-navigation/native'
 import { endpoints } from '@tercet/contract'
 import { useForm } from 'react-hook-form'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { Button, Text } from '@/components/atoms'
+import { Button, Text, Touchable } from '@/components/atoms'
 import { Banner, FormField } from '@/components/molecules'
 import { useAppSelector, type CodeRequest } from '@/hooks'
 import { SPACE } from '@/theme'
@@ -11,6 +12,7 @@ import { FormScreen } from '../FormScreen'
 import { CoverFan } from './CoverFan'
 
 export const AddressStep = ({ request }: { request: CodeRequest }) => {
+	const navigation = useNavigation()
 	const expiredFor = useAppSelector(({ session }) =>
 		session.expired ? session.user?.email : undefined
 	)
@@ -47,9 +49,19 @@ export const AddressStep = ({ request }: { request: CodeRequest }) => {
 						onSubmitEditing={submit}
 					/>
 					<Button label='Send me a code' busy={request.isSending} onPress={submit} />
-					<Text variant='hint' colour='muted' centred>
-						New or returning, you need no password.
-					</Text>
+					<View style={styles.smallPrint}>
+						<Text variant='hint' colour='muted'>
+							No password needed ·
+						</Text>
+						<Touchable
+							role='link'
+							onPress={() => navigation.navigate('Privacy')}
+							style={styles.link}>
+							<Text variant='hint' colour='muted' style={styles.underlined}>
+								Privacy
+							</Text>
+						</Touchable>
+					</View>
 				</View>
 			}>
 			<View style={styles.welcome}>
@@ -71,7 +83,16 @@ const styles = StyleSheet.create({
 		width: '100%',
 		maxWidth: 420,
 		alignSelf: 'center',
-		gap: SPACE.gutter,
-		paddingBottom: SPACE.gutter
-	}
+		gap: SPACE.gutter
+	},
+	smallPrint: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: 4,
+		marginTop: -SPACE.small
+	},
+	link: { justifyContent: 'center' },
+	underlined: { textDecorationLine: 'underline' }
 })

@@ -1,4 +1,5 @@
 export * from './Summary'
 export * from './WhereToWatch'
 export * from './WorkFacts'
+export * from './WorkPage'
 export * from './WorkPanel'

@@ -1,0 +1,3 @@
+export * from './DeleteAccount'
+export * from './Identity'
+export * from './ThemePicker'

@@ -1,0 +1,2 @@
+export * from './LinkPreview'
+export * from './OpenedLink'

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+import { BackButton, QueryState } from '@/components/molecules'
+import { useAppSelector, useIsOnline } from '@/hooks'
+import { selectHeldWork, useGetWorkQuery, useListSimilarWorksQuery } from '@/store'
+import { Screen } from '../Screen'
+import { Shelf } from '../Shelf'
+import { WorkActions } from '../WorkActions'
+import { ShareButton } from './ShareButton'
+import { Summary } from './Summary'
+import { WhereToWatch } from './WhereToWatch'
+import { WorkFacts } from './WorkFacts'
+import { WorkPanel } from './WorkPanel'
+
+/** Everything about one work. `lead` goes above its buttons. */
+export const WorkPage = ({ id, lead }: { id: string; lead?: ReactNode }) => {
+	const isOnline = useIsOnline()
+	const query = useGetWorkQuery({ params: { id } })
+	const similar = useListSimilarWorksQuery({ params: { id } })
+	const work = useAppSelector(state => query.currentData ?? selectHeldWork(state, id))
+
+	if (!work)
+		return (
+			<Screen title='Details'>
+				<QueryState query={query} />
+			</Screen>
+		)
+
+	return (
+		<Screen
+			key={id}
+			bleed
+			corners={{
+				title: work.title,
+				left: <BackButton look='artShade' />,
+				right: <ShareButton work={work} />
+			}}>
+			<WorkPanel work={work}>
+				{lead}
+				<WorkActions work={work} />
+				{work.availability && <WhereToWatch availability={work.availability} />}
+				{work.summary ? <Summary text={work.summary} /> : null}
+				<WorkFacts work={work} />
+			</WorkPanel>
+			{(isOnline || similar.currentData) && (
+				<Shelf title='If you like this' works={similar.currentData?.works} query={similar} />
+			)}
+		</Screen>
+	)
+}
