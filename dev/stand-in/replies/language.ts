@@ -1,0 +1,13 @@
+import { works } from '../works.ts'
+import type { Canned } from './canned.ts'
+
+export const languageReplies: Canned = {
+	search: {
+		results: works.map(work => ({
+			work,
+			snippet: work.summary,
+			highlights: [{ start: 0, end: work.summary.indexOf(' ', 4) }]
+		})),
+		next: null
+	}
+}

@@ -1,0 +1,63 @@
+/** Embeddings in memory, a byte for each dimension. */
+export interface Vectors {
+	dimensions: number
+	values: Int8Array
+	/** The same with a bit for each dimension, set where it is positive. */
+	signs: Uint8Array
+	/** One over each vector's length, or 0 while it is missing. */
+	scales: Float32Array
+}
+
+const signBytes = (dimensions: number) => Math.ceil(dimensions / 8)
+
+export const emptyVectors = (count: number, dimensions: number): Vectors => ({
+	dimensions,
+	values: new Int8Array(count * dimensions),
+	signs: new Uint8Array(count * signBytes(dimensions)),
+	scales: new Float32Array(count)
+})
+
+export const hasVector = ({ scales }: Vectors, position: number) => scales[position] !== 0
+
+export const setVector = (vectors: Vectors, position: number, bytes: Uint8Array) => {
+	const { dimensions, values, signs, scales } = vectors
+	const [start, signStart] = [position * dimensions, position * signBytes(dimensions)]
+	values.set(bytes, start)
+	let squares = 0
+	for (let at = 0; at < dimensions; at++) {
+		const value = values[start + at] ?? 0
+		const byte = signStart + (at >> 3)
+		signs[byte] = (signs[byte] ?? 0) | (Number(value > 0) << (at & 7))
+		squares += value * value
+	}
+	scales[position] = squares ** -0.5
+}
+
+/** The cosine between a stored vector and one of length 1. */
+export const likeness = (vectors: Vectors, position: number, meaning: Float32Array) => {
+	const { dimensions, values, scales } = vectors
+	const start = position * dimensions
+	let sum = 0
+	for (let at = 0; at < dimensions; at++) sum += (values[start + at] ?? 0) * (meaning[at] ?? 0)
+	return sum * (scales[position] ?? 0)
+}
+
+/** Estimates `likeness` from the signs alone, eight dimensions at a step, to draw up a shortlist. */
+export const roughLikeness = ({ dimensions, signs }: Vectors, meaning: Float32Array) => {
+	const width = signBytes(dimensions)
+	// A sign keeps √(2/π) of a normally distributed value.
+	const scale = Math.sqrt(Math.PI / 2 / dimensions)
+	const sums = new Float32Array(width * 256).map((_, entry) => {
+		let sum = 0
+		for (let bit = 0; bit < 8; bit++) {
+			sum += (meaning[(entry >> 8) * 8 + bit] ?? 0) * (entry & (1 << bit) ? scale : -scale)
+		}
+		return sum
+	})
+	return (position: number) => {
+		const start = position * width
+		let sum = 0
+		for (let byte = 0; byte < width; byte++) sum += sums[(byte << 8) | (signs[start + byte] ?? 0)] ?? 0
+		return sum
+	}
+}

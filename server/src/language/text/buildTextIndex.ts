@@ -1,0 +1,113 @@
+import { normaliseTitle } from '../../catalogue/names.ts'
+import type { CatalogueWork } from '../../catalogue/work.ts'
+import { unique } from '../../platform/lists.ts'
+import { addAt, numberIn } from '../../recommend/lists.ts'
+import { inCodeOrder, packDictionary } from './dictionary.ts'
+import { fieldsOf, subjectsOf, titlesOf } from './fields.ts'
+import { FULL_IMPACT, type TextIndex } from './textIndex.ts'
+import { contentWordsOf, pairsOf, termOf } from './words.ts'
+
+/** BM25's constants (Robertson and Zaragoza, 2009). A long record is mostly a well-known work. */
+const SATURATION = 1.2
+const LENGTH_PENALTY = 0.4
+
+interface Reading {
+	terms: Int32Array
+	mentions: Float32Array
+}
+
+const createReader = () => {
+	const termNumbers = new Map<string, number>()
+	const termsByWord = new Map<string, string>()
+	const subjects: number[] = []
+
+	const termsOf = (text: string) =>
+		contentWordsOf(text).map(word => {
+			const known = termsByWord.get(word)
+			if (known) return known
+			const term = termOf(word)
+			termsByWord.set(word, term)
+			return term
+		})
+
+	const phraseTermsOf = (text: string) => {
+		const terms = termsOf(text)
+		return [...terms, ...pairsOf(terms)]
+	}
+
+	const read = (work: CatalogueWork): Reading => {
+		const mentions = new Map<number, number>()
+		for (const { weight, isPhrases, texts } of fieldsOf(work)) {
+			for (const term of isPhrases ? texts.flatMap(phraseTermsOf) : termsOf(texts.join(' '))) {
+				const number = numberIn(termNumbers, term)
+				mentions.set(number, (mentions.get(number) ?? 0) + weight)
+			}
+		}
+		for (const subject of subjectsOf(work)) {
+			const number = termNumbers.get(termsOf(subject).join(' '))
+			if (number !== undefined) subjects.push(number)
+		}
+		return {
+			terms: new Int32Array(mentions.keys()),
+			mentions: new Float32Array(mentions.values())
+		}
+	}
+
+	return { read, termNumbers, termsByWord, subjects }
+}
+
+/** Turns each work's terms into each term's works. */
+const invert = (readings: Map<number, Reading>, positions: Int32Array) => {
+	const starts = new Int32Array(positions.length + 1)
+	for (const { terms } of readings.values()) {
+		for (const term of terms) addAt(starts, (positions[term] ?? 0) + 1, 1)
+	}
+	let total = 0
+	starts.set(starts.map(count => (total += count)))
+
+	const values = new Int32Array(total)
+	const impacts = new Uint8Array(total)
+	const free = starts.slice()
+	for (const [row, { terms, mentions }] of [...readings].sort(([a], [b]) => a - b)) {
+		const length = (terms.length * readings.size) / total
+		const half = SATURATION * (1 - LENGTH_PENALTY + LENGTH_PENALTY * length)
+		terms.forEach((term, at) => {
+			const position = positions[term] ?? 0
+			const [slot, count] = [free[position] ?? 0, mentions[at] ?? 0]
+			free[position] = slot + 1
+			values[slot] = row
+			impacts[slot] = Math.ceil((FULL_IMPACT * count) / (count + half))
+		})
+	}
+	return { postings: { starts, values }, impacts }
+}
+
+export const buildTextIndex = async (
+	works: AsyncIterable<{ work: CatalogueWork; row: number }>
+): Promise<TextIndex> => {
+	const { read, termNumbers, termsByWord, subjects } = createReader()
+	const readings = new Map<number, Reading>()
+	const titles: { title: string; row: number }[] = []
+	for await (const { work, row } of works) {
+		readings.set(row, read(work))
+		const spelt = titlesOf(work).map(normaliseTitle)
+		for (const title of unique(spelt)) titles.push({ title, row })
+	}
+	titles.sort((a, b) => inCodeOrder(a.title, b.title))
+
+	const terms = [...termNumbers.keys()].sort()
+	const positions = new Int32Array(terms.length)
+	for (const [position, term] of terms.entries()) positions[termNumbers.get(term) ?? 0] = position
+	const timesSubject = new Uint16Array(terms.length)
+	for (const number of subjects) addAt(timesSubject, positions[number] ?? 0, 1)
+
+	return {
+		workCount: readings.size,
+		terms: packDictionary(terms),
+		...invert(readings, positions),
+		timesSubject,
+		spellings: packDictionary([...termsByWord.keys()].sort()),
+		titles: packDictionary(titles.map(({ title }) => title)),
+		titleRows: Int32Array.from(titles, ({ row }) => row)
+	}
+}

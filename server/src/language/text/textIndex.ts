@@ -1,0 +1,35 @@
+import type { Lists } from '../../recommend/lists.ts'
+import { type Dictionary, positionOf } from './dictionary.ts'
+
+export const FULL_IMPACT = 255
+
+/** A BM25 index over the rows of one catalogue snapshot. */
+export interface TextIndex {
+	workCount: number
+	terms: Dictionary
+	/** For each term, the rows that have it and, beside each, how much it counts there. */
+	postings: Lists
+	impacts: Uint8Array
+	/** For each term, how many works have just that as a keyword or a subcategory. */
+	timesSubject: Uint16Array
+	/** Every word as the catalogue spells it. */
+	spellings: Dictionary
+	titles: Dictionary
+	titleRows: Int32Array
+}
+
+export const lookUp = (text: TextIndex, term: string) => {
+	const { starts, values } = text.postings
+	const position = positionOf(text.terms, term)
+	const [start, end] = position === undefined ? [0, 0] : starts.subarray(position)
+	const rows = values.subarray(start, end)
+	return {
+		term,
+		rows,
+		impacts: text.impacts.subarray(start, end),
+		rarity: Math.log1p((text.workCount - rows.length + 0.5) / (rows.length + 0.5)),
+		timesSubject: position === undefined ? 0 : (text.timesSubject[position] ?? 0)
+	}
+}
+
+export type IndexedTerm = ReturnType<typeof lookUp>

@@ -1,0 +1,32 @@
+import { stemmer } from 'stemmer'
+import { fold } from '../../catalogue/names.ts'
+
+export const WORD = /[\p{L}\p{M}\p{N}]+(?:['’]\p{L}+)*/gu
+
+const STOP_WORDS = new Set(
+	`a about after again all also am an and any anyone anything are as at be because been before being
+	but by can cant could did didnt do does doesnt dont each for from get gets got had has have he her
+	here hers him himself his how i if im in into is isnt it its ive just me might more most much my
+	no nor not of off on once one only onto or other our out over own really same she should so some
+	someone something such than that the their them then there these they this those through to too
+	up us very was we were what when where which while who whom whose why will with would you your`.split(
+		/\s+/
+	)
+)
+
+/** Lower case, without accents, possessives or apostrophes. */
+export const wordsOf = (text: string): string[] =>
+	fold(text)
+		.replace(/['’](s\b)?/g, '')
+		.match(WORD) ?? []
+
+export const isStopWord = (word: string) => STOP_WORDS.has(word)
+
+export const contentWordsOf = (text: string) => wordsOf(text).filter(word => !isStopWord(word))
+
+/** What the index holds for a word: "tattoos" and "tattooed" are one term. */
+export const termOf = (word: string) => stemmer(word)
+
+/** Neighbours as one term, so that "time travel" counts for more than its two words apart. */
+export const pairsOf = (terms: readonly string[]) =>
+	terms.slice(1).map((term, position) => `${terms[position] ?? ''} ${term}`)

@@ -1,0 +1,35 @@
+import { SEARCH_PAGE, type SearchRequest } from '@tercet/contract'
+import { z } from 'zod'
+import type { Account } from '../accounts/account.ts'
+import type { Catalogue } from '../catalogue/catalogue.ts'
+import type { Language } from '../language/language.ts'
+import { searchLimit } from '../language/limit.ts'
+import { cutPage, readCursor } from '../platform/cursor.ts'
+import type { Platform } from '../platform/platform.ts'
+import type { RateLimits } from '../platform/rateLimits.ts'
+import { findMatches } from './matches.ts'
+import { readQuery } from './query.ts'
+import { createSnippets } from './snippet.ts'
+
+export const createSearch =
+	({ settings }: Platform, catalogue: Catalogue, language: Language, rateLimits: RateLimits) =>
+	async (account: Account, { text, medium, cursor }: SearchRequest) => {
+		const offset = readCursor(cursor, z.int().nonnegative()) ?? 0
+		await rateLimits.spend(searchLimit(settings), account.id)
+
+		const library = await language.library()
+		const query = readQuery(library.text, text)
+		const meaning = await language.meaningOf(query.description)
+		const end = offset + SEARCH_PAGE
+		const rows = findMatches(library, { ...query, meaning }, { medium, count: end + 1 })
+		const ids = rows.slice(offset).flatMap(row => library.index.ids[row] ?? [])
+		const { page, next } = cutPage(ids, SEARCH_PAGE, () => end)
+
+		const works = await catalogue.read(page)
+		const snippetOf = createSnippets(query)
+		const results = page
+			.flatMap(id => works.get(id) ?? [])
+			.filter(work => !work.retired)
+			.map(work => ({ work: catalogue.present(work, account), ...snippetOf(work) }))
+		return { results, next }
+	}

@@ -1,0 +1,37 @@
+import { normaliseTitle } from '../catalogue/names.ts'
+import { entryAt, mistypedAs, startingWith } from '../language/text/dictionary.ts'
+import type { IndexedTerm, TextIndex } from '../language/text/textIndex.ts'
+import { unique } from '../platform/lists.ts'
+
+const STRENGTH = { exact: 1, withoutHints: 0.6, mistyped: 0.45, begun: 0.15, beginsTheme: 0.02 }
+
+/** A word in more works than this was spelt as it was meant. */
+const MOST_USES_OF_A_SLIP = 3
+const FEWEST_WORKS_OF_A_THEME = 3
+
+/** How surely the text names each work, from 0 to 1. The first form is the text as it was typed. */
+export const matchTitles = (text: TextIndex, forms: string[], terms: IndexedTerm[]) => {
+	const strengths = new Map<number, number>()
+	const credit = (position: number, strength: number) => {
+		const row = text.titleRows[position] ?? 0
+		strengths.set(row, Math.max(strengths.get(row) ?? 0, strength))
+	}
+	const isTheme =
+		terms.length === 1 && terms.every(term => term.timesSubject >= FEWEST_WORKS_OF_A_THEME)
+	const maySlip = terms.some(({ rows }) => rows.length <= MOST_USES_OF_A_SLIP)
+
+	for (const [order, title] of unique(forms.map(normaliseTitle)).filter(Boolean).entries()) {
+		// "A heist film" asks for a theme, though a film is called Heist.
+		if (order > 0 && isTheme) break
+		for (const position of startingWith(text.titles, title)) {
+			const share = title.length / entryAt(text.titles, position).length
+			const begun = isTheme ? STRENGTH.beginsTheme : (STRENGTH.begun * (2 + share)) / 3
+			const whole = order === 0 ? STRENGTH.exact : STRENGTH.withoutHints
+			credit(position, share === 1 ? whole : begun)
+		}
+		for (const position of maySlip ? mistypedAs(text.titles, title) : []) {
+			credit(position, STRENGTH.mistyped)
+		}
+	}
+	return strengths
+}
