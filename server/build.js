@@ -6,7 +6,7 @@ rmSync('dist', { recursive: true, force: true })
 
 // One flat folder, so that a thread's file lies beside its caller as it does in the source.
 await build({
-	entryPoints: ['src/cli/main.ts', 'src/**/*.thread.ts'],
+	entryPoints: ['src/cli/main.ts', 'src/**/*.thread.ts', 'src/**/*.process.ts'],
 	entryNames: '[name]',
 	outdir: 'dist',
 	bundle: true,

@@ -7,10 +7,13 @@ import { createEarlierBulletins } from './bulletin/earlier.ts'
 import { bulletinJob } from './bulletin/job.ts'
 import { openCatalogue } from './catalogue/catalogue.ts'
 import { createGames } from './game/games.ts'
+import { createLanguage } from './language/language.ts'
+import { embeddingJobs } from './language/meaning/job.ts'
 import { openLearning } from './learning/learning.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
+import { createSearch } from './search/search.ts'
 import { createShares } from './sharing/shares.ts'
 import { createDna } from './taste/dna/dna.ts'
 import { createInteractions } from './taste/interactions.ts'
@@ -32,12 +35,14 @@ export const openFeatures = async (platform: Platform) => {
 	const bulletins = createBulletins(platform, catalogue, recommender)
 	const dna = createDna(platform, catalogue)
 	const games = createGames(platform, catalogue, recommender)
+	const language = createLanguage(platform, catalogue, [])
 
 	const jobs: Job[] = [
 		catalogue.watch,
 		bulletinJob(platform, bulletins),
 		refreshJob(platform),
 		dna.job,
+		...embeddingJobs(platform, catalogue),
 		games.sweep,
 		interactions.sweep,
 		...learning.jobs,
@@ -53,13 +58,18 @@ export const openFeatures = async (platform: Platform) => {
 		earlierBulletins: createEarlierBulletins(platform, catalogue),
 		games,
 		interactions,
+		language,
 		profiles: createProfiles(platform, catalogue),
 		recommender,
 		savedLists: createSavedLists(platform, catalogue, recommender),
 		shares: createShares(platform, catalogue),
+		search: createSearch(platform, catalogue, language, rateLimits),
 		signIns,
 		wizard: createWizard(catalogue, recommender),
 		jobs,
-		close: () => catalogue.close()
+		close: async () => {
+			await language.close()
+			await catalogue.close()
+		}
 	}
 }

@@ -7,6 +7,7 @@ import { healthRoute } from './health.ts'
 import { createHttp } from './platform/http/createHttp.ts'
 import { createRoute } from './platform/http/route.ts'
 import type { Platform } from './platform/platform.ts'
+import { searchRoutes } from './search/routes.ts'
 import { serveLinkPages } from './sharing/linkPages.ts'
 import { sharingRoutes } from './sharing/routes.ts'
 import { tasteRoutes } from './taste/routes.ts'
@@ -22,6 +23,7 @@ export const createApi = async (platform: Platform, features: Features) => {
 	gameRoutes(route, features)
 	healthRoute(route, features, platform)
 	sharingRoutes(route, features)
+	searchRoutes(route, features)
 	tasteRoutes(route, features)
 	wizardRoutes(route, features)
 	serveLinkPages(http, features, platform)

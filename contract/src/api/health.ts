@@ -1,5 +1,6 @@
 import { z } from 'zod'
 import type { Endpoint } from '../endpoint.ts'
+import { SearchMode } from './search.ts'
 
 export const healthEndpoints = {
 	getHealth: {
@@ -7,6 +8,11 @@ export const healthEndpoints = {
 		path: '/health',
 		summary: 'Answers once the server can serve',
 		access: 'public',
-		reply: z.object({ status: z.literal('ok'), version: z.string(), works: z.int() })
+		reply: z.object({
+			status: z.literal('ok'),
+			version: z.string(),
+			works: z.int(),
+			search: SearchMode
+		})
 	}
 } as const satisfies Record<string, Endpoint>

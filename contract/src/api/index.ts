@@ -6,6 +6,7 @@ import { gameEndpoints } from './game.ts'
 import { healthEndpoints } from './health.ts'
 import { interactionEndpoints } from './interactions.ts'
 import { savedEndpoints } from './saved.ts'
+import { searchEndpoints } from './search.ts'
 import { sharingEndpoints } from './sharing.ts'
 import { wizardEndpoints } from './wizard.ts'
 import { workEndpoints } from './works.ts'
@@ -17,6 +18,7 @@ export * from './dna.ts'
 export * from './game.ts'
 export * from './interactions.ts'
 export * from './saved.ts'
+export * from './search.ts'
 export * from './sharing.ts'
 export * from './wizard.ts'
 export * from './works.ts'
@@ -30,6 +32,7 @@ export const endpoints = {
 	...healthEndpoints,
 	...interactionEndpoints,
 	...savedEndpoints,
+	...searchEndpoints,
 	...sharingEndpoints,
 	...wizardEndpoints,
 	...workEndpoints

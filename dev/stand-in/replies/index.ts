@@ -2,12 +2,13 @@ import { film, works } from '../works.ts'
 import { accountReplies } from './accounts.ts'
 import { bulletinReplies } from './bulletin.ts'
 import type { Canned } from './canned.ts'
+import { languageReplies } from './language.ts'
 import { sharingReplies } from './sharing.ts'
 import { tasteReplies } from './taste.ts'
 import { wizardReplies } from './wizard.ts'
 
 export const replies: Canned = {
-	getHealth: { status: 'ok', version: 'stand-in', works: works.length },
+	getHealth: { status: 'ok', version: 'stand-in', works: works.length, search: 'lexical' },
 	getWork: film,
 	listSimilarWorks: { works },
 	listWorksToRate: { works },
@@ -15,6 +16,7 @@ export const replies: Canned = {
 	listInteractions: { items: [], next: null },
 	...accountReplies,
 	...bulletinReplies,
+	...languageReplies,
 	...sharingReplies,
 	...tasteReplies,
 	...wizardReplies

@@ -1,5 +1,5 @@
 // Only Latin accents go: in other scripts a mark can be all that tells two words apart.
-const fold = (text: string) =>
+export const fold = (text: string) =>
 	text
 		.normalize('NFKD')
 		.replace(/[\u0300-\u036f]/g, '')

@@ -3,6 +3,7 @@ import { Command } from 'commander'
 import { VERSION } from '../installation.ts'
 import { addBulletinCommand } from './bulletin.ts'
 import { addCatalogueCommands } from './catalogue.ts'
+import { addIndexCommand } from './catalogueIndex.ts'
 import { addServeCommands } from './serve.ts'
 
 const describe = (error: unknown): string => {
@@ -16,7 +17,7 @@ const program = new Command('tercet')
 	.version(VERSION)
 
 addServeCommands(program)
-addCatalogueCommands(program)
+addIndexCommand(addCatalogueCommands(program))
 addBulletinCommand(program)
 
 try {

@@ -1,5 +1,9 @@
 /** The `count` rows with the highest scores, best first. Equal scores keep their order. */
-export const bestRows = (rows: ArrayLike<number>, scoreOf: (row: number) => number, count: number) => {
+export const bestRows = (
+	rows: ArrayLike<number>,
+	scoreOf: (row: number) => number,
+	count: number
+) => {
 	let leaders: { row: number; score: number }[] = []
 	let least = -Infinity
 	const trim = () => {

@@ -44,7 +44,8 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 		const snapshot = catalogue.snapshot()
 		if (held?.version === snapshot.version) return held
 		const text = await loadIndex(platform, 'text', snapshot, closing.signal)
-		const meanings = held?.meanings && (await loadMeanings(snapshot, held.meanings.vectors.dimensions))
+		const meanings =
+			held?.meanings && (await loadMeanings(snapshot, held.meanings.vectors.dimensions))
 		return (held = { ...snapshot, text, meanings })
 	}
 

@@ -28,7 +28,9 @@ const Settings = z
 		TERCET_APP_ID: z.string().default('app.tercet'),
 		TERCET_APPLE_TEAM_ID: z.string().length(10).optional(),
 		TERCET_ANDROID_FINGERPRINTS: Fingerprints.optional(),
+		TERCET_MODEL: z.string().default('Xenova/all-MiniLM-L6-v2'),
 		TERCET_TRUSTED_PROXIES: z.string().optional(),
+		TERCET_SEARCHES_PER_MINUTE: Count.default(30),
 		TERCET_CODES_PER_CLIENT_HOUR: Count.default(30)
 	})
 	.refine(({ DATABASE_URL, TERCET_SECRET }) => !DATABASE_URL || TERCET_SECRET, {

@@ -16,7 +16,15 @@ const ANY_MEDIUM = new RegExp(`\\b(?:${Object.values(MEDIUM_WORDS).join('|')})\\
 const STORY_BEGINS = /\b(?:about|where|who|whose|with|when|in which)\b/i
 const ARTICLE_BEFORE = /\w.* (?:an?|the|his|her|their) $/i
 
-const DECADE_NAMES = ['thirties', 'forties', 'fifties', 'sixties', 'seventies', 'eighties', 'nineties']
+const DECADE_NAMES = [
+	'thirties',
+	'forties',
+	'fifties',
+	'sixties',
+	'seventies',
+	'eighties',
+	'nineties'
+]
 const DATE = new RegExp(
 	`['’]?\\b(?:(19|20)?(\\d0)['’]?s|(${DECADE_NAMES.join('|')})|(19\\d\\d|20[0-3]\\d))\\b`,
 	'gi'
@@ -37,7 +45,10 @@ const findMedium = (text: string) => {
 	const found = ANY_MEDIUM.exec(text)
 	const before = text.slice(0, found?.index)
 	if (!found || STORY_BEGINS.test(before)) return undefined
-	if (ARTICLE_BEFORE.test(before) && !/\b(?:for|of|was|is|it['’]?s|find|saw|read|remember) \w+ $/i.test(before)) {
+	if (
+		ARTICLE_BEFORE.test(before) &&
+		!/\b(?:for|of|was|is|it['’]?s|find|saw|read|remember) \w+ $/i.test(before)
+	) {
 		return undefined
 	}
 	const [word] = found

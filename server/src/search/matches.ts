@@ -74,11 +74,14 @@ export const findMatches = (
 		WEIGHTS.words * (scores[row] ?? 0) + WEIGHTS.meaning * alike + priorOf(index, query, row)
 	const relevantScore = (row: number) => {
 		const alike = exactly(row)
-		const isRelevant = (coverage[row] ?? 0) >= FLOOR.coverageAlone / 2 || alike >= FLOOR.likenessAlone
+		const isRelevant =
+			(coverage[row] ?? 0) >= FLOOR.coverageAlone / 2 || alike >= FLOOR.likenessAlone
 		return isRelevant ? scoreOf(row, alike) : -Infinity
 	}
 	const shortlist = meaning
-		? bestRows(rows, row => scoreOf(row, roughly(row)), Math.max(SHORTLIST, count)).map(({ row }) => row)
+		? bestRows(rows, row => scoreOf(row, roughly(row)), Math.max(SHORTLIST, count)).map(
+				({ row }) => row
+			)
 		: rows
 	return bestRows(shortlist, relevantScore, count).map(({ row }) => row)
 }

@@ -65,7 +65,10 @@ export const embedCatalogue = async (
 		for (const rows of batches) {
 			if (signal.aborted) break
 			onProgress(done, total)
-			const works = await readWorks(platform.db, rows.map(row => ids[row] ?? ''))
+			const works = await readWorks(
+				platform.db,
+				rows.map(row => ids[row] ?? '')
+			)
 			const texts = rows.flatMap(row => {
 				const work = works.get(ids[row] ?? '')
 				return work ? passagesOf(work, row, spans) : []

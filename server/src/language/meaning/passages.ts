@@ -14,7 +14,7 @@ export interface Passages {
 const PASSAGE_LENGTH = 420
 /** This many works of each medium are embedded in depth, and the rest by their opening alone. */
 const WELL_KNOWN = 10_000
-const MOST_PLOT_PASSAGES = 3
+const MOST_PLOT_PASSAGES = 2
 const KEYWORDS = { fewest: 5, most: 30 }
 const LEAST_NEW_SHARE = 0.4
 const MOST_NAME_SHARE = 0.4

@@ -57,7 +57,8 @@ export const roughLikeness = ({ dimensions, signs }: Vectors, meaning: Float32Ar
 	return (position: number) => {
 		const start = position * width
 		let sum = 0
-		for (let byte = 0; byte < width; byte++) sum += sums[(byte << 8) | (signs[start + byte] ?? 0)] ?? 0
+		for (let byte = 0; byte < width; byte++)
+			sum += sums[(byte << 8) | (signs[start + byte] ?? 0)] ?? 0
 		return sum
 	}
 }

@@ -5,7 +5,8 @@ import type { Settings } from '../../platform/settings.ts'
 
 export const isModelOff = ({ TERCET_MODEL }: Settings) => TERCET_MODEL === 'off'
 
-export const isHubName = (model: string) => /^\w[\w.-]*\/\w[\w.-]*$/.test(model) && !existsSync(model)
+export const isHubName = (model: string) =>
+	/^\w[\w.-]*\/\w[\w.-]*$/.test(model) && !existsSync(model)
 
 export const modelFolder = ({ TERCET_MODEL, TERCET_CACHE_DIR }: Settings) =>
 	isHubName(TERCET_MODEL) ? join(TERCET_CACHE_DIR, TERCET_MODEL) : resolve(TERCET_MODEL)

@@ -3,6 +3,7 @@ import type { AvailabilityTables } from '../../availability/tables.ts'
 import type { BulletinTables } from '../../bulletin/tables.ts'
 import type { CatalogueTables } from '../../catalogue/tables.ts'
 import type { GameTables } from '../../game/tables.ts'
+import type { LanguageTables } from '../../language/tables.ts'
 import type { LearningTables } from '../../learning/tables.ts'
 import type { SharingTables } from '../../sharing/tables.ts'
 import type { TasteTables } from '../../taste/tables.ts'
@@ -14,6 +15,7 @@ export interface Tables
 		BulletinTables,
 		CatalogueTables,
 		GameTables,
+		LanguageTables,
 		LearningTables,
 		SharingTables,
 		TasteTables {
