@@ -96,6 +96,14 @@ describe('the picture', () => {
 		expect(chooseMotif(aWork({ ...birthday, tones: ['bleak'] }))).not.toBe('party')
 	})
 
+	test('is never modern for a work set long ago', () => {
+		const killer = { keywords: ['assassin'] }
+		expect(chooseMotif(aWork(killer))).toBe('sights')
+		expect(['castle', 'sword']).toContain(
+			chooseMotif(aWork({ ...killer, subcategories: ['medieval'] }))
+		)
+	})
+
 	test('has each cue word under one motif only', () => {
 		const words = Object.values(WORDS).flatMap(list => list.split(' '))
 		expect(words.filter((word, index) => words.indexOf(word) !== index)).toEqual([])

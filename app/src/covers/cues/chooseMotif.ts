@@ -1,6 +1,6 @@
 import type { MotifName } from '../motifs'
-import { diceFor, tonesOf, type CoverWork } from '../work'
-import { clashes } from './clashes'
+import { diceFor, type CoverWork } from '../work'
+import { motifsThatClashWith } from './clashes'
 import { BY_GENRE, BY_SUBCATEGORY } from './taxonomy'
 import { WORDS } from './words'
 
@@ -44,12 +44,12 @@ export const chooseMotif = (work: CoverWork): MotifName => {
 	)
 
 	const dice = diceFor(work, 'motif')
-	const tones = tonesOf(work)
+	const ruledOut = motifsThatClashWith(work)
 	const [winner] = Array.from(votes, ([motif, count]) => ({
 		motif,
 		score: count * dice.between(0.35, 1)
 	}))
-		.filter(({ motif }) => !clashes(motif, tones))
+		.filter(({ motif }) => !ruledOut.includes(motif))
 		.sort((a, b) => b.score - a.score)
 	return winner?.motif ?? dice.pick(['tiles', 'ribbons', 'birds', 'doorway', 'lake'])
 }

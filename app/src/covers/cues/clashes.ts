@@ -1,9 +1,10 @@
-import type { Tone } from '@tercet/contract'
+import type { Genre, Subcategory, Tone } from '@tercet/contract'
 import type { MotifName } from '../motifs'
+import { tonesOf, type CoverWork } from '../work'
 
-const CLASHES: { tones: Tone[]; motifs: MotifName[] }[] = [
+const CLASHES: { tags: (Genre | Subcategory | Tone)[]; motifs: MotifName[] }[] = [
 	{
-		tones: ['bleak', 'dark', 'gritty', 'sad', 'scary', 'violent'],
+		tags: ['bleak', 'dark', 'gritty', 'sad', 'scary', 'violent'],
 		motifs: [
 			'balloon',
 			'bicycle',
@@ -24,13 +25,27 @@ const CLASHES: { tones: Tone[]; motifs: MotifName[] }[] = [
 		]
 	},
 	{
-		tones: ['cosy', 'gentle', 'light', 'warm'],
+		tags: ['cosy', 'gentle', 'light', 'warm'],
 		motifs: ['barbedWire', 'knife', 'sights', 'skull', 'woods']
+	},
+	{
+		tags: ['ancient-world', 'epic-fantasy', 'frontier', 'medieval', 'period-drama', 'western'],
+		motifs: [
+			'burst',
+			'circuit',
+			'microphone',
+			'paperPlane',
+			'record',
+			'road',
+			'sights',
+			'skyline',
+			'stadium'
+		]
 	}
 ]
 
-/** A tragedy that happens on a birthday must not get the balloons. */
-export const clashes = (motif: MotifName, tones: Tone[]) =>
-	CLASHES.some(
-		clash => clash.motifs.includes(motif) && clash.tones.some(tone => tones.includes(tone))
-	)
+/** A tragedy that happens on a birthday must not get the balloons, nor a knight the gunsight. */
+export const motifsThatClashWith = (work: CoverWork) => {
+	const own = [...work.genres, ...work.subcategories, ...tonesOf(work)]
+	return CLASHES.flatMap(({ tags, motifs }) => (tags.some(tag => own.includes(tag)) ? motifs : []))
+}

@@ -34,7 +34,7 @@ export const BY_SUBCATEGORY: Partial<Record<Subcategory, MotifName[]>> = {
 	aliens: ['saucer', 'eclipse', 'planet'],
 	'alternate-history': ['globe', 'parliament', 'clock'],
 	'ancient-world': ['columns'],
-	anime: ['crescent', 'pagoda', 'burst'],
+
 	anthology: ['doorway', 'flats'],
 	'artificial-intelligence': ['circuit', 'robot'],
 	artists: ['quill', 'profile'],

@@ -30,9 +30,9 @@ export const spiral: Motif = scene => {
 		times(12, step => polar(step * 4, from + Math.sqrt(step / 11) * twist * 1.6))
 	return place(
 		{ y: 5 },
-		fill(scene.glow, disc(0, 0, 43)),
+		fill(scene.dice.pick([scene.accent, scene.far]), disc(0, 0, 43)),
 		fill(
-			scene.accent,
+			scene.deep,
 			repeat(8, arm => line(...edge(arm * 45), ...edge(arm * 45 + 22).reverse()))
 		),
 		stroke(scene.deep, 3, disc(0, 0, 43.5)),
