@@ -10,6 +10,7 @@ import { Privacy } from './screens/Privacy'
 import { SharedLink } from './screens/SharedLink'
 import { SharedWithMe } from './screens/SharedWithMe'
 import { SignIn } from './screens/SignIn'
+import { ThisOrThat } from './screens/ThisOrThat'
 import { Wizard } from './screens/Wizard'
 import { WorkDetail } from './screens/WorkDetail'
 import { YourName } from './screens/YourName'
@@ -37,6 +38,7 @@ export const StackNavigator = createNativeStackNavigator({
 				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
 				MyServices: { screen: MyServices, linking: 'my-services' },
 				SharedWithMe: { screen: SharedWithMe, linking: 'shared-with-me' },
+				ThisOrThat: { screen: ThisOrThat, linking: 'this-or-that' },
 				Wizard: { screen: Wizard, linking: 'wizard' },
 				WorkDetail: { screen: WorkDetail, linking: 'works/:id' }
 			}

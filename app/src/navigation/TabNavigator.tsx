@@ -1,3 +1,5 @@
+import SavedOn from '@material-symbols/svg-400/outlined/bookmark-fill.svg'
+import SavedOff from '@material-symbols/svg-400/outlined/bookmark.svg'
 import ExploreOn from '@material-symbols/svg-400/outlined/explore-fill.svg'
 import ExploreOff from '@material-symbols/svg-400/outlined/explore.svg'
 import HomeOn from '@material-symbols/svg-400/outlined/home-fill.svg'
@@ -8,6 +10,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Explore } from './screens/Explore'
 import { Home } from './screens/Home'
 import { Profile } from './screens/Profile'
+import { Saved } from './screens/Saved'
 import { TabBar, tabOptions } from './TabBar'
 
 export const TabNavigator = createBottomTabNavigator({
@@ -20,6 +23,7 @@ export const TabNavigator = createBottomTabNavigator({
 			linking: 'explore',
 			options: tabOptions('Explore', ExploreOff, ExploreOn)
 		},
+		Saved: { screen: Saved, linking: 'saved', options: tabOptions('Saved', SavedOff, SavedOn) },
 		Profile: {
 			screen: Profile,
 			linking: 'profile',

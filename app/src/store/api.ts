@@ -13,6 +13,8 @@ export const api = createApi({
 	tagTypes: [
 		// Stale when the country, the services or "only my services" change.
 		'Availability',
+		// By id: a saved list or the watchlist's copy, stale when its members change.
+		'Saved',
 		// Stale when interactions reach the server, or favourite genres change.
 		'Taste',
 		// Stale when the app returns to the foreground, or Home is pulled down.

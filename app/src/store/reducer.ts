@@ -7,18 +7,22 @@ import {
 } from '@reduxjs/toolkit'
 import { api } from './api'
 import { connectionSlice } from './connection/connection.slice'
+import { gameSlice } from './game/game.slice'
 import { interactionsSlice } from './interactions/interactions.slice'
 import { onboardingSlice } from './onboarding/onboarding.slice'
 import { preferencesSlice } from './preferences/preferences.slice'
+import { savedSlice } from './saved/saved.slice'
 import { sessionSlice } from './session/session.slice'
 import { waitingLinksSlice } from './sharing/sharing.slice'
 
 export const reducer = combineSlices(
 	api,
 	connectionSlice,
+	gameSlice,
 	interactionsSlice,
 	onboardingSlice,
 	preferencesSlice,
+	savedSlice,
 	sessionSlice,
 	waitingLinksSlice
 )

@@ -1,17 +1,21 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import { api } from './api'
 import { listenToCache } from './cache/cache.listeners'
+import { listenToDna } from './dna/dna.listeners'
 import { listenToInteractions } from './interactions/interactions.listeners'
 import { listenToPreferences } from './preferences/preferences.storage'
 import { reducer, type AppDispatch, type RootState } from './reducer'
+import { listenToSaved } from './saved/saved.listeners'
 import { listenToSession } from './session/session.listeners'
 import { listenToSharing } from './sharing/sharing.listeners'
 
 export const createStore = () => {
 	const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>()
 	listenToCache(startListening)
+	listenToDna(startListening)
 	listenToInteractions(startListening)
 	listenToPreferences(startListening)
+	listenToSaved(startListening)
 	listenToSession(startListening)
 	listenToSharing(startListening)
 

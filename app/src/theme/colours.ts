@@ -49,3 +49,15 @@ export const darkColours: Record<Colour, string> = {
 	success: '#188524',
 	successText: '#22BB33'
 }
+
+/** The wedges of the Culture DNA chart, heaviest first, in both themes. */
+export const CHART_COLOURS = [
+	'#0085FF',
+	'#5B6CFF',
+	'#9B62E8',
+	'#D65DB1',
+	'#F0707A',
+	'#F59B52',
+	'#E2BE3E',
+	'#4FBF9F'
+]

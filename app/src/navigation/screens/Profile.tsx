@@ -1,9 +1,13 @@
+import { Section } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
-import { ProfileLinks } from '@/components/organisms/profile/ProfileLinks'
+import { Dna, ProfileLinks } from '@/components/organisms/profile'
 import { useUser } from '@/hooks'
 
 export const Profile = () => (
-	<Screen title={useUser().displayName} back={false}>
-		<ProfileLinks />
+	<Screen>
+		<Dna />
+		<Section title={useUser().displayName}>
+			<ProfileLinks />
+		</Section>
 	</Screen>
 )

@@ -4,9 +4,8 @@ import type { Medium } from '@tercet/contract'
 import { useEffect, useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { StateBlock } from '@/components/molecules'
-import { Screen } from '@/components/organisms'
+import { MediumCards, Screen } from '@/components/organisms'
 import {
-	MediumCards,
 	QuestionScreen,
 	ResultsScreen,
 	STEPS,
@@ -70,7 +69,10 @@ export const Wizard = () => {
 	if (step === 'medium')
 		return (
 			<Screen {...header}>
-				<MediumCards onChoose={medium => void begin(medium)} />
+				<MediumCards
+					hint='A few quick questions, then your best five.'
+					onChoose={medium => void begin(medium)}
+				/>
 			</Screen>
 		)
 

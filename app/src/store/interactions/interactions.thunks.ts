@@ -15,20 +15,26 @@ import {
 
 /** Shows at once, and reaches the server when it can. Returns the way to undo it. */
 export const setInteraction =
-	(workId: string, kind: InteractionKind, on: boolean): AppThunk<() => void> =>
+	(
+		workId: string,
+		kind: InteractionKind,
+		on: boolean,
+		{ undo }: { undo?: boolean } = {}
+	): AppThunk<() => void> =>
 	(dispatch, getState) => {
 		const { session, interactions } = getState()
 		const before = selectKinds(getState(), workId)
 		// The later change wins, so a change must be later than those it follows in the queue.
 		const last = interactions.queue.at(-1)
 		const at = new Date(Math.max(Date.now(), last ? Date.parse(last.at) + 1 : 0)).toISOString()
-		dispatch(changeQueued({ id: randomId(), workId, kind, on, at }))
+		dispatch(changeQueued({ id: randomId(), workId, kind, on, at, undo }))
 
 		return () => {
 			if (getState().session.token !== session.token) return
-			dispatch(setInteraction(workId, kind, before.includes(kind)))
+			dispatch(setInteraction(workId, kind, before.includes(kind), { undo: true }))
 			const displaced = DISPLACED_KIND[kind]
-			if (displaced && before.includes(displaced)) dispatch(setInteraction(workId, displaced, true))
+			if (displaced && before.includes(displaced))
+				dispatch(setInteraction(workId, displaced, true, { undo: true }))
 		}
 	}
 

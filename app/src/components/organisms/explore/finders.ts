@@ -1,3 +1,4 @@
+import Swap from '@material-symbols/svg-400/outlined/swap_horiz.svg'
 import Wand from '@material-symbols/svg-400/outlined/wand_stars.svg'
 import type { NavigationProp } from '@react-navigation/native'
 import type { ArtCardProps } from '@/components/molecules'
@@ -14,5 +15,12 @@ export const FINDERS: Finder[] = [
 		icon: Wand,
 		art: { title: 'wizard', tones: ['dreamlike'] },
 		open: navigation => navigation.navigate('Wizard')
+	},
+	{
+		title: 'This or That',
+		pitch: 'Ten quick rounds, and one winner',
+		icon: Swap,
+		art: { title: 'trial', tones: ['warm'] },
+		open: navigation => navigation.navigate('ThisOrThat')
 	}
 ]

@@ -1,5 +1,7 @@
 import Person from '@material-symbols/svg-400/outlined/account_circle.svg'
 import Inbox from '@material-symbols/svg-400/outlined/inbox.svg'
+import Bookmark from '@material-symbols/svg-400/outlined/bookmark.svg'
+import History from '@material-symbols/svg-400/outlined/history.svg'
 import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
 import Masks from '@material-symbols/svg-400/outlined/theater_comedy.svg'
 import { useNavigation } from '@react-navigation/native'
@@ -19,6 +21,20 @@ export const ProfileLinks = () => {
 				icon={Masks}
 				label='Favourite Genres'
 				onPress={() => navigation.navigate('FavouriteGenres')}
+			/>
+			<PreferenceRow
+				icon={Bookmark}
+				label='Watchlist'
+				onPress={() =>
+					navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'watchlist' } })
+				}
+			/>
+			<PreferenceRow
+				icon={History}
+				label='History'
+				onPress={() =>
+					navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'history' } })
+				}
 			/>
 			<PreferenceRow
 				icon={Inbox}

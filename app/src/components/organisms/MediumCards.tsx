@@ -2,7 +2,7 @@ import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
 import Book from '@material-symbols/svg-400/outlined/menu_book.svg'
 import Film from '@material-symbols/svg-400/outlined/movie.svg'
 import { MEDIA, MEDIUM_NAMES, type Medium } from '@tercet/contract'
-import { ArtCard, Question, type ArtCardProps } from '@/components/molecules'
+import { ArtCard, Question, type ArtCardProps } from '../molecules'
 
 const CARDS: Record<Medium, Pick<ArtCardProps, 'pitch' | 'icon' | 'art'>> = {
 	film: {
@@ -22,9 +22,14 @@ const CARDS: Record<Medium, Pick<ArtCardProps, 'pitch' | 'icon' | 'art'>> = {
 	}
 }
 
-export const MediumCards = ({ onChoose }: { onChoose: (medium: Medium) => void }) => (
+interface Props {
+	hint: string
+	onChoose: (medium: Medium) => void
+}
+
+export const MediumCards = ({ hint, onChoose }: Props) => (
 	<>
-		<Question title='What are you after?' hint='A few quick questions, then your best five.' />
+		<Question title='What are you after?' hint={hint} />
 		{MEDIA.map(medium => (
 			<ArtCard
 				key={medium}

@@ -1,0 +1,68 @@
+import type { Work } from '@tercet/contract'
+import { useEffect } from 'react'
+import { View } from 'react-native'
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
+import { StyleSheet } from 'react-native-unistyles'
+import { Text, Touchable } from '@/components/atoms'
+import { Poster, ServiceBadges } from '@/components/molecules'
+import { MOTION_MS, SPACE } from '@/theme'
+import { dotted, workFacts, workLength } from '@/utils'
+
+const TIMING = { duration: MOTION_MS }
+
+interface Props {
+	work: Work
+	width: number
+	/** 0 on the left, where the winner stays, and 1 on the right. */
+	place: number
+	beaten: boolean
+	onChoose: () => void
+	onDetails: () => void
+}
+
+/** Fades in as a challenger, slides left when it wins, and fades out when it is beaten. */
+export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Props) => {
+	const left = place * (width + SPACE.gutter)
+	const offset = useSharedValue(left)
+	const presence = useSharedValue(0)
+	useEffect(() => offset.set(withTiming(left, TIMING)), [offset, left])
+	useEffect(() => presence.set(withTiming(beaten ? 0 : 1, TIMING)), [presence, beaten])
+	const motion = useAnimatedStyle(() => ({
+		opacity: presence.get(),
+		transform: [{ translateX: offset.get() }, { scale: 0.9 + presence.get() / 10 }]
+	}))
+
+	return (
+		<Animated.View style={[{ width, marginRight: -width }, motion]}>
+			<Touchable
+				aria-label={`Choose ${work.title}`}
+				accessibilityHint={workFacts(work)}
+				onPress={onChoose}
+				onLongPress={onDetails}
+				style={styles.card}>
+				<Poster work={work} width={width} />
+				<View style={styles.words}>
+					<Text variant='heading' numberOfLines={2}>
+						{work.title}
+					</Text>
+					<Text variant='meta' colour='muted'>
+						{dotted(work.year, workLength(work))}
+					</Text>
+				</View>
+				<ServiceBadges work={work} />
+				<Text numberOfLines={4}>{work.summary}</Text>
+			</Touchable>
+			<Touchable aria-label={`Details of ${work.title}`} onPress={onDetails} style={styles.details}>
+				<Text variant='control' colour='primaryText'>
+					Details
+				</Text>
+			</Touchable>
+		</Animated.View>
+	)
+}
+
+const styles = StyleSheet.create({
+	card: { gap: SPACE.small, _web: { userSelect: 'none' } },
+	words: { paddingTop: SPACE.small },
+	details: { justifyContent: 'center' }
+})

@@ -1,0 +1,3 @@
+export * from './Dealing'
+export * from './LeaveGuard'
+export * from './Round'

@@ -1,0 +1,102 @@
+import { genreLabel, rankGenres, type GenreWeights } from '@tercet/contract'
+import { useWindowDimensions, View } from 'react-native'
+import Svg, { Circle, Path } from 'react-native-svg'
+import { StyleSheet, useUnistyles } from 'react-native-unistyles'
+import { Text, Wrap } from '@/components/atoms'
+import { useColumn } from '@/hooks'
+import { CHART_COLOURS, RADIUS, SPACE } from '@/theme'
+import { counted } from '@/utils'
+import { layOutWheel, wedgePath } from './wheel'
+
+const HUB_RADIUS = 14
+const RINGS = [0.5, 0.75, 1]
+
+const percent = (weight: number) => (weight < 0.005 ? '<1%' : `${Math.round(weight * 100)}%`)
+
+/** The heaviest genres as wedges of equal angle, whose areas are in proportion to their weights. */
+export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
+	const { colours } = useUnistyles().theme
+	const { fontScale } = useWindowDimensions()
+	const room = useColumn().width - 2 * SPACE.gutter
+	const ranked = rankGenres(weights)
+	const heaviest = ranked[0]?.weight
+	if (!heaviest) return null
+
+	const wedges = ranked.slice(0, CHART_COLOURS.length).map(({ genre, weight }, position) => ({
+		name: genreLabel(genre),
+		share: percent(weight),
+		scale: Math.sqrt(weight / heaviest),
+		colour: CHART_COLOURS[position]
+	}))
+	const rest = ranked.slice(wedges.length)
+	const { radius, reach, labels } = layOutWheel(wedges.length, room, fontScale)
+	const inWords = wedges.map(({ name, share }) => `${name} ${share}`).join(', ')
+
+	return (
+		<View style={styles.wheel}>
+			<View accessible role='img' aria-label={`Your genres: ${inWords}`} style={styles.wheel}>
+				<Svg
+					width={2 * reach}
+					height={2 * reach}
+					viewBox={`${-reach} ${-reach} ${2 * reach} ${2 * reach}`}>
+					{RINGS.map(ring => (
+						<Circle key={ring} r={radius * ring} fill='none' stroke={colours.divider} />
+					))}
+					{wedges.map(({ name, scale, colour }, position) => (
+						<Path
+							key={name}
+							d={wedgePath(position, wedges.length, radius * scale)}
+							fill={colour}
+							stroke={colours.page}
+							strokeWidth={3}
+							strokeLinejoin='round'
+						/>
+					))}
+					<Circle r={HUB_RADIUS} fill={colours.page} />
+				</Svg>
+				{labels ? (
+					<View style={styles.centre(reach)}>
+						{wedges.map(({ name, share }, position) => (
+							<View key={name} style={[styles.label, labels[position]]}>
+								<Text variant='badge'>{name}</Text>
+								<Text variant='hint' colour='muted'>
+									{share}
+								</Text>
+							</View>
+						))}
+					</View>
+				) : (
+					<Wrap style={styles.legend}>
+						{wedges.map(({ name, share, colour }) => (
+							<Wrap key={name} gap={SPACE.small}>
+								<View style={styles.swatch(colour)} />
+								<Text variant='badge'>{name}</Text>
+								<Text variant='hint' colour='muted'>
+									{share}
+								</Text>
+							</Wrap>
+						))}
+					</Wrap>
+				)}
+			</View>
+			{rest.length > 0 && (
+				<Text variant='hint' colour='muted' centred>
+					{`And ${percent(rest.reduce((sum, { weight }) => sum + weight, 0))} in ${counted(rest.length, 'other genre')}`}
+				</Text>
+			)}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	wheel: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.small },
+	centre: (top: number) => ({ position: 'absolute', top, left: '50%' }),
+	label: { position: 'absolute' },
+	legend: { justifyContent: 'center', columnGap: SPACE.inset },
+	swatch: (backgroundColor?: string) => ({
+		width: 10,
+		height: 10,
+		borderRadius: RADIUS.round,
+		backgroundColor
+	})
+})

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native'
+import type { CultureDna } from '@tercet/contract'
+import { StyleSheet } from 'react-native-unistyles'
+import { Text, Touchable, Wrap } from '@/components/atoms'
+
+const TALLIES = [
+	{ kind: 'like', label: 'Liked' },
+	{ kind: 'watched', label: 'Watched' },
+	{ kind: 'read', label: 'Read' }
+] as const
+
+/** Each count opens the works behind it. */
+export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
+	const navigation = useNavigation()
+	return (
+		<Wrap>
+			{TALLIES.map(({ kind, label }) => (
+				<Touchable
+					key={kind}
+					look='surface'
+					onPress={() =>
+						navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'history', kind } })
+					}
+					style={styles.tally}>
+					<Text variant='section'>{counts[kind].toLocaleString('en-GB')}</Text>
+					<Text variant='badge'>{label}</Text>
+				</Touchable>
+			))}
+		</Wrap>
+	)
+}
+
+const styles = StyleSheet.create({
+	tally: { flexGrow: 1, minWidth: '30%', alignItems: 'center', padding: 8 }
+})

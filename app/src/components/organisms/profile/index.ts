@@ -1,0 +1,2 @@
+export * from './Dna'
+export * from './ProfileLinks'

@@ -1,0 +1,48 @@
+const LARGEST_RADIUS = 130
+/** Any smaller, and the labels move to a legend to give the wheel their room. */
+const SMALLEST_RADIUS = 90
+const LABEL_GAP = 8
+/** Holds "Documentary" over its share, at the usual text size. */
+const LABEL = { width: 84, height: 32 }
+
+const pointAt = (turn: number, radius: number) => ({
+	x: Math.sin(turn * 2 * Math.PI) * radius,
+	y: -Math.cos(turn * 2 * Math.PI) * radius
+})
+
+/** One of `count` equal wedges around 0,0, clockwise from the top. Two arcs can close a circle. */
+export const wedgePath = (position: number, count: number, radius: number) => {
+	const at = (step: number) => {
+		const { x, y } = pointAt((position + step) / count, radius)
+		return `${x.toFixed(2)} ${y.toFixed(2)}`
+	}
+	const arc = `A${radius} ${radius} 0 0 1`
+	return `M${count > 1 ? '0 0 L' : ''}${at(0)} ${arc} ${at(0.5)} ${arc} ${at(1)} Z`
+}
+
+const ALIGNMENTS = ['flex-end', 'center', 'flex-start'] as const
+
+/** The wheel's size in a given width, and each label's box from its centre if there is room. */
+export const layOutWheel = (count: number, room: number, fontScale: number) => {
+	const width = LABEL.width * fontScale
+	const height = LABEL.height * fontScale
+	const directions = Array.from({ length: count }, (_, at) => pointAt((at + 0.5) / count, 1))
+	const widest = Math.max(...directions.map(({ x }) => Math.abs(x)))
+	const radius = Math.min((room / 2 - width) / widest - LABEL_GAP, LARGEST_RADIUS)
+	if (radius < SMALLEST_RADIUS) {
+		return { radius: LARGEST_RADIUS, reach: LARGEST_RADIUS + LABEL_GAP, labels: null }
+	}
+
+	const labels = directions.map(({ x, y }) => {
+		const side = Math.sign(Math.round(x * 100))
+		return {
+			width,
+			height,
+			left: x * (radius + LABEL_GAP) + ((side - 1) * width) / 2,
+			top: y * (radius + LABEL_GAP) + ((y - 1) * height) / 2,
+			alignItems: ALIGNMENTS[side + 1]
+		}
+	})
+	const reach = Math.max(radius + LABEL_GAP, ...labels.flatMap(({ top }) => [-top, top + height]))
+	return { radius, reach, labels }
+}

@@ -1,0 +1,45 @@
+import Bookmark from '@material-symbols/svg-400/outlined/bookmark.svg'
+import FilterOff from '@material-symbols/svg-400/outlined/filter_list_off.svg'
+import History from '@material-symbols/svg-400/outlined/history.svg'
+import { useNavigation } from '@react-navigation/native'
+import { StateBlock } from '@/components/molecules'
+import type { SavedViewProps } from './SavedFilters'
+
+const NO_FILTERS = { medium: undefined, kind: undefined, onMyServices: false }
+
+const EMPTY = {
+	watchlist: {
+		icon: Bookmark,
+		title: 'Nothing saved yet',
+		hint: 'Tap Save on any film, series or book, and it waits for you here.'
+	},
+	history: {
+		icon: History,
+		title: 'No history yet',
+		hint: 'Whatever you like, dislike, watch or read is listed here.'
+	}
+}
+
+export const NothingSaved = ({ view, onChange }: SavedViewProps) => {
+	const navigation = useNavigation()
+	const { list, medium, kind, onMyServices } = view
+	if (medium ?? kind ?? onMyServices) {
+		return (
+			<StateBlock
+				icon={FilterOff}
+				title='Nothing matches'
+				hint={`Your ${list} has nothing that fits these filters.`}
+				action={{ label: 'Show everything', onPress: () => onChange(NO_FILTERS) }}
+			/>
+		)
+	}
+	return (
+		<StateBlock
+			{...EMPTY[list]}
+			action={{
+				label: 'See today’s picks',
+				onPress: () => navigation.navigate('Tabs', { screen: 'Home' })
+			}}
+		/>
+	)
+}

@@ -1,0 +1,2 @@
+export * from './SavedWorks'
+export * from './useSavedEntries'

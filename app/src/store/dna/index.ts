@@ -1,0 +1,1 @@
+export { useGetDnaQuery } from './dna.api'
