@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto'
 import { SUBCATEGORY_IDS } from '@tercet/contract'
+import { createInteractions } from '@tercet/server/taste/interactions.ts'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { startTestServer } from '../support/server.ts'
 import { checkWizardByBruteForce } from '../support/wizardOracle.ts'
@@ -51,7 +53,39 @@ test('the five are not one franchise, and five more are five others', async () =
 	const exceptWorkIds = first.results.map(({ work }) => work.id)
 	const more = await person.post('/v1/wizard', { ...request, exceptWorkIds })
 	expect(more.results.filter(({ work }) => !exceptWorkIds.includes(work.id))).toHaveLength(5)
+	expect(more.results.filter(({ work }) => work.franchise)).toEqual([])
 	expect(more.total).toBe(first.total - 5)
+})
+
+test('a reason says how a work fits only when that is true, and no two say it alike', async () => {
+	const person = await server.signIn()
+	const request = { medium: 'film', genres: ['thriller', 'war'], maxRuntimeMin: 240 }
+	const { results } = await person.post('/v1/wizard', request)
+	expect(results.slice(0, 2)).toMatchObject([
+		{ work: { genres: request.genres }, reason: expect.stringMatching(/^Both genres\. \w/) },
+		{ work: { genres: request.genres }, reason: expect.stringMatching(/^Thriller and War at once/) }
+	])
+
+	const apart = await person.post('/v1/wizard', { medium: 'film', genres: ['action', 'war'] })
+	expect(apart.results.map(({ reason }) => reason).join()).not.toMatch(/Both genres|at once/)
+})
+
+test('what is said through one server shapes the very next ranking on another', async () => {
+	const person = await server.signIn()
+	const elsewhere = createInteractions(server)
+	const best = async () =>
+		(await person.post('/v1/wizard', { medium: 'film', genres: ['crime'] })).results[0].work.id
+	const workId = await best()
+
+	for (const on of [true, false, true]) {
+		const at = new Date(server.now()).toISOString()
+		await elsewhere.change(person.id, [{ id: randomUUID(), workId, kind: 'like', on, at }])
+		expect((await best()) === workId).toBe(!on)
+	}
+
+	// A better-known work takes the first row of the index, and moves every other.
+	await server.importWorks([inventWork('film', 'Newcomer', { ratingCount: 5_000_000 })])
+	expect(await best()).not.toBe(workId)
 })
 
 test('the toggle overrides the saved choice for one run, and needs services', async () => {

@@ -8,14 +8,16 @@ import { writeReason, type NoteSubject } from '../recommend/notes/index.ts'
 import type { Person, ServiceFilter } from '../recommend/person.ts'
 import type { Ranked } from '../recommend/rank.ts'
 import { similarWorks } from '../recommend/similarWorks.ts'
-import { tasteOf, type Taste } from '../recommend/taste.ts'
+import type { Taste } from '../recommend/taste.ts'
 import { worksToRate } from '../recommend/worksToRate.ts'
-import { readHistory } from './interactionRows.ts'
+import { createTasteReader } from './tasteReader.ts'
 
 export type Recommender = ReturnType<typeof createRecommender>
 
 /** Feeds the pure pipeline from the database, and turns what it picks back into works. */
 export const createRecommender = ({ db }: Platform, catalogue: Catalogue, learning: Learning) => {
+	const readTaste = createTasteReader(db)
+
 	const serviceFilterFor = async (account: Account): Promise<ServiceFilter | null> => {
 		if (serviceFilterState(account, catalogue.snapshot().directory) !== 'on') return null
 		const dropped = await catalogue.attachWorks(account.droppedOffers, account)
@@ -28,18 +30,17 @@ export const createRecommender = ({ db }: Platform, catalogue: Catalogue, learni
 		return { country: account.country, serviceIds: account.serviceIds, droppedOffers }
 	}
 
-	const tasteFor = async (account: Account, known: Partial<Person> = {}) => {
-		const person: Person = {
+	const tasteFor = async (account: Account, known: Partial<Omit<Person, 'interactions'>> = {}) => {
+		const person: Omit<Person, 'interactions'> = {
 			favouriteGenres: account.favouriteGenres,
-			interactions: known.interactions ?? (await readHistory(db, account.id)),
 			serviceFilter: await serviceFilterFor(account),
 			recentPicks: [],
 			boosts: new Map(),
 			seed: account.id,
 			...known
 		}
-		const { index } = catalogue.snapshot()
-		return tasteOf(index, person, learning.affinitiesFor(index))
+		const snapshot = catalogue.snapshot()
+		return readTaste(account.id, person, snapshot, learning.affinitiesFor(snapshot.index))
 	}
 
 	const subjectOf = async (pick: Explained): Promise<NoteSubject> => {

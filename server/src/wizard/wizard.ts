@@ -7,6 +7,7 @@ import { rank } from '../recommend/rank.ts'
 import type { Recommender } from '../taste/recommender.ts'
 import { conditionsOf } from './conditions.ts'
 import { countMatches } from './counts.ts'
+import { withFit } from './fitInWords.ts'
 import { findRelaxations } from './relaxations.ts'
 
 export const createWizard = (catalogue: Catalogue, recommender: Recommender) => {
@@ -31,9 +32,11 @@ export const createWizard = (catalogue: Catalogue, recommender: Recommender) => 
 			const { index, person } = taste
 			const { matches, fit } = conditionsOf(index, request)
 			const matching = candidates.filter(matches)
+			const shown = new Set(exceptWorkIds?.map(id => index.franchise[index.rowOf.get(id) ?? -1]))
 			const best = rank(taste, medium, matching, {
 				limit: WIZARD_RESULTS,
-				fit,
+				// Every match fits by at least one, so these wait until nothing else is left.
+				fit: row => (shown.has(index.franchise[row]) ? 0 : fit(row)),
 				onePerFranchise: true
 			})
 
@@ -52,7 +55,7 @@ export const createWizard = (catalogue: Catalogue, recommender: Recommender) => 
 				})
 
 			return {
-				results: await recommender.withReasons(account, taste, best),
+				results: withFit(await recommender.withReasons(account, taste, best), request),
 				total,
 				relaxations: total < WIZARD_RESULTS ? relax() : [],
 				serviceFilter: serviceFilterState(account, catalogue.snapshot().directory)
