@@ -5,6 +5,8 @@ export const LIMITS = {
 	codeMinutes: 10,
 	secondsBetweenCodes: 60,
 	displayName: { min: 1, max: 50 },
+	reportText: { min: 10, max: 1000 },
+	reportsPerDay: 10,
 	favouriteGenresAsked: 3,
 	onboardingWorks: 5,
 	daysWithoutRepeats: 60,

@@ -13,6 +13,7 @@ import { openLearning } from './learning/learning.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
+import { createReports } from './reports/reports.ts'
 import { createSearch } from './search/search.ts'
 import { createShares } from './sharing/shares.ts'
 import { createDna } from './taste/dna/dna.ts'
@@ -61,6 +62,7 @@ export const openFeatures = async (platform: Platform) => {
 		language,
 		profiles: createProfiles(platform, catalogue),
 		recommender,
+		reports: createReports(platform, catalogue, bulletins, rateLimits),
 		savedLists: createSavedLists(platform, catalogue, recommender),
 		shares: createShares(platform, catalogue),
 		search: createSearch(platform, catalogue, language, rateLimits),

@@ -7,6 +7,7 @@ import { healthRoute } from './health.ts'
 import { createHttp } from './platform/http/createHttp.ts'
 import { createRoute } from './platform/http/route.ts'
 import type { Platform } from './platform/platform.ts'
+import { reportRoutes } from './reports/routes.ts'
 import { searchRoutes } from './search/routes.ts'
 import { serveLinkPages } from './sharing/linkPages.ts'
 import { sharingRoutes } from './sharing/routes.ts'
@@ -23,6 +24,7 @@ export const createApi = async (platform: Platform, features: Features) => {
 	gameRoutes(route, features)
 	healthRoute(route, features, platform)
 	sharingRoutes(route, features)
+	reportRoutes(route, features)
 	searchRoutes(route, features)
 	tasteRoutes(route, features)
 	wizardRoutes(route, features)

@@ -5,6 +5,7 @@ import { dnaEndpoints } from './dna.ts'
 import { gameEndpoints } from './game.ts'
 import { healthEndpoints } from './health.ts'
 import { interactionEndpoints } from './interactions.ts'
+import { reportEndpoints } from './reports.ts'
 import { savedEndpoints } from './saved.ts'
 import { searchEndpoints } from './search.ts'
 import { sharingEndpoints } from './sharing.ts'
@@ -17,6 +18,7 @@ export * from './bulletin.ts'
 export * from './dna.ts'
 export * from './game.ts'
 export * from './interactions.ts'
+export * from './reports.ts'
 export * from './saved.ts'
 export * from './search.ts'
 export * from './sharing.ts'
@@ -31,6 +33,7 @@ export const endpoints = {
 	...gameEndpoints,
 	...healthEndpoints,
 	...interactionEndpoints,
+	...reportEndpoints,
 	...savedEndpoints,
 	...searchEndpoints,
 	...sharingEndpoints,

@@ -14,6 +14,7 @@ export const replies: Canned = {
 	listWorksToRate: { works },
 	changeInteractions: { refused: [] },
 	listInteractions: { items: [], next: null },
+	reportProblem: { id: 'sample', state: 'new' },
 	...accountReplies,
 	...bulletinReplies,
 	...languageReplies,

@@ -52,6 +52,19 @@ export const createBulletins = (
 			return settle(day, { anotherThan: workId })
 		},
 
+		/** For a work that proved gone from a service. As a pick it stays only if rated or still theirs. */
+		async replaceIfOutOfReach(account: Account, workId: string) {
+			const day = await load(account)
+			const pick = day.picks.find(({ work, rated }) => work.id === workId && !rated)
+			if (!pick) return
+			const isStillTheirs = catalogue
+				.present(pick.work, account)
+				.availability?.offers.some(
+					({ type, serviceId }) => type === 'flatrate' && account.serviceIds.includes(serviceId)
+				)
+			if (!isStillTheirs) await settle(day, { outOfReach: workId })
+		},
+
 		pickFromOtherServices: async (account: Account, medium: Medium) =>
 			settle(await load(account), { otherServicesFor: medium }),
 

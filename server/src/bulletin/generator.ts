@@ -12,13 +12,14 @@ import type { EntryRow } from './tables.ts'
 /** What a person can ask of today's bulletin. */
 export interface Wish {
 	anotherThan?: string
+	outOfReach?: string
 	otherServicesFor?: Medium
 }
 
-const entriesToReplace = ({ picks }: Day, { anotherThan }: Wish) =>
+const entriesToReplace = ({ picks }: Day, { anotherThan, outOfReach }: Wish) =>
 	picks.flatMap(({ entry, work, stands }): EntryRow[] => {
 		if (work.id === anotherThan) return [{ ...entry, replaced: 'asked-for-another' }]
-		return stands ? [] : [{ ...entry, replaced: 'no-longer-allowed' }]
+		return stands && work.id !== outOfReach ? [] : [{ ...entry, replaced: 'no-longer-allowed' }]
 	})
 
 /** Decides what a day lacks and stores nothing. The 04:00 job, Home and previews all use it. */

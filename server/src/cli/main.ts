@@ -4,6 +4,7 @@ import { VERSION } from '../installation.ts'
 import { addBulletinCommand } from './bulletin.ts'
 import { addCatalogueCommands } from './catalogue.ts'
 import { addIndexCommand } from './catalogueIndex.ts'
+import { addReportCommands } from './reports.ts'
 import { addServeCommands } from './serve.ts'
 
 const describe = (error: unknown): string => {
@@ -19,6 +20,7 @@ const program = new Command('tercet')
 addServeCommands(program)
 addIndexCommand(addCatalogueCommands(program))
 addBulletinCommand(program)
+addReportCommands(program)
 
 try {
 	if (existsSync('.env')) process.loadEnvFile()

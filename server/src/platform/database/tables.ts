@@ -5,6 +5,7 @@ import type { CatalogueTables } from '../../catalogue/tables.ts'
 import type { GameTables } from '../../game/tables.ts'
 import type { LanguageTables } from '../../language/tables.ts'
 import type { LearningTables } from '../../learning/tables.ts'
+import type { ReportTables } from '../../reports/tables.ts'
 import type { SharingTables } from '../../sharing/tables.ts'
 import type { TasteTables } from '../../taste/tables.ts'
 
@@ -17,6 +18,7 @@ export interface Tables
 		GameTables,
 		LanguageTables,
 		LearningTables,
+		ReportTables,
 		SharingTables,
 		TasteTables {
 	rateLimits: { key: string; uses: number; resetsAt: number }

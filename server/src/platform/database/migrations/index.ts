@@ -5,6 +5,7 @@ import * as taste from './0003-taste.ts'
 import * as bulletin from './0004-bulletin.ts'
 import * as catalogue from './0005-catalogue.ts'
 import * as learning from './0006-learning.ts'
+import * as reports from './0007-reports.ts'
 import * as language from './0008-language.ts'
 import * as game from './0009-game.ts'
 import * as dna from './0010-dna.ts'
@@ -17,6 +18,7 @@ export const migrations: Record<string, Migration> = {
 	'0004-bulletin': bulletin,
 	'0005-catalogue': catalogue,
 	'0006-learning': learning,
+	'0007-reports': reports,
 	'0008-language': language,
 	'0009-game': game,
 	'0010-dna': dna,
