@@ -28,7 +28,14 @@ export default defineConfig({
 				}
 			},
 			{ extends: true, test: { name: 'system', include: ['test/system/**/*.test.ts'] } },
-			{ extends: true, test: { name: 'real-data', include: ['test/real-data/**/*.test.ts'] } }
+			{
+				extends: true,
+				test: {
+					name: 'real-data',
+					include: ['test/real-data/**/*.test.ts'],
+					globalSetup: 'test/support/importRealCatalogue.ts'
+				}
+			}
 		]
 	}
 })

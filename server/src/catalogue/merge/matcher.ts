@@ -20,6 +20,9 @@ export interface Arrival extends SourceRecord {
 	identity: Identity
 }
 
+/** A title that more works share tells them apart no better, and comparing them all is quadratic. */
+export const MOST_NAMESAKES = 200
+
 const toWorkId = (seed: string) => hash('sha256', seed).slice(0, 16)
 
 /** Made from the outside id, so that two servers tend to give a work the same one. */
@@ -65,7 +68,11 @@ export const createMatcher = (known: Candidate[], aliases: Map<string, string>) 
 	}
 
 	const find = (keys: string[], { medium }: Identity) =>
-		unique(keys.flatMap(key => [...(idsByKey.get(key) ?? [])]))
+		unique(
+			keys
+				.flatMap(key => idsByKey.get(key) ?? [])
+				.flatMap(ids => (ids.size > MOST_NAMESAKES ? [] : [...ids]))
+		)
 			.flatMap(id => works.get(id) ?? [])
 			.filter(({ identity }) => identity.medium === medium)
 

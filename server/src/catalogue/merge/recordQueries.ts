@@ -1,11 +1,11 @@
 import { queryInBatches } from '../../platform/database/batches.ts'
 import { fromJson, toJson } from '../../platform/database/columns.ts'
 import type { Database } from '../../platform/database/connect.ts'
-import { unique } from '../../platform/lists.ts'
+import { groupBy, unique } from '../../platform/lists.ts'
 import { moveInteractions } from '../../taste/moveInteractions.ts'
 import type { CatalogueTables } from '../tables.ts'
 import { keysOf } from './identity.ts'
-import type { Candidate } from './matcher.ts'
+import { MOST_NAMESAKES, type Candidate } from './matcher.ts'
 
 export const readRecords = async (db: Database, source: string, keys: string[]) => {
 	const rows = await queryInBatches(keys, batch =>
@@ -28,12 +28,15 @@ export const readIdentities = async (db: Database, ids: string[]): Promise<Candi
 /** The works under any of these keys or ids, and which of the ids are aliases. */
 export const readCandidates = async (db: Database, keys: string[], ids: string[]) => {
 	const keyed = await queryInBatches(unique(keys), batch =>
-		db.selectFrom('workKeys').select('workId').where('key', 'in', batch)
+		db.selectFrom('workKeys').selectAll().where('key', 'in', batch)
 	)
 	const aliases = await queryInBatches(ids, batch =>
 		db.selectFrom('workAliases').selectAll().where('id', 'in', batch)
 	)
-	const found = [...keyed, ...aliases].map(({ workId }) => workId)
+	const telling = [...groupBy(keyed, ({ key }) => key).values()].filter(
+		({ length }) => length <= MOST_NAMESAKES
+	)
+	const found = [...telling.flat(), ...aliases].map(({ workId }) => workId)
 	return {
 		known: await readIdentities(db, unique([...ids, ...found])),
 		aliases: new Map(aliases.map(({ id, workId }) => [id, workId]))

@@ -14,19 +14,22 @@ const ROWS_TO_FIND_HEADER = 30
 
 type Chunk = Papa.ParseResult<string[]>
 
-const parseChunks = (text: AsyncIterable<string>, delimiter: string): AsyncIterable<Chunk> => {
+async function* parseChunks(
+	text: AsyncIterable<string>,
+	dialect: Pick<Papa.ParseConfig, 'delimiter' | 'newline'>
+): AsyncIterable<Chunk> {
 	const input = Readable.from(text)
 	const chunks = new Readable({ objectMode: true, highWaterMark: 2, read: () => input.resume() })
 	chunks.once('close', () => input.destroy())
 	Papa.parse<string[]>(input, {
-		delimiter,
+		...dialect,
 		chunk: ({ data, errors }) => {
 			if (!chunks.push({ data, errors })) input.pause()
 		},
 		complete: () => chunks.push(null),
 		error: error => chunks.destroy(error)
 	})
-	return chunks
+	yield* chunks as AsyncIterable<Chunk>
 }
 
 const isBlank = (cell: string) => cell.trim() === ''
@@ -72,13 +75,19 @@ export const openCsv = <Layout extends FileLayout>(
 	layouts: readonly Layout[]
 ): Table<Layout> => {
 	const tried: string[][] = []
+	// Ending rows at LF serves CRLF and a mix of the two as well, since cells are trimmed.
+	const newline = opening.split(/\r(?!\n)/).length > opening.split('\n').length ? '\r' : '\n'
 	for (const delimiter of SEPARATORS) {
-		const { data } = Papa.parse<string[]>(opening, { delimiter, preview: ROWS_TO_FIND_HEADER })
+		const { data } = Papa.parse<string[]>(opening, {
+			delimiter,
+			newline,
+			preview: ROWS_TO_FIND_HEADER
+		})
 		for (const [index, header] of data.entries()) {
 			const layout = findLayout(layouts, header)
 			if (layout) {
-				const read = () => readRows(parseChunks(text, delimiter), layout, header, index + 1)
-				return { layout, rows: { [Symbol.asyncIterator]: () => read()[Symbol.asyncIterator]() } }
+				const chunks = parseChunks(text, { delimiter, newline })
+				return { layout, rows: readRows(chunks, layout, header, index + 1) }
 			}
 			tried.push(header)
 		}

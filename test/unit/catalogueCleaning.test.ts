@@ -1,0 +1,142 @@
+import * as cell from '@tercet/server/catalogue/import/cells.ts'
+import { readArticle } from '@tercet/server/catalogue/import/clean/article.ts'
+import { readBookTitle } from '@tercet/server/catalogue/import/clean/books.ts'
+import { readShelves } from '@tercet/server/catalogue/import/clean/shelves.ts'
+import { findFranchises, toFilmPart } from '@tercet/server/catalogue/merge/derive/sequels.ts'
+import { mergeFacts } from '@tercet/server/catalogue/merge/facts.ts'
+import { normaliseIsbn, normalisePerson, normaliseTitle } from '@tercet/server/catalogue/names.ts'
+import { describe, expect, test } from 'vitest'
+
+describe('names', () => {
+	test.each([
+		[normaliseTitle, 'The Café & the Sea!', 'cafe and the sea'],
+		[normalisePerson, 'J.R.R. Tolkien', 'John Ronald  Reuel Tolkien'],
+		[normalisePerson, 'Kurt Vonnegut Jr.', 'Kurt Vonnegut'],
+		[normaliseIsbn, '439023483', '978-0-439-02348-1'],
+		[normaliseIsbn, '="043965548X"', '9780439655484']
+	])('%#: two spellings become one', (normalise, one, other) => {
+		expect(normalise(one)).toBeTruthy()
+		expect(normalise(one)).toBe(normalise(other))
+	})
+
+	test('what differs stays different', () => {
+		expect(normaliseTitle('ガキ')).not.toBe(normaliseTitle('カキ'))
+		expect(normaliseTitle('$')).not.toBe(normaliseTitle('?'))
+		expect(['0439023484', '9.78043902348e+12'].map(normaliseIsbn)).toEqual([null, null])
+	})
+})
+
+test.each([
+	['count', '579,728', 579_728],
+	['count', '6.0', 6],
+	['count', '142 min', 142],
+	['year', '(2011–2019)', 2011],
+	['year', '20/01/2008', 2008],
+	['year', '-720.0', -720],
+	['imdbId', '114709', 'imdb:tt0114709'],
+	['list', `['caf\\xe9', "it's"]`, ['café', "it's"]],
+	['countries', "['US', 'Lebanon', 'XX']", ['US']],
+	['summary', '<b>Tom</b> &amp;amp;<br/>Jerry &lt;i&gt;', 'Tom &amp; Jerry <i>'],
+	['summary', '<i>Alternate cover edition here</i><br />A tale.', 'A tale.'],
+	['summary', 'No Marketing Blurb', '']
+])('a %s cell reads %s', (kind, text, value) => {
+	expect(cell[kind].parse(text)).toEqual(value)
+})
+
+describe('an encyclopaedia opening', () => {
+	const credits = 'Low Tide is a 1984 American heist film directed by Ada L. Marsh and Bo Finch.'
+
+	test('gives its plot, directors and kind', () => {
+		const plot = 'It follows Dr. Vane, who robs a ferry. His crew turns on him.'
+		expect(readArticle(`${credits} ${plot} It was released in May.`, 1984)).toEqual({
+			summary: plot,
+			otherSummaries: [`${credits} It was released in May.`],
+			creators: ['Ada L. Marsh', 'Bo Finch'],
+			labels: ['heist']
+		})
+	})
+
+	test('gives no summary without a plot, and nothing if it is about something else', () => {
+		expect(readArticle(credits, 1984).summary).toBe('')
+		expect(readArticle(credits, 1950)).toEqual({})
+		expect(readArticle('Low tide is the time at which the sea is lowest.', 1984)).toEqual({})
+	})
+})
+
+describe('books', () => {
+	test.each([
+		['Tides Boxed Set', false],
+		['The Tides (Tides, #1-3)', false],
+		["CliffsNotes on Marsh's Tides", false],
+		['The Cambridge Companion to Marsh', false],
+		["The Hitchhiker's Guide to the Galaxy", true],
+		['Notes from Underground', true]
+	])('%s is recommendable: %s', (title, recommendable) => {
+		expect(readBookTitle(title).recommendable).toBe(recommendable)
+	})
+
+	test('stray shelves give no genre, and a true story is not a mystery novel', () => {
+		const readers = {
+			'non-fiction': 900,
+			'true-crime': 700,
+			mystery: 400,
+			fiction: 90,
+			poetry: 9,
+			cats: 2
+		}
+		expect(readShelves(new Map(Object.entries(readers)))).toEqual({
+			genres: ['nonfiction', 'crime'],
+			keywords: ['true crime']
+		})
+	})
+})
+
+describe('derived labels', () => {
+	const derive = (genres: string[], fields: object) =>
+		mergeFacts([{ origin: 'tmdb', medium: 'film', externalIds: [], title: 'A', genres, ...fields }])
+
+	test('a cue counts only under its genres', () => {
+		const summary = 'An alien is hidden by a farmer.'
+		expect(derive(['science-fiction'], { summary }).subcategories).toEqual(['aliens'])
+		expect(derive(['drama'], { summary }).subcategories).toEqual([])
+	})
+
+	test('noir is classic or new by its year', () => {
+		const noirOf = (year: number) =>
+			derive(['crime'], { year, keywords: ['film noir'] }).subcategories
+		expect([noirOf(1947), noirOf(1997)]).toEqual([['noir'], ['neo-noir']])
+	})
+
+	test('a horror film at Christmas is not cosy', () => {
+		expect(derive(['romance'], { keywords: ['christmas'] }).tones).toEqual(['romantic', 'cosy'])
+		expect(derive(['horror'], { keywords: ['christmas'] }).tones).toEqual(['scary'])
+	})
+})
+
+test('a film is a sequel only where the part before it is there', () => {
+	const film = (title: string, year: number, creator: string, summary = '') =>
+		toFilmPart({
+			id: title,
+			title,
+			year,
+			creators: [creator],
+			cast: [],
+			genres: ['drama'],
+			franchise: null,
+			summary,
+			otherSummaries: []
+		})
+	const found = findFranchises([
+		film('High Water', 1992, 'Cy Dunn', 'It is the sequel to the 1987 film Low Tide II.'),
+		film('Low Tide II', 1987, 'Ada Marsh'),
+		film('Low Tide', 1984, 'Ada Marsh'),
+		film('Henry', 1950, 'Bo Finch'),
+		film('Henry V', 1989, 'Di Reed'),
+		film('Dock 9', 2009, 'Di Reed')
+	])
+	expect(Object.fromEntries(found)).toEqual({
+		'Low Tide': { name: 'Low Tide', position: 1 },
+		'Low Tide II': { name: 'Low Tide', position: 2 },
+		'High Water': { name: 'Low Tide', position: 3 }
+	})
+})
