@@ -9,5 +9,10 @@ export const languageReplies: Canned = {
 			highlights: [{ start: 0, end: work.summary.indexOf(' ', 4) }]
 		})),
 		next: null
+	},
+	matchMood: {
+		understood: { genres: ['comedy'], tones: ['warm', 'gentle'], keywords: [] },
+		avoided: { genres: ['horror'], tones: [], keywords: [] },
+		results: works.map(work => ({ work, reason: 'A warm and gentle story' }))
 	}
 }

@@ -16,5 +16,5 @@ export const bestRows = (
 		if (score > least && leaders.push({ row, score }) > 2 * count) trim()
 	}
 	trim()
-	return leaders
+	return leaders.map(({ row }) => row)
 }

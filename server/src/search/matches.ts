@@ -79,9 +79,7 @@ export const findMatches = (
 		return isRelevant ? scoreOf(row, alike) : -Infinity
 	}
 	const shortlist = meaning
-		? bestRows(rows, row => scoreOf(row, roughly(row)), Math.max(SHORTLIST, count)).map(
-				({ row }) => row
-			)
+		? bestRows(rows, row => scoreOf(row, roughly(row)), Math.max(SHORTLIST, count))
 		: rows
-	return bestRows(shortlist, relevantScore, count).map(({ row }) => row)
+	return bestRows(shortlist, relevantScore, count)
 }

@@ -1,0 +1,49 @@
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { CoverArt } from '@/covers'
+import { RADIUS, SPACE } from '@/theme'
+import { Text, Touchable, Wrap } from '../atoms'
+import type { ArtCardProps } from './ArtCard'
+
+const ART_SIZE = 52
+
+export interface Suggestion {
+	text: string
+	art: ArtCardProps['art']
+}
+
+interface Props {
+	suggestions: Suggestion[]
+	/** Two to a row, for short ones. */
+	inPairs?: boolean
+	onChoose: (text: string) => void
+}
+
+/** Things that a person could type, each a tap away. */
+export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) => (
+	<Wrap>
+		{suggestions.map(({ text, art }) => (
+			<Touchable key={text} look='surface' onPress={() => onChoose(text)} style={styles.suggestion(inPairs)}>
+				<View aria-hidden style={styles.art}>
+					<CoverArt work={{ medium: 'film', year: null, seasons: null, creators: [], genres: [], subcategories: [], keywords: [], ...art }} width={ART_SIZE} height={ART_SIZE} />
+				</View>
+				<Text variant={inPairs ? 'row' : 'note'} style={styles.text}>
+					{text}
+				</Text>
+			</Touchable>
+		))}
+	</Wrap>
+)
+
+const styles = StyleSheet.create({
+	suggestion: (inPairs: boolean) => ({
+		flexGrow: 1,
+		flexBasis: inPairs ? '40%' : '100%',
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACE.gutter,
+		padding: SPACE.small
+	}),
+	art: { borderRadius: RADIUS.control - 2, overflow: 'hidden' },
+	text: { flex: 1 }
+})

@@ -1,0 +1,3 @@
+export * from './examples'
+export * from './MoodQuote'
+export * from './MoodResults'

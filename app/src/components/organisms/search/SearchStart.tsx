@@ -1,0 +1,66 @@
+import Close from '@material-symbols/svg-400/outlined/close.svg'
+import History from '@material-symbols/svg-400/outlined/history.svg'
+import { ScrollView, View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Icon, IconButton, Text, Touchable } from '@/components/atoms'
+import { Section, Suggestions, type Suggestion } from '@/components/molecules'
+import { SPACE } from '@/theme'
+
+const DESCRIPTIONS: Suggestion[] = [
+	{ text: 'A 90s film where his whole life is a TV show', art: { title: 'eye', tones: ['light'] } },
+	{ text: 'The series with the orphan who plays chess', art: { title: 'chess', tones: ['stylish'] } },
+	{ text: 'A book about a boy adrift with a tiger', art: { title: 'ocean', tones: ['warm'] } }
+]
+
+const THEMES: Suggestion[] = [
+	{ text: 'Heists', art: { title: 'diamond', tones: ['tense'] } },
+	{ text: 'Time travel', art: { title: 'clock', tones: ['dreamlike'] } },
+	{ text: 'Road trips', art: { title: 'road', tones: ['nostalgic'] } },
+	{ text: 'Grief', art: { title: 'birds', tones: ['sad'] } },
+	{ text: 'Cooking', art: { title: 'kitchen', tones: ['cosy'] } },
+	{ text: 'Witches', art: { title: 'witch', tones: ['eerie'] } }
+]
+
+interface Props {
+	recent: string[]
+	onSearch: (text: string) => void
+	onForget: (text: string) => void
+}
+
+/** What an empty search offers: the person's own recent searches, and things to try. */
+export const SearchStart = ({ recent, onSearch, onForget }: Props) => (
+	<ScrollView keyboardDismissMode='on-drag' keyboardShouldPersistTaps='handled'>
+		<View style={styles.sections}>
+			{recent.length > 0 && (
+				<Section title='Recent'>
+					<View>
+						{recent.map(text => (
+							<View key={text} style={styles.row}>
+								<Touchable onPress={() => onSearch(text)} style={styles.search}>
+									<Icon icon={History} size={20} colour='muted' />
+									<Text variant='row' numberOfLines={1} style={styles.text}>
+										{text}
+									</Text>
+								</Touchable>
+								<IconButton icon={Close} label={`Forget ${text}`} onPress={() => onForget(text)} />
+							</View>
+						))}
+					</View>
+				</Section>
+			)}
+			<Section title='On the tip of your tongue?'>
+				<Suggestions suggestions={DESCRIPTIONS} onChoose={onSearch} />
+			</Section>
+			<Section title='Everything on a theme'>
+				<Suggestions inPairs suggestions={THEMES} onChoose={onSearch} />
+			</Section>
+		</View>
+	</ScrollView>
+)
+
+const styles = StyleSheet.create(theme => ({
+	sections: { gap: SPACE.gutter, paddingBottom: SPACE.gutter },
+	row: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: theme.colours.divider },
+	search: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
+	text: { flex: 1 }
+}))

@@ -1,0 +1,3 @@
+export * from './SearchResults'
+export * from './SearchStart'
+export * from './useRecentSearches'

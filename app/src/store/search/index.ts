@@ -1,0 +1,2 @@
+export * from './search.api'
+export * from './search.storage'

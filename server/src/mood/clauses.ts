@@ -1,0 +1,64 @@
+import { contentWordsOf } from '../language/text/words.ts'
+
+export interface Clause {
+	text: string
+	/** What its grammar suggests: "I want…" or "I feel…". */
+	form?: 'wish' | 'feeling'
+	/** The things named after a "no", "not" or "nothing too". */
+	negated: string[]
+}
+
+const NOT = String.raw`(?:not|never|cannot|(?:do|does|is|are|wo|ca|could|would|should)n'?t)`
+const NEGATION = new RegExp(
+	String.raw`\b(?:${NOT}|no(?: one|body)?|nothing|none|neither|without|zero|less|except|other than|avoid\w*|skip|hate|dislike|spare me|(?:sick|tired|bored|enough|clear) of|had enough|(?:fed up|done) with|break from|non(?=[- ](?!fiction|stop)))\b`
+)
+/** These hold a negative word, and yet rule nothing out. */
+const NO_REFUSAL = new RegExp(
+	String.raw`${NOT} (?:mind|wait|stop|get enough|go wrong)|nothing (?:but|beats|like a|better)|why not|not (?:just|only)|(?:i'?m|i am) not (?!in|up|look|after|a fan|keen|ready|want|feeling (?:like|up))|${NOT} feel(?:ing)? (?!like|up)`
+)
+const FILLER =
+	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
+
+const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|looking for|in the mood for|something`
+const WISH = new RegExp(String.raw`\b(?:${ASKS}|(?:film|movie|series|show|book|novel|story) \w+)\b`)
+const FEELING = /\b(?:i'?m|i am|i'?ve|i was|i feel|feeling|(?:i|we) (?:had|got|just)|had an?|been|my|day|week|today)\b/
+
+const BREAK = /[.!?;:,()\n…—–]+|\s-\s|\b(?:but|though|although|because|instead|so(?= i\b| no| some))\b/
+const FRESH_START = new RegExp(
+	String.raw`\b(?:and|just)\b(?= (?:i|${ASKS}|a|lots|plenty)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|me|watch|read)) (?=(?:${ASKS})\b)`
+)
+/** In "no gore, ghosts or war" the commas do not end the refusal. */
+const LIST_COMMA = /,(?=(?: [\w-]+){1,2}(?:,(?: [\w-]+){1,2})*,? n?or )|,(?= n?or )/g
+
+const hasWords = (text: string) => contentWordsOf(text).length > 0
+
+const plain = (text: string): Clause => {
+	const clause = { text: text.trim(), negated: [] }
+	if (WISH.test(text)) return { ...clause, form: 'wish' }
+	return FEELING.test(text) ? { ...clause, form: 'feeling' } : clause
+}
+
+const splitAtNegation = (text: string): Clause[] => {
+	const found = NO_REFUSAL.test(text) ? null : NEGATION.exec(text)
+	if (!found) return [plain(text)]
+	const negated = text
+		.slice(found.index)
+		.split(new RegExp(String.raw`${NEGATION.source}|\b(?:n?or|and)\b|/`))
+		.map(thing => contentWordsOf(thing.replace(FILLER, '')).join(' '))
+		.filter(Boolean)
+	return [plain(text.slice(0, found.index)), { text: text.slice(found.index).trim(), negated }]
+}
+
+export const isNegative = (text: string) => NEGATION.test(text.replaceAll('’', "'"))
+
+/** Cuts a mood into the separate things that it says. */
+export const clausesOf = (mood: string) =>
+	mood
+		.toLowerCase()
+		.replaceAll('’', "'")
+		.replace(/\b(?:anything|everything) but\b/g, 'no')
+		.replace(LIST_COMMA, ' or')
+		.split(BREAK)
+		.flatMap(part => part.split(FRESH_START))
+		.flatMap(splitAtNegation)
+		.filter(({ text }) => hasWords(text))

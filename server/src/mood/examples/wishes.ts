@@ -1,0 +1,115 @@
+import { sense } from './sense.ts'
+
+/** What people ask for: a tone, a genre or an atmosphere. */
+// prettier-ignore
+export const WISHES = [
+	sense(['funny', 'light'], ['comedy'], `funny; comedy; hilarious; silly; humour; laugh; make me
+		laugh until it hurts; daft jokes and giggles`),
+	sense(['witty', 'funny'], ['comedy'], `witty; satire; sarcastic; dry humour; sharp dialogue
+		and banter`),
+	sense(['light', 'funny'], ['comedy'], `light; lighthearted; fun; mindless; easy to watch; an
+		easy read; switch my brain off; on in the background`),
+	sense(['warm', 'uplifting', 'gentle'], ['comedy', 'family'], `warm; heartwarming; wholesome;
+		comfort; sweet; like a big hug; kind people being good to each other`),
+	sense(['uplifting', 'warm', 'funny'], ['comedy'], `feel-good; cheerful; joyful; upbeat; cheer
+		me up; a happy ending; something happy; make me smile`),
+	sense(['uplifting', 'moving'], ['biography', 'drama'], `uplifting; inspiring; hopeful;
+		motivate me; an underdog beats the odds; restore my faith in people`),
+	sense(['cosy', 'warm', 'gentle'], ['comedy', 'family', 'romance'], `cosy; cozy; snug; curled
+		up under a blanket with tea; hot chocolate by the fire; a lazy rainy afternoon indoors`),
+	sense(['gentle', 'reflective'], ['documentary', 'family'], `gentle; calm; soothing; peaceful;
+		relaxing; low stakes; to wind down; to fall asleep to`),
+	sense(['sad', 'moving'], ['drama', 'romance'], `something sad; tearjerker; tragedy;
+		heartbreaking; make me cry; a good cry; break my heart; to wallow in it; wreck me
+		emotionally`),
+	sense(['moving', 'bittersweet'], ['drama'], `emotional; touching; poignant; something moving;
+		to feel something; real people and their relationships`),
+	sense(['bittersweet', 'reflective'], ['drama', 'romance'], `bittersweet; melancholy; wistful;
+		yearning; longing and missed chances; autumn leaves and old regrets`),
+	sense(['reflective', 'atmospheric'], ['drama'], `reflective; contemplative; meditative; slow
+		and quiet; a character study; beautifully written; lonely city lights at night`),
+	sense(['romantic'], ['romance'], `romantic; romance; love story; steamy; swoon; two people
+		falling in love; chemistry and stolen glances; enemies to lovers`),
+	sense(['romantic', 'light', 'funny'], ['romance', 'comedy'], `romcom; rom-com; romantic
+		comedy; cute and flirty`),
+	sense(['scary', 'eerie'], ['horror'], `scary; horror; terrifying; frightening; scare me; give
+		me nightmares; so that I won’t dare to turn the lights off; Halloween night`),
+	sense(['eerie', 'atmospheric'], ['horror', 'mystery'], `eerie; creepy; spooky; unsettling;
+		haunting; gothic; creeping dread; an old house with creaking floors and candlelight;
+		something is wrong in the woods`),
+	sense(['atmospheric', 'dark'], ['mystery', 'crime'], `atmospheric; moody; brooding; a remote
+		town full of secrets; mist, grey sea and cold cliffs; a frozen northern landscape`),
+	sense(['tense', 'twisty'], ['thriller'], `tense; thriller; suspense; gripping; intense; on the
+		edge of my seat; page-turner; one I can’t put down; cliffhangers that keep me hooked`),
+	sense(['twisty', 'cerebral'], ['mystery', 'thriller'], `twisty; plot twists; keep me guessing;
+		an ending I won’t see coming; an unreliable narrator`),
+	sense(['twisty'], ['mystery', 'crime'], `mystery; whodunit; a puzzle to solve; a detective
+		following clues; work out who the killer is`),
+	sense(['cosy', 'twisty'], ['mystery'], `cosy mystery; a village murder with an amateur
+		sleuth`),
+	sense(['exciting'], ['action', 'adventure'], `action; exciting; adrenaline; fast-paced;
+		explosions and car chases; big loud popcorn blockbuster; fights and stunts`),
+	sense(['exciting', 'epic'], ['adventure'], `adventure; swashbuckling; a treasure hunt;
+		exploring faraway lands; a long voyage into the unknown`),
+	sense(['epic'], ['fantasy', 'history', 'adventure'], `epic; sweeping; grand spectacle;
+		kingdoms, battles and destiny; a huge saga to get lost in`),
+	sense(['epic', 'whimsical'], ['fantasy', 'adventure'], `fantasy; escapism; take me to another
+		world; escape from reality; wizards, dragons and quests`),
+	sense(['whimsical', 'dreamlike'], ['fantasy', 'animation', 'family'], `whimsical; magical;
+		enchanting; a fairy tale; childlike wonder`),
+	sense(['dreamlike', 'quirky'], ['fantasy'], `dreamlike; surreal; trippy; like a fever dream`),
+	sense(['quirky', 'witty'], ['comedy'], `quirky; offbeat; weird; absurd; eccentric misfits`),
+	sense(['cerebral', 'twisty'], ['science-fiction', 'mystery'], `cerebral; mind-bending; clever;
+		thought-provoking; make me think; blow my mind; question reality; big philosophical ideas`),
+	sense(['cerebral'], ['documentary', 'nonfiction', 'history'], `educational; teach me; to learn
+		something new; understand how the world works; fascinating facts`),
+	sense(['dark', 'gritty'], ['crime', 'thriller'], `dark; gritty; disturbing; twisted; bad
+		people doing bad things; the criminal underworld; corrupt cops and mean streets`),
+	sense(['bleak', 'dark'], ['drama'], `bleak; grim; harrowing; something depressing; something
+		heavy; with no happy ending`),
+	sense(['violent', 'exciting'], ['action', 'thriller'], `violent; bloody; brutal; bad guys
+		getting what they deserve; a ruthless revenge`),
+	sense(['violent', 'scary'], ['horror'], `gory; gore; gruesome; blood and guts`),
+	sense(['stylish', 'witty'], ['crime'], `stylish; slick; glamorous; cool people pulling off a
+		con; sharp suits and cocktails`),
+	sense(['atmospheric', 'dark', 'stylish'], ['crime', 'thriller'], `noir; wet streets, cigarette
+		smoke and jazz; a private eye in the city at night`),
+	sense(['stylish', 'atmospheric'], ['science-fiction', 'thriller'], `a neon city of the future;
+		hackers, androids and synthesisers`),
+	sense(['bleak', 'tense'], ['science-fiction'], `dystopian; the end of the world; survivors in
+		a ruined wasteland`),
+	sense([], ['science-fiction'], `sci-fi; scifi; science fiction; futuristic; spaceships and
+		alien planets; the vast silence between the stars`),
+	sense(['nostalgic', 'warm'], ['family', 'adventure', 'comedy'], `nostalgic; retro; to feel
+		like a kid again; childhood summers on bikes; the good old days`),
+	sense(['light', 'romantic'], ['romance', 'comedy'], `summery; sunshine, beaches and holidays;
+		a villa in Italy with wine`),
+	sense(['cosy', 'warm'], ['family', 'comedy'], `festive; Christmas spirit; snow and fairy
+		lights`),
+	sense(['romantic', 'atmospheric'], ['history', 'romance'], `period drama; ballrooms, corsets
+		and country estates`),
+	sense(['tense', 'witty'], ['drama'], `rich people scheming; power games and backstabbing;
+		juicy scandal and gossip; political intrigue`),
+	sense(['tense'], ['adventure', 'thriller'], `surviving in the wilderness; stranded against the
+		elements`),
+	sense([], ['history'], `historical; history; set in another century; kings, queens and
+		empires`),
+	sense([], ['biography'], `biography; biopic; a true story; the life of a real person`),
+	sense([], ['documentary', 'nonfiction'], `documentary; non-fiction; nonfiction; factual`),
+	sense(['gentle'], ['documentary', 'nonfiction'], `nature and wildlife; oceans, forests and
+		beautiful scenery`),
+	sense([], ['crime'], `crime; gangsters and the police`),
+	sense([], ['drama'], `drama; serious; literary; great acting`),
+	sense([], ['war'], `war; soldiers on the front line`),
+	sense([], ['western'], `western; cowboys on the dusty frontier`),
+	sense([], ['animation'], `animated; animation; cartoon`),
+	sense(['uplifting'], ['music'], `musical; music; singing and dancing; songs to sing along to`),
+	sense(['light'], ['reality'], `reality TV; trashy television`),
+	sense([], ['poetry'], `poetry; poems`),
+	sense([], ['comics'], `comics; graphic novel`),
+	sense([], ['classics'], `classic literature`),
+	sense(['nostalgic', 'bittersweet'], ['young-adult', 'drama'], `young adult; teenagers growing
+		up; coming of age`),
+	sense(['light', 'warm'], ['family', 'animation'], `family-friendly; for the kids; suitable for
+		all ages; for the whole family; with my six year old`)
+]

@@ -1,0 +1,34 @@
+import { lookUp, type IndexedTerm, type TextIndex } from '../language/text/textIndex.ts'
+import { contentWordsOf, termOf } from '../language/text/words.ts'
+import { EXAMPLES } from './examples/index.ts'
+
+export type Keyword = IndexedTerm & { words: string }
+
+/** "Submarine" is often a keyword of the works that mention it; "evening" hardly ever is. */
+const SUBJECT = { fewestWorks: 2, shareOfMentions: 0.08 }
+
+const termFor = (words: string[]) => words.map(termOf).join(' ')
+
+/** These are read as a tone, a genre, a feeling or a medium, and so name no subject. */
+const TAKEN = new Set(
+	[
+		...EXAMPLES.filter(({ kind }) => kind !== 'aversion').map(({ saying }) => saying),
+		...'film movie series show television tv book novel story read watch ending'.split(' ')
+	].map(saying => termFor(contentWordsOf(saying)))
+)
+
+/** The words and pairs of words in a text that the catalogue knows as subjects. */
+export const keywordsIn = (index: TextIndex, text: string) => {
+	const keywords: Keyword[] = []
+	const left = contentWordsOf(text)
+	const take = (count: number) => {
+		const words = left.slice(0, count)
+		const found = lookUp(index, termFor(words))
+		const least = Math.max(SUBJECT.fewestWorks, SUBJECT.shareOfMentions * found.rows.length)
+		if (TAKEN.has(found.term)) return true
+		if (found.timesSubject >= least) keywords.push({ ...found, words: words.join(' ') })
+		return found.timesSubject >= least
+	}
+	while (left.length > 0) left.splice(0, [2, 1].find(take) ?? 1)
+	return keywords
+}

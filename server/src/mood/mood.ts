@@ -1,0 +1,93 @@
+import { MOOD_RESULTS, type Medium, type MoodRequest } from '@tercet/contract'
+import type { Account } from '../accounts/account.ts'
+import type { Catalogue } from '../catalogue/catalogue.ts'
+import { bestRows } from '../language/bestRows.ts'
+import type { Language, Library } from '../language/language.ts'
+import { searchLimit } from '../language/limit.ts'
+import { likenessOfRow } from '../language/meaning/meanings.ts'
+import { likeness } from '../language/meaning/vectors.ts'
+import type { Platform } from '../platform/platform.ts'
+import type { RateLimits } from '../platform/rateLimits.ts'
+import { findCandidates } from '../recommend/candidates.ts'
+import { explain } from '../recommend/explain.ts'
+import { rank } from '../recommend/rank.ts'
+import type { Taste } from '../recommend/taste.ts'
+import type { WorkIndex } from '../recommend/workIndex.ts'
+import type { Recommender } from '../taste/recommender.ts'
+import { createFit } from './fit.ts'
+import { readMood } from './reading.ts'
+import { writeMoodReason } from './reason.ts'
+import { labelsOf, understand } from './understanding.ts'
+
+/** Labels draw up a long list, meaning cuts it to a short one, and taste orders that. */
+const LISTS = { long: 600, short: 60 }
+const WEIGHTS = { meaning: 1.5, taste: 1 }
+const USUAL_LIKENESS = 0.15
+
+interface Parts {
+	catalogue: Catalogue
+	language: Language
+	rateLimits: RateLimits
+	recommender: Recommender
+}
+
+type ByRow = (row: number) => number
+
+/** Just after a change, the library still has the rows of the catalogue before it. */
+const inRowsOf = (current: WorkIndex, indexed: WorkIndex) => (score: ByRow): ByRow => {
+	if (current === indexed) return score
+	return row => {
+		const indexedRow = indexed.rowOf.get(current.ids[row] ?? '')
+		return indexedRow === undefined ? -Infinity : score(indexedRow)
+	}
+}
+
+export const createMood = (
+	{ settings }: Platform,
+	{ catalogue, language, rateLimits, recommender }: Parts
+) => {
+	const likenessTo = async ({ meanings }: Library, description: string) => {
+		const meaning = meanings && (await language.meaningOf(description))
+		if (!meaning) return () => 0
+		return (row: number) =>
+			likenessOfRow(meanings, row, at => likeness(meanings.vectors, at, meaning)) ?? USUAL_LIKENESS
+	}
+
+	const choose = (taste: Taste, medium: Medium, byLabels: ByRow, alike: ByRow) => {
+		const fit = (row: number) => byLabels(row) + WEIGHTS.meaning * alike(row)
+		const longList = bestRows(findCandidates(taste, medium), byLabels, LISTS.long)
+		const shortList = bestRows(longList, fit, LISTS.short)
+		const scored = rank(taste, medium, shortList, { limit: LISTS.short })
+		const scores = new Map(scored.map(({ row, terms }) => [row, terms.total]))
+		return rank(taste, medium, shortList, {
+			limit: MOOD_RESULTS,
+			fit: row => fit(row) + WEIGHTS.taste * (scores.get(row) ?? 0),
+			onePerFranchise: true
+		})
+	}
+
+	return async (account: Account, { text, medium, ignore = [] }: MoodRequest) => {
+		await rateLimits.spend(searchLimit(settings), account.id)
+		const library = await language.library()
+		const mood = understand(await readMood(language, library.text, text), medium, ignore)
+		const labels = labelsOf(mood)
+		const wanted = Object.values(labels.understood).flat()
+		if (wanted.length + Object.values(labels.avoided).flat().length === 0) {
+			return { ...labels, results: [] }
+		}
+
+		// The person's own words would bring a removed label back in.
+		const words = ignore.length > 0 ? labels.understood.keywords : mood.wishes
+		const [taste, alike] = await Promise.all([
+			recommender.tasteFor(account),
+			likenessTo(library, [`A ${labels.understood.tones.join(' ')} story`, ...words].join(', '))
+		])
+		const current = inRowsOf(taste.index, library.index)
+		const picks = choose(taste, medium, current(createFit(library.index, mood)), current(alike))
+		const results = picks.map(async pick => {
+			const subject = await recommender.subjectOf(explain(taste, pick))
+			return { work: catalogue.present(subject.work, account), reason: writeMoodReason(mood, subject) }
+		})
+		return { ...labels, results: await Promise.all(results) }
+	}
+}
