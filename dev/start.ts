@@ -5,6 +5,7 @@ import { networkInterfaces } from 'node:os'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 import { startInbox } from './inbox.ts'
+import { provideModel } from './model.ts'
 
 const BACKENDS: Partial<Record<string, string[]>> = {
 	server: ['server/bin/tercet.js', 'serve'],
@@ -43,7 +44,8 @@ const exited = once(backend, 'exit')
 const isRunning = () => backend.exitCode === null && backend.signalCode === null
 for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => backend.kill(signal))
 
-const answers = async () => (await fetch(`http://127.0.0.1:${PORT}/health`).catch(() => null))?.ok
+const healthUrl = `http://127.0.0.1:${PORT}/health`
+const answers = async () => (await fetch(healthUrl).catch(() => null))?.ok
 do await sleep(250)
 while (isRunning() && !(await answers()))
 
@@ -65,8 +67,10 @@ Sign in with any address. Its code appears here and in the inbox.
 Then run \`npm run android\` or \`npm run ios\` in another terminal.
 `)
 	}
+	if (TERCET_BACKEND === 'server') void provideModel(healthUrl)
 }
 
 await exited
 await inbox.stop()
-process.exitCode = backend.exitCode ?? 0
+// A download may still be under way, and is not waited for.
+process.exit(backend.exitCode ?? 0)

@@ -10,6 +10,8 @@ import { createGames } from './game/games.ts'
 import { createLanguage } from './language/language.ts'
 import { embeddingJobs } from './language/meaning/job.ts'
 import { openLearning } from './learning/learning.ts'
+import { SAYINGS } from './mood/examples/index.ts'
+import { createMood } from './mood/mood.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
 import { createRateLimits } from './platform/rateLimits.ts'
@@ -36,7 +38,7 @@ export const openFeatures = async (platform: Platform) => {
 	const bulletins = createBulletins(platform, catalogue, recommender)
 	const dna = createDna(platform, catalogue)
 	const games = createGames(platform, catalogue, recommender)
-	const language = createLanguage(platform, catalogue, [])
+	const language = createLanguage(platform, catalogue, SAYINGS)
 
 	const jobs: Job[] = [
 		catalogue.watch,
@@ -60,6 +62,7 @@ export const openFeatures = async (platform: Platform) => {
 		games,
 		interactions,
 		language,
+		matchMood: createMood(platform, { catalogue, language, rateLimits, recommender }),
 		profiles: createProfiles(platform, catalogue),
 		recommender,
 		reports: createReports(platform, catalogue, bulletins, rateLimits),

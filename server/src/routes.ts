@@ -4,6 +4,7 @@ import { catalogueRoutes } from './catalogue/routes.ts'
 import type { Features } from './features.ts'
 import { gameRoutes } from './game/routes.ts'
 import { healthRoute } from './health.ts'
+import { moodRoutes } from './mood/routes.ts'
 import { createHttp } from './platform/http/createHttp.ts'
 import { createRoute } from './platform/http/route.ts'
 import type { Platform } from './platform/platform.ts'
@@ -23,6 +24,7 @@ export const createApi = async (platform: Platform, features: Features) => {
 	catalogueRoutes(route, features)
 	gameRoutes(route, features)
 	healthRoute(route, features, platform)
+	moodRoutes(route, features)
 	sharingRoutes(route, features)
 	reportRoutes(route, features)
 	searchRoutes(route, features)

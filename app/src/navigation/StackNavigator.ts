@@ -4,6 +4,7 @@ import { About } from './screens/About'
 import { Account } from './screens/Account'
 import { EarlierPicks } from './screens/EarlierPicks'
 import { FavouriteGenres } from './screens/FavouriteGenres'
+import { Mood } from './screens/Mood'
 import { MyServices } from './screens/MyServices'
 import { Onboarding } from './screens/Onboarding'
 import { Privacy } from './screens/Privacy'
@@ -36,6 +37,7 @@ export const StackNavigator = createNativeStackNavigator({
 				Account: { screen: Account, linking: 'account' },
 				EarlierPicks: { screen: EarlierPicks, linking: 'earlier-picks' },
 				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
+				Mood: { screen: Mood, linking: 'mood' },
 				MyServices: { screen: MyServices, linking: 'my-services' },
 				SharedWithMe: { screen: SharedWithMe, linking: 'shared-with-me' },
 				ThisOrThat: { screen: ThisOrThat, linking: 'this-or-that' },

@@ -6,11 +6,13 @@ import HomeOn from '@material-symbols/svg-400/outlined/home-fill.svg'
 import HomeOff from '@material-symbols/svg-400/outlined/home.svg'
 import ProfileOn from '@material-symbols/svg-400/outlined/person-fill.svg'
 import ProfileOff from '@material-symbols/svg-400/outlined/person.svg'
+import Magnifier from '@material-symbols/svg-400/outlined/search.svg'
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Explore } from './screens/Explore'
 import { Home } from './screens/Home'
 import { Profile } from './screens/Profile'
 import { Saved } from './screens/Saved'
+import { Search } from './screens/Search'
 import { TabBar, tabOptions } from './TabBar'
 
 export const TabNavigator = createBottomTabNavigator({
@@ -22,6 +24,11 @@ export const TabNavigator = createBottomTabNavigator({
 			screen: Explore,
 			linking: 'explore',
 			options: tabOptions('Explore', ExploreOff, ExploreOn)
+		},
+		Search: {
+			screen: Search,
+			linking: 'search',
+			options: tabOptions('Search', Magnifier, Magnifier)
 		},
 		Saved: { screen: Saved, linking: 'saved', options: tabOptions('Saved', SavedOff, SavedOn) },
 		Profile: {

@@ -11,6 +11,8 @@ export const replyKey = (userId: string, query = '') => `${CACHE_ROOT}${userId}/
 
 export const interactionsKey = (userId: string) => `${CACHE_ROOT}${userId}/interactions`
 
+export const searchesKey = (userId: string) => `${CACHE_ROOT}${userId}/searches`
+
 export const wizardKey = (userId: string, medium: string) =>
 	`${CACHE_ROOT}${userId}/wizard/${medium}`
 

@@ -5,6 +5,7 @@ import { dnaEndpoints } from './dna.ts'
 import { gameEndpoints } from './game.ts'
 import { healthEndpoints } from './health.ts'
 import { interactionEndpoints } from './interactions.ts'
+import { moodEndpoints } from './mood.ts'
 import { reportEndpoints } from './reports.ts'
 import { savedEndpoints } from './saved.ts'
 import { searchEndpoints } from './search.ts'
@@ -18,6 +19,7 @@ export * from './bulletin.ts'
 export * from './dna.ts'
 export * from './game.ts'
 export * from './interactions.ts'
+export * from './mood.ts'
 export * from './reports.ts'
 export * from './saved.ts'
 export * from './search.ts'
@@ -33,6 +35,7 @@ export const endpoints = {
 	...gameEndpoints,
 	...healthEndpoints,
 	...interactionEndpoints,
+	...moodEndpoints,
 	...reportEndpoints,
 	...savedEndpoints,
 	...searchEndpoints,

@@ -8,7 +8,13 @@ import { tasteReplies } from './taste.ts'
 import { wizardReplies } from './wizard.ts'
 
 export const replies: Canned = {
-	getHealth: { status: 'ok', version: 'stand-in', works: works.length, search: 'lexical' },
+	getHealth: {
+		status: 'ok',
+		version: 'stand-in',
+		works: works.length,
+		search: 'lexical',
+		embedded: 0
+	},
 	getWork: film,
 	listSimilarWorks: { works },
 	listWorksToRate: { works },

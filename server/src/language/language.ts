@@ -35,7 +35,8 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 
 	const loadMeanings = async (snapshot: Snapshot, dimensions: number) => {
 		const passages = await loadIndex(platform, 'passages', snapshot, closing.signal)
-		const meanings = { passages, vectors: emptyVectors(passages.keys.length, dimensions) }
+		const missing = passages.keys.length
+		const meanings = { passages, missing, vectors: emptyVectors(missing, dimensions) }
 		await fillMeanings(db, settings.TERCET_MODEL, meanings, snapshot.index)
 		return meanings
 	}
@@ -52,9 +53,12 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 	let lastLoad: Promise<unknown> = Promise.resolve()
 	const catchUp = () => (lastLoad = lastLoad.then(load, load))
 
-	const isEmbedded = () =>
-		held?.version === catalogue.snapshot().version &&
-		held.meanings?.vectors.scales.includes(0) === false
+	const embeddedShare = () => {
+		if (!held?.meanings) return 0
+		return 1 - held.meanings.missing / (held.meanings.passages.keys.length || 1)
+	}
+
+	const isEmbedded = () => held?.version === catalogue.snapshot().version && embeddedShare() === 1
 
 	const mode = (): SearchMode => {
 		if (keeper.isUnavailable()) return 'lexical'
@@ -89,6 +93,7 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 
 	return {
 		mode,
+		embeddedShare,
 
 		async library() {
 			isWanted = true

@@ -21,9 +21,11 @@ const FILLER =
 
 const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|looking for|in the mood for|something`
 const WISH = new RegExp(String.raw`\b(?:${ASKS}|(?:film|movie|series|show|book|novel|story) \w+)\b`)
-const FEELING = /\b(?:i'?m|i am|i'?ve|i was|i feel|feeling|(?:i|we) (?:had|got|just)|had an?|been|my|day|week|today)\b/
+const FEELING =
+	/\b(?:i'?m|i am|i'?ve|i was|i feel|feeling|(?:i|we) (?:had|got|just)|had an?|been|my|day|week|today)\b/
 
-const BREAK = /[.!?;:,()\n…—–]+|\s-\s|\b(?:but|though|although|because|instead|so(?= i\b| no| some))\b/
+const BREAK =
+	/[.!?;:,()\n…—–]+|\s-\s|\b(?:but|though|although|because|instead|so(?= i\b| no| some))\b/
 const FRESH_START = new RegExp(
 	String.raw`\b(?:and|just)\b(?= (?:i|${ASKS}|a|lots|plenty)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|me|watch|read)) (?=(?:${ASKS})\b)`
 )

@@ -1,6 +1,13 @@
 import { FULL_IMPACT } from '../language/text/textIndex.ts'
 import { addAt } from '../recommend/lists.ts'
-import { addOverBits, countBits, genreMask, sumOverBits, toneMask, zeroByBit } from '../recommend/masks.ts'
+import {
+	addOverBits,
+	countBits,
+	genreMask,
+	sumOverBits,
+	toneMask,
+	zeroByBit
+} from '../recommend/masks.ts'
 import { addRow, emptyRowSet, hasRow } from '../recommend/rowSet.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import type { Understanding } from './understanding.ts'

@@ -34,13 +34,15 @@ interface Parts {
 type ByRow = (row: number) => number
 
 /** Just after a change, the library still has the rows of the catalogue before it. */
-const inRowsOf = (current: WorkIndex, indexed: WorkIndex) => (score: ByRow): ByRow => {
-	if (current === indexed) return score
-	return row => {
-		const indexedRow = indexed.rowOf.get(current.ids[row] ?? '')
-		return indexedRow === undefined ? -Infinity : score(indexedRow)
+const inRowsOf =
+	(current: WorkIndex, indexed: WorkIndex) =>
+	(score: ByRow): ByRow => {
+		if (current === indexed) return score
+		return row => {
+			const indexedRow = indexed.rowOf.get(current.ids[row] ?? '')
+			return indexedRow === undefined ? -Infinity : score(indexedRow)
+		}
 	}
-}
 
 export const createMood = (
 	{ settings }: Platform,
@@ -86,7 +88,10 @@ export const createMood = (
 		const picks = choose(taste, medium, current(createFit(library.index, mood)), current(alike))
 		const results = picks.map(async pick => {
 			const subject = await recommender.subjectOf(explain(taste, pick))
-			return { work: catalogue.present(subject.work, account), reason: writeMoodReason(mood, subject) }
+			return {
+				work: catalogue.present(subject.work, account),
+				reason: writeMoodReason(mood, subject)
+			}
 		})
 		return { ...labels, results: await Promise.all(results) }
 	}

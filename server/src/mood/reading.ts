@@ -39,7 +39,8 @@ const createClauseReader = (reader: Reader, index: TextIndex) => {
 		const [wishes = [], feelings = []] = ['wish', 'feeling'].map(kind =>
 			closestFirst(matches.filter(match => match.kind === kind))
 		)
-		const claim = ([best]: Match[]) => (best?.closeness ?? 0) + (best?.kind === form ? FORM_BONUS : 0)
+		const claim = ([best]: Match[]) =>
+			(best?.closeness ?? 0) + (best?.kind === form ? FORM_BONUS : 0)
 		return claim(feelings) > claim(wishes)
 			? { kind: 'feeling', text, senses: sensesOf(feelings), keywords: [] }
 			: { kind: 'wish', text, senses: sensesOf(wishes), keywords: keywordsIn(index, text) }
@@ -61,7 +62,12 @@ const createClauseReader = (reader: Reader, index: TextIndex) => {
 		// The model barely hears a "not", so a negative is only compared with other negatives.
 		const alike = matches.filter(({ saying }) => isNegative(saying) === isNegative(clause.text))
 		if (clause.negated.length === 0) {
-			return [readStatement(clause, isNegative(clause.text) && clause.form !== 'feeling' ? matches : alike)]
+			return [
+				readStatement(
+					clause,
+					isNegative(clause.text) && clause.form !== 'feeling' ? matches : alike
+				)
+			]
 		}
 		const idiom = { ...readStatement(clause, alike), keywords: [] }
 		const aversions = await Promise.all(clause.negated.map(readAversion))
@@ -75,7 +81,8 @@ const createClauseReader = (reader: Reader, index: TextIndex) => {
 
 /** Reads each thing that a mood says. Text that is mostly not words says nothing. */
 export const readMood = async (reader: Reader, index: TextIndex, typed: string) => {
-	const isKnown = (word: string) => isExampleWord(word) || lookUp(index, termOf(word)).rows.length > 0
+	const isKnown = (word: string) =>
+		isExampleWord(word) || lookUp(index, termOf(word)).rows.length > 0
 	const text = typed
 		.toLowerCase()
 		.replace(/\p{L}{5,}(?![\p{L}'’])/gu, word => (isKnown(word) ? word : respell(index, word)))

@@ -12,11 +12,13 @@ const MOST_TONES = 2
 const termsOf = (text: string) => ` ${contentWordsOf(text).map(termOf).join(' ')} `
 
 const subjectInWords = ({ keywords }: Understanding, work: CatalogueWork) => {
-	const isAskedFor = (subject: string) => keywords.some(({ term }) => termsOf(subject).includes(` ${term} `))
+	const isAskedFor = (subject: string) =>
+		keywords.some(({ term }) => termsOf(subject).includes(` ${term} `))
 	const topics = topicsOf(work)
 	const topic = topics.find(isAskedFor)
 	const tag = subjectsOf(work).find(isAskedFor)
-	if (topic ?? tag) return { words: topic ? ` about ${topic}` : `, tagged “${tag}”`, isAskedFor: true }
+	if (topic ?? tag)
+		return { words: topic ? ` about ${topic}` : `, tagged “${tag}”`, isAskedFor: true }
 	return { words: topics[0] ? ` about ${topics[0]}` : '', isAskedFor: false }
 }
 
@@ -30,5 +32,7 @@ export const writeMoodReason = (mood: Understanding, { work, liked: [liked] }: N
 	const kind = capitalised(withArticle(`${listOf(tones)} ${noun}`.trim()))
 
 	const subject = subjectInWords(mood, work)
-	return liked && !subject.isAskedFor ? `${kind}, since you liked ${liked.title}` : kind + subject.words
+	return liked && !subject.isAskedFor
+		? `${kind}, since you liked ${liked.title}`
+		: kind + subject.words
 }

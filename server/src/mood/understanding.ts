@@ -1,4 +1,10 @@
-import { genresOfferedFor, type Genre, type Medium, type MoodLabels, type Tone } from '@tercet/contract'
+import {
+	genresOfferedFor,
+	type Genre,
+	type Medium,
+	type MoodLabels,
+	type Tone
+} from '@tercet/contract'
 import { unique, uniqueBy } from '../platform/lists.ts'
 import type { Label, Sense } from './examples/index.ts'
 import type { Keyword } from './keywords.ts'
@@ -29,7 +35,10 @@ const vote = <Id extends Label>(readings: Reading[], labelsOf: (sense: Sense) =>
 	for (const { kind, senses } of readings) {
 		for (const { sense, weight } of senses) {
 			for (const [place, label] of labelsOf(sense).entries()) {
-				votes.set(label, Math.hypot(votes.get(label) ?? 0, say[kind] * weight * LATER_LABEL ** place))
+				votes.set(
+					label,
+					Math.hypot(votes.get(label) ?? 0, say[kind] * weight * LATER_LABEL ** place)
+				)
 			}
 		}
 	}
@@ -45,13 +54,18 @@ export const understand = (
 	const isKept = (label: string) => !ignored.includes(label)
 	const ofKind = (kind: Reading['kind']) => readings.filter(reading => reading.kind === kind)
 	const keywordsOf = (kind: Reading['kind']) =>
-		uniqueBy(ofKind(kind).flatMap(({ keywords }) => keywords), ({ term }) => term)
+		uniqueBy(
+			ofKind(kind).flatMap(({ keywords }) => keywords),
+			({ term }) => term
+		)
 
 	const refused = ofKind('aversion').flatMap(({ senses }) => senses.map(({ sense }) => sense))
 	const isAllowed = (label: Label) =>
 		!refused.some(({ genres, tones }) => [...genres, ...tones].includes(label))
 	const offered = genresOfferedFor(medium)
-	const genres = vote(readings, sense => sense.genres.filter(id => offered.includes(id) && isAllowed(id)))
+	const genres = vote(readings, sense =>
+		sense.genres.filter(id => offered.includes(id) && isAllowed(id))
+	)
 	const tones = vote(readings, sense => sense.tones.filter(isAllowed))
 
 	const strongest = Math.max(...[...genres, ...tones].map(([, weight]) => weight))
@@ -66,7 +80,9 @@ export const understand = (
 	return {
 		genres: leading(genres, MOST.genres),
 		tones: leading(tones, MOST.tones),
-		keywords: keywordsOf('wish').slice(0, MOST.keywords).filter(({ words }) => isKept(words)),
+		keywords: keywordsOf('wish')
+			.slice(0, MOST.keywords)
+			.filter(({ words }) => isKept(words)),
 		avoided: {
 			genres: unique(refused.flatMap(sense => sense.genres)).filter(isKept),
 			tones: unique(refused.flatMap(sense => sense.tones)).filter(isKept),

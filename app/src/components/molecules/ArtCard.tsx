@@ -1,9 +1,9 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { CoverArt, type CoverWork } from '@/covers'
 import { useColumn } from '@/hooks'
 import { RADIUS, SPACE } from '@/theme'
 import { Icon, Text, Touchable, type IconSource, type TouchableProps } from '../atoms'
+import { CueArt, type Cue } from './CueArt'
 import { useState } from 'react'
 
 const LEAST_HEIGHT = 160
@@ -13,7 +13,7 @@ export interface ArtCardProps extends TouchableProps {
 	title: string
 	pitch: string
 	icon: IconSource
-	art: Pick<CoverWork, 'title' | 'tones'>
+	art: Cue
 }
 
 /** A large way in: words on the left, a picture on the right. It grows with its text. */
@@ -34,20 +34,7 @@ export const ArtCard = ({ title, pitch, icon, art, ...props }: ArtCardProps) => 
 				</Text>
 			</View>
 			<View style={styles.art}>
-				<CoverArt
-					work={{
-						medium: 'film',
-						year: null,
-						seasons: null,
-						creators: [],
-						genres: [],
-						subcategories: [],
-						keywords: [],
-						...art
-					}}
-					width={width}
-					height={height}
-				/>
+				<CueArt cue={art} width={width} height={height} />
 			</View>
 		</Touchable>
 	)

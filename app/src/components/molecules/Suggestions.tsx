@@ -1,15 +1,14 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { CoverArt } from '@/covers'
 import { RADIUS, SPACE } from '@/theme'
 import { Text, Touchable, Wrap } from '../atoms'
-import type { ArtCardProps } from './ArtCard'
+import { CueArt, type Cue } from './CueArt'
 
 const ART_SIZE = 52
 
 export interface Suggestion {
 	text: string
-	art: ArtCardProps['art']
+	art: Cue
 }
 
 interface Props {
@@ -23,9 +22,13 @@ interface Props {
 export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) => (
 	<Wrap>
 		{suggestions.map(({ text, art }) => (
-			<Touchable key={text} look='surface' onPress={() => onChoose(text)} style={styles.suggestion(inPairs)}>
+			<Touchable
+				key={text}
+				look='surface'
+				onPress={() => onChoose(text)}
+				style={styles.suggestion(inPairs)}>
 				<View aria-hidden style={styles.art}>
-					<CoverArt work={{ medium: 'film', year: null, seasons: null, creators: [], genres: [], subcategories: [], keywords: [], ...art }} width={ART_SIZE} height={ART_SIZE} />
+					<CueArt cue={art} width={ART_SIZE} height={ART_SIZE} />
 				</View>
 				<Text variant={inPairs ? 'row' : 'note'} style={styles.text}>
 					{text}

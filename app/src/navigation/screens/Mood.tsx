@@ -3,7 +3,14 @@ import { countCharacters, MEDIA, MEDIUM_NAMES, MOOD_LENGTH, MoodRequest } from '
 import { useState } from 'react'
 import { useForm, useWatch } from 'react-hook-form'
 import { Button } from '@/components/atoms'
-import { FormField, Question, Section, Segments, Suggestions, Unavailable } from '@/components/molecules'
+import {
+	FormField,
+	Question,
+	Section,
+	Segments,
+	Suggestions,
+	Unavailable
+} from '@/components/molecules'
 import { FormScreen, Screen } from '@/components/organisms'
 import { MOOD_EXAMPLES, MoodQuote, MoodResults } from '@/components/organisms/mood'
 import { useIsOnline, useStepBack } from '@/hooks'
@@ -27,7 +34,12 @@ export const Mood = () => {
 		setAsked(text)
 	}
 	const mediumChoice = (
-		<Segments label='Medium' options={MEDIUM_OPTIONS} value={medium} onChange={value => setValue('medium', value)} />
+		<Segments
+			label='Medium'
+			options={MEDIUM_OPTIONS}
+			value={medium}
+			onChange={value => setValue('medium', value)}
+		/>
 	)
 
 	if (asked) {
@@ -52,14 +64,19 @@ export const Mood = () => {
 					onPress={() => void handleSubmit(({ text }) => setAsked(text))()}
 				/>
 			}>
-			<Question title='How are you feeling?' hint='Tell it as you would to a friend, and say if there is anything you can’t face.' />
+			<Question
+				title='How are you feeling?'
+				hint='Tell it as you would to a friend, and say if there is anything you can’t face.'
+			/>
 			<FormField
 				control={control}
 				name='text'
 				label='Your mood, your day or an atmosphere'
 				multiline
 				error={isShort ? undefined : formState.errors.text?.message}
-				hint={isShort ? `At least ${MOOD_LENGTH.min} characters` : `${length} of ${MOOD_LENGTH.max}`}
+				hint={
+					isShort ? `At least ${MOOD_LENGTH.min} characters` : `${length} of ${MOOD_LENGTH.max}`
+				}
 			/>
 			{mediumChoice}
 			{isOnline ? (

@@ -1,5 +1,12 @@
 import Go from '@material-symbols/svg-400/outlined/arrow_forward.svg'
-import { countCharacters, MEDIA, MEDIUM_NAMES, SEARCH_LENGTH, SearchRequest, type Medium } from '@tercet/contract'
+import {
+	countCharacters,
+	MEDIA,
+	MEDIUM_NAMES,
+	SEARCH_LENGTH,
+	SearchRequest,
+	type Medium
+} from '@tercet/contract'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { IconButton } from '@/components/atoms'
@@ -56,7 +63,9 @@ export const Search = () => {
 				error={countCharacters(typed) > SEARCH_LENGTH.max ? error?.issues[0]?.message : undefined}
 				onChangeText={type}
 				onSubmitEditing={submit}
-				trailing={<IconButton look='primary' icon={Go} label='Search' disabled={!submit} onPress={submit} />}
+				trailing={
+					<IconButton look='primary' icon={Go} label='Search' disabled={!submit} onPress={submit} />
+				}
 			/>
 			{isOnline && <Segments label='Medium' options={SCOPES} value={scope} onChange={setScope} />}
 			{content()}

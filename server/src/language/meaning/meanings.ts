@@ -9,6 +9,7 @@ import { hasVector, setVector, type Vectors } from './vectors.ts'
 export interface Meanings {
 	passages: Passages
 	vectors: Vectors
+	missing: number
 }
 
 /** How much a work's other passages count beside the one that is most alike. */
@@ -40,10 +41,11 @@ export const likenessOfRow = (
 export const fillMeanings = async (
 	db: Database,
 	model: string,
-	{ passages, vectors }: Meanings,
+	meanings: Meanings,
 	{ spans }: WorkIndex
 ) => {
-	const isFirstReading = vectors.scales.every(scale => scale === 0)
+	const { passages, vectors } = meanings
+	const isFirstReading = meanings.missing === passages.keys.length
 	const keyAt = (position: number) => passages.keys[position] ?? 0
 	for (const batch of bestKnownFirst(passages, spans)) {
 		const missing = batch.map(each => each.position).filter(each => !hasVector(vectors, each))
@@ -52,7 +54,9 @@ export const fillMeanings = async (
 		if (found.size === 0 && !isFirstReading) return
 		for (const position of missing) {
 			const bytes = found.get(keyAt(position))
-			if (bytes) setVector(vectors, position, bytes)
+			if (!bytes) continue
+			setVector(vectors, position, bytes)
+			meanings.missing--
 		}
 		await letRequestsIn()
 	}

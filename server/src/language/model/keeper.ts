@@ -6,7 +6,7 @@ import { startModelProcess, type ModelProcess } from './modelProcess.ts'
 export type Model = ModelProcess & { dimensions: number }
 
 const RETRY_AFTER = 10 * MINUTE
-const FALLBACK = 'search and mood use the text index; run `tercet catalogue index`'
+const FALLBACK = 'search and mood use the text index alone (`tercet catalogue index` fetches it)'
 
 /** Keeps one model process running from disk, for as long as the files there allow. */
 export const createModelKeeper = ({ settings, log, now }: Platform) => {

@@ -1,3 +1,5 @@
+import Face from '@material-symbols/svg-400/outlined/mood.svg'
+import Magnifier from '@material-symbols/svg-400/outlined/search.svg'
 import Swap from '@material-symbols/svg-400/outlined/swap_horiz.svg'
 import Wand from '@material-symbols/svg-400/outlined/wand_stars.svg'
 import type { NavigationProp } from '@react-navigation/native'
@@ -22,5 +24,19 @@ export const FINDERS: Finder[] = [
 		icon: Swap,
 		art: { title: 'trial', tones: ['warm'] },
 		open: navigation => navigation.navigate('ThisOrThat')
+	},
+	{
+		title: 'Mood',
+		pitch: 'Say how you feel, in your own words',
+		icon: Face,
+		art: { title: 'balloon', tones: ['uplifting'] },
+		open: navigation => navigation.navigate('Mood')
+	},
+	{
+		title: 'Mind Search',
+		pitch: 'For the one whose name escapes you',
+		icon: Magnifier,
+		art: { title: 'detective', tones: ['twisty'] },
+		open: navigation => navigation.navigate('Tabs', { screen: 'Search' })
 	}
 ]

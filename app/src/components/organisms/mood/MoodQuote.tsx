@@ -14,6 +14,11 @@ export const MoodQuote = ({ text, onPress }: { text: string; onPress: () => void
 )
 
 const styles = StyleSheet.create({
-	quote: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter, paddingRight: SPACE.gutter },
+	quote: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACE.gutter,
+		paddingRight: SPACE.gutter
+	},
 	text: { flex: 1 }
 })

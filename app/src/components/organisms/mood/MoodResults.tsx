@@ -53,7 +53,9 @@ export const MoodResults = ({ text, medium, onReword }: Props) => {
 
 	return (
 		<>
-			{query.data && <MoodChips {...query.data} medium={medium} ignored={ignore} onIgnore={setIgnore} />}
+			{query.data && (
+				<MoodChips {...query.data} medium={medium} ignored={ignore} onIgnore={setIgnore} />
+			)}
 			{works()}
 		</>
 	)

@@ -44,9 +44,7 @@ export const SearchResults = ({ request, onWiden }: Props) => {
 			keyboardShouldPersistTaps='handled'
 			keyExtractor={({ work }) => work.id}
 			renderItem={({ item: { work, ...match } }) => (
-				<WorkRow work={work}>
-					{match.snippet !== work.title && <Snippet {...match} />}
-				</WorkRow>
+				<WorkRow work={work}>{match.snippet !== work.title && <Snippet {...match} />}</WorkRow>
 			)}
 			onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
 			ListFooterComponent={

@@ -8,7 +8,10 @@ import { SPACE } from '@/theme'
 
 const DESCRIPTIONS: Suggestion[] = [
 	{ text: 'A 90s film where his whole life is a TV show', art: { title: 'eye', tones: ['light'] } },
-	{ text: 'The series with the orphan who plays chess', art: { title: 'chess', tones: ['stylish'] } },
+	{
+		text: 'The series with the orphan who plays chess',
+		art: { title: 'chess', tones: ['stylish'] }
+	},
 	{ text: 'A book about a boy adrift with a tiger', art: { title: 'ocean', tones: ['warm'] } }
 ]
 

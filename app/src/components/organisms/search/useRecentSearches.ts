@@ -16,7 +16,8 @@ export const useRecentSearches = () => {
 		setSearches(changed)
 		void keepRecentSearches(id, changed)
 	}
-	const without = (text: string) => searches.filter(each => each.toLowerCase() !== text.toLowerCase())
+	const without = (text: string) =>
+		searches.filter(each => each.toLowerCase() !== text.toLowerCase())
 
 	return {
 		searches,
