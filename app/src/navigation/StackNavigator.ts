@@ -8,6 +8,7 @@ import { Mood } from './screens/Mood'
 import { MyServices } from './screens/MyServices'
 import { Onboarding } from './screens/Onboarding'
 import { Privacy } from './screens/Privacy'
+import { ReportProblem } from './screens/ReportProblem'
 import { SharedLink } from './screens/SharedLink'
 import { SharedWithMe } from './screens/SharedWithMe'
 import { SignIn } from './screens/SignIn'
@@ -39,6 +40,7 @@ export const StackNavigator = createNativeStackNavigator({
 				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
 				Mood: { screen: Mood, linking: 'mood' },
 				MyServices: { screen: MyServices, linking: 'my-services' },
+				ReportProblem: { screen: ReportProblem, linking: 'report' },
 				SharedWithMe: { screen: SharedWithMe, linking: 'shared-with-me' },
 				ThisOrThat: { screen: ThisOrThat, linking: 'this-or-that' },
 				Wizard: { screen: Wizard, linking: 'wizard' },

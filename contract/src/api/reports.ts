@@ -38,7 +38,7 @@ export const ProblemReport = z.object({
 	appVersion: z.string(),
 	state: ReportState,
 	createdAt: Instant,
-	reporter: z.object({ displayName: z.string(), email: z.string() }),
+	reporter: z.object({ displayName: z.string(), email: z.string(), country: z.string() }),
 	work: z.object({ id: z.string(), title: z.string() }).nullable()
 })
 export type ProblemReport = z.infer<typeof ProblemReport>

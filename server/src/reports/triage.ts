@@ -21,7 +21,7 @@ export const listReports = async (
 		.selectFrom('problemReports as report')
 		.innerJoin('users', 'users.id', 'report.userId')
 		.selectAll('report')
-		.select(['displayName', 'email'])
+		.select(['displayName', 'email', 'country'])
 		.orderBy('report.createdAt', 'desc')
 		.orderBy('report.id', 'desc')
 		.limit(PAGE_SIZE + 1)
@@ -34,15 +34,17 @@ export const listReports = async (
 		db,
 		page.flatMap(({ workId }) => workId ?? [])
 	)
-	const items = page.map(({ userId, displayName, email, workId, ...report }): ProblemReport => {
-		const work = workId && works.get(workId)
-		return {
-			...report,
-			createdAt: toInstant(report.createdAt),
-			reporter: { displayName, email },
-			work: work ? { id: work.id, title: work.title } : null
+	const items = page.map(
+		({ userId, displayName, email, country, workId, ...report }): ProblemReport => {
+			const work = workId && works.get(workId)
+			return {
+				...report,
+				createdAt: toInstant(report.createdAt),
+				reporter: { displayName, email, country },
+				work: work ? { id: work.id, title: work.title } : null
+			}
 		}
-	})
+	)
 	return { items, next }
 }
 

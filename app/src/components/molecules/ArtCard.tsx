@@ -1,10 +1,10 @@
+import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { Illustration, type Art } from '@/covers'
 import { useColumn } from '@/hooks'
 import { RADIUS, SPACE } from '@/theme'
 import { Icon, Text, Touchable, type IconSource, type TouchableProps } from '../atoms'
-import { CueArt, type Cue } from './CueArt'
-import { useState } from 'react'
 
 const LEAST_HEIGHT = 160
 const ART_SHARE = 0.48
@@ -13,7 +13,7 @@ export interface ArtCardProps extends TouchableProps {
 	title: string
 	pitch: string
 	icon: IconSource
-	art: Cue
+	art: Art
 }
 
 /** A large way in: words on the left, a picture on the right. It grows with its text. */
@@ -34,7 +34,7 @@ export const ArtCard = ({ title, pitch, icon, art, ...props }: ArtCardProps) => 
 				</Text>
 			</View>
 			<View style={styles.art}>
-				<CueArt cue={art} width={width} height={height} />
+				<Illustration art={art} width={width} height={height} />
 			</View>
 		</Touchable>
 	)

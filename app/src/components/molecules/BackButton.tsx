@@ -1,6 +1,5 @@
 import ArrowBack from '@material-symbols/svg-400/outlined/arrow_back.svg'
-import { useNavigation } from '@react-navigation/native'
-import { useGoToStart } from '@/hooks'
+import { useGoBack } from '@/hooks'
 import { IconButton, type IconSource, type Look } from '../atoms'
 
 export interface BackButtonProps {
@@ -16,10 +15,6 @@ export const BackButton = ({
 	look,
 	onPress
 }: BackButtonProps) => {
-	const navigation = useNavigation()
-	const goToStart = useGoToStart()
-	// A screen opened by a link has nothing behind it.
-	const goBack = () => (navigation.canGoBack() ? navigation.goBack() : goToStart())
-
+	const goBack = useGoBack()
 	return <IconButton icon={icon} label={label} look={look} round onPress={onPress ?? goBack} />
 }

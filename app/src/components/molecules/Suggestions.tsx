@@ -1,14 +1,14 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { Illustration, type Art } from '@/covers'
 import { RADIUS, SPACE } from '@/theme'
 import { Text, Touchable, Wrap } from '../atoms'
-import { CueArt, type Cue } from './CueArt'
 
 const ART_SIZE = 52
 
 export interface Suggestion {
 	text: string
-	art: Cue
+	art: Art
 }
 
 interface Props {
@@ -28,7 +28,7 @@ export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) =
 				onPress={() => onChoose(text)}
 				style={styles.suggestion(inPairs)}>
 				<View aria-hidden style={styles.art}>
-					<CueArt cue={art} width={ART_SIZE} height={ART_SIZE} />
+					<Illustration art={art} width={ART_SIZE} height={ART_SIZE} />
 				</View>
 				<Text variant={inPairs ? 'row' : 'note'} style={styles.text}>
 					{text}

@@ -8,17 +8,17 @@ const CARDS: Record<Medium, Pick<ArtCardProps, 'pitch' | 'icon' | 'art'>> = {
 	film: {
 		pitch: 'A whole story in one evening',
 		icon: Film,
-		art: { title: 'cinema', tones: ['stylish'] }
+		art: { motif: 'projector', palette: 'velvet' }
 	},
 	series: {
 		pitch: 'Something to settle into',
 		icon: Television,
-		art: { title: 'sofa', tones: ['tense'] }
+		art: { motif: 'sofa', palette: 'lagoon' }
 	},
 	book: {
 		pitch: 'A few chapters before bed',
 		icon: Book,
-		art: { title: 'book', tones: ['bittersweet'] }
+		art: { motif: 'book', palette: 'dusk' }
 	}
 }
 

@@ -4,8 +4,8 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { GAME_ROUNDS } from '@tercet/contract'
 import { useEffect } from 'react'
 import { StateBlock } from '@/components/molecules'
-import { MediumCards, Screen } from '@/components/organisms'
-import { Dealing, LeaveGuard, Round } from '@/components/organisms/game'
+import { LeaveGuard, MediumCards, Screen } from '@/components/organisms'
+import { Dealing, Round } from '@/components/organisms/game'
 import { useAnnouncement, useAppDispatch, useAppSelector, useIsOnline } from '@/hooks'
 import { leaveGame, pickWork, showSnackbar, startGame } from '@/store'
 
@@ -64,7 +64,13 @@ export const ThisOrThat = () => {
 			back={round ? { icon: Close, label: 'Leave' } : undefined}
 			progress={round ? { unit: 'Round', value: round, max: GAME_ROUNDS } : undefined}>
 			<Stage />
-			<LeaveGuard active={round !== undefined} />
+			<LeaveGuard
+				active={round !== undefined}
+				title='Leave this game?'
+				text='The rounds you have played will be lost.'
+				confirmLabel='Leave the game'
+				cancelLabel='Keep playing'
+			/>
 		</Screen>
 	)
 }

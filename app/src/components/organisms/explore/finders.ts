@@ -15,28 +15,28 @@ export const FINDERS: Finder[] = [
 		title: 'Wizard',
 		pitch: 'Five that fit the time you have tonight',
 		icon: Wand,
-		art: { title: 'wizard', tones: ['dreamlike'] },
+		art: { motif: 'wizardHat', palette: 'violet' },
 		open: navigation => navigation.navigate('Wizard')
 	},
 	{
 		title: 'This or That',
 		pitch: 'Ten quick rounds, and one winner',
 		icon: Swap,
-		art: { title: 'trial', tones: ['warm'] },
+		art: { motif: 'scales', palette: 'tangerine' },
 		open: navigation => navigation.navigate('ThisOrThat')
 	},
 	{
 		title: 'Mood',
 		pitch: 'Say how you feel, in your own words',
 		icon: Face,
-		art: { title: 'balloon', tones: ['uplifting'] },
+		art: { motif: 'rainbow', palette: 'morning' },
 		open: navigation => navigation.navigate('Mood')
 	},
 	{
 		title: 'Mind Search',
 		pitch: 'For the one whose name escapes you',
 		icon: Magnifier,
-		art: { title: 'detective', tones: ['twisty'] },
+		art: { motif: 'lens', palette: 'petrol' },
 		open: navigation => navigation.navigate('Tabs', { screen: 'Search' })
 	}
 ]

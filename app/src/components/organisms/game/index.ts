@@ -1,3 +1,2 @@
 export * from './Dealing'
-export * from './LeaveGuard'
 export * from './Round'

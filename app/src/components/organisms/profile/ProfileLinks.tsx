@@ -1,6 +1,7 @@
 import Person from '@material-symbols/svg-400/outlined/account_circle.svg'
 import Inbox from '@material-symbols/svg-400/outlined/inbox.svg'
 import Bookmark from '@material-symbols/svg-400/outlined/bookmark.svg'
+import Flag from '@material-symbols/svg-400/outlined/flag.svg'
 import History from '@material-symbols/svg-400/outlined/history.svg'
 import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
 import Masks from '@material-symbols/svg-400/outlined/theater_comedy.svg'
@@ -40,6 +41,11 @@ export const ProfileLinks = () => {
 				icon={Inbox}
 				label='Shared With Me'
 				onPress={() => navigation.navigate('SharedWithMe')}
+			/>
+			<PreferenceRow
+				icon={Flag}
+				label='Report a Problem'
+				onPress={() => navigation.navigate('ReportProblem', { from: 'Profile' })}
 			/>
 			<PreferenceRow icon={Person} label='Account' onPress={() => navigation.navigate('Account')} />
 		</View>

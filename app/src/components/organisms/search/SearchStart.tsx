@@ -7,21 +7,24 @@ import { Section, Suggestions, type Suggestion } from '@/components/molecules'
 import { SPACE } from '@/theme'
 
 const DESCRIPTIONS: Suggestion[] = [
-	{ text: 'A 90s film where his whole life is a TV show', art: { title: 'eye', tones: ['light'] } },
+	{
+		text: 'A 90s film where his whole life is a TV show',
+		art: { motif: 'eye', palette: 'morning' }
+	},
 	{
 		text: 'The series with the orphan who plays chess',
-		art: { title: 'chess', tones: ['stylish'] }
+		art: { motif: 'chess', palette: 'velvet' }
 	},
-	{ text: 'A book about a boy adrift with a tiger', art: { title: 'ocean', tones: ['warm'] } }
+	{ text: 'A book about a boy adrift with a tiger', art: { motif: 'openSea', palette: 'coral' } }
 ]
 
 const THEMES: Suggestion[] = [
-	{ text: 'Heists', art: { title: 'diamond', tones: ['tense'] } },
-	{ text: 'Time travel', art: { title: 'clock', tones: ['dreamlike'] } },
-	{ text: 'Road trips', art: { title: 'road', tones: ['nostalgic'] } },
-	{ text: 'Grief', art: { title: 'birds', tones: ['sad'] } },
-	{ text: 'Cooking', art: { title: 'kitchen', tones: ['cosy'] } },
-	{ text: 'Witches', art: { title: 'witch', tones: ['eerie'] } }
+	{ text: 'Heists', art: { motif: 'gem', palette: 'petrol' } },
+	{ text: 'Time travel', art: { motif: 'clock', palette: 'aurora' } },
+	{ text: 'Road trips', art: { motif: 'road', palette: 'sand' } },
+	{ text: 'Grief', art: { motif: 'birds', palette: 'storm' } },
+	{ text: 'Cooking', art: { motif: 'supper', palette: 'meadow' } },
+	{ text: 'Witches', art: { motif: 'wizardHat', palette: 'absinthe' } }
 ]
 
 interface Props {

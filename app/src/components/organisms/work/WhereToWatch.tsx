@@ -1,4 +1,5 @@
 import { countryName, type Availability, type Offer } from '@tercet/contract'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text } from '@/components/atoms'
@@ -22,7 +23,13 @@ const datesOf = ({ offers, asOf }: Availability) => {
 	return [...ends].flatMap(day => (day ? formatDate(day) : [])).join(' to ')
 }
 
-export const WhereToWatch = ({ availability }: { availability: Availability }) => {
+interface Props {
+	availability: Availability
+	/** Stands beside the country and date. */
+	link: ReactNode
+}
+
+export const WhereToWatch = ({ availability, link }: Props) => {
 	const { serviceIds } = useUser()
 	const { state, offers, country } = availability
 	const subscriptions = offers.filter(({ type }) => type === 'flatrate')
@@ -50,9 +57,12 @@ export const WhereToWatch = ({ availability }: { availability: Availability }) =
 						}
 					]}
 				/>
-				<Text variant='hint' colour='muted'>
-					{dotted(country && countryName(country), dates && `as of ${dates}`)}
-				</Text>
+				<View style={styles.foot}>
+					<Text variant='hint' colour='muted' style={styles.source}>
+						{dotted(country && countryName(country), dates && `as of ${dates}`)}
+					</Text>
+					{link}
+				</View>
 			</View>
 		</Section>
 	)
@@ -64,5 +74,8 @@ const styles = StyleSheet.create(theme => ({
 		padding: 12,
 		borderRadius: RADIUS.control,
 		backgroundColor: theme.colours.surface
-	}
+	},
+	// The link's target is taller than its words, and takes the room of the padding.
+	foot: { flexDirection: 'row', alignItems: 'center', gap: 12, marginTop: -8, marginBottom: -12 },
+	source: { flex: 1 }
 }))

@@ -5,6 +5,7 @@ import { selectHeldWork, useGetWorkQuery, useListSimilarWorksQuery } from '@/sto
 import { Screen } from '../Screen'
 import { Shelf } from '../Shelf'
 import { WorkActions } from '../WorkActions'
+import { NotRight } from './NotRight'
 import { ShareButton } from './ShareButton'
 import { Summary } from './Summary'
 import { WhereToWatch } from './WhereToWatch'
@@ -37,9 +38,12 @@ export const WorkPage = ({ id, lead }: { id: string; lead?: ReactNode }) => {
 			<WorkPanel work={work}>
 				{lead}
 				<WorkActions work={work} />
-				{work.availability && <WhereToWatch availability={work.availability} />}
+				{work.availability && (
+					<WhereToWatch availability={work.availability} link={<NotRight work={work} />} />
+				)}
 				{work.summary ? <Summary text={work.summary} /> : null}
 				<WorkFacts work={work} />
+				{!work.availability && <NotRight work={work} />}
 			</WorkPanel>
 			{(isOnline || similar.currentData) && (
 				<Shelf title='If you like this' works={similar.currentData?.works} query={similar} />

@@ -2,10 +2,18 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState } from 'react'
 import { askBeforeUnload } from '@/device/unload'
 import { useGoToStart, useStepBack } from '@/hooks'
-import { Confirmation } from '../Confirmation'
+import { Confirmation } from './Confirmation'
 
-/** Asks before a game under way is left, whether by button, swipe, Android's back or a browser. */
-export const LeaveGuard = ({ active }: { active: boolean }) => {
+interface Props {
+	active: boolean
+	title: string
+	text: string
+	confirmLabel: string
+	cancelLabel: string
+}
+
+/** Asks before something unfinished is left, whether by button, swipe, Android's back or a browser. */
+export const LeaveGuard = ({ active, ...question }: Props) => {
 	const navigation = useNavigation()
 	const goToStart = useGoToStart()
 	const [exit, setExit] = useState<NavigationAction>()
@@ -17,10 +25,7 @@ export const LeaveGuard = ({ active }: { active: boolean }) => {
 	return (
 		<Confirmation
 			visible={exit !== undefined}
-			title='Leave this game?'
-			text='The rounds you have played will be lost.'
-			confirmLabel='Leave the game'
-			cancelLabel='Keep playing'
+			{...question}
 			destructive
 			onCancel={() => setExit(undefined)}
 			onConfirm={() => {

@@ -1,0 +1,114 @@
+import { zodResolver } from '@hookform/resolvers/zod'
+import Sent from '@material-symbols/svg-400/outlined/mark_email_read.svg'
+import type { StaticScreenProps } from '@react-navigation/native'
+import {
+	countCharacters,
+	LIMITS,
+	NewReport,
+	REPORT_CATEGORY_LABELS,
+	ReportCategory
+} from '@tercet/contract'
+import { useController, useForm, useWatch } from 'react-hook-form'
+import { Button, Chip, Text, Wrap } from '@/components/atoms'
+import { Banner, FormField, Question, StateBlock } from '@/components/molecules'
+import { FormScreen, LeaveGuard, Screen } from '@/components/organisms'
+import { APP_VERSION } from '@/device/version'
+import { useAppSelector, useGoBack } from '@/hooks'
+import { failureOf, selectHeldWork, useReportProblemMutation } from '@/store'
+
+const TITLE = 'Report a Problem'
+
+const ReportForm = NewReport.pick({ category: true, text: true }).extend({
+	screen: NewReport.shape.screen.unwrap().unwrap()
+})
+
+const PROMPTS: Record<ReportCategory, string> = {
+	bug: 'What did you do, and what happened?',
+	wrong_data: 'What is wrong, and what should it say?',
+	suggestion: 'What would make Tercet better for you?',
+	other: 'What would you like to tell us?'
+}
+
+const lengthHint = (text: string) => {
+	const { min, max } = LIMITS.reportText
+	const length = countCharacters(text)
+	return length < min ? `At least ${min} characters` : `${length} of ${max} characters`
+}
+
+type Props = StaticScreenProps<{ from?: string; workId?: string } | undefined>
+
+export const ReportProblem = ({ route }: Props) => {
+	const { from = '', workId } = route.params ?? {}
+	const goBack = useGoBack()
+	const work = useAppSelector(state => (workId ? selectHeldWork(state, workId) : undefined))
+	const [send, { error, isLoading, isSuccess }] = useReportProblemMutation()
+	const { control, handleSubmit } = useForm({
+		resolver: zodResolver(ReportForm),
+		defaultValues: { category: workId ? 'wrong_data' : 'bug', text: '', screen: from }
+	})
+	const category = useController({ control, name: 'category' }).field
+	const text = useWatch({ control, name: 'text' })
+	const submit = () => void handleSubmit(report => send({ ...report, workId }))()
+
+	if (isSuccess)
+		return (
+			<Screen title={TITLE} footer={<Button label='Done' onPress={goBack} />}>
+				<StateBlock
+					icon={Sent}
+					title='Report sent'
+					hint='Thank you. It is with the people who run Tercet.'
+				/>
+			</Screen>
+		)
+
+	return (
+		<FormScreen
+			title={TITLE}
+			footer={
+				<>
+					{error && <Banner isError text={failureOf(error).detail} />}
+					<Button label='Send report' busy={isLoading} onPress={submit} />
+				</>
+			}>
+			<Question
+				title='What is the matter?'
+				hint={
+					work
+						? `This report is about ${work.title}.`
+						: 'Tell us what went wrong, or what you miss.'
+				}
+			/>
+			<Wrap role='radiogroup' aria-label='Category'>
+				{ReportCategory.options.map(option => (
+					<Chip
+						key={option}
+						role='radio'
+						label={REPORT_CATEGORY_LABELS[option]}
+						selected={option === category.value}
+						onPress={() => category.onChange(option)}
+					/>
+				))}
+			</Wrap>
+			<FormField
+				control={control}
+				name='text'
+				label='Description'
+				placeholder={PROMPTS[category.value]}
+				hint={lengthHint(text)}
+				multiline
+			/>
+			<FormField control={control} name='screen' label='Screen (optional)' />
+			<Text variant='hint' colour='muted'>
+				Your name, your e-mail address and the app’s version, {APP_VERSION}, go with it.
+			</Text>
+			<LeaveGuard
+				active={text.trim() !== ''}
+				title='Discard this report?'
+				text='What you have written has not been sent.'
+				confirmLabel='Discard'
+				cancelLabel='Keep writing'
+				destructive
+			/>
+		</FormScreen>
+	)
+}

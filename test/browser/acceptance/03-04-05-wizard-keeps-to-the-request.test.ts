@@ -1,0 +1,66 @@
+import { afterAll, expect, test } from 'vitest'
+import { openApp } from '../../support/browser.ts'
+import { startTestServer } from '../../support/server.ts'
+import { answerWizard, resultRows, resultTitles } from '../../support/wizardSteps.ts'
+
+const server = await startTestServer()
+afterAll(() => server.close())
+
+test('acceptance check 3: thrillers of up to 100 minutes, five at most, with summaries', async () => {
+	const person = await server.signIn({ serviceIds: ['netflix', 'prime-video'] })
+	await person.mark((await server.findWork('Heat', 'film')).id, 'like')
+	const app = await openApp(server, { person, path: '/explore' })
+	const look = async name => {
+		await app.screenshot(name)
+		expect(await app.violations()).toEqual([])
+	}
+
+	await app.see('Five that fit')
+	await look('explore')
+	await app.tap(/^Wizard/)
+	await look('wizard-medium')
+	await app.tap(/^Film/)
+	await app.tap('Thriller', 'checkbox')
+	await look('wizard-genres')
+	await app.tap('Next: length')
+	await app.tap(/^Up to 100 min/, 'radio')
+	await look('wizard-length')
+	await app.tap('Next: subcategories')
+	await look('wizard-subcategories')
+	await app.tap('Show my matches')
+
+	await expect.poll(() => resultTitles(app)).toHaveLength(5)
+	const rows = await resultRows(app)
+	for (const [position, title] of (await resultTitles(app)).entries()) {
+		const { genres, runtimeMin, summary } = await server.findWork(title, 'film')
+		expect(genres).toContain('thriller')
+		expect(runtimeMin).toBeLessThanOrEqual(100)
+		expect(rows[position]).toContain(summary)
+	}
+	await look('wizard-results')
+})
+
+test('acceptance check 4: with one service, every series shows its badge', async () => {
+	const app = await openApp(server, { person: await server.signIn({ serviceIds: ['hulu'] }) })
+	await app.tap('Wizard')
+	await answerWizard(app, 'Series', ['Comedy', 'Drama'])
+
+	await expect.poll(() => resultRows(app)).toHaveLength(5)
+	for (const row of await resultRows(app)) expect(row).toContain('Hulu')
+	expect(await app.find('checkbox', 'My services').isChecked()).toBe(true)
+})
+
+test('acceptance check 5: with no services the toggle is disabled, and a hint leads on', async () => {
+	const app = await openApp(server, { person: await server.signIn(), path: '/wizard' })
+	await app.tap(/^Film/)
+	const toggle = app.find('switch', /^Only my services/)
+	await app.see('Add your services')
+	expect([await toggle.isDisabled(), await toggle.isChecked()]).toEqual([true, false])
+	await app.screenshot('wizard-no-services')
+	expect(await app.violations()).toEqual([])
+
+	await app.tap('My Services')
+	await app.tap(/^Netflix/, 'checkbox')
+	await app.tap('Back')
+	await expect.poll(() => toggle.isChecked()).toBe(true)
+})
