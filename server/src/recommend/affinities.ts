@@ -1,4 +1,5 @@
 import type { Lists } from './lists.ts'
+import { peaksOf } from './rowSet.ts'
 import type { WorkIndex } from './workIndex.ts'
 
 /** What training found in people's histories. It names works, never people. */
@@ -18,13 +19,15 @@ export interface Affinities extends Pick<Learned, 'links' | 'strengths'> {
 	listOf: Map<number, number>
 	/** For each row, how liked it is here, from 0 to 1. */
 	favour: Float32Array
+	favourPeaks: Float32Array
 }
 
 export const NO_AFFINITIES: Affinities = {
 	listOf: new Map(),
 	links: { starts: new Int32Array(1), values: new Int32Array() },
 	strengths: new Float32Array(),
-	favour: new Float32Array()
+	favour: new Float32Array(),
+	favourPeaks: new Float32Array()
 }
 
 /** Favour starts to tell at this many votes, so a handful of people cannot steer everyone. */
@@ -46,7 +49,13 @@ export const affinitiesIn = (index: WorkIndex, learned: Learned): Affinities => 
 		votes.set(votes.map(each => Math.log1p(each / unit) / Math.log1p(FAVOUR_RANGE)))
 	}
 	const values = learned.links.values.map(position => rows[position] ?? -1)
-	return { listOf, links: { ...learned.links, values }, strengths: learned.strengths, favour }
+	return {
+		listOf,
+		links: { ...learned.links, values },
+		strengths: learned.strengths,
+		favour,
+		favourPeaks: peaksOf(favour)
+	}
 }
 
 /** Where a row's links lie in `links.values` and `strengths`. */
@@ -54,4 +63,12 @@ export const linksFrom = ({ listOf, links }: Affinities, row: number) => {
 	const position = listOf.get(row)
 	if (position === undefined) return { start: 0, end: 0 }
 	return { start: links.starts[position] ?? 0, end: links.starts[position + 1] ?? 0 }
+}
+
+export const strengthOfLink = (affinities: Affinities, from: number, to: number) => {
+	const { start, end } = linksFrom(affinities, from)
+	for (let at = start; at < end; at++) {
+		if (affinities.links.values[at] === to) return affinities.strengths[at] ?? 0
+	}
+	return 0
 }

@@ -1,6 +1,15 @@
 import type { Medium } from '@tercet/contract'
 import type { ServiceFilter } from './person.ts'
-import { addAll, emptyRowSet, hasRow, keepOnly, removeRow, rowsBetween } from './rowSet.ts'
+import {
+	addAll,
+	emptyRowSet,
+	hasRow,
+	keepBetween,
+	keepOnly,
+	removeRow,
+	type RowSet,
+	rowsIn
+} from './rowSet.ts'
 import type { Taste } from './taste.ts'
 import type { WorkIndex } from './workIndex.ts'
 
@@ -31,12 +40,12 @@ export const passesServiceFilter = (index: WorkIndex, filter: ServiceFilter | nu
 	}
 }
 
-/** The rows of a medium that a person may be offered: pickable, unseen and on their services. */
-export const findCandidates = (
+/** What a person may be offered in a medium: pickable, unseen and on their services. */
+export const allowedRows = (
 	{ index, person, verdicts }: Taste,
 	medium: Medium,
 	exceptWorkIds: readonly string[] = []
-): Int32Array => {
+): RowSet => {
 	const allowed = index.pickable.slice()
 	if (person.serviceFilter && medium !== 'book') {
 		keepOnly(allowed, rowsOnServices(index, person.serviceFilter))
@@ -46,5 +55,10 @@ export const findCandidates = (
 		const row = index.rowOf.get(workId)
 		if (row !== undefined) removeRow(allowed, row)
 	}
-	return rowsBetween(allowed, index.spans[medium].start, index.spans[medium].end)
+	keepBetween(allowed, index.spans[medium].start, index.spans[medium].end)
+	return allowed
 }
+
+/** The same as a list of rows, best known first, for a caller that narrows it further. */
+export const findCandidates = (taste: Taste, medium: Medium, exceptWorkIds?: readonly string[]) =>
+	rowsIn(allowedRows(taste, medium, exceptWorkIds))

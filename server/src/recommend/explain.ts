@@ -1,7 +1,6 @@
 import { type Genre, GENRE_IDS } from '@tercet/contract'
-import { linksFrom } from './affinities.ts'
-import type { Traits } from './indexing/traits.ts'
-import { listAt } from './lists.ts'
+import { strengthOfLink } from './affinities.ts'
+import { addTraits, amountHeld } from './indexing/traits.ts'
 import { countBits, genreMask } from './masks.ts'
 import type { Ranked } from './rank.ts'
 import type { Anchor } from './score/anchors.ts'
@@ -31,38 +30,31 @@ const MOST_CITED = 3
 const WORTH_CITING = 0.5
 const HABIT_SHARE = 0.04
 
-const sharedWeights = ({ ofWork, weights }: Traits, row: number, other: number) => {
-	const own = listAt(ofWork, row)
-	const shared: number[] = []
-	for (const trait of listAt(ofWork, other))
-		if (own.includes(trait)) shared.push(weights[trait] ?? 0)
-	return shared
-}
-
 const cosine = (masks: Int32Array, row: number, other: number) => {
 	const [own, theirs] = [masks[row] ?? 0, masks[other] ?? 0]
 	return countBits(own & theirs) / Math.sqrt(countBits(own) * countBits(theirs) || 1)
 }
 
-/** What one like would have given to the work's similarity by itself. */
-const contribution = ({ taste, constants }: Outlook, row: number, anchor: Anchor) => {
-	const { themes, ties, genres, tones, ids } = taste.index
-	const { links, strengths } = taste.affinities
-	const { start, end } = linksFrom(taste.affinities, anchor.row)
-	const link = links.values.subarray(start, end).indexOf(row)
-	const strength = link < 0 ? 0 : (strengths[start + link] ?? 0)
-	const theme =
-		sharedWeights(themes, row, anchor.row).reduce((sum, weight) => sum + weight ** 2, 0) *
-		(themes.scales[row] ?? 0) *
-		(themes.scales[anchor.row] ?? 0)
-	const tie = sharedWeights(ties, row, anchor.row).reduce((sum, weight) => sum + weight, 0)
-	const content =
-		constants.themes * saturate(anchor.weight * theme, constants.themesHalf) +
-		constants.ties * saturate(anchor.weight * tie, constants.tiesHalf) +
-		constants.genres * anchor.weight * cosine(genres, row, anchor.row) +
-		constants.tones * anchor.weight * cosine(tones, row, anchor.row)
-	const learned = constants.learned * saturate(anchor.weight * strength, constants.learnedHalf)
-	return { workId: ids[anchor.row] ?? '', amount: content + learned, isPaired: learned > content }
+/** What one like would have given to the similarity of `row` by itself. */
+const contributionTo = ({ taste: { index, affinities }, constants }: Outlook, row: number) => {
+	const ownThemes = addTraits(new Map(), index.themes, row, 1)
+	const ownTies = addTraits(new Map(), index.ties, row, 1)
+	return ({ row: liked, weight }: Anchor) => {
+		const theme = weight * amountHeld(index.themes, liked, ownThemes)
+		const tie = weight * amountHeld(index.ties, liked, ownTies)
+		const link = weight * strengthOfLink(affinities, liked, row)
+		const content =
+			constants.themes * saturate(theme, constants.themesHalf) +
+			constants.ties * saturate(tie, constants.tiesHalf) +
+			constants.genres * weight * cosine(index.genres, row, liked) +
+			constants.tones * weight * cosine(index.tones, row, liked)
+		const learned = constants.learned * saturate(link, constants.learnedHalf)
+		return {
+			workId: index.ids[liked] ?? '',
+			amount: content + learned,
+			isPaired: learned > content
+		}
+	}
 }
 
 export const explain = (taste: Taste, ranked: Ranked): Explained => {
@@ -71,7 +63,7 @@ export const explain = (taste: Taste, ranked: Ranked): Explained => {
 	const outlook = outlookOf(taste, mediumOf(index, row))
 	const likes = outlook.liked
 		.filter(anchor => verdicts.get(anchor.row) === 'liked')
-		.map(anchor => contribution(outlook, row, anchor))
+		.map(contributionTo(outlook, row))
 		.sort((a, b) => b.amount - a.amount)
 	const least = WORTH_CITING * (likes[0]?.amount ?? 0)
 	const cited = likes.slice(0, MOST_CITED).filter(like => like.amount > least)

@@ -1,4 +1,4 @@
-import { lowestBit } from './masks.ts'
+import { countBits, lowestBit } from './masks.ts'
 
 /** A set of index rows, a bit each: 65,000 works take 8 kB. */
 export type RowSet = Int32Array
@@ -23,14 +23,25 @@ export const keepOnly = (set: RowSet, others: RowSet) => {
 	for (let word = 0; word < set.length; word++) set[word] = (set[word] ?? 0) & (others[word] ?? 0)
 }
 
-export const rowsBetween = (set: RowSet, start: number, end: number) => {
-	const rows = new Int32Array(end - start)
+export const keepBetween = (set: RowSet, start: number, end: number) => {
+	set.fill(0, 0, start >> 5).fill(0, (end + 31) >> 5)
+	for (let row = start & ~31; row < start; row++) removeRow(set, row)
+	for (let row = end; row & 31; row++) removeRow(set, row)
+}
+
+export const rowsIn = (set: RowSet) => {
+	const rows = new Int32Array(set.reduce((count, word) => count + countBits(word), 0))
 	let count = 0
-	for (let word = start >> 5; word << 5 < end; word++) {
+	for (let word = 0; word < set.length; word++) {
 		for (let rest = set[word] ?? 0; rest !== 0; rest &= rest - 1) {
-			const row = (word << 5) + lowestBit(rest)
-			if (row >= start && row < end) rows[count++] = row
+			rows[count++] = (word << 5) + lowestBit(rest)
 		}
 	}
-	return rows.subarray(0, count)
+	return rows
 }
+
+/** The largest value in each block of 32 rows, which is a word of a `RowSet`. */
+export const peaksOf = (values: Float32Array) =>
+	Float32Array.from({ length: Math.ceil(values.length / 32) }, (_, block) =>
+		Math.max(...values.subarray(32 * block, 32 * block + 32))
+	)

@@ -2,12 +2,12 @@ import { MEDIA, type Medium, perMedium, SUBCATEGORY_IDS } from '@tercet/contract
 import type { CatalogueWork } from '../catalogue/work.ts'
 import { indexFranchises, partOf } from './indexing/franchises.ts'
 import { standings } from './indexing/standing.ts'
-import { createThemeReader, type Themes } from './indexing/themes.ts'
+import { createThemeReader } from './indexing/themes.ts'
 import { createTieReader } from './indexing/ties.ts'
 import type { Traits } from './indexing/traits.ts'
 import { type Lists, numberIn, packLists } from './lists.ts'
 import { genreMask, toneMask } from './masks.ts'
-import { addRow, emptyRowSet, type RowSet } from './rowSet.ts'
+import { addRow, emptyRowSet, peaksOf, type RowSet } from './rowSet.ts'
 
 /** The catalogue as ranking reads it: a row a work, by medium and then best known first. */
 export interface WorkIndex {
@@ -32,7 +32,8 @@ export interface WorkIndex {
 	/** How many rated it, and how highly: both from 0 to 1, within the work's medium. */
 	popularity: Float32Array
 	acclaim: Float32Array
-	themes: Themes
+	peaks: { popularity: Float32Array; acclaim: Float32Array }
+	themes: Traits
 	ties: Traits
 	/** A number that the parts of one franchise share. */
 	franchise: Int32Array
@@ -98,6 +99,8 @@ export const buildWorkIndex = async (
 	)
 	const works = shelves.flat()
 	const standing = shelves.flatMap(standings)
+	const popularity = Float32Array.from(standing, work => work.popularity)
+	const acclaim = Float32Array.from(standing, work => work.acclaim)
 
 	const rowOf = new Map(works.map((work, row) => [work.id, row]))
 	for (const [alias, id] of aliases) {
@@ -124,8 +127,9 @@ export const buildWorkIndex = async (
 		seasons: lengths('seasons'),
 		episodeMin: lengths('episodeMin'),
 		pages: lengths('pages'),
-		popularity: Float32Array.from(standing, work => work.popularity),
-		acclaim: Float32Array.from(standing, work => work.acclaim),
+		popularity,
+		acclaim,
+		peaks: { popularity: peaksOf(popularity), acclaim: peaksOf(acclaim) },
 		themes: themes.index(works),
 		ties: ties.index(works),
 		...indexFranchises(works)

@@ -4,11 +4,6 @@ import { themeKey, themesOf } from '../kinship.ts'
 import { listAt, numberIn } from '../lists.ts'
 import { countHolders, type Holder, indexTraits, type Traits } from './traits.ts'
 
-export interface Themes extends Traits {
-	/** For each row, one over the length of its vector of theme weights. */
-	scales: Float32Array
-}
-
 interface ThemeReading {
 	stated: number[]
 	mentioned: number[]
@@ -24,6 +19,8 @@ const UNKNOWN_THEMES = 2
 
 /** A subcategory says more about a work than a keyword that is as rare. */
 const SUBCATEGORY_WEIGHT = 1.8
+/** A keyword rarer than this is more likely an accident than a taste. */
+const RAREST_SHARE = 1 / 2000
 
 export const createThemeReader = () => {
 	const numbers = new Map<string, number>()
@@ -49,7 +46,7 @@ export const createThemeReader = () => {
 		return { stated, mentioned: numbersOf(words ?? []) }
 	}
 
-	const index = (works: readonly (Holder & { themes: ThemeReading })[]): Themes => {
+	const index = (works: readonly (Holder & { themes: ThemeReading })[]): Traits => {
 		const count = (kind: keyof ThemeReading) =>
 			countHolders(
 				works.map(work => work.themes[kind]),
@@ -65,21 +62,17 @@ export const createThemeReader = () => {
 				.sort((a, b) => keywordShare(b) - keywordShare(a))
 				.slice(0, ENOUGH_THEMES)
 		])
-		const traits = indexTraits(
-			works,
-			{ lists, traitCount: numbers.size },
-			(theme, holderCount) =>
-				(subcategories.has(theme) ? SUBCATEGORY_WEIGHT : 1) *
-				Math.log1p(works.length / (holderCount + works.length / 2000))
-		)
+		// Squared inverse frequencies, scaled by each work's length, make likeness a TF-IDF cosine.
+		const weigh = (theme: number, holderCount: number) => {
+			const rarity = Math.log1p(works.length / (holderCount + RAREST_SHARE * works.length))
+			return (subcategories.has(theme) ? SUBCATEGORY_WEIGHT * rarity : rarity) ** 2
+		}
+		const traits = indexTraits(works, { lists, traitCount: numbers.size }, weigh)
 		const unknown = UNKNOWN_THEMES * Math.log1p(Math.sqrt(works.length)) ** 2
-		const scales = Float32Array.from(works, (_, row) => {
-			const squares = Array.from(
-				listAt(traits.ofWork, row),
-				theme => (traits.weights[theme] ?? 0) ** 2
-			)
-			return squares.reduce((sum, square) => sum + square, unknown) ** -0.5
-		})
+		const addWeight = (sum: number, theme: number) => sum + (traits.weights[theme] ?? 0)
+		const scales = traits.scales.map(
+			(_, row) => listAt(traits.ofWork, row).reduce(addWeight, unknown) ** -0.5
+		)
 		return { ...traits, scales }
 	}
 

@@ -1,3 +1,4 @@
+import { mainCreators } from '../kinship.ts'
 import { genreName, genreNoun, mostTelling } from './genreWords.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject, Reason } from './reason.ts'
@@ -13,6 +14,19 @@ export const reputationOf = ({ pick, work }: NoteSubject) => {
 		...(isKnown ? [work.medium === 'book' ? 'widely read' : 'widely seen'] : []),
 		...(isAdmired ? ['highly rated'] : [])
 	])
+}
+
+/** Lines on the work's own merits, for a row whose reasons have all been given. Some may be empty. */
+export const meritsOf = (subject: NoteSubject) => {
+	const { genres, tones, medium } = subject.work
+	const noun = genreNoun(mostTelling(genres), medium)
+	const reputation = reputationOf(subject)
+	const makers = listOf(mainCreators(subject.work))
+	const tone = tellingTone(tones)
+	return [
+		reputation && withArticle(`${reputation} ${noun}`),
+		makers && withArticle(`${tone ? `${tone} ${noun}` : noun} from ${makers}`)
+	]
 }
 
 export const favouriteGenre = (subject: NoteSubject): Reason | null => {

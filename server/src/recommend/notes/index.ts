@@ -5,7 +5,8 @@ import {
 	editorsChoice,
 	favouriteGenre,
 	firstGuess,
-	habitualGenre
+	habitualGenre,
+	meritsOf
 } from './generalReasons.ts'
 import { pairedByPeople, sameGenre, sameSubject, sameTones } from './likenessReasons.ts'
 import { premiseOf } from './premise.ts'
@@ -28,21 +29,24 @@ const LIKE_REASONS = [
 	sameGenre
 ]
 
-const reasonFor = (subject: NoteSubject): Reason => {
-	for (const likeReason of LIKE_REASONS) {
+/** Every true reason for a pick, the most telling first, with what each rests on. */
+function* reasonsFor(subject: NoteSubject) {
+	for (const kind of LIKE_REASONS) {
 		for (const liked of subject.liked) {
-			const reason = likeReason(subject, liked)
-			if (reason) return reason
+			const reason = kind(subject, liked)
+			if (reason) yield { reason, restsOn: [kind, liked.id] }
 		}
 	}
-	return (
-		favouriteGenre(subject) ??
-		habitualGenre(subject) ??
-		editorsChoice(subject) ??
-		changeOfGenre(subject) ??
-		firstGuess(subject)
-	)
+	const reason = generalReason(subject)
+	yield { reason, restsOn: [generalReason, reason.line] }
 }
+
+const generalReason = (subject: NoteSubject) =>
+	favouriteGenre(subject) ??
+	habitualGenre(subject) ??
+	editorsChoice(subject) ??
+	changeOfGenre(subject) ??
+	firstGuess(subject)
 
 /** The pitch opens the note one day and closes it the next. */
 const withPitch = (pitch: string, { sentences, leadIns }: Reason, turn: number) => {
@@ -67,13 +71,30 @@ const withoutPitch = ({ work }: NoteSubject, { sentences }: Reason, turn: number
 	return turn % REASON_FIRST_EVERY === 0 ? [reason, premise] : [premise, reason]
 }
 
-/** One true line for a result row. */
-export const writeReason = (subject: NoteSubject): string => capitalised(reasonFor(subject).line)
+/** One true line for each row of a list, avoiding the kinds of reason and likes used above it. */
+export const writeReasons = (subjects: readonly NoteSubject[]): string[] => {
+	const used: unknown[] = []
+	const repeats = ({ restsOn }: { restsOn: unknown[] }) =>
+		used.filter(each => restsOn.includes(each)).length
+	return subjects.map(subject => {
+		const lines = Array.from(reasonsFor(subject), ({ reason, restsOn }) => ({
+			line: reason.line,
+			restsOn
+		}))
+		const merits = meritsOf(subject).map((line, kind) => ({ line, restsOn: [kind, line] }))
+		const best = [...lines, ...merits.filter(({ line }) => line)].reduce((a, b) =>
+			repeats(b) < repeats(a) - 1 ? b : a
+		)
+		used.push(...best.restsOn)
+		return capitalised(best.line)
+	})
+}
 
 /** `day` varies the wording: pass the bulletin date as a count of days. */
 export const writeNote = (subject: NoteSubject, day: number): { note: string; score: Score } => {
 	const { pitch, medium } = subject.work
-	const reason = reasonFor(subject)
+	const [best] = reasonsFor(subject)
+	const reason = best?.reason ?? generalReason(subject)
 	const turn = day + 2 * MEDIA.indexOf(medium)
 	const sentences = pitch ? withPitch(pitch, reason, turn) : withoutPitch(subject, reason, turn)
 	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }

@@ -1,6 +1,7 @@
 const LIST = new Intl.ListFormat('en-GB')
 
-export const listOf = (items: readonly string[]) => LIST.format(items)
+export const listOf = (items: readonly string[]) =>
+	items.length > 2 ? LIST.format(items) : items.join(' and ')
 
 export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1)
 

@@ -1,5 +1,5 @@
 import { MEDIA, type Medium } from '@tercet/contract'
-import { listAt } from '../lists.ts'
+import { amountHeld } from '../indexing/traits.ts'
 import { countBits, sumOverBits } from '../masks.ts'
 import type { Taste } from '../taste.ts'
 import type { WorkIndex } from '../workIndex.ts'
@@ -16,6 +16,8 @@ const FROM_OTHER_MEDIUM = 12
 const DISLIKES_PER_MEDIUM = 8
 /** How sharply a like gives way to the others once the week's picks have answered it. */
 const TURN_TAKING = 0.8
+/** A pick with all of a like's themes answers it this many times over, beside one in its genres. */
+const THEME_ANSWER = 3
 
 const scaledToOne = (anchors: Anchor[], total: number) => {
 	const sum = anchors.reduce((weights, anchor) => weights + anchor.weight, 0)
@@ -25,13 +27,8 @@ const scaledToOne = (anchors: Anchor[], total: number) => {
 
 const timesAnswered = ({ genres, themes }: WorkIndex, served: Served, row: number) => {
 	const mask = genres[row] ?? 0
-	let times = sumOverBits(served.genres, mask) / (countBits(mask) || 1)
-	if (served.themes.size === 0) return times
-	for (const theme of listAt(themes.ofWork, row)) {
-		times +=
-			(served.themes.get(theme) ?? 0) * (themes.weights[theme] ?? 0) * (themes.scales[row] ?? 0)
-	}
-	return times
+	const byGenre = sumOverBits(served.genres, mask) / (countBits(mask) || 1)
+	return byGenre + THEME_ANSWER * amountHeld(themes, row, served.themes)
 }
 
 /** Their latest likes and viewings: the newer count more, and so do those of this medium. */

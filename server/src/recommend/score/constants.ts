@@ -133,7 +133,7 @@ export const CONSTANTS: Record<Medium, { short: Constants; long: Constants }> = 
 	book: { short: BOOK_SHORT, long: BOOK_LONG }
 }
 
-export const SHAPE = { seen: 0.35, otherMedium: 0.5, eraYears: 4, anchors: 30, themes: 24 }
+export const SHAPE = { seen: 0.35, otherMedium: 0.5, eraYears: 4, anchors: 30 }
 
 export const TIE_WEIGHTS = { story: 4, franchise: 3, creator: 1, cast: 0.2 }
 

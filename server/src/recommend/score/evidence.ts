@@ -1,83 +1,110 @@
 import { linksFrom } from '../affinities.ts'
-import type { Traits } from '../indexing/traits.ts'
+import { amountHeld, type Traits } from '../indexing/traits.ts'
 import type { Lists } from '../lists.ts'
 import type { Anchor } from './anchors.ts'
-import { SHAPE } from './constants.ts'
 import type { Outlook } from './outlook.ts'
 
-/** For each row, what it shares with the anchors, weighted as they are. */
-export type Evidence = Record<'themes' | 'ties' | 'learned' | 'disliked', Float32Array>
+/** An amount for each row, and the largest in each block of 32. */
+interface Tally {
+	rows: Float32Array
+	peaks: Float32Array
+}
 
-const emptyEvidence = (rows: number): Evidence => ({
-	themes: new Float32Array(rows),
-	ties: new Float32Array(rows),
-	learned: new Float32Array(rows),
-	disliked: new Float32Array(rows)
-})
-
-// Allocating these for each person would cost more than filling them, so every ranking reuses them.
-let evidence = emptyEvidence(0)
-let traitTotals = new Float64Array()
-
+/** Only a person's strongest traits count, which bounds the work done for a long history. */
+const MOST_THEMES = 24
 const MOST_TIES = 200
 
-/** Adds to each work the dot product of its traits with the anchors' `most` strongest. */
-const spread = (
-	totals: Float32Array,
+const emptyTallies = (rows: number) => {
+	const empty = (): Tally => ({
+		rows: new Float32Array(rows),
+		peaks: new Float32Array(Math.ceil(rows / 32))
+	})
+	return { themes: empty(), ties: empty(), learned: empty() }
+}
+
+// Allocating these for each person would cost more than filling them, so every ranking reuses them.
+let tallies = emptyTallies(0)
+let traitSums = new Float64Array()
+
+const addTo = ({ rows, peaks }: Tally, row: number, amount: number) => {
+	const total = (rows[row] ?? 0) + amount
+	rows[row] = total
+	if (total > (peaks[row >> 5] ?? 0)) peaks[row >> 5] = total
+}
+
+/** The anchors' strongest traits among those that `holders` has works for, with their amounts. */
+const strongestTraits = (
 	anchors: readonly Anchor[],
-	{ ofWork, weights, scales }: Traits & { scales?: Float32Array },
+	traits: Traits,
 	holders: Lists,
 	most: number
 ) => {
-	if (traitTotals.length < weights.length) traitTotals = new Float64Array(weights.length)
-	const sums = traitTotals
+	const { ofWork, weights, scales } = traits
+	if (traitSums.length < weights.length) traitSums = new Float64Array(weights.length)
+	const sums = traitSums
 	const found: number[] = []
 	for (const { row, weight } of anchors) {
-		const end = ofWork.starts[row + 1] ?? 0
-		for (let at = ofWork.starts[row] ?? 0; at < end; at++) {
+		const scaled = weight * (scales[row] ?? 0)
+		for (let at = ofWork.starts[row] ?? 0, end = ofWork.starts[row + 1] ?? 0; at < end; at++) {
 			const trait = ofWork.values[at] ?? 0
 			if (holders.starts[trait] === holders.starts[trait + 1]) continue
-			const own = weights[trait] ?? 0
 			if (sums[trait] === 0) found.push(trait)
-			sums[trait] = (sums[trait] ?? 0) + weight * own * (scales ? own * (scales[row] ?? 0) : 1)
+			sums[trait] = (sums[trait] ?? 0) + scaled * (weights[trait] ?? 0)
 		}
 	}
-	const weakest =
-		found.length > most
-			? new Float64Array(found.map(trait => sums[trait] ?? 0)).sort().at(-most)
-			: 0
+	const amounts = found.map(trait => sums[trait] ?? 0)
+	const weakest = found.length > most ? (new Float64Array(amounts).sort().at(-most) ?? 0) : 0
+	const strongest = new Map<number, number>()
 	for (const trait of found) {
-		const amount = sums[trait] ?? 0
+		if ((sums[trait] ?? 0) >= weakest) strongest.set(trait, sums[trait] ?? 0)
 		sums[trait] = 0
-		if (amount < (weakest ?? 0)) continue
-		const end = holders.starts[trait + 1] ?? 0
-		for (let at = holders.starts[trait] ?? 0; at < end; at++) {
+	}
+	return strongest
+}
+
+const spread = (tally: Tally, amounts: Map<number, number>, { scales }: Traits, holders: Lists) => {
+	for (const [trait, amount] of amounts) {
+		for (
+			let at = holders.starts[trait] ?? 0, end = holders.starts[trait + 1] ?? 0;
+			at < end;
+			at++
+		) {
 			const row = holders.values[at] ?? 0
-			totals[row] = (totals[row] ?? 0) + amount * (scales ? (scales[row] ?? 0) : 1)
+			addTo(tally, row, amount * (scales[row] ?? 0))
 		}
 	}
 }
 
-/** The result is good until the next call. */
-export const gatherEvidence = ({ taste, medium, liked, disliked }: Outlook): Evidence => {
-	const { ids, spans, themes, ties } = taste.index
-	if (evidence.themes.length < ids.length) evidence = emptyEvidence(ids.length)
-	for (const totals of Object.values(evidence))
-		totals.fill(0, spans[medium].start, spans[medium].end)
+/** What each row shares with the liked works. The result is good until the next call. */
+export const tallyLikes = ({ taste: { index, affinities }, medium, liked }: Outlook) => {
+	if (tallies.themes.rows.length < index.ids.length) tallies = emptyTallies(index.ids.length)
+	const { start, end } = index.spans[medium]
+	for (const { rows, peaks } of Object.values(tallies)) {
+		rows.fill(0, start, end)
+		peaks.fill(0)
+	}
 
-	spread(evidence.themes, liked, themes, themes.holders[medium], SHAPE.themes)
-	spread(evidence.ties, liked, ties, ties.holders[medium], MOST_TIES)
-	spread(evidence.disliked, disliked, themes, themes.holders[medium], SHAPE.themes)
-	spread(evidence.disliked, disliked, ties, ties.holders[medium], MOST_TIES)
+	const tallyTraits = (tally: Tally, traits: Traits, most: number) => {
+		const holders = traits.holders[medium]
+		spread(tally, strongestTraits(liked, traits, holders, most), traits, holders)
+	}
+	tallyTraits(tallies.themes, index.themes, MOST_THEMES)
+	tallyTraits(tallies.ties, index.ties, MOST_TIES)
 
-	const { learned } = evidence
-	const { links, strengths } = taste.affinities
 	for (const anchor of liked) {
-		const { start, end } = linksFrom(taste.affinities, anchor.row)
-		for (let at = start; at < end; at++) {
-			const row = links.values[at] ?? -1
-			if (row >= 0) learned[row] = (learned[row] ?? 0) + anchor.weight * (strengths[at] ?? 0)
+		const links = linksFrom(affinities, anchor.row)
+		for (let at = links.start; at < links.end; at++) {
+			const row = affinities.links.values[at] ?? -1
+			if (row < start || row >= end) continue
+			addTo(tallies.learned, row, anchor.weight * (affinities.strengths[at] ?? 0))
 		}
 	}
-	return evidence
+	return tallies
+}
+
+/** What a row shares with the disliked works. Few rows get far enough to be asked about. */
+export const sharedWithDislikes = ({ taste: { index }, medium, disliked }: Outlook) => {
+	const themes = strongestTraits(disliked, index.themes, index.themes.holders[medium], Infinity)
+	const ties = strongestTraits(disliked, index.ties, index.ties.holders[medium], Infinity)
+	return (row: number) => amountHeld(index.themes, row, themes) + amountHeld(index.ties, row, ties)
 }

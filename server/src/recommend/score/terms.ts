@@ -1,6 +1,6 @@
 import { SCORE_WEIGHTS } from '@tercet/contract'
 import { addRow, emptyRowSet, hasRow } from '../rowSet.ts'
-import { gatherEvidence } from './evidence.ts'
+import { sharedWithDislikes, tallyLikes } from './evidence.ts'
 import { bestGenreMatch, genreMatch } from './genreMatch.ts'
 import type { Outlook } from './outlook.ts'
 import { lengthOf, nearnessInYears, overlap } from './profile.ts'
@@ -15,67 +15,86 @@ export interface Terms {
 }
 
 /** The part of similarity that a work earns by being unlike what someone disliked. */
-export const UNLIKE = { weight: 0.1, half: 0.3 }
+export const UNLIKE = { weight: 0.1, half: 0.3, traits: 0.6, genres: 0.1, tones: 0.3 }
+
+const ROUNDING = 1e-9
+
+/** A work that hardly anyone has rated is a poor bet, however well its tags happen to match. */
+const credence = (popularity: number) => Math.min(0.2 + 3 * popularity, 1)
 
 const weigh = (genre: number, similarity: number, editor: number) =>
 	SCORE_WEIGHTS.genre * genre +
 	SCORE_WEIGHTS.similarity * similarity +
 	SCORE_WEIGHTS.editor * editor
 
-const ROUNDING = 1e-9
-
-/**
- * Gives a function from a row to its terms, good until the next scorer is made. It returns null as
- * soon as the total cannot reach `floor`, by taking each part not yet worked out at its best.
- */
+/** The three terms for one person and medium. It is good until the next scorer is made. */
 export const createScorer = (outlook: Outlook) => {
 	const { taste, constants, leaning, served, boosts, likedGenres, likedTones, likedEra } = outlook
-	const { ids, genres, tones, year, popularity, acclaim } = taste.index
-	const { favour } = taste.affinities
-	const { themes, ties, learned, disliked } = gatherEvidence(outlook)
-	const boosted = emptyRowSet(ids.length)
-	for (const row of boosts.keys()) addRow(boosted, row)
-
+	const { index, affinities } = taste
+	const { themes, ties, learned } = tallyLikes(outlook)
+	const dislikedTraits = sharedWithDislikes(outlook)
 	const regard = regardForStanding(served)
+	const boosted = emptyRowSet(index.ids.length)
+	for (const row of boosts.keys()) addRow(boosted, row)
+	const isTrained = affinities.favour.length > 0
+
+	const standing = (popularity = 0, acclaim = 0) =>
+		regard * (constants.popularity * popularity + constants.acclaim * acclaim)
+
+	const sharing = (theme = 0, tie = 0) =>
+		constants.themes * saturate(theme, constants.themesHalf) +
+		constants.ties * saturate(tie, constants.tiesHalf)
+
+	const resembling = (genres: number, tones: number, era: number) =>
+		constants.genres * genres + constants.tones * tones + constants.era * era
+
+	const following = (link = 0, favour = 0) =>
+		constants.learned * saturate(link, constants.learnedHalf) + constants.favour * favour
+
 	const bestGenre = bestGenreMatch(leaning, constants) + ROUNDING
 	const bestUnlike = outlook.disliked.length > 0 ? UNLIKE.weight : 0
-	const bestResemblance =
-		constants.genres * lengthOf(likedGenres) +
-		constants.tones * lengthOf(likedTones) +
-		constants.era * Math.sqrt(likedEra.reduce((most, each) => Math.max(most, each)))
+	const bestEra = Math.sqrt(Math.max(...likedEra))
+	const bestResemblance = resembling(lengthOf(likedGenres), lengthOf(likedTones), bestEra)
 
-	return (row: number, floor: number): Terms | null => {
-		const standing =
-			regard *
-			(constants.popularity * (popularity[row] ?? 0) + constants.acclaim * (acclaim[row] ?? 0))
-		const boost = hasRow(boosted, row) ? (boosts.get(row) ?? 0) : 0
-		const editor = standing + boost * (1 - standing)
-		const shared =
-			constants.themes * saturate(themes[row] ?? 0, constants.themesHalf) +
-			constants.ties * saturate(ties[row] ?? 0, constants.tiesHalf) +
-			constants.learned * saturate(learned[row] ?? 0, constants.learnedHalf) +
-			(row < favour.length ? constants.favour * (favour[row] ?? 0) : 0)
-		if (weigh(bestGenre, shared + bestResemblance + bestUnlike, editor) < floor) return null
+	/** No row in this block of 32 has a higher total. */
+	const ceilingOf = (block: number) => {
+		const popularity = index.peaks.popularity[block] ?? 0
+		const content = sharing(themes.peaks[block], ties.peaks[block]) + bestResemblance
+		const crowd = isTrained ? following(learned.peaks[block], affinities.favourPeaks[block]) : 0
+		const editor = boosted[block] ? 1 : standing(popularity, index.peaks.acclaim[block])
+		return weigh(bestGenre, credence(popularity) * content + crowd + bestUnlike, editor)
+	}
 
-		const ownGenres = genres[row] ?? 0
-		const match = genreMatch(leaning, constants, ownGenres)
-		if (weigh(match + ROUNDING, shared + bestResemblance + bestUnlike, editor) < floor) return null
+	/** Null as soon as it is clear that the total is below `floor`. */
+	const termsOf = (row: number, floor: number): Terms | null => {
+		const popularity = index.popularity[row] ?? 0
+		const unboosted = standing(popularity, index.acclaim[row])
+		const editor = unboosted + (hasRow(boosted, row) ? (boosts.get(row) ?? 0) * (1 - unboosted) : 0)
+		const shared = sharing(themes.rows[row], ties.rows[row])
+		const crowd = isTrained ? following(learned.rows[row], affinities.favour[row]) : 0
+		const atBest = credence(popularity) * (shared + bestResemblance) + crowd + bestUnlike
+		if (weigh(bestGenre, atBest, editor) < floor) return null
 
-		const ownTones = tones[row] ?? 0
-		const resemblance =
-			constants.genres * overlap(likedGenres, ownGenres) +
-			constants.tones * overlap(likedTones, ownTones) +
-			constants.era * nearnessInYears(likedEra, year[row] ?? 0)
-		if (weigh(match + ROUNDING, shared + resemblance + bestUnlike, editor) < floor) return null
+		const genres = index.genres[row] ?? 0
+		const tones = index.tones[row] ?? 0
+		const era = nearnessInYears(likedEra, index.year[row] ?? 0)
+		const resemblance = resembling(overlap(likedGenres, genres), overlap(likedTones, tones), era)
+		const likeness = credence(popularity) * (shared + resemblance) + crowd
+		if (weigh(bestGenre, likeness + bestUnlike, editor) < floor) return null
+
+		const match = genreMatch(leaning, constants, genres)
+		if (weigh(match, likeness + bestUnlike + ROUNDING, editor) < floor) return null
 
 		const likeDislikes =
-			0.6 * saturate(disliked[row] ?? 0, UNLIKE.half) +
-			0.1 * overlap(outlook.dislikedGenres, ownGenres) ** 2 +
-			0.3 * overlap(outlook.dislikedTones, ownTones)
+			UNLIKE.traits * saturate(dislikedTraits(row), UNLIKE.half) +
+			UNLIKE.genres * overlap(outlook.dislikedGenres, genres) ** 2 +
+			UNLIKE.tones * overlap(outlook.dislikedTones, tones)
 		const timely = timeliness(taste, served, row)
 		const genre = timely * match
-		const similarity = timely * Math.min(shared + resemblance + bestUnlike * (1 - likeDislikes), 1)
+		const similarity = timely * Math.min(likeness + bestUnlike * (1 - likeDislikes), 1)
 		const total = weigh(genre, similarity, editor)
 		return total < floor ? null : { total, genre, similarity, editor }
 	}
+
+	return { ceilingOf, termsOf }
 }

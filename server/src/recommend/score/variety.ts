@@ -1,6 +1,6 @@
 import type { Medium } from '@tercet/contract'
 import { NO_EARLIER_PART } from '../indexing/franchises.ts'
-import { listAt } from '../lists.ts'
+import { addTraits, amountHeld } from '../indexing/traits.ts'
 import { addOverBits, type ByBit, zeroByBit } from '../masks.ts'
 import type { Taste } from '../taste.ts'
 import { mediumOf } from '../workIndex.ts'
@@ -20,9 +20,6 @@ const DAYS_TO_FADE = { subject: 8, maker: 14 }
 /** The share of its genre and similarity terms that a work loses for each of these. */
 export const LOSSES = { earlierPartUnseen: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
 
-const add = (totals: Map<number, number>, key: number, amount: number) =>
-	totals.set(key, (totals.get(key) ?? 0) + amount)
-
 export const servedLately = ({ index, person }: Taste, medium: Medium): Served => {
 	const served: Served = {
 		genres: zeroByBit(),
@@ -35,15 +32,18 @@ export const servedLately = ({ index, person }: Taste, medium: Medium): Served =
 		const row = daysAgo < DAYS_TO_FADE.maker ? index.rowOf.get(workId) : undefined
 		if (row === undefined) continue
 		const fading = (days: number) => 1 - Math.max(daysAgo, 0) / days
-		add(served.franchises, index.franchise[row] ?? 0, fading(DAYS_TO_FADE.maker))
-		for (const tie of listAt(index.ties.ofWork, row))
-			add(served.ties, tie, fading(DAYS_TO_FADE.maker))
+		const franchise = index.franchise[row] ?? 0
+		served.franchises.set(
+			franchise,
+			(served.franchises.get(franchise) ?? 0) + fading(DAYS_TO_FADE.maker)
+		)
+		addTraits(served.ties, index.ties, row, fading(DAYS_TO_FADE.maker))
 
 		const freshness = fading(DAYS_TO_FADE.subject)
 		if (freshness <= 0 || mediumOf(index, row) !== medium) continue
 		served.fame += freshness * (index.popularity[row] ?? 0)
 		addOverBits(served.genres, index.genres[row] ?? 0, freshness)
-		for (const theme of listAt(index.themes.ofWork, row)) add(served.themes, theme, freshness)
+		addTraits(served.themes, index.themes, row, freshness)
 	}
 	return served
 }
@@ -56,12 +56,7 @@ export const timeliness = ({ index, verdicts }: Taste, served: Served, row: numb
 	const earlierPart = index.earlierPart[row] ?? NO_EARLIER_PART
 	const waits = earlierPart !== NO_EARLIER_PART && !verdicts.has(earlierPart)
 	const franchise = served.franchises.get(index.franchise[row] ?? 0) ?? 0
-	let ties = 0
-	if (served.ties.size > 0) {
-		for (const tie of listAt(index.ties.ofWork, row)) {
-			ties += (served.ties.get(tie) ?? 0) * (index.ties.weights[tie] ?? 0)
-		}
-	}
+	const ties = amountHeld(index.ties, row, served.ties)
 	return (
 		(waits ? 1 - LOSSES.earlierPartUnseen : 1) *
 		(1 - LOSSES.sameFranchise * Math.min(franchise, 1)) *
