@@ -3,7 +3,7 @@ import { strengthOfLink } from './affinities.ts'
 import { addTraits, amountHeld } from './indexing/traits.ts'
 import { countBits, genreMask } from './masks.ts'
 import type { Ranked } from './rank.ts'
-import type { Anchor } from './score/anchors.ts'
+import { type Anchor, forTies } from './score/anchors.ts'
 import { type Outlook, outlookOf } from './score/outlook.ts'
 import { saturate } from './score/saturate.ts'
 import type { Taste } from './taste.ts'
@@ -39,9 +39,10 @@ const cosine = (masks: Int32Array, row: number, other: number) => {
 const contributionTo = ({ taste: { index, affinities }, constants }: Outlook, row: number) => {
 	const ownThemes = addTraits(new Map(), index.themes, row, 1)
 	const ownTies = addTraits(new Map(), index.ties, row, 1)
-	return ({ row: liked, weight }: Anchor) => {
+	return (anchor: Anchor) => {
+		const { row: liked, weight } = anchor
 		const theme = weight * amountHeld(index.themes, liked, ownThemes)
-		const tie = weight * amountHeld(index.ties, liked, ownTies)
+		const tie = forTies(anchor, constants).weight * amountHeld(index.ties, liked, ownTies)
 		const link = weight * strengthOfLink(affinities, liked, row)
 		const content =
 			constants.themes * saturate(theme, constants.themesHalf) +

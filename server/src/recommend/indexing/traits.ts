@@ -46,7 +46,7 @@ export interface Holder {
 }
 
 /** Keeps the work done for one person the same however large the catalogue grows. */
-const HOLDERS_PER_MEDIUM = 500
+const HOLDERS_PER_MEDIUM = 400
 
 export const countHolders = (lists: readonly (readonly number[])[], traitCount: number) => {
 	const counts = new Int32Array(traitCount)

@@ -10,6 +10,7 @@ import type { Served } from './variety.ts'
 export interface Anchor {
 	row: number
 	weight: number
+	stepsAgo: number
 }
 
 const FROM_OTHER_MEDIUM = 12
@@ -47,17 +48,25 @@ export const likedAnchors = (
 			const liking = verdicts.get(row) === 'liked' ? 1 : SHAPE.seen
 			const turn = 1 / (1 + TURN_TAKING * timesAnswered(index, served, row)) ** 2
 			const weight = liking * turn * (isOwn ? 1 : SHAPE.otherMedium) * (1 + stepsAgo) ** -recency
-			anchors.push({ row, weight })
+			anchors.push({ row, weight, stepsAgo })
 			total += liking
 		}
 	}
 	return scaledToOne(anchors, total)
 }
 
+/** Interest in a franchise or an author fades faster than taste does. */
+export const forTies = ({ row, weight, stepsAgo }: Anchor, { tiesFading }: Constants): Anchor => ({
+	row,
+	weight: weight / (1 + tiesFading * stepsAgo),
+	stepsAgo
+})
+
 export const dislikedAnchors = ({ histories }: Taste, medium: Medium) => {
 	const anchors = MEDIA.flatMap(from =>
 		histories[from].disliked.slice(0, DISLIKES_PER_MEDIUM).map((row, stepsAgo) => ({
 			row,
+			stepsAgo,
 			weight: (from === medium ? 1 : SHAPE.otherMedium) / Math.sqrt(1 + stepsAgo)
 		}))
 	)

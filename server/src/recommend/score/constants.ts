@@ -18,6 +18,7 @@ export interface Constants {
 	themesHalf: number
 	ties: number
 	tiesHalf: number
+	tiesFading: number
 	learned: number
 	learnedHalf: number
 	favour: number
@@ -40,6 +41,7 @@ const UNTRIED: Constants = {
 	themesHalf: 0.25,
 	ties: 0.15,
 	tiesHalf: 0.2,
+	tiesFading: 0.05,
 	learned: 0.17,
 	learnedHalf: 0.15,
 	favour: 0.04,
@@ -60,6 +62,7 @@ const FILM_SHORT: Constants = {
 	themesHalf: 0.3,
 	ties: 0.15,
 	tiesHalf: 0.2,
+	tiesFading: 0.05,
 	learned: 0.17,
 	learnedHalf: 0.18,
 	favour: 0.08,
@@ -79,6 +82,7 @@ const FILM_LONG: Constants = {
 	themesHalf: 0.25,
 	ties: 0.12,
 	tiesHalf: 0.1,
+	tiesFading: 0.1,
 	learned: 0.36,
 	learnedHalf: 0.14,
 	favour: 0.015,
@@ -98,6 +102,7 @@ const BOOK_SHORT: Constants = {
 	themesHalf: 0.48,
 	ties: 0.067,
 	tiesHalf: 0.048,
+	tiesFading: 0.05,
 	learned: 0.33,
 	learnedHalf: 0.08,
 	favour: 0.22,
@@ -106,22 +111,23 @@ const BOOK_SHORT: Constants = {
 }
 
 const BOOK_LONG: Constants = {
-	dnaTrust: 0.6,
-	favourite: 0.02,
-	genreHalf: 0.005,
-	recency: 0.9,
+	dnaTrust: 0.8,
+	favourite: 0.017,
+	genreHalf: 0.0045,
+	recency: 0.95,
 	genres: 0.02,
 	tones: 0.1,
-	era: 0.05,
-	themes: 0.13,
-	themesHalf: 0.4,
-	ties: 0.18,
-	tiesHalf: 0.1,
-	learned: 0.25,
-	learnedHalf: 0.08,
-	favour: 0.04,
-	popularity: 0.17,
-	acclaim: 0.07
+	era: 0.14,
+	themes: 0.28,
+	themesHalf: 0.58,
+	ties: 0.25,
+	tiesHalf: 0.2,
+	tiesFading: 0.5,
+	learned: 0.3,
+	learnedHalf: 0.044,
+	favour: 0.023,
+	popularity: 0.12,
+	acclaim: 0.12
 }
 
 export const CONSTANTS: Record<Medium, { short: Constants; long: Constants }> = {

@@ -1,10 +1,10 @@
 import { linksFrom } from '../affinities.ts'
 import { amountHeld, type Traits } from '../indexing/traits.ts'
 import type { Lists } from '../lists.ts'
-import type { Anchor } from './anchors.ts'
+import { type Anchor, forTies } from './anchors.ts'
 import type { Outlook } from './outlook.ts'
 
-/** An amount for each row, and the largest in each block of 32. */
+/** An amount for each row, and the largest in each block of 32. A block with no peak is stale. */
 interface Tally {
 	rows: Float32Array
 	peaks: Float32Array
@@ -27,10 +27,15 @@ let tallies = emptyTallies(0)
 let traitSums = new Float64Array()
 
 const addTo = ({ rows, peaks }: Tally, row: number, amount: number) => {
+	const peak = peaks[row >> 5] ?? 0
+	if (peak === 0) for (let stale = row & ~31; stale <= (row | 31); stale++) rows[stale] = 0
 	const total = (rows[row] ?? 0) + amount
 	rows[row] = total
-	if (total > (peaks[row >> 5] ?? 0)) peaks[row >> 5] = total
+	if (total > peak) peaks[row >> 5] = total
 }
+
+export const amountAt = ({ rows, peaks }: Tally, row: number) =>
+	peaks[row >> 5] ? (rows[row] ?? 0) : 0
 
 /** The anchors' strongest traits among those that `holders` has works for, with their amounts. */
 const strongestTraits = (
@@ -76,20 +81,18 @@ const spread = (tally: Tally, amounts: Map<number, number>, { scales }: Traits, 
 }
 
 /** What each row shares with the liked works. The result is good until the next call. */
-export const tallyLikes = ({ taste: { index, affinities }, medium, liked }: Outlook) => {
+export const tallyLikes = ({ taste: { index, affinities }, medium, liked, constants }: Outlook) => {
 	if (tallies.themes.rows.length < index.ids.length) tallies = emptyTallies(index.ids.length)
 	const { start, end } = index.spans[medium]
-	for (const { rows, peaks } of Object.values(tallies)) {
-		rows.fill(0, start, end)
-		peaks.fill(0)
-	}
+	for (const tally of Object.values(tallies)) tally.peaks.fill(0)
 
-	const tallyTraits = (tally: Tally, traits: Traits, most: number) => {
+	const tallyTraits = (tally: Tally, anchors: Anchor[], traits: Traits, most: number) => {
 		const holders = traits.holders[medium]
-		spread(tally, strongestTraits(liked, traits, holders, most), traits, holders)
+		spread(tally, strongestTraits(anchors, traits, holders, most), traits, holders)
 	}
-	tallyTraits(tallies.themes, index.themes, MOST_THEMES)
-	tallyTraits(tallies.ties, index.ties, MOST_TIES)
+	tallyTraits(tallies.themes, liked, index.themes, MOST_THEMES)
+	const lately = liked.map(anchor => forTies(anchor, constants))
+	tallyTraits(tallies.ties, lately, index.ties, MOST_TIES)
 
 	for (const anchor of liked) {
 		const links = linksFrom(affinities, anchor.row)

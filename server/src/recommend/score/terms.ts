@@ -70,8 +70,8 @@ export const createScorer = (outlook: Outlook) => {
 		const popularity = index.popularity[row] ?? 0
 		const unboosted = standing(popularity, index.acclaim[row])
 		const editor = unboosted + (hasRow(boosted, row) ? (boosts.get(row) ?? 0) * (1 - unboosted) : 0)
-		const shared = sharing(themes.rows[row], ties.rows[row])
-		const crowd = isTrained ? following(learned.rows[row], affinities.favour[row]) : 0
+		const shared = sharing(amountAt(themes, row), amountAt(ties, row))
+		const crowd = isTrained ? following(amountAt(learned, row), affinities.favour[row]) : 0
 		const atBest = credence(popularity) * (shared + bestResemblance) + crowd + bestUnlike
 		if (weigh(bestGenre, atBest, editor) < floor) return null
 
