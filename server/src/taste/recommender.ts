@@ -4,7 +4,7 @@ import type { Catalogue } from '../catalogue/catalogue.ts'
 import type { Learning } from '../learning/learning.ts'
 import type { Platform } from '../platform/platform.ts'
 import { explain, type Explained } from '../recommend/explain.ts'
-import { writeReason, type NoteSubject } from '../recommend/notes/index.ts'
+import { writeReasons, type NoteSubject } from '../recommend/notes/index.ts'
 import type { Person, ServiceFilter } from '../recommend/person.ts'
 import type { Ranked } from '../recommend/rank.ts'
 import { similarWorks } from '../recommend/similarWorks.ts'
@@ -63,13 +63,13 @@ export const createRecommender = ({ db }: Platform, catalogue: Catalogue, learni
 		subjectOf,
 
 		/** Ranked works as result rows, each with its one-line reason. */
-		withReasons: (account: Account, taste: Taste, ranked: Ranked[]) =>
-			Promise.all(
-				ranked.map(async pick => {
-					const subject = await subjectOf(explain(taste, pick))
-					return { work: catalogue.present(subject.work, account), reason: writeReason(subject) }
-				})
-			),
+		async withReasons(account: Account, taste: Taste, ranked: Ranked[]) {
+			const subjects = await Promise.all(ranked.map(pick => subjectOf(explain(taste, pick))))
+			return writeReasons(subjects).map(({ work, reason }) => ({
+				work: catalogue.present(work, account),
+				reason
+			}))
+		},
 
 		async similarTo(account: Account, workId: string) {
 			const { id } = await catalogue.readOne(workId)

@@ -72,7 +72,7 @@ const withoutPitch = ({ work }: NoteSubject, { sentences }: Reason, turn: number
 }
 
 /** One true line for each row of a list, avoiding the kinds of reason and likes used above it. */
-export const writeReasons = (subjects: readonly NoteSubject[]): string[] => {
+export const writeReasons = (subjects: readonly NoteSubject[]) => {
 	const used: unknown[] = []
 	const repeats = ({ restsOn }: { restsOn: unknown[] }) =>
 		used.filter(each => restsOn.includes(each)).length
@@ -86,7 +86,7 @@ export const writeReasons = (subjects: readonly NoteSubject[]): string[] => {
 			repeats(b) < repeats(a) - 1 ? b : a
 		)
 		used.push(...best.restsOn)
-		return capitalised(best.line)
+		return { work: subject.work, reason: capitalised(best.line) }
 	})
 }
 

@@ -16,7 +16,7 @@ const MOST_TIES = 200
 
 const emptyTallies = (rows: number) => {
 	const empty = (): Tally => ({
-		rows: new Float32Array(rows),
+		rows: new Float32Array(32 * Math.ceil(rows / 32)),
 		peaks: new Float32Array(Math.ceil(rows / 32))
 	})
 	return { themes: empty(), ties: empty(), learned: empty() }

@@ -1,6 +1,6 @@
 import { SCORE_WEIGHTS } from '@tercet/contract'
 import { addRow, emptyRowSet, hasRow } from '../rowSet.ts'
-import { sharedWithDislikes, tallyLikes } from './evidence.ts'
+import { amountAt, sharedWithDislikes, tallyLikes } from './evidence.ts'
 import { bestGenreMatch, genreMatch } from './genreMatch.ts'
 import type { Outlook } from './outlook.ts'
 import { lengthOf, nearnessInYears, overlap } from './profile.ts'
