@@ -6,6 +6,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 import { startInbox } from './inbox.ts'
 import { provideModel } from './model.ts'
+import { ensureSampleEditor, SAMPLE_EDITOR } from './sampleEditor.ts'
 
 const BACKENDS: Partial<Record<string, string[]>> = {
 	server: ['server/bin/tercet.js', 'serve'],
@@ -59,6 +60,10 @@ Tercet is running.
 
 Sign in with any address. Its code appears here and in the inbox.
 `)
+	if (TERCET_BACKEND === 'server' && !process.env.SMTP_URL) {
+		await ensureSampleEditor()
+		console.log(`For the Editor Console, sign in as ${SAMPLE_EDITOR} and open Profile.\n`)
+	}
 	if (lan) {
 		console.log(`For a phone on this network, copy app/.env.example to app/.env and set
 

@@ -6,6 +6,9 @@ import { createBulletins } from './bulletin/bulletins.ts'
 import { createEarlierBulletins } from './bulletin/earlier.ts'
 import { bulletinJob } from './bulletin/job.ts'
 import { openCatalogue } from './catalogue/catalogue.ts'
+import { createEditorConsole } from './editorial/editorConsole.ts'
+import { createWeeklyLists } from './editorial/lists/weeklyLists.ts'
+import { createSchedule } from './editorial/schedule.ts'
 import { createGames } from './game/games.ts'
 import { createLanguage } from './language/language.ts'
 import { embeddingJobs } from './language/meaning/job.ts'
@@ -34,8 +37,9 @@ export const openFeatures = async (platform: Platform) => {
 	const signIns = createSignIns(platform, codes)
 	const interactions = createInteractions(platform)
 	const learning = await openLearning(platform)
-	const recommender = createRecommender(platform, catalogue, learning)
-	const bulletins = createBulletins(platform, catalogue, recommender)
+	const schedule = createSchedule(platform, catalogue)
+	const recommender = createRecommender(platform, catalogue, learning, schedule)
+	const bulletins = createBulletins(platform, catalogue, recommender, schedule)
 	const dna = createDna(platform, catalogue)
 	const games = createGames(platform, catalogue, recommender)
 	const language = createLanguage(platform, catalogue, SAYINGS)
@@ -59,6 +63,7 @@ export const openFeatures = async (platform: Platform) => {
 		codes,
 		dna,
 		earlierBulletins: createEarlierBulletins(platform, catalogue),
+		editorConsole: createEditorConsole(platform, catalogue, recommender, schedule),
 		games,
 		interactions,
 		language,
@@ -70,6 +75,7 @@ export const openFeatures = async (platform: Platform) => {
 		shares: createShares(platform, catalogue),
 		search: createSearch(platform, catalogue, language, rateLimits),
 		signIns,
+		weeklyLists: createWeeklyLists(platform, catalogue),
 		wizard: createWizard(catalogue, recommender),
 		jobs,
 		close: async () => {

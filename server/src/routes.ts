@@ -1,6 +1,8 @@
 import { accountRoutes } from './accounts/routes.ts'
 import { bulletinRoutes } from './bulletin/routes.ts'
 import { catalogueRoutes } from './catalogue/routes.ts'
+import { consoleRoutes } from './editorial/consoleRoutes.ts'
+import { listRoutes } from './editorial/lists/routes.ts'
 import type { Features } from './features.ts'
 import { gameRoutes } from './game/routes.ts'
 import { healthRoute } from './health.ts'
@@ -22,8 +24,10 @@ export const createApi = async (platform: Platform, features: Features) => {
 	accountRoutes(route, features)
 	bulletinRoutes(route, features)
 	catalogueRoutes(route, features)
+	consoleRoutes(route, features)
 	gameRoutes(route, features)
 	healthRoute(route, features, platform)
+	listRoutes(route, features)
 	moodRoutes(route, features)
 	sharingRoutes(route, features)
 	reportRoutes(route, features)

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { sharePath } from '@tercet/contract'
 import { About } from './screens/About'
 import { Account } from './screens/Account'
+import { CuratedList } from './screens/CuratedList'
 import { EarlierPicks } from './screens/EarlierPicks'
 import { FavouriteGenres } from './screens/FavouriteGenres'
 import { Mood } from './screens/Mood'
@@ -36,6 +37,7 @@ export const StackNavigator = createNativeStackNavigator({
 				Tabs: TabNavigator,
 				About: { screen: About, linking: 'about' },
 				Account: { screen: Account, linking: 'account' },
+				CuratedList: { screen: CuratedList, linking: 'lists/:id' },
 				EarlierPicks: { screen: EarlierPicks, linking: 'earlier-picks' },
 				FavouriteGenres: { screen: FavouriteGenres, linking: 'favourite-genres' },
 				Mood: { screen: Mood, linking: 'mood' },

@@ -13,6 +13,8 @@ export const api = createApi({
 	tagTypes: [
 		// Stale when the country, the services or "only my services" change.
 		'Availability',
+		// Stale when an editor saves a note or a list, or moves a report.
+		'Editorial',
 		// By id: a saved list or the watchlist's copy, stale when its members change.
 		'Saved',
 		// Stale when interactions reach the server, or favourite genres change.

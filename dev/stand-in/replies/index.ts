@@ -3,6 +3,7 @@ import { accountReplies } from './accounts.ts'
 import { bulletinReplies } from './bulletin.ts'
 import type { Canned } from './canned.ts'
 import { languageReplies } from './language.ts'
+import { listReplies } from './lists.ts'
 import { sharingReplies } from './sharing.ts'
 import { tasteReplies } from './taste.ts'
 import { wizardReplies } from './wizard.ts'
@@ -24,6 +25,7 @@ export const replies: Canned = {
 	...accountReplies,
 	...bulletinReplies,
 	...languageReplies,
+	...listReplies,
 	...sharingReplies,
 	...tasteReplies,
 	...wizardReplies

@@ -1,6 +1,7 @@
 import { LIMITS, type Bulletin, type Medium } from '@tercet/contract'
 import type { Account } from '../accounts/account.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
+import type { Schedule } from '../editorial/schedule.ts'
 import { addDays } from '../platform/clock.ts'
 import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
@@ -16,10 +17,11 @@ export type Bulletins = ReturnType<typeof createBulletins>
 export const createBulletins = (
 	platform: Platform,
 	catalogue: Catalogue,
-	recommender: Recommender
+	recommender: Recommender,
+	schedule: Schedule
 ) => {
 	const { db, now } = platform
-	const generate = createGenerator(platform, recommender)
+	const generate = createGenerator(platform, recommender, schedule)
 	const review = (day: Omit<Day, 'picks'>) => reviewDay({ db, catalogue, recommender }, day)
 
 	const load = async (account: Account, date = bulletinDateAt(now(), account)) =>

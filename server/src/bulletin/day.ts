@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/account.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
 import type { CatalogueWork } from '../catalogue/work.ts'
+import { readNoteAuthors } from '../editorial/notes/noteRows.ts'
 import type { Database } from '../platform/database/connect.ts'
 import { passesServiceFilter } from '../recommend/candidates.ts'
 import { interactionsOf } from '../taste/interactionRows.ts'
@@ -11,6 +12,7 @@ import type { EntryRow } from './tables.ts'
 export interface ReviewedPick {
 	entry: EntryRow
 	work: CatalogueWork
+	editorName: string | null
 	onWatchlist: boolean
 	/** Liked, disliked, watched or read. */
 	rated: boolean
@@ -40,6 +42,7 @@ export const reviewDay = async (
 		.execute()
 	const { index } = catalogue.snapshot()
 	const passes = passesServiceFilter(index, await recommender.serviceFilterFor(day.account))
+	const authorOf = await readNoteAuthors(db, current)
 
 	const picks = current.flatMap(entry => {
 		const work = works.get(entry.workId)
@@ -55,6 +58,7 @@ export const reviewDay = async (
 		return {
 			entry,
 			work,
+			editorName: authorOf(entry),
 			onWatchlist: acts.length > ratings.length,
 			rated: ratings.length > 0,
 			passesFilter,

@@ -1,6 +1,7 @@
 import { Day, LIMITS } from '@tercet/contract'
 import type { Account } from '../accounts/account.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
+import { readNoteAuthors } from '../editorial/notes/noteRows.ts'
 import { addDays } from '../platform/clock.ts'
 import { cutPage, readCursor } from '../platform/cursor.ts'
 import { unique } from '../platform/lists.ts'
@@ -22,11 +23,12 @@ export const createEarlierBulletins = ({ db, now }: Platform, catalogue: Catalog
 			rows.filter(({ date }) => page.includes(date)),
 			account
 		)
+		const authorOf = await readNoteAuthors(db, shown)
 		const items = page.map(date => ({
 			date,
 			entries: shown
 				.filter(row => row.date === date)
-				.map(row => ({ medium: row.medium, work: row.work, note: presentNote(row) }))
+				.map(row => ({ medium: row.medium, work: row.work, note: presentNote(row, authorOf(row)) }))
 				.sort(byMedium)
 		}))
 		return { items, next }

@@ -1,4 +1,5 @@
 import { MEDIA, type EmptySlot, type Medium } from '@tercet/contract'
+import type { Schedule } from '../editorial/schedule.ts'
 import { DAY } from '../platform/clock.ts'
 import { toFlag, toJson } from '../platform/database/columns.ts'
 import type { Platform } from '../platform/platform.ts'
@@ -24,7 +25,7 @@ const entriesToReplace = ({ picks }: Day, { anotherThan, outOfReach }: Wish) =>
 
 /** Decides what a day lacks and stores nothing. The 04:00 job, Home and previews all use it. */
 export const createGenerator =
-	({ db, now }: Platform, recommender: Recommender) =>
+	({ db, now }: Platform, recommender: Recommender, schedule: Schedule) =>
 	async (
 		day: Day,
 		wish: Wish = {},
@@ -44,7 +45,9 @@ export const createGenerator =
 		if (vacant.length === 0) return plan
 
 		const past = earlier ?? (await readPicksBefore(db, account.id, date))
+		const { boosts, notes } = await schedule.featuredFor(account, date)
 		const taste = await recommender.tasteFor(account, {
+			boosts,
 			recentPicks: recentAmong([...past, ...entries], date),
 			seed: `${account.id} ${date}`
 		})
@@ -67,12 +70,14 @@ export const createGenerator =
 
 			const turn = Date.parse(date) / DAY + entries.filter(entry => entry.medium === medium).length
 			const { note, score } = writeNote(await recommender.subjectOf(pick), turn)
+			const written = notes.get(pick.workId)
 			added.push({
 				userId: account.id,
 				date,
 				medium,
 				workId: pick.workId,
-				editorNote: note,
+				editorNote: written?.text ?? note,
+				noteId: written?.id ?? null,
 				score: toJson(score),
 				state: 'ready',
 				fromOtherServices: toFlag(!onServices),

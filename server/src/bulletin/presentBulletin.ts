@@ -18,18 +18,18 @@ export const othersLeft = ({ entries }: Day, medium: Medium) =>
 	LIMITS.othersPerDay -
 	entries.filter(entry => entry.medium === medium && entry.replaced === 'asked-for-another').length
 
-export const presentNote = (entry: EntryRow): BulletinNote => ({
+export const presentNote = (entry: EntryRow, editorName: string | null): BulletinNote => ({
 	text: entry.editorNote,
-	generated: true,
-	editorName: null
+	generated: entry.noteId === null,
+	editorName
 })
 
 export const presentBulletin = (catalogue: Catalogue, day: Day, empty: EmptySlot[]): Bulletin => {
-	const entries = day.picks.map(({ entry, work, onWatchlist, passesFilter }) => ({
+	const entries = day.picks.map(({ entry, work, editorName, onWatchlist, passesFilter }) => ({
 		medium: entry.medium,
 		state: entry.state,
 		work: catalogue.present(work, day.account),
-		note: presentNote(entry),
+		note: presentNote(entry, editorName),
 		score: fromJson(entry.score),
 		onWatchlist,
 		fromOtherServices: !passesFilter,

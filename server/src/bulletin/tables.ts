@@ -7,6 +7,8 @@ export interface EntryRow {
 	medium: Medium
 	workId: string
 	editorNote: string
+	/** The editor's note that the text was copied from, or null for a generated one. */
+	noteId: string | null
 	score: Json<Score>
 	state: BulletinEntry['state']
 	fromOtherServices: Flag

@@ -5,6 +5,7 @@ import { addBulletinCommand } from './bulletin.ts'
 import { addCatalogueCommands } from './catalogue.ts'
 import { addIndexCommand } from './catalogueIndex.ts'
 import { addReportCommands } from './reports.ts'
+import { addEditorCommands } from './editor.ts'
 import { addServeCommands } from './serve.ts'
 
 const describe = (error: unknown): string => {
@@ -20,6 +21,7 @@ const program = new Command('tercet')
 addServeCommands(program)
 addIndexCommand(addCatalogueCommands(program))
 addBulletinCommand(program)
+addEditorCommands(program)
 addReportCommands(program)
 
 try {

@@ -1,6 +1,7 @@
 import type { Account } from '../accounts/account.ts'
 import { serviceFilterState } from '../accounts/serviceFilter.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
+import type { Schedule } from '../editorial/schedule.ts'
 import type { Learning } from '../learning/learning.ts'
 import type { Platform } from '../platform/platform.ts'
 import { explain, type Explained } from '../recommend/explain.ts'
@@ -15,7 +16,12 @@ import { createTasteReader } from './tasteReader.ts'
 export type Recommender = ReturnType<typeof createRecommender>
 
 /** Feeds the pure pipeline from the database, and turns what it picks back into works. */
-export const createRecommender = ({ db }: Platform, catalogue: Catalogue, learning: Learning) => {
+export const createRecommender = (
+	{ db }: Platform,
+	catalogue: Catalogue,
+	learning: Learning,
+	schedule: Schedule
+) => {
 	const readTaste = createTasteReader(db)
 
 	const serviceFilterFor = async (account: Account): Promise<ServiceFilter | null> => {
@@ -35,7 +41,7 @@ export const createRecommender = ({ db }: Platform, catalogue: Catalogue, learni
 			favouriteGenres: account.favouriteGenres,
 			serviceFilter: await serviceFilterFor(account),
 			recentPicks: [],
-			boosts: new Map(),
+			boosts: known.boosts ?? (await schedule.featuredFor(account)).boosts,
 			seed: account.id,
 			...known
 		}

@@ -8,6 +8,7 @@ import { PreferenceRow } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
 import { Hero, HeroPlaceholder, ServiceHint } from '@/components/organisms/bulletin'
 import { Shortcuts } from '@/components/organisms/explore'
+import { WeeklyShelves } from '@/components/organisms/lists'
 import { useAppDispatch, useMarkSeen, usePullToRefresh, useWaitingLinks } from '@/hooks'
 import { api, showFailure, useGetBulletinQuery } from '@/store'
 import { SPACE } from '@/theme'
@@ -39,6 +40,9 @@ export const Home = () => {
 			<View style={styles.links}>
 				<Shortcuts />
 				<ServiceHint />
+			</View>
+			<WeeklyShelves />
+			<View style={styles.links}>
 				<PreferenceRow
 					look='surface'
 					icon={History}

@@ -2,6 +2,7 @@ import type { AccountTables } from '../../accounts/tables.ts'
 import type { AvailabilityTables } from '../../availability/tables.ts'
 import type { BulletinTables } from '../../bulletin/tables.ts'
 import type { CatalogueTables } from '../../catalogue/tables.ts'
+import type { EditorialTables } from '../../editorial/tables.ts'
 import type { GameTables } from '../../game/tables.ts'
 import type { LanguageTables } from '../../language/tables.ts'
 import type { LearningTables } from '../../learning/tables.ts'
@@ -15,6 +16,7 @@ export interface Tables
 		AvailabilityTables,
 		BulletinTables,
 		CatalogueTables,
+		EditorialTables,
 		GameTables,
 		LanguageTables,
 		LearningTables,

@@ -10,6 +10,7 @@ import * as language from './0008-language.ts'
 import * as game from './0009-game.ts'
 import * as dna from './0010-dna.ts'
 import * as sharing from './0011-sharing.ts'
+import * as editorial from './0012-editorial.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
@@ -22,5 +23,6 @@ export const migrations: Record<string, Migration> = {
 	'0008-language': language,
 	'0009-game': game,
 	'0010-dna': dna,
-	'0011-sharing': sharing
+	'0011-sharing': sharing,
+	'0012-editorial': editorial
 }

@@ -1,0 +1,3 @@
+export * from './ListPage'
+export * from './PastLists'
+export * from './WeeklyShelves'

@@ -1,0 +1,2 @@
+export * from './lists.api'
+export * from './lists.selectors'

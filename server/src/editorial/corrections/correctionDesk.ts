@@ -1,0 +1,75 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+import {
+	countryName,
+	type EditableWork,
+	type MissingWork,
+	type OfferChange,
+	type WorkCorrection
+} from '@tercet/contract'
+import type { Account } from '../../accounts/account.ts'
+import { servicesIn } from '../../availability/services.ts'
+import type { Catalogue } from '../../catalogue/catalogue.ts'
+import { addWork, applyCorrections, type Correction } from '../../catalogue/corrections.ts'
+import { readWorks } from '../../catalogue/works.ts'
+import { SECOND } from '../../platform/clock.ts'
+import { unique } from '../../platform/lists.ts'
+import type { Platform } from '../../platform/platform.ts'
+import { Refusal } from '../../platform/refusal.ts'
+import { matchTitles } from './matchTitles.ts'
+
+/** A large catalogue can take longer to index than the app waits, and the change is safe by then. */
+const LONGEST_WAIT = 8 * SECOND
+
+export const createCorrectionDesk = (platform: Platform, catalogue: Catalogue) => {
+	const { db } = platform
+
+	const takeEffect = () =>
+		Promise.race([catalogue.refresh(), sleep(LONGEST_WAIT, undefined, { ref: false })])
+
+	// Not from the catalogue's cache, which may still be catching up with the last correction.
+	const read = async (editor: Account, id: string): Promise<EditableWork> => {
+		const work = (await readWorks(db, [id])).get(id) ?? (await catalogue.readOne(id))
+		return { work: catalogue.present(work, editor), retired: work.retired, offers: work.offers }
+	}
+
+	const checkOffer = async (workId: string, { country, serviceId }: OfferChange) => {
+		if (!servicesIn(catalogue.snapshot().directory, country).some(({ id }) => id === serviceId)) {
+			const detail = `We know of no such service in ${countryName(country)}.`
+			throw new Refusal(400, 'unknown-service', detail)
+		}
+		const { medium, title } = await catalogue.readOne(workId)
+		if (medium === 'book') throw new Refusal(400, 'not-streamable', `${title} is a book.`)
+	}
+
+	const apply = async (corrections: Correction[]) => {
+		for (const { workId, offer } of corrections) if (offer) await checkOffer(workId, offer)
+		await applyCorrections(platform, corrections)
+		await takeEffect()
+	}
+
+	return {
+		read,
+
+		async correct(editor: Account, workId: string, { facts, offers }: WorkCorrection) {
+			await apply([{ workId, facts }, ...offers.map(offer => ({ workId, offer }))])
+			return read(editor, workId)
+		},
+
+		async add(editor: Account, work: MissingWork) {
+			const id = await addWork(platform, work)
+			await takeEffect()
+			return read(editor, id)
+		},
+
+		async match(editor: Account, text: string) {
+			const matches = (await matchTitles(db, text)).map(({ works, ...match }) => ({
+				...match,
+				works: works.map(work => catalogue.present(work, editor))
+			}))
+			return { matches }
+		},
+
+		changeOffers: ({ workIds, ...offer }: OfferChange & { workIds: string[] }) =>
+			apply(unique(workIds).map(workId => ({ workId, offer })))
+	}
+}

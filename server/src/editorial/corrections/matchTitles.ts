@@ -1,0 +1,58 @@
+import { MOST_PASTED_TITLES } from '@tercet/contract'
+import { findByTitles } from '../../catalogue/lookup.ts'
+import { fold } from '../../catalogue/names.ts'
+import type { CatalogueWork } from '../../catalogue/work.ts'
+import { readWorks } from '../../catalogue/works.ts'
+import type { Database } from '../../platform/database/connect.ts'
+import { unique } from '../../platform/lists.ts'
+import { Refusal } from '../../platform/refusal.ts'
+import { looksLikeDate, readingsOf, type Reading } from './readings.ts'
+
+/** Anything longer is prose, and is not worth taking apart. */
+const LONGEST_LINE = 200
+const MOST_OFFERED = 5
+
+const articleOf = (title: string) => /^\W*(the|an?)\s/.exec(fold(title))?.[1]
+
+/** Lookups ignore articles and know other titles, but "Batman" is not "The Batman". */
+const fitsExactly = (work: CatalogueWork, { title, year }: Reading) => {
+	const sameYear = year === undefined || Math.abs((work.year ?? 0) - year) <= 1
+	return sameYear && articleOf(work.title) === articleOf(title)
+}
+
+const linesOf = (text: string) => {
+	const lines = unique(text.split(/[\r\n]+/).map(line => line.replace(/\s+/g, ' ').trim()))
+	if (lines.filter(Boolean).length > MOST_PASTED_TITLES) {
+		throw new Refusal(
+			400,
+			'too-many-titles',
+			`Paste at most ${MOST_PASTED_TITLES} lines at a time.`
+		)
+	}
+	return lines.filter(Boolean).map(line => line.slice(0, LONGEST_LINE))
+}
+
+/** Finds each line's film or series. A wrong match is worse than none, so doubt is left to the editor. */
+export const matchTitles = async (db: Database, text: string) => {
+	const lines = linesOf(text).map(line => ({ line, readings: readingsOf({ title: line }) }))
+	const ids = await findByTitles(
+		db,
+		lines.flatMap(({ readings }) => readings.map(({ title }) => title))
+	)
+	const works = await readWorks(db, [...ids.values()].flat())
+	const namesakesOf = ({ title, medium }: Reading) =>
+		(ids.get(title) ?? [])
+			.flatMap(id => works.get(id) ?? [])
+			.filter(work => (medium ? work.medium === medium : work.medium !== 'book'))
+			.sort((a, b) => (b.ratingCount ?? 0) - (a.ratingCount ?? 0))
+
+	return lines.flatMap(({ line, readings }) => {
+		const reading = readings.find(each => namesakesOf(each).length > 0)
+		if (!reading) return looksLikeDate(line) ? [] : { line, works: [], certain: false }
+		const namesakes = namesakesOf(reading)
+		const exact = namesakes.filter(work => fitsExactly(work, reading))
+		const certain = exact.length === 1 && !looksLikeDate(line)
+		const offered = certain ? exact : unique([...exact, ...namesakes]).slice(0, MOST_OFFERED)
+		return { line, works: offered, certain }
+	})
+}
