@@ -1,20 +1,119 @@
-import { execFile } from 'node:child_process'
-import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
-import { promisify } from 'node:util'
+import { AsyncLocalStorage } from 'node:async_hooks'
+import { readdirSync } from 'node:fs'
+import { setImmediate as nextTurn } from 'node:timers/promises'
+import axios from 'axios'
+import { vi } from 'vitest'
 
-export const ROOT = join(import.meta.dirname, '../..')
-export const APP = join(ROOT, 'app')
+export const NETWORKS = ['fine', 'down', 'loses replies', 'holds replies'] as const
 
-export const readInApp = (path: string) => readFileSync(join(APP, path), 'utf8')
+const DEVICE_MODULES = new URL('../../app/src/device/', import.meta.url)
 
-export const runInApp = (program: string, args: string[], env = {}) =>
-	promisify(execFile)(program, args, {
-		cwd: APP,
-		// Vitest sets NODE_ENV to "test", in which some Babel plugins turn themselves off.
-		env: { ...process.env, NODE_ENV: 'production', ...env },
-		maxBuffer: Infinity
+// The app's modules are loaded once, so each call finds out here which launch it belongs to.
+const launches = new AsyncLocalStorage()
+
+/** A launch that was killed never gets an answer from its phone again. */
+const onPhone =
+	action =>
+	async (...values) => {
+		const { phone, killed } = launches.getStore()
+		return killed ? new Promise(() => undefined) : action(phone, ...values)
+	}
+
+const watcher = name => listener => {
+	launches.getStore()[name] = listener
+	return () => undefined
+}
+
+const mockDevice = (serverUrl: string) => {
+	const modules = {
+		foreground: { watchForeground: watcher('onForeground') },
+		keychain: {
+			readToken: onPhone(phone => phone.keychain),
+			saveToken: onPhone((phone, token) => (phone.keychain = token)),
+			clearToken: onPhone(phone => (phone.keychain = null))
+		},
+		locale: { deviceTimeZone: () => 'UTC' },
+		network: { watchConnection: watcher('onConnection'), recheckConnection: () => undefined },
+		randomId: { randomId: () => crypto.randomUUID() },
+		settings: { SERVER_URL: serverUrl }
+	}
+	for (const [name] of readdirSync(DEVICE_MODULES).map(file => file.split('.'))) {
+		if (name !== 'storage') vi.doMock(`@/device/${name}`, () => modules[name] ?? {})
+	}
+	vi.doMock('@/theme', () => ({ THEME_CHOICES: ['system'] }))
+	vi.doMock('@react-native-async-storage/async-storage', () => ({
+		createAsyncStorage: () => ({
+			getItem: onPhone(({ disk }, key) => disk.get(key)),
+			setItem: onPhone(({ disk }, key, value) => disk.set(key, value)),
+			getAllKeys: onPhone(({ disk }) => [...disk.keys()]),
+			removeMany: onPhone(({ disk }, keys) => keys.forEach(key => disk.delete(key)))
+		})
+	}))
+}
+
+/** The app's real store, with no screens, on phones whose disk and network the test controls. */
+export const loadPhones = async (serverUrl: string) => {
+	mockDevice(serverUrl)
+	const app = await import('@/store')
+
+	const send = axios.getAdapter('fetch')
+	let inFlight = 0
+	axios.defaults.adapter = onPhone(async (phone, request) => {
+		if (phone.network === 'down') throw new Error('No network')
+		inFlight++
+		const reply = send(request)
+		const [{ status }] = await Promise.allSettled([reply])
+		inFlight--
+		if (status === 'fulfilled') phone.delivered.push(request.data)
+		if (phone.network === 'loses replies') throw new Error('The reply was lost')
+		if (phone.network === 'holds replies') await new Promise(release => phone.held.push(release))
+		return reply
 	})
 
-export const reactNative = (...args: string[]) =>
-	runInApp(process.execPath, [join(ROOT, 'node_modules/react-native/cli.js'), ...args])
+	const settle = async () => {
+		do await nextTurn()
+		while (inFlight > 0)
+	}
+
+	const createPhone = async () => {
+		let launch = {}
+		const phone = {
+			disk: new Map(),
+			keychain: null,
+			network: 'fine',
+			held: [],
+			/** The bodies of the requests that the server accepted. */
+			delivered: [],
+			state: () => launch.store.getState(),
+
+			/** Acts inside the running app, then waits until nothing more happens by itself. */
+			act(action) {
+				launches.run(launch, () => action(launch.store.dispatch))
+				return settle()
+			},
+
+			restart() {
+				launch.killed = true
+				launch = { phone, store: app.createStore() }
+				return phone.act(dispatch => {
+					dispatch(app.start())
+					launch.onConnection(phone.network !== 'down')
+				})
+			},
+
+			returnToApp: () => phone.act(() => launch.onForeground()),
+
+			setNetwork(network: (typeof NETWORKS)[number]) {
+				phone.network = network
+				for (const release of phone.held.splice(0)) release()
+				return phone.act(() => launch.onConnection(network !== 'down'))
+			},
+
+			switchOff: () => (launch.killed = true)
+		}
+		await phone.restart()
+		return phone
+	}
+
+	return { app, createPhone }
+}
