@@ -2,6 +2,7 @@ import { transformAsync } from '@babel/core'
 import react from '@vitejs/plugin-react'
 import { join } from 'node:path'
 import { defineConfig, loadEnv, normalizePath, type Plugin } from 'vite'
+import { VitePWA } from 'vite-plugin-pwa'
 import svgr from 'vite-plugin-svgr'
 
 const APP = import.meta.dirname
@@ -31,12 +32,35 @@ const stylesAndWorklets = (): Plugin => ({
 	}
 })
 
+// Keeps the app's own files and nothing else. Every page is asked of the server first, and the
+// kept one stands in only when there is no answer.
+const offlineStart = () =>
+	VitePWA({
+		manifest: false,
+		injectRegister: 'script-defer',
+		workbox: {
+			globPatterns: ['**/*.{html,js,css,ttf,png}'],
+			maximumFileSizeToCacheInBytes: 5_000_000,
+			directoryIndex: null,
+			navigateFallback: null,
+			runtimeCaching: [
+				{
+					urlPattern: ({ request }) => request.mode === 'navigate',
+					handler: 'NetworkOnly',
+					options: { precacheFallback: { fallbackURL: 'index.html' } }
+				}
+			],
+			skipWaiting: true,
+			inlineWorkboxRuntime: true
+		}
+	})
+
 export default defineConfig(({ mode }) => {
 	const server = loadEnv(mode, APP, 'TERCET_').TERCET_SERVER_URL ?? 'http://127.0.0.1:4000'
 	return {
 		root: join(APP, 'web'),
 		cacheDir: join(APP, 'node_modules/.vite'),
-		plugins: [stylesAndWorklets(), svgr({ include: '**/*.svg' }), react()],
+		plugins: [stylesAndWorklets(), svgr({ include: '**/*.svg' }), react(), offlineStart()],
 		define: { __DEV__: mode === 'development', global: 'globalThis' },
 		resolve: {
 			extensions,

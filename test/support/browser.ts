@@ -17,6 +17,8 @@ interface Visit {
 	width?: number
 	height?: number
 	locale?: string
+	/** Blocked unless allowed, because `page.route` cannot see what a service worker handles. */
+	serviceWorkers?: 'allow' | 'block'
 }
 
 const launch = () => {
@@ -41,7 +43,14 @@ const collectErrors = (page: Page) => {
  */
 export const openApp = async (
 	server: TestServer,
-	{ person, path = '/', width = 390, height = 844, locale = 'en-US' }: Visit = {}
+	{
+		person,
+		path = '/',
+		width = 390,
+		height = 844,
+		locale = 'en-US',
+		serviceWorkers = 'block'
+	}: Visit = {}
 ) => {
 	const browser = await launch()
 	onTestFinished(() => browser.close())
@@ -50,6 +59,7 @@ export const openApp = async (
 		baseURL: server.url,
 		viewport: { width, height },
 		locale,
+		serviceWorkers,
 		timezoneId: person ? (await person.get('/v1/me')).timeZone : 'UTC',
 		storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] }
 	})

@@ -11,13 +11,10 @@ const DEVICE_MODULES = new URL('../../app/src/device/', import.meta.url)
 // The app's modules are loaded once, so each call finds out here which launch it belongs to.
 const launches = new AsyncLocalStorage()
 
-/** A launch that was killed never gets an answer from its phone again. */
 const onPhone =
 	action =>
-	async (...values) => {
-		const { phone, killed } = launches.getStore()
-		return killed ? new Promise(() => undefined) : action(phone, ...values)
-	}
+	async (...values) =>
+		action(launches.getStore().phone, ...values)
 
 const watcher = name => listener => {
 	launches.getStore()[name] = listener
@@ -93,7 +90,7 @@ export const loadPhones = async (serverUrl: string) => {
 			},
 
 			restart() {
-				launch.killed = true
+				phone.switchOff()
 				launch = { phone, store: app.createStore() }
 				return phone.act(dispatch => {
 					dispatch(app.start())
@@ -109,7 +106,8 @@ export const loadPhones = async (serverUrl: string) => {
 				return phone.act(() => launch.onConnection(network !== 'down'))
 			},
 
-			switchOff: () => (launch.killed = true)
+			/** Whatever the app still does then reaches neither this disk nor the server. */
+			switchOff: () => (launch.phone = { disk: new Map(), network: 'down' })
 		}
 		await phone.restart()
 		return phone

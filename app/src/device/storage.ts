@@ -26,5 +26,6 @@ export const storage = {
 	write: (key: string, value: unknown) =>
 		inTurn(() => database.setItem(key, JSON.stringify(value))),
 	keysUnder: (prefix: string) => inTurn(() => keysUnder(prefix)),
+	remove: (keys: string[]) => inTurn(() => database.removeMany(keys)),
 	removeUnder: (prefix: string) => inTurn(async () => database.removeMany(await keysUnder(prefix)))
 }

@@ -14,25 +14,17 @@ const CREDITS: Record<string, Fact[]> = {
 		{ label: 'Material Symbols', value: 'Google, Apache Licence 2.0' }
 	],
 	Data: [
-		{
-			label: 'Catalogue',
-			value:
-				'A starter catalogue written for Tercet by a language model, and whatever this server’s operator has added. It can hold mistakes.'
-		},
-		{
-			label: 'Availability',
-			value: 'From the operator’s files. Each title shows the date of its source.'
-		},
-		{
-			label: 'Covers',
-			value: 'Drawn by the app, unless the operator supplies a poster.'
-		}
+		{ label: 'Catalogue', value: 'Written for Tercet by a language model, so it can hold mistakes. This server’s operator may have added more.' },
+		{ label: 'Cast and ratings', value: 'From public data sets: JustWatch, IMDb, TMDB and goodbooks-10k' },
+		{ label: 'Availability', value: 'From data sets of JustWatch and OctopusTeam, the services’ own titles and the operator’s files. Each title shows its date.' },
+		{ label: 'Search model', value: 'all-MiniLM-L6-v2 by Sentence Transformers, Apache Licence 2.0, unless the operator chose another' },
+		{ label: 'Covers', value: 'Drawn by the app, unless the operator supplies a poster' }
 	],
 	Libraries: [
 		{
 			label: 'MIT Licence',
 			value:
-				'React, React Native and its web version, React Navigation, Redux Toolkit, Reanimated, Gesture Handler, Screens, Safe Area Context, Unistyles, Nitro Modules, FlashList, SVG, Keyboard Controller, Keychain, Async Storage, NetInfo, Device Info, Haptic Feedback, Share, Document Picker, Localize, BootSplash, Config, Sentry, React Hook Form, axios, date-fns, uuid, unicode-segmenter and Zod'
+				'React, React Native and its web version, React Navigation, Redux Toolkit, Reanimated, Gesture Handler, Screens, Safe Area Context, Unistyles, Nitro Modules, FlashList, SVG, Keyboard Controller, Keychain, Async Storage, NetInfo, Device Info, Haptic Feedback, Share, Document Picker, Localize, BootSplash, Config, Sentry, React Hook Form, Workbox, axios, date-fns, uuid, unicode-segmenter and Zod'
 		},
 		{ label: 'Apache Licence 2.0', value: 'Notify Kit' }
 	]

@@ -12,7 +12,7 @@ const TOPICS = {
 	'What others see':
 		'Anyone who has a link you sent sees its title and your name, never your address. An editor’s name appears on what they publish. Whoever runs this server can read what it keeps.',
 	'On this device':
-		'Your sign-in, a copy of your picks and lists for reading offline, and changes waiting to be sent. Signing out removes them. If the operator supplies posters or logos, they load from where the operator keeps them.',
+		'Your sign-in, a copy of your picks and lists for reading offline, your recent searches, and changes waiting to be sent. Signing out removes them. If the operator supplies posters or logos, they load from where the operator keeps them.',
 	'Crash reports':
 		'If the phone app was built with crash reports on, a crash is sent to Sentry: where in the code it happened, the app’s version and technical facts about the phone, with a random number for this installation. Never your name, your address or what you typed.',
 	Leaving:
