@@ -1,6 +1,8 @@
+import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
 export default defineConfig({
+	resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
 	test: {
 		execArgv: ['--import', new URL('dev/typescript.js', import.meta.url).href],
 		testTimeout: 120_000,

@@ -25,7 +25,12 @@ jest.mock('@sentry/react-native', () => {
 	return jest.requireActual('@sentry/react-native')
 })
 
-const PERSONAL = ['ana@tercet.example', 'I feel low today', 'Wf_K7r9GSWL5fCs5aaaaaa', 'Ana’s iPhone']
+const PERSONAL = [
+	'ana@tercet.example',
+	'I feel low today',
+	'Wf_K7r9GSWL5fCs5aaaaaa',
+	'Ana’s iPhone'
+]
 const [address, typed, token] = PERSONAL
 
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000))
@@ -75,7 +80,9 @@ test('a report has the version and the place, and no address, typed text or toke
 	expect(event.exception.values).toContainEqual(
 		expect.objectContaining({
 			type: 'TypeError',
-			stacktrace: { frames: expect.arrayContaining([expect.objectContaining({ lineno: expect.any(Number) })]) }
+			stacktrace: {
+				frames: expect.arrayContaining([expect.objectContaining({ lineno: expect.any(Number) })])
+			}
 		})
 	)
 	expect(NativeModules.RNSentry.initNativeSdk).toHaveBeenCalledWith(

@@ -7,7 +7,8 @@ import { openLink, Refused, renderApp } from './support/renderApp'
 const token = 'A'.repeat(22)
 const url = `https://tercet.test/s/${token}`
 
-const urlsOf = (calls, endpoint) => calls.filter(({ name }) => name === endpoint).map(({ url }) => url)
+const urlsOf = (calls, endpoint) =>
+	calls.filter(({ name }) => name === endpoint).map(({ url }) => url)
 
 test('Share opens the system sheet with the link, and makes only one for two tries', async () => {
 	const { calls } = await renderApp({
@@ -20,7 +21,11 @@ test('Share opens the system sheet with the link, and makes only one for two tri
 		await waitFor(() => expect(screen.getByLabelText('Share')).not.toBeBusy())
 	}
 	expect(Share.open).toHaveBeenLastCalledWith(
-		expect.objectContaining({ url, message: expect.stringContaining(film.title), failOnCancel: false })
+		expect.objectContaining({
+			url,
+			message: expect.stringContaining(film.title),
+			failOnCancel: false
+		})
 	)
 	expect(urlsOf(calls, 'createShare')).toHaveLength(1)
 })
@@ -40,7 +45,10 @@ test('a link is saved whether it starts the app or arrives while it runs', async
 	expect(await screen.findByText('Sample Friend shared this film with you')).toBeOnTheScreen()
 	await openLink('tercet://s/another')
 	await waitFor(() =>
-		expect(urlsOf(calls, 'openShare')).toEqual([`/v1/shares/${token}/open`, '/v1/shares/another/open'])
+		expect(urlsOf(calls, 'openShare')).toEqual([
+			`/v1/shares/${token}/open`,
+			'/v1/shares/another/open'
+		])
 	)
 })
 

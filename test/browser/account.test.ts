@@ -21,7 +21,8 @@ test('Account shows who is signed in, keeps the theme, and leads to About', asyn
 	expect(await app.violations()).toEqual([])
 
 	await app.tap('Back')
-	const titleColour = () => app.find('heading', 'Account').evaluate(title => globalThis.getComputedStyle(title).color)
+	const titleColour = () =>
+		app.find('heading', 'Account').evaluate(title => globalThis.getComputedStyle(title).color)
 	await app.tap('Dark', 'radio')
 	await expect.poll(titleColour).toBe('rgb(255, 255, 255)')
 	await app.page.reload()

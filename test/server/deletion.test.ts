@@ -31,7 +31,9 @@ test('every column that names a person goes with them, or forgets an editor', as
 	expect(named).toContain('shares.senderId')
 	expect(rows.map(({ column }) => column)).toEqual(expect.arrayContaining(named))
 	for (const { column, onDelete } of rows) {
-		expect(column.endsWith('.editorId') ? ['CASCADE', 'SET NULL'] : ['CASCADE'], column).toContain(onDelete)
+		expect(column.endsWith('.editorId') ? ['CASCADE', 'SET NULL'] : ['CASCADE'], column).toContain(
+			onDelete
+		)
 	}
 })
 
@@ -55,7 +57,8 @@ test('after deletion no table names the person, and their tokens and links are d
 	await leaver.delete('/v1/me')
 	expect(await rowsHolding(server, ...traces)).toEqual([])
 	for (const trace of traces) expect(server.logged.join()).not.toContain(trace)
-	for (const phone of [leaver, secondPhone]) expect((await phone.send('GET', '/v1/me')).status).toBe(401)
+	for (const phone of [leaver, secondPhone])
+		expect((await phone.send('GET', '/v1/me')).status).toBe(401)
 	for (const path of [`/v1/shares/${sent}`, `/s/${sent}`]) {
 		expect((await friend.send('GET', path)).status).toBe(404)
 	}

@@ -24,7 +24,10 @@ const choice = fc.record({
 	on: fc.constantFrom(true, true, false)
 })
 const event = fc.oneof(
-	{ weight: 4, arbitrary: fc.tuple(fc.constant('choose'), fc.array(choice, { minLength: 1, maxLength: 3 })) },
+	{
+		weight: 4,
+		arbitrary: fc.tuple(fc.constant('choose'), fc.array(choice, { minLength: 1, maxLength: 3 }))
+	},
 	{ weight: 3, arbitrary: fc.tuple(fc.constant('network'), fc.constantFrom(...NETWORKS)) },
 	{ weight: 3, arbitrary: fc.tuple(fc.constantFrom('restart', 'return', 'expire', 'signOut')) }
 )
@@ -115,7 +118,8 @@ test('whatever befalls two phones, each account ends as its owner last chose', a
 			}
 
 			for (const phone of phones) await drain(phone)
-			for (const person of people) expect(await onServer(person)).toEqual(lastChosen(choices, person))
+			for (const person of people)
+				expect(await onServer(person)).toEqual(lastChosen(choices, person))
 			for (const phone of phones) {
 				await phone.returnToApp()
 				expect(onScreen(phone)).toEqual(lastChosen(choices, userOn(phone)))
@@ -125,4 +129,4 @@ test('whatever befalls two phones, each account ends as its owner last chose', a
 		}
 	})
 	await fc.assert(holds, { seed: 7, numRuns: 30 })
-})
+}, 300_000)

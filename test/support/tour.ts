@@ -19,7 +19,13 @@ const REQUESTS = {
 	changeInteractions: (replies, at) => ({
 		body: {
 			changes: replies.getBulletin.entries.flatMap(({ work }) =>
-				['like', 'watchlist'].map(kind => ({ id: randomUUID(), workId: work.id, kind, on: true, at }))
+				['like', 'watchlist'].map(kind => ({
+					id: randomUUID(),
+					workId: work.id,
+					kind,
+					on: true,
+					at
+				}))
 			)
 		}
 	}),
@@ -38,7 +44,9 @@ const REQUESTS = {
 	abandonGame: ({ startGame }) => ({ params: { id: startGame.id } }),
 	createShare: replies => ({ body: { workId: todaysFilm(replies) } }),
 	openShare: aLink,
-	reportProblem: () => ({ body: { category: 'bug', text: 'The hero is upside down.', appVersion: '1' } })
+	reportProblem: () => ({
+		body: { category: 'bug', text: 'The hero is upside down.', appVersion: '1' }
+	})
 }
 
 const LEAVING = ['signOut', 'deleteMe']

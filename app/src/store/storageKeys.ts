@@ -17,4 +17,4 @@ export const wizardKey = (userId: string, medium: string) =>
 	`${CACHE_ROOT}${userId}/wizard/${medium}`
 
 /** Apart from the cache, so that unsent changes outlive a 401 and wait for their own account. */
-export const queueKey = (userId: string) => `queue/${userId}/changes`
+export const queueKey = (userId: string, changeId = '') => `queue/${userId}/${changeId}`

@@ -14,10 +14,25 @@ const CREDITS: Record<string, Fact[]> = {
 		{ label: 'Material Symbols', value: 'Google, Apache Licence 2.0' }
 	],
 	Data: [
-		{ label: 'Catalogue', value: 'Written for Tercet by a language model, so it can hold mistakes. This server’s operator may have added more.' },
-		{ label: 'Cast and ratings', value: 'From public data sets: JustWatch, IMDb, TMDB and goodbooks-10k' },
-		{ label: 'Availability', value: 'From data sets of JustWatch and OctopusTeam, the services’ own titles and the operator’s files. Each title shows its date.' },
-		{ label: 'Search model', value: 'all-MiniLM-L6-v2 by Sentence Transformers, Apache Licence 2.0, unless the operator chose another' },
+		{
+			label: 'Catalogue',
+			value:
+				'Written for Tercet by a language model, so it can hold mistakes. This server’s operator may have added more.'
+		},
+		{
+			label: 'Cast and ratings',
+			value: 'From public data sets: JustWatch, IMDb, TMDB and goodbooks-10k'
+		},
+		{
+			label: 'Availability',
+			value:
+				'From data sets of JustWatch and OctopusTeam, the services’ own titles and the operator’s files. Each title shows its date.'
+		},
+		{
+			label: 'Search model',
+			value:
+				'all-MiniLM-L6-v2 by Sentence Transformers, Apache Licence 2.0, unless the operator chose another'
+		},
 		{ label: 'Covers', value: 'Drawn by the app, unless the operator supplies a poster' }
 	],
 	Libraries: [
