@@ -9,6 +9,7 @@ import {
 	ReportCategory
 } from '@tercet/contract'
 import { useController, useForm, useWatch } from 'react-hook-form'
+import type { z } from 'zod'
 import { Button, Chip, Text, Wrap } from '@/components/atoms'
 import { Banner, FormField, Question, StateBlock } from '@/components/molecules'
 import { FormScreen, LeaveGuard, Screen } from '@/components/organisms'
@@ -42,7 +43,7 @@ export const ReportProblem = ({ route }: Props) => {
 	const goBack = useGoBack()
 	const work = useAppSelector(state => (workId ? selectHeldWork(state, workId) : undefined))
 	const [send, { error, isLoading, isSuccess }] = useReportProblemMutation()
-	const { control, handleSubmit } = useForm({
+	const { control, handleSubmit } = useForm<z.infer<typeof ReportForm>>({
 		resolver: zodResolver(ReportForm),
 		defaultValues: { category: workId ? 'wrong_data' : 'bug', text: '', screen: from }
 	})
@@ -107,7 +108,6 @@ export const ReportProblem = ({ route }: Props) => {
 				text='What you have written has not been sent.'
 				confirmLabel='Discard'
 				cancelLabel='Keep writing'
-				destructive
 			/>
 		</FormScreen>
 	)
