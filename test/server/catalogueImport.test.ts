@@ -63,6 +63,28 @@ describe('our own format', () => {
 		expect((await catalogue.work('Harbour 4')).recommendable).toBe(false)
 	})
 
+	test('reads values as people type them, but no date that could be two days', async () => {
+		const catalogue = await openTestCatalogue()
+		const on = (asOf: string) => [{ country: 'gb', serviceId: 'Netflix', asOf }]
+		const typed = {
+			medium: 'Film ',
+			year: '1984',
+			genres: ['Science Fiction'],
+			availability: on('5 Mar 2026')
+		}
+		const { files } = await catalogue.import({
+			'works.jsonl': jsonLines([film(1, typed), film(2, { availability: on('05/03/2026') })])
+		})
+		expect(await catalogue.works()).toMatchObject([
+			{
+				year: 1984,
+				genres: ['science-fiction'],
+				offers: [{ country: 'GB', serviceId: 'netflix', asOf: '2026-03-05' }]
+			}
+		])
+		expect([...files[0].skipped.keys()]).toEqual([expect.stringContaining('YYYY-MM-DD')])
+	})
+
 	test('skips and names a bad row, and leaves out what it cannot use', async () => {
 		const catalogue = await openTestCatalogue()
 		const odd = film(3, { genres: ['mystery', 'polka'], posterUrl: 'http://example.com/a.jpg' })

@@ -12,6 +12,7 @@ describe('names', () => {
 		[normaliseTitle, 'The Café & the Sea!', 'cafe and the sea'],
 		[normalisePerson, 'J.R.R. Tolkien', 'John Ronald  Reuel Tolkien'],
 		[normalisePerson, 'Kurt Vonnegut Jr.', 'Kurt Vonnegut'],
+		[normaliseIsbn, '439,023,483.0', '0439023483'],
 		[normaliseIsbn, '439023483', '978-0-439-02348-1'],
 		[normaliseIsbn, '="043965548X"', '9780439655484']
 	])('%#: two spellings become one', (normalise, one, other) => {
@@ -29,6 +30,7 @@ describe('names', () => {
 test.each([
 	['count', '579,728', 579_728],
 	['count', '6.0', 6],
+	['count', '5.1675E+05', 516_750],
 	['count', '142 min', 142],
 	['year', '(2011–2019)', 2011],
 	['year', '20/01/2008', 2008],

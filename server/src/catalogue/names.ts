@@ -45,7 +45,7 @@ const isbn13Checksum = (digits: string) => checksum(digits, index => (index % 2 
 
 /** The ISBN-13 for either form, even one whose leading zeros a spreadsheet dropped. */
 export const normaliseIsbn = (text: string) => {
-	const digits = text.toUpperCase().replace(/[\s="-]/g, '')
+	const digits = text.toUpperCase().replace(/[.,]00?$|[\s=".,-]/g, '')
 	if (/^97[89]\d{10}$/.test(digits)) return isbn13Checksum(digits) === 0 ? digits : null
 	if (!/^\d{6,9}[\dX]$/.test(digits)) return null
 	const isbn10 = digits.padStart(10, '0')

@@ -1,4 +1,4 @@
-import { Country } from '@tercet/contract'
+import { COUNTRIES } from '@tercet/contract'
 import JSON5 from 'json5'
 import { z } from 'zod'
 import { normaliseIsbn } from '../names.ts'
@@ -9,16 +9,14 @@ const LONGEST_CELL = 50_000
 
 /** An empty cell reads as nothing. `read` gives null for text that it cannot make sense of. */
 const cell = <Value>(expected: string, read: (text: string) => Value | null) =>
-	z
-		.unknown()
-		.optional()
-		.transform((raw, context) => {
-			const text = typeof raw === 'string' ? raw : JSON.stringify(raw ?? null)
-			if (EMPTY.test(text)) return undefined
-			const value = text.length > LONGEST_CELL ? null : read(text)
-			if (value === null) context.addIssue(`expected ${expected}`)
-			return value ?? undefined
-		})
+	z.transform((raw: unknown, context) => {
+		const text = typeof raw === 'string' ? raw : JSON.stringify(raw ?? null)
+		if (EMPTY.test(text)) return undefined
+		const value = text.length > LONGEST_CELL ? null : read(text)
+		if (value === null)
+			context.issues.push({ code: 'custom', input: raw, message: `expected ${expected}` })
+		return value ?? undefined
+	})
 
 export const needed = <Value>(optional: z.ZodType<Value | undefined>) =>
 	optional.pipe(z.custom<Value>(Boolean, 'is empty'))
@@ -32,7 +30,9 @@ export const name = cell('a name of up to 400 characters, saved as UTF-8', readN
 export const summary = cell('a shorter text', cleanSummary)
 
 const readWholeNumber = (text: string) => {
-	const digits = /^(\d{1,3}(?:[,.\s'’]\d{3})+|-?\d+)(?:[.,]0{1,2})?(?: ?min)?$/.exec(text)?.[1]
+	if (/^\d{1,15}$/.test(text)) return Number(text)
+	if (/^\d(\.\d+)?e\+?0?\d$/i.test(text)) return Math.round(Number(text))
+	const digits = /^(\d{1,3}(?:[,.\s'’]\d{3})+|-?\d{1,15})(?:[.,]0{1,2})?(?: ?min)?$/.exec(text)?.[1]
 	return digits ? Math.max(Number(digits.replace(/[^\d-]/g, '')), 0) : null
 }
 
@@ -73,9 +73,11 @@ const readList = (text: string, separator: RegExp) => {
 /** A JSON or Python list of names, or of objects with a name, or names with commas between. */
 export const list = cell('a list, saved as UTF-8', text => readList(text, /;|,(?! ?[JS]r\b)/))
 
+const COUNTRY_CODES = new Set(COUNTRIES.map(({ code }) => code))
+
 export const countries = cell('country codes', text =>
-	(text.toUpperCase().match(/(?<=^|[,;"'] ?)[A-Z]{2}(?=$|[,;"'])/g) ?? []).filter(
-		code => Country.safeParse(code).success
+	(text.toUpperCase().match(/(?<=^|[,;"'] ?)[A-Z]{2}(?=$|[,;"'])/g) ?? []).filter(code =>
+		COUNTRY_CODES.has(code)
 	)
 )
 

@@ -1,11 +1,13 @@
 import { readFile, stat } from 'node:fs/promises'
 import { dirname, resolve } from 'node:path'
-import { Country, Day, OfferType, ServiceId, StorableText } from '@tercet/contract'
+import { Country, OfferType, ServiceId, StorableText } from '@tercet/contract'
 import { decodeBuffer } from 'encoding-sniffer'
+import JSON5 from 'json5'
 import { z } from 'zod'
 import { UNICODE } from '../../platform/files/openTable.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { describeError } from './report.ts'
+import { inAnyCase, TypedDay } from './typedValues.ts'
 
 const LARGEST_MANIFEST_BYTES = 1_000_000
 
@@ -13,10 +15,10 @@ const SourceFile = z
 	.object({
 		file: z.string().min(1),
 		source: StorableText.min(1).max(100).optional(),
-		asOf: Day.optional(),
-		service: ServiceId.optional(),
+		asOf: TypedDay.optional(),
+		service: inAnyCase(ServiceId).optional(),
 		country: Country.optional(),
-		type: OfferType.optional(),
+		type: inAnyCase(OfferType).optional(),
 		skipCountries: z.array(Country).optional()
 	})
 	.refine(({ service, asOf }) => !service || asOf, {
@@ -40,7 +42,7 @@ export const readManifest = async (path: string): Promise<SourceFile[] | undefin
 	const text = decodeBuffer(await readFile(path), UNICODE)
 	if (/^\s*\[|"externalId"\s*:/.test(text)) return undefined
 	try {
-		const { sources } = Manifest.parse(JSON.parse(text))
+		const { sources } = Manifest.parse(JSON5.parse(text))
 		return sources.map(source => ({ ...source, file: resolve(dirname(path), source.file) }))
 	} catch (error) {
 		throw new Refusal(400, 'bad_manifest', `The manifest is not valid. ${describeError(error)}`)

@@ -58,7 +58,8 @@ export async function* readStatements(
 		}
 	}
 	if (report.rows > 0 && countRows(report.skipped) === report.rows) {
-		throw new Refusal(400, 'no_good_rows', 'None of its rows could be read.')
+		const [reason = ''] = report.skipped.keys()
+		throw new Refusal(400, 'no_good_rows', `None of its rows could be read. ${reason}`)
 	}
 	yield* finish?.() ?? []
 }

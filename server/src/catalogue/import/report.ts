@@ -59,7 +59,7 @@ export const describeError = (error: unknown) => {
 	if (error instanceof ZodError) {
 		return error.issues
 			.slice(0, 3)
-			.map(({ path, message }) => `${path.join('.')}: ${message}`)
+			.map(({ path, message }) => (path.length > 0 ? `${path.join('.')}: ${message}` : message))
 			.join('; ')
 	}
 	if (!(error instanceof Error)) return String(error)

@@ -8,6 +8,9 @@ import { chooseSummary } from './summaries.ts'
 /** Past this, a source has given the length of the whole run. */
 const LONGEST_EPISODE_MIN = 150
 
+/** Past its opening, a blurb turns to praise and to the author's other books. */
+const PLOT_CHARACTERS_READ = 600
+
 /** Sources write an unknown number as 0 and an unknown list as empty. */
 export const isStated = (value: unknown) =>
 	Array.isArray(value) ? value.length > 0 : Boolean(value)
@@ -70,7 +73,7 @@ const chooseLabels = (statements: Statement[], year: number | null, countries: s
 		episodeMin: firstOf(statements, 'episodeMin'),
 		keywords: keywords.map(ignoringCase),
 		plot: statements
-			.map(({ summary = '' }) => summary)
+			.map(({ summary = '' }) => summary.slice(0, PLOT_CHARACTERS_READ))
 			.join(' ')
 			.toLowerCase()
 	}

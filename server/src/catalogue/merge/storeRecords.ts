@@ -16,7 +16,7 @@ import {
 } from './recordQueries.ts'
 
 /** Small enough that a live server hardly waits for the lock. */
-export const RECORDS_PER_COMMIT = 500
+export const RECORDS_PER_COMMIT = 1000
 
 /** A record is `waiting` while it supplements a work that no source has described. */
 type Outcome = 'added' | 'merged' | 'waiting'
@@ -59,6 +59,14 @@ const plan = async (
 		(arrival.statement.exportedIds ?? []).filter(id => !isTaken(id)).map(id => ({ id, workId }))
 	)
 
+	const rows = placed.map(({ arrival: { key, asOf, statement }, workId }) => ({
+		source,
+		key,
+		workId,
+		asOf,
+		statement: toJson(statement)
+	}))
+
 	return {
 		result: placed.map(({ arrival, wasKnown }) => {
 			if (wasKnown) return 'merged'
@@ -68,15 +76,10 @@ const plan = async (
 			for (const work of known.filter(({ id }) => absorbed.has(id))) {
 				await absorbWork(transaction, work, currentId(work.id))
 			}
-			const rows = placed.map(({ arrival: { key, asOf, statement }, workId }) => ({
-				source,
-				key,
-				workId,
-				asOf,
-				turn,
-				statement: toJson(statement)
-			}))
-			await saveRecords(transaction, rows)
+			await saveRecords(
+				transaction,
+				rows.map(row => ({ ...row, turn }))
+			)
 			await saveIdentities(transaction, touched, known)
 			await saveAliases(transaction, exportedAliases)
 			const describedIds = touched.flatMap(({ id, identity }) => (identity.described ? id : []))

@@ -35,7 +35,7 @@ const namesIn = (text: string, credit: RegExp) => credit.exec(text)?.slice(1).fi
 export const creatorsNamedIn = (summary = '') => namesIn(summary, CREATORS)
 
 const DESCRIBED_AS =
-	/\b(?:neo-noir|neo-western|romantic comedy|(?:black|dark) comedy|psychological (?:thriller|horror)|folk horror|coming-of-age|post-apocalyptic|dystopian|mockumentary|heist|buddy|parody|gangster|road|zombie|vampire|monster|anthology|gothic|cyberpunk|space opera|prison|survival|period|epic)\b/g
+	/\b(?:neo-noir|neo-western|romantic comedy|(?:black|dark) comedy|psychological (?:thriller|horror)|folk horror|coming-of-age|post-apocalyptic|dystopian|mockumentary|heist|buddy|parody|gangster|road film|zombie|vampire|monster|anthology|gothic|cyberpunk|space opera|prison|survival|period|epic)\b/g
 
 /**
  * An encyclopaedia article opens with credits, and only sometimes goes on to the plot.

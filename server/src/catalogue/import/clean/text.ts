@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util'
 import he from 'he'
 
 const withoutTags = (html: string) =>
@@ -7,7 +8,9 @@ const ODD_SPACE = /[\s\p{Cc}]{2,}|[^\S ]|\p{Cc}/gu
 
 /** Plain text on one line. Entities are decoded last and once, so an escaped tag stays text. */
 export const plainText = (text: string) =>
-	(/[<&]/.test(text) ? he.decode(withoutTags(text)) : text).replace(ODD_SPACE, ' ').trim()
+	stripVTControlCharacters(/[<&]/.test(text) ? he.decode(withoutTags(text)) : text)
+		.replace(ODD_SPACE, ' ')
+		.trim()
 
 const SENTENCE_BREAK =
 	/ (?<=[.!?]["”’]? )(?<!\b(?:[A-Z]|Mrs?|Ms|Dr|St|Jr|Sr|Bros|Inc|Co|Lt|Col|Gen|Sgt|Capt|Rev|Prof|Vol|No|vs?)\. )(?=["“]?[\p{Lu}\d])/u

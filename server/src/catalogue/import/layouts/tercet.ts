@@ -1,6 +1,5 @@
 import {
 	Country,
-	Day,
 	GENRE_IDS,
 	Id,
 	Medium,
@@ -14,29 +13,30 @@ import { z } from 'zod'
 import { unique } from '../../../platform/lists.ts'
 import { groupOffers } from '../../work.ts'
 import { defineLayout } from '../layout.ts'
+import { evenAsText, inAnyCase, TypedDay } from '../typedValues.ts'
 
 const Name = StorableText.trim().min(1).max(400)
 const Names = z.array(Name).nullish()
 const Prose = StorableText.trim().max(20_000)
-const Count = z.int().min(0).nullish()
+const Count = evenAsText(z.int().min(0)).nullish()
 
 const Offer = z.object({
 	country: Country,
-	serviceId: ServiceId,
-	type: OfferType.default('flatrate'),
-	asOf: Day,
+	serviceId: inAnyCase(ServiceId),
+	type: inAnyCase(OfferType).default('flatrate'),
+	asOf: TypedDay,
 	basis: Name.optional()
 })
 
 const cells = {
-	medium: Medium,
+	medium: inAnyCase(Medium),
 	externalId: Name,
 	title: Name,
 	id: Id.nullish(),
 	formerIds: z.array(Id).nullish(),
 	externalIds: Names,
 	alternativeTitles: Names,
-	year: z.int().min(-3000).max(2200).nullish(),
+	year: evenAsText(z.int().min(-3000).max(2200)).nullish(),
 	runtimeMin: Count,
 	seasons: Count,
 	episodeMin: Count,
@@ -48,7 +48,9 @@ const cells = {
 	creators: Names,
 	cast: Names,
 	countries: Names,
-	franchise: z.object({ name: Name, position: z.number().nullable().default(null) }).nullish(),
+	franchise: z
+		.object({ name: Name, position: evenAsText(z.number()).nullable().default(null) })
+		.nullish(),
 	adapts: z
 		.object({ medium: Medium, title: Name, creator: Name.nullable().default(null) })
 		.nullish(),
@@ -56,7 +58,7 @@ const cells = {
 	summary: Prose.nullish(),
 	otherSummaries: z.array(Prose).nullish(),
 	posterUrl: Prose.nullish(),
-	rating: z.number().min(0).max(10).nullish(),
+	rating: evenAsText(z.number().min(0).max(10)).nullish(),
 	ratingCount: Count,
 	recommendable: z.boolean().nullish(),
 	retired: z.boolean().nullish(),
@@ -80,11 +82,13 @@ export const tercetLayout = defineLayout({
 	knownBy: ['medium', 'externalId', 'title'],
 	createReader: ({ warn }) => {
 		const known = <Label extends string>(kind: string, labels: Label[], given: string[] = []) =>
-			unique(given).filter((label): label is Label => {
-				const isKnown = labels.includes(label as Label)
-				if (!isKnown) warn(`“${label}” is not a ${kind} that Tercet knows, and was left out.`)
-				return isKnown
-			})
+			unique(given.map(label => label.toLowerCase().replaceAll(' ', '-'))).filter(
+				(label): label is Label => {
+					const isKnown = labels.includes(label as Label)
+					if (!isKnown) warn(`“${label}” is not a ${kind} that Tercet knows, and was left out.`)
+					return isKnown
+				}
+			)
 
 		return {
 			read: line => {

@@ -3,7 +3,7 @@ import { normalisePerson, normaliseTitle, withoutSubtitle } from '../../names.ts
 import type { CatalogueWork } from '../../work.ts'
 
 const NUMBERED =
-	/^(.+?)[,:]? (?:[-–] )?(?:(?:Part|Chapter|Vol\.|Volume) (One|Two|Three|Four|[1-9]|[IVX]+)|([2-9]|II|III|IV|V|VI|VII|VIII))(?:$|: | [-–] )/
+	/^(.+?)[,:]? (?:[-–] )?(?:(?:Part|Chapter|Vol\.|Volume) (One|Two|Three|Four|[1-9]|[IVX]+)|(?<!: )([2-9]|II|III|IV|V|VI|VII|VIII))(?:$|: | [-–] )/
 
 const NUMERALS = [
 	['One', 'Two', 'Three', 'Four'],

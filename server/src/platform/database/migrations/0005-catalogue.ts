@@ -1,8 +1,12 @@
 import { randomUUID } from 'node:crypto'
-import { sql, type Kysely, type SchemaModule } from 'kysely'
+import { sql, SqliteAdapter, type Kysely, type SchemaModule } from 'kysely'
 import { primaryKey, required } from '../columns.ts'
 
-const createWorkTables = async (schema: SchemaModule) => {
+const createWorkTables = async (db: Kysely<unknown>) => {
+	const { schema } = db
+	// SQLite otherwise writes these small rows twice, once in the table and once in its key's index.
+	const keyedOnly = db.getExecutor().adapter instanceof SqliteAdapter ? sql`without rowid` : sql``
+
 	await schema
 		.createTable('catalogueState')
 		.addColumn('id', 'integer', primaryKey)
@@ -27,6 +31,7 @@ const createWorkTables = async (schema: SchemaModule) => {
 		.createTable('workIdentities')
 		.addColumn('id', 'text', primaryKey)
 		.addColumn('identity', 'text', required)
+		.modifyEnd(keyedOnly)
 		.execute()
 
 	await schema
@@ -34,9 +39,14 @@ const createWorkTables = async (schema: SchemaModule) => {
 		.addColumn('key', 'text', required)
 		.addColumn('workId', 'text', required)
 		.addPrimaryKeyConstraint('workKeysKey', ['key', 'workId'])
+		.modifyEnd(keyedOnly)
 		.execute()
 
-	await schema.createTable('staleWorks').addColumn('id', 'text', primaryKey).execute()
+	await schema
+		.createTable('staleWorks')
+		.addColumn('id', 'text', primaryKey)
+		.modifyEnd(keyedOnly)
+		.execute()
 
 	await schema
 		.createTable('works')
@@ -93,7 +103,7 @@ const createAvailabilityTables = async (schema: SchemaModule) => {
 }
 
 export const up = async (db: Kysely<unknown>) => {
-	await createWorkTables(db.schema)
+	await createWorkTables(db)
 	await createAvailabilityTables(db.schema)
 	const version = randomUUID()
 	await sql`insert into "catalogueState" (id, turn, version) values (1, 0, ${version})`.execute(db)
