@@ -15,7 +15,7 @@ export interface TimedInteraction {
 }
 
 /** How far an editor's choice lifts the editor term from the work's acclaim towards 1. */
-export const EDITOR_BOOSTS = { note: 1, weeklyList: 0.15 }
+export const EDITOR_BOOSTS = { note: 1, weeklyList: 0.08 }
 
 /** All that ranking is told about someone. */
 export interface Person {
