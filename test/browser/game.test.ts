@@ -16,7 +16,7 @@ const startPlaying = async (person, visit = {}) => {
 	const app = await openApp(server, { person, path: '/explore', ...visit })
 	await app.tap(/^This or That/)
 	await app.tap(/^Series/)
-	return { app, cards: app.find('button', /^Choose /) }
+	return { app, cards: app.page.getByTestId('game-card') }
 }
 
 test('holding shows details, and a double tap or a lost reply advances once', async () => {

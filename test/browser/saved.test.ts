@@ -83,7 +83,7 @@ test('the watchlist is there offline though never opened, and offline changes sh
 	await app.tap(`Mark ${film.title} as watched`)
 	await app.see('Nothing saved yet')
 	await app.screenshot('watchlist-empty')
-	await app.tap('History', 'radio')
+	await app.tap('History', 'tab')
 	await app.find('button', `Remove ${film.title}`).waitFor()
 })
 

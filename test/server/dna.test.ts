@@ -81,7 +81,7 @@ test.each([
 	['comedies', 'Warm-comedy filmgoer', 'to comedy, and feel most at home in the 1990s'],
 	['sagas', 'Epic fantasy binge-watcher', 'keep coming back to fantasy'],
 	['westerns', 'Western filmgoer', 'to westerns, and like a film to take its time']
-])('someone who likes %s is a %s', async (name, label, sentence) => {
+])('someone who likes %s is called “%s”', async (name, label, sentence) => {
 	const dna = await dnaAfter(['like', shelf[name]])
 	expect(dna.characterLabel).toBe(label)
 	expect(dna.characterSentence).toContain(sentence)

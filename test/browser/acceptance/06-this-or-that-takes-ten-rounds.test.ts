@@ -11,22 +11,28 @@ test('acceptance check 6: a game for books runs exactly ten rounds, then opens t
 	await app.screenshot('game-medium')
 	await app.tap(/^Book/)
 
+	const titleAt = async (side: number) => {
+		const label = await app
+			.find('button', /^Details of /)
+			.nth(side)
+			.getAttribute('aria-label')
+		return label.replace('Details of ', '')
+	}
 	let chosen = ''
 	for (let round = 1; round <= 10; round++) {
 		await app.see(`Round ${round} of 10`)
-		const cards = app.find('button', /^Choose /)
-		if (chosen) expect(await cards.first().getAttribute('aria-label')).toBe(chosen)
+		if (chosen) expect(await titleAt(0)).toBe(chosen)
 		if (round === 7) {
 			await app.see('Won 3 in a row')
 			await app.screenshot('game-round')
 			expect(await app.violations()).toEqual([])
 		}
-		const card = cards.nth(round % 4 === 0 ? 1 : 0)
-		chosen = await card.getAttribute('aria-label')
-		await card.click()
+		const side = round % 4 === 0 ? 1 : 0
+		chosen = await titleAt(side)
+		await app.page.getByTestId('game-card').nth(side).click()
 	}
 
-	const winner = await server.findWork(chosen.replace('Choose ', ''), 'book')
+	const winner = await server.findWork(chosen, 'book')
 	await app.page.waitForURL(`**/works/${winner.id}`)
 	await app.find('heading', winner.title).waitFor()
 	await app.tap('Back')

@@ -3,17 +3,11 @@ import { CommonActions, useNavigation, type StaticScreenProps } from '@react-nav
 import { GAME_CANDIDATES, HistoryKind, Medium, SavedSort } from '@tercet/contract'
 import { z } from 'zod'
 import { Button, Text } from '@/components/atoms'
-import { Segments } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
-import { SavedWorks, useSavedEntries } from '@/components/organisms/saved'
+import { ListTabs, SavedWorks, useSavedEntries } from '@/components/organisms/saved'
 import { useAppDispatch, useIsOnline, useUser } from '@/hooks'
 import { startGame, type SavedView } from '@/store'
 import { canFilterByServices, counted } from '@/utils'
-
-const LISTS = [
-	{ value: 'watchlist', label: 'Watchlist' },
-	{ value: 'history', label: 'History' }
-] as const
 
 /** They may come from a link, as text. */
 const Params = z.object({
@@ -59,12 +53,7 @@ export const Saved = ({ route }: StaticScreenProps<Partial<SavedView> | undefine
 				)
 			}
 			footer={canPlay && <Button label='Decide with This or That' icon={Swap} onPress={play} />}>
-			<Segments
-				label='List'
-				options={LISTS}
-				value={view.list}
-				onChange={list => change({ list })}
-			/>
+			<ListTabs view={view} onChange={change} />
 			<SavedWorks key={view.list} saved={saved} view={view} onChange={change} />
 		</Screen>
 	)

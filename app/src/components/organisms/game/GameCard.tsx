@@ -1,12 +1,13 @@
+import Info from '@material-symbols/svg-400/outlined/info.svg'
 import type { Work } from '@tercet/contract'
 import { useEffect } from 'react'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { StyleSheet } from 'react-native-unistyles'
-import { Text, Touchable } from '@/components/atoms'
+import { Icon, Text, Touchable } from '@/components/atoms'
 import { Poster, ServiceBadges } from '@/components/molecules'
 import { MOTION_MS, SPACE } from '@/theme'
-import { dotted, workFacts, workLength } from '@/utils'
+import { dotted, workLength } from '@/utils'
 
 const TIMING = { duration: MOTION_MS }
 
@@ -35,8 +36,8 @@ export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Pr
 	return (
 		<Animated.View style={[{ width, marginRight: -width }, motion]}>
 			<Touchable
-				aria-label={`Choose ${work.title}`}
-				accessibilityHint={workFacts(work)}
+				testID='game-card'
+				accessibilityHint='Chooses this one'
 				onPress={onChoose}
 				onLongPress={onDetails}
 				style={styles.card}>
@@ -53,6 +54,7 @@ export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Pr
 				<Text numberOfLines={4}>{work.summary}</Text>
 			</Touchable>
 			<Touchable aria-label={`Details of ${work.title}`} onPress={onDetails} style={styles.details}>
+				<Icon icon={Info} size={18} colour='primaryText' />
 				<Text variant='control' colour='primaryText'>
 					Details
 				</Text>
@@ -62,7 +64,7 @@ export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Pr
 }
 
 const styles = StyleSheet.create({
-	card: { gap: SPACE.small, _web: { userSelect: 'none' } },
+	card: { flexGrow: 1, gap: SPACE.small, _web: { userSelect: 'none' } },
 	words: { paddingTop: SPACE.small },
-	details: { justifyContent: 'center' }
+	details: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small }
 })

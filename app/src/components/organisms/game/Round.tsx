@@ -67,7 +67,7 @@ export const Round = ({ pair, streak, chosenId, onChoose }: Props) => {
 					</Text>
 				</View>
 			</View>
-			<Text variant='meta' colour='muted' centred>
+			<Text variant='meta' colour='muted' centred style={styles.hint}>
 				Tap to choose · hold for details
 			</Text>
 			{inspected && (
@@ -90,7 +90,8 @@ const styles = StyleSheet.create((theme, runtime) => ({
 	},
 	standings: { flexDirection: 'row', gap: SPACE.gutter },
 	standing: { flex: 1 },
-	pair: { flexGrow: 1, flexDirection: 'row', alignItems: 'flex-start' },
+	pair: { flexDirection: 'row' },
+	hint: { marginTop: 'auto' },
 	or: (cardWidth: number) => ({
 		position: 'absolute',
 		top: (posterHeight(cardWidth) - TARGET) / 2,

@@ -21,7 +21,7 @@ const Character = ({ dna }: { dna: CultureDna }) => {
 		<View aria-live='polite' style={styles.character}>
 			<Text variant='character'>{title}</Text>
 			<Text variant='note' colour='muted'>
-				{characterSentence ?? `Rate, finish or save ${missing}, and your chart appears.`}
+				{characterSentence ?? `Rate or save ${missing} to see your chart.`}
 			</Text>
 			{!ready && (
 				<View style={styles.progress}>

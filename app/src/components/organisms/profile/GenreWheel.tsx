@@ -1,6 +1,6 @@
 import { genreLabel, rankGenres, type GenreWeights } from '@tercet/contract'
 import { useWindowDimensions, View } from 'react-native'
-import Svg, { Circle, Path } from 'react-native-svg'
+import Svg, { Circle, G, Path } from 'react-native-svg'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 import { Text, Wrap } from '@/components/atoms'
 import { useColumn } from '@/hooks'
@@ -9,9 +9,19 @@ import { counted } from '@/utils'
 import { layOutWheel, wedgePath } from './wheel'
 
 const HUB_RADIUS = 14
-const RINGS = [0.5, 0.75, 1]
+/** A faint track leads the eye from a short wedge out to its label. */
+const TRACK_OPACITY = 0.14
 
 const percent = (weight: number) => (weight < 0.005 ? '<1%' : `${Math.round(weight * 100)}%`)
+
+const Caption = ({ name, share }: { name: string; share: string }) => (
+	<>
+		<Text variant='badge'>{name}</Text>
+		<Text variant='hint' colour='muted'>
+			{share}
+		</Text>
+	</>
+)
 
 /** The heaviest genres as wedges of equal angle, whose areas are in proportion to their weights. */
 export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
@@ -29,28 +39,27 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 		colour: CHART_COLOURS[position]
 	}))
 	const rest = ranked.slice(wedges.length)
+	const restShare = percent(rest.reduce((sum, { weight }) => sum + weight, 0))
 	const { radius, reach, labels } = layOutWheel(wedges.length, room, fontScale)
 	const inWords = wedges.map(({ name, share }) => `${name} ${share}`).join(', ')
 
 	return (
-		<View style={styles.wheel}>
+		<View style={[styles.wheel, styles.spaced]}>
 			<View accessible role='img' aria-label={`Your genres: ${inWords}`} style={styles.wheel}>
 				<Svg
 					width={2 * reach}
 					height={2 * reach}
 					viewBox={`${-reach} ${-reach} ${2 * reach} ${2 * reach}`}>
-					{RINGS.map(ring => (
-						<Circle key={ring} r={radius * ring} fill='none' stroke={colours.divider} />
-					))}
 					{wedges.map(({ name, scale, colour }, position) => (
-						<Path
+						<G
 							key={name}
-							d={wedgePath(position, wedges.length, radius * scale)}
 							fill={colour}
 							stroke={colours.page}
 							strokeWidth={3}
-							strokeLinejoin='round'
-						/>
+							strokeLinejoin='round'>
+							<Path d={wedgePath(position, wedges.length, radius)} fillOpacity={TRACK_OPACITY} />
+							<Path d={wedgePath(position, wedges.length, radius * scale)} />
+						</G>
 					))}
 					<Circle r={HUB_RADIUS} fill={colours.page} />
 				</Svg>
@@ -58,10 +67,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 					<View style={styles.centre(reach)}>
 						{wedges.map(({ name, share }, position) => (
 							<View key={name} style={[styles.label, labels[position]]}>
-								<Text variant='badge'>{name}</Text>
-								<Text variant='hint' colour='muted'>
-									{share}
-								</Text>
+								<Caption name={name} share={share} />
 							</View>
 						))}
 					</View>
@@ -70,10 +76,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 						{wedges.map(({ name, share, colour }) => (
 							<Wrap key={name} gap={SPACE.small}>
 								<View style={styles.swatch(colour)} />
-								<Text variant='badge'>{name}</Text>
-								<Text variant='hint' colour='muted'>
-									{share}
-								</Text>
+								<Caption name={name} share={share} />
 							</Wrap>
 						))}
 					</Wrap>
@@ -81,7 +84,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 			</View>
 			{rest.length > 0 && (
 				<Text variant='hint' colour='muted' centred>
-					{`And ${percent(rest.reduce((sum, { weight }) => sum + weight, 0))} in ${counted(rest.length, 'other genre')}`}
+					{`And ${restShare} in ${counted(rest.length, 'other genre')}`}
 				</Text>
 			)}
 		</View>
@@ -90,6 +93,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 
 const styles = StyleSheet.create({
 	wheel: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.small },
+	spaced: { paddingVertical: SPACE.small },
 	centre: (top: number) => ({ position: 'absolute', top, left: '50%' }),
 	label: { position: 'absolute' },
 	legend: { justifyContent: 'center', columnGap: SPACE.inset },

@@ -30,6 +30,6 @@ export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 	)
 }
 
-const styles = StyleSheet.create({
-	tally: { flexGrow: 1, minWidth: '30%', alignItems: 'center', padding: 8 }
-})
+const styles = StyleSheet.create((_, { fontScale }) => ({
+	tally: { flexGrow: 1, flexBasis: 80 * fontScale, alignItems: 'center', padding: 8 }
+}))

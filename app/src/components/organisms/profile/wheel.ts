@@ -1,9 +1,8 @@
 const LARGEST_RADIUS = 130
 /** Any smaller, and the labels move to a legend to give the wheel their room. */
-const SMALLEST_RADIUS = 90
-const LABEL_GAP = 8
+const SMALLEST_RADIUS = 80
 /** Holds "Documentary" over its share, at the usual text size. */
-const LABEL = { width: 84, height: 32 }
+const LABEL = { width: 84, height: 32, gap: 8 }
 
 const pointAt = (turn: number, radius: number) => ({
 	x: Math.sin(turn * 2 * Math.PI) * radius,
@@ -26,11 +25,12 @@ const ALIGNMENTS = ['flex-end', 'center', 'flex-start'] as const
 export const layOutWheel = (count: number, room: number, fontScale: number) => {
 	const width = LABEL.width * fontScale
 	const height = LABEL.height * fontScale
+	const gap = LABEL.gap * fontScale
 	const directions = Array.from({ length: count }, (_, at) => pointAt((at + 0.5) / count, 1))
 	const widest = Math.max(...directions.map(({ x }) => Math.abs(x)))
-	const radius = Math.min((room / 2 - width) / widest - LABEL_GAP, LARGEST_RADIUS)
-	if (radius < SMALLEST_RADIUS) {
-		return { radius: LARGEST_RADIUS, reach: LARGEST_RADIUS + LABEL_GAP, labels: null }
+	const radius = Math.min((room / 2 - width) / widest - gap, LARGEST_RADIUS)
+	if (radius < SMALLEST_RADIUS * fontScale) {
+		return { radius: LARGEST_RADIUS, reach: LARGEST_RADIUS, labels: null }
 	}
 
 	const labels = directions.map(({ x, y }) => {
@@ -38,11 +38,11 @@ export const layOutWheel = (count: number, room: number, fontScale: number) => {
 		return {
 			width,
 			height,
-			left: x * (radius + LABEL_GAP) + ((side - 1) * width) / 2,
-			top: y * (radius + LABEL_GAP) + ((y - 1) * height) / 2,
+			left: x * (radius + gap) + ((side - 1) * width) / 2,
+			top: y * (radius + gap) + ((y - 1) * height) / 2,
 			alignItems: ALIGNMENTS[side + 1]
 		}
 	})
-	const reach = Math.max(radius + LABEL_GAP, ...labels.flatMap(({ top }) => [-top, top + height]))
+	const reach = Math.max(radius + gap, ...labels.flatMap(({ top }) => [-top, top + height]))
 	return { radius, reach, labels }
 }

@@ -2,6 +2,7 @@ import Check from '@material-symbols/svg-400/outlined/check.svg'
 import Expand from '@material-symbols/svg-400/outlined/keyboard_arrow_down.svg'
 import { useState } from 'react'
 import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
 import { Chip, Icon } from '@/components/atoms'
 import { PreferenceRow } from '@/components/molecules'
 import { Sheet } from '../Sheet'
@@ -25,6 +26,7 @@ export const ChoiceChip = <Value,>({ title, options, value, onChange }: Props<Va
 				aria-label={`${title}: ${label}`}
 				trailingIcon={Expand}
 				onPress={() => setOpen(true)}
+				style={styles.chip}
 			/>
 			<Sheet visible={open} title={title} onClose={() => setOpen(false)}>
 				<View role='radiogroup' aria-label={title}>
@@ -46,3 +48,5 @@ export const ChoiceChip = <Value,>({ title, options, value, onChange }: Props<Va
 		</>
 	)
 }
+
+const styles = StyleSheet.create({ chip: { paddingHorizontal: 0 } })

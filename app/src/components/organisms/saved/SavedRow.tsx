@@ -17,6 +17,8 @@ const DONE: Record<InteractionKind, string> = {
 	watchlist: 'Saved'
 }
 
+const UNBROKEN_DATE = 'd\u00a0MMM\u00a0yyyy'
+
 const Row = ({ work, at, list }: SavedEntry & { list: SavedList }) => {
 	const dispatch = useAppDispatch()
 	const { kinds, toggle } = useInteractions(work)
@@ -52,7 +54,7 @@ const Row = ({ work, at, list }: SavedEntry & { list: SavedList }) => {
 	return (
 		<WorkRow work={work} trailing={actions}>
 			<Text variant='meta' colour='muted'>
-				{dotted(...listed.map(kind => DONE[kind]), formatDate(at))}
+				{dotted(...listed.map(kind => DONE[kind]), formatDate(at, UNBROKEN_DATE))}
 			</Text>
 		</WorkRow>
 	)

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react'
 import { QueryState, WorkRowSkeletons } from '@/components/molecules'
 import { useAppDispatch, usePullToRefresh } from '@/hooks'
 import { syncInteractions } from '@/store'
-import { NothingSaved } from './NothingSaved'
+import { NothingMatches, NothingSaved } from './EmptyStates'
 import { SavedFilters, type SavedViewProps } from './SavedFilters'
 import { SavedRow } from './SavedRow'
 import type { useSavedEntries } from './useSavedEntries'
@@ -38,6 +38,10 @@ export const SavedWorks = ({ saved: { query, entries, hasMore }, ...props }: Pro
 		if (isDue) void fetchNextPage()
 	}, [isDue, fetchNextPage])
 
+	const { list, medium, kind, onMyServices } = props.view
+	const isFiltered = Boolean(medium ?? kind ?? onMyServices)
+	if (entries.length === 0 && !hasMore && !isFiltered) return <NothingSaved list={list} />
+
 	const rest = query.hasNextPage ? { ...query, refetch: fetchNextPage } : query
 	return (
 		<FlashList
@@ -45,12 +49,12 @@ export const SavedWorks = ({ saved: { query, entries, hasMore }, ...props }: Pro
 			ref={scroller}
 			data={entries}
 			keyExtractor={keyOf}
-			renderItem={({ item }) => <SavedRow {...item} list={props.view.list} />}
+			renderItem={({ item }) => <SavedRow {...item} list={list} />}
 			maintainVisibleContentPosition={UNPINNED}
 			onEndReachedThreshold={LOAD_AHEAD}
 			onEndReached={() => setPagesWanted(pageCount + 1)}
 			ListHeaderComponent={<SavedFilters {...props} />}
-			ListEmptyComponent={hasMore ? null : <NothingSaved {...props} />}
+			ListEmptyComponent={hasMore ? null : <NothingMatches {...props} />}
 			ListFooterComponent={
 				hasMore ? <QueryState query={rest} skeleton={<WorkRowSkeletons />} /> : null
 			}

@@ -1,2 +1,3 @@
+export * from './ListTabs'
 export * from './SavedWorks'
 export * from './useSavedEntries'

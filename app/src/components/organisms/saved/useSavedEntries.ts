@@ -28,7 +28,6 @@ export const useSavedEntries = (view: SavedView) => {
 		[added, kept, addedGoFirst]
 	)
 
-	// Later pages count after removals that `entries` already leaves out.
 	const unfetched = query.hasNextPage ? (pages?.[0]?.total ?? 0) - (fetched?.length ?? 0) : 0
 	const hasMore = pages ? query.hasNextPage : copy?.next !== null
 	return { query, entries, total: entries.length + Math.max(unfetched, 0), hasMore }

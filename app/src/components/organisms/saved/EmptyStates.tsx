@@ -3,6 +3,7 @@ import FilterOff from '@material-symbols/svg-400/outlined/filter_list_off.svg'
 import History from '@material-symbols/svg-400/outlined/history.svg'
 import { useNavigation } from '@react-navigation/native'
 import { StateBlock } from '@/components/molecules'
+import type { SavedList } from '@/store'
 import type { SavedViewProps } from './SavedFilters'
 
 const NO_FILTERS = { medium: undefined, kind: undefined, onMyServices: false }
@@ -20,26 +21,17 @@ const EMPTY = {
 	}
 }
 
-export const NothingSaved = ({ view, onChange }: SavedViewProps) => {
+export const NothingMatches = ({ view, onChange }: SavedViewProps) => (
+	<StateBlock
+		icon={FilterOff}
+		title='Nothing matches'
+		hint={`Your ${view.list} has nothing that fits these filters.`}
+		action={{ label: 'Show everything', onPress: () => onChange(NO_FILTERS) }}
+	/>
+)
+
+export const NothingSaved = ({ list }: { list: SavedList }) => {
 	const navigation = useNavigation()
-	const { list, medium, kind, onMyServices } = view
-	if (medium ?? kind ?? onMyServices) {
-		return (
-			<StateBlock
-				icon={FilterOff}
-				title='Nothing matches'
-				hint={`Your ${list} has nothing that fits these filters.`}
-				action={{ label: 'Show everything', onPress: () => onChange(NO_FILTERS) }}
-			/>
-		)
-	}
-	return (
-		<StateBlock
-			{...EMPTY[list]}
-			action={{
-				label: 'See today’s picks',
-				onPress: () => navigation.navigate('Tabs', { screen: 'Home' })
-			}}
-		/>
-	)
+	const openHome = () => navigation.navigate('Tabs', { screen: 'Home' })
+	return <StateBlock {...EMPTY[list]} action={{ label: 'See today’s picks', onPress: openHome }} />
 }
