@@ -27,7 +27,7 @@ export const maze: Motif = scene =>
 export const spiral: Motif = scene => {
 	const twist = scene.dice.between(70, 130)
 	const edge = (from: number) =>
-		times(12, step => polar(step * 4, from + Math.sqrt(step / 11) * twist * 1.6))
+		times(23, step => polar(step * 2, from + Math.sqrt(step / 22) * twist * 1.6))
 	return place(
 		{ y: 5 },
 		fill(scene.dice.pick([scene.accent, scene.far]), disc(0, 0, 43)),

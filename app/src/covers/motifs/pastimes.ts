@@ -108,7 +108,7 @@ export const stadium: Motif = scene => [
 		0.8
 	),
 	fill(
-		scene.deep,
+		scene.paper,
 		'M-2 17L-9 7-7 6 0 14 7 6 9 7 3 18V27L6 39H3L0 30-3 39H-6L-3 27Z' + disc(0, 10, 2.7)
 	),
 	fill(scene.accent, 'M-4 15H4L3 27H-3Z')
