@@ -339,6 +339,23 @@ describe('the starter catalogue', () => {
 		})
 	})
 
+	test('takes in a series that JustWatch lists under a wrong IMDb id, but no such film', async () => {
+		const catalogue = await openTestCatalogue()
+		await catalogue.write('works.jsonl', jsonLines([film(1, { medium: 'series' }), film(2)]))
+		await ensureStarterCatalogue(catalogue, catalogue.folder)
+		await catalogue.import({
+			'titles.csv': csv([
+				listedFilm(1, { type: 'SHOW', imdb_id: 'tt0000001' }),
+				listedFilm(2, { imdb_id: 'tt0000002' })
+			])
+		})
+		expect((await catalogue.works()).map(({ medium }) => medium).sort()).toEqual([
+			'film',
+			'film',
+			'series'
+		])
+	})
+
 	test('stays out of a database that was filled by import', async () => {
 		const catalogue = await openTestCatalogue()
 		await catalogue.import({ 'titles.csv': csv([listedFilm(1)]) })

@@ -26,12 +26,11 @@ const DATE_FORMATS = [
 	'MMMM d, yyyy'
 ]
 
-export const TypedDay = tidied(
-	Day,
-	text =>
-		Day.safeParse(text).data ??
-		DATE_FORMATS.map(format =>
-			DateTime.fromFormat(text, format, { locale: 'en-US' }).toISODate()
-		).find(Boolean) ??
-		text
+const readDate = (text: string) =>
+	DATE_FORMATS.map(format =>
+		DateTime.fromFormat(text, format, { locale: 'en-US' }).toISODate()
+	).find(Boolean)
+
+export const TypedDay = tidied(Day, text =>
+	/^\d{4}-/.test(text) ? text : (readDate(text) ?? text)
 )

@@ -18,6 +18,7 @@ export interface Identity {
 	serviceIds: string[]
 	described: boolean
 	curated: boolean
+	inStarter: boolean
 	exported: boolean
 }
 
@@ -37,6 +38,7 @@ export const identityOf = (statement: Statement): Identity => {
 		serviceIds: unique(offers.map(({ serviceId }) => serviceId)),
 		described: describesWork(statement),
 		curated: isCurated(statement),
+		inStarter: statement.origin === 'starter',
 		exported: Boolean(statement.exportedIds)
 	}
 }
@@ -53,6 +55,7 @@ export const combineIdentities = (a: Identity, b: Identity): Identity => ({
 	serviceIds: unique([...a.serviceIds, ...b.serviceIds]),
 	described: a.described || b.described,
 	curated: a.curated || b.curated,
+	inStarter: a.inStarter || b.inStarter,
 	exported: a.exported || b.exported
 })
 

@@ -49,15 +49,32 @@ const screenLikeness = (a: Identity, b: Identity) => {
 		if (yearsApart === Infinity) return 1
 		return yearsApart <= 2 ? 6 - yearsApart : 0
 	}
-	if (creators === 'different') return 0
+	const areBothCurated = a.curated && b.curated
+	// Sources disagree on the order of East Asian names, so the same year and length outweigh them.
+	if (creators === 'different') {
+		return Number(!areBothCurated && yearsApart === 0 && smallestGap(a.runtimes, b.runtimes) <= 1)
+	}
 	if (yearsApart === 0) return cast === 'different' ? 2 : 3
-	const mayBeMisdated = a.described && b.described && !(a.curated && b.curated)
+	const mayBeMisdated = a.described && b.described && !areBothCurated
 	return Number(yearsApart === 1 && cast === 'unknown' && mayBeMisdated)
 }
 
+const isOnJustWatch = ({ externalIds }: Identity) =>
+	externalIds.some(id => schemeOf(id) === 'justwatch')
+
+/** JustWatch gives some well-known series a wrong IMDb id, which would double a starter work. */
+const isMisnumberedSeries = (listed: Identity, starter: Identity) =>
+	listed.medium === 'series' &&
+	starter.inStarter &&
+	!listed.curated &&
+	isOnJustWatch(listed) &&
+	!isOnJustWatch(starter) &&
+	share(listed.years, starter.years) &&
+	comparePeople(listed.cast, starter.cast) !== 'different'
+
 /** How surely two that share a title are one work. Zero says they are not. */
 export const likenessByTitle = (a: Identity, b: Identity) => {
-	if (knownToDiffer(a, b)) return 0
+	if (knownToDiffer(a, b) && !isMisnumberedSeries(a, b) && !isMisnumberedSeries(b, a)) return 0
 	return a.medium === 'book' ? bookLikeness(a, b) : screenLikeness(a, b)
 }
 

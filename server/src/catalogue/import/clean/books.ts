@@ -4,7 +4,7 @@ import { splitSeriesSuffix } from '../../names.ts'
 
 const BUNDLE_OR_AID = new RegExp(
 	[
-		'\\bbox(?:ed)? ?set\\b|\\bomnibus\\b|\\bbundle\\b|\\bsampler\\b|\\bgift set\\b|\\bcomplete (?:\\w+ )?(?:novels|works|series)\\b',
+		'#\\d+-\\d+|\\bbox(?:ed)? ?set\\b|\\bomnibus\\b|\\bbundle\\b|\\bsampler\\b|\\bgift set\\b|\\bcomplete (?:\\w+ )?(?:novels|works|series)\\b',
 		'\\b(?:books?|vol(?:ume)?s?\\.?) \\d+ ?[-–] ?\\d+|\\b(?:two|three|four|five|\\d)[- ](?:\\w+ )?(?:novels|book (?:set|collection))\\b',
 		'^[^:]*(?<!New York )\\b(?:trilogy|collection)(?:$| vol|:)',
 		"\\b(?:cliffs?|spark|york|max)'?s? ?(?:notes|complete)|\\b(?:study|reader's|teacher's|literature|strategy|tribute|user|visual) guide\\b",
