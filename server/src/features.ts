@@ -40,7 +40,7 @@ export const openFeatures = async (platform: Platform) => {
 	const schedule = createSchedule(platform, catalogue)
 	const recommender = createRecommender(platform, catalogue, learning, schedule)
 	const bulletins = createBulletins(platform, catalogue, recommender, schedule)
-	const dna = createDna(platform, catalogue)
+	const dna = createDna(platform, catalogue, recommender)
 	const games = createGames(platform, catalogue, recommender)
 	const language = createLanguage(platform, catalogue, SAYINGS)
 
@@ -71,7 +71,7 @@ export const openFeatures = async (platform: Platform) => {
 		profiles: createProfiles(platform, catalogue),
 		recommender,
 		reports: createReports(platform, catalogue, bulletins, rateLimits),
-		savedLists: createSavedLists(platform, catalogue, recommender),
+		savedLists: createSavedLists(catalogue, recommender),
 		shares: createShares(platform, catalogue),
 		search: createSearch(platform, catalogue, language, rateLimits),
 		signIns,

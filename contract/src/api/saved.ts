@@ -5,7 +5,7 @@ import { Cursor, Instant, pageOf } from '../values.ts'
 import { InteractionKind } from './interactions.ts'
 import { Work } from './works.ts'
 
-export const SAVED_PAGE = { usual: 40, largest: 200 }
+export const SAVED_PAGE = { usual: 25, largest: 200 }
 
 export const HistoryKind = InteractionKind.exclude(['watchlist'])
 export type HistoryKind = z.infer<typeof HistoryKind>

@@ -53,12 +53,3 @@ export const interactionsOf = (db: Database, userId: string) =>
 /** All that is now on, oldest first. */
 export const readHistory = (db: Database, userId: string): Promise<PastInteraction[]> =>
 	interactionsOf(db, userId).orderBy('at').orderBy('workId').execute()
-
-/** Each work that has any of the kinds on, with the time of the latest. */
-export const readLatestByWork = (db: Database, userId: string, kinds: InteractionKind[]) =>
-	interactionsOf(db, userId)
-		.clearSelect()
-		.select(({ fn }) => ['workId', fn.max(INTERACTED_AT).as('at')])
-		.where('kind', 'in', kinds)
-		.groupBy('workId')
-		.execute()

@@ -11,12 +11,12 @@ import type { Catalogue } from '../catalogue/catalogue.ts'
 import type { Snapshot } from '../catalogue/snapshot.ts'
 import { toInstant } from '../platform/clock.ts'
 import { cutPage, readCursor } from '../platform/cursor.ts'
-import type { Platform } from '../platform/platform.ts'
 import { passesServiceFilter } from '../recommend/candidates.ts'
-import type { ServiceFilter } from '../recommend/person.ts'
+import type { Person } from '../recommend/person.ts'
 import { mediumOf } from '../recommend/workIndex.ts'
-import { readLatestByWork } from './interactionRows.ts'
 import type { Recommender } from './recommender.ts'
+
+type History = Person['interactions']
 
 const Position = z.object({ workId: Id, at: z.int() })
 type Position = z.infer<typeof Position>
@@ -39,33 +39,52 @@ const inOrder = (a: Entry, b: Entry) =>
 
 interface Selection extends SavedQuery {
 	kinds: InteractionKind[]
-	services: ServiceFilter | null
+	onMyServices?: boolean
+}
+
+const toEntry = (snapshot: Snapshot, sort: SavedSort, { workId, at }: Position): Entry => {
+	const row = snapshot.index.rowOf.get(workId) ?? -1
+	return { workId, at, row, sortKey: SORT_KEYS[sort](snapshot, row, at) }
+}
+
+/** Each work that has any of the kinds, once, at the time of its latest. */
+const arrange = (snapshot: Snapshot, history: History, { kinds, sort }: Selection) => {
+	const latest = new Map<number, Entry>()
+	for (const interaction of history) {
+		if (!kinds.includes(interaction.kind)) continue
+		const entry = toEntry(snapshot, sort, interaction)
+		const isLatest = entry.at > (latest.get(entry.row)?.at ?? -Infinity)
+		if (entry.row >= 0 && isLatest) latest.set(entry.row, entry)
+	}
+	return [...latest.values()].sort(inOrder)
 }
 
 /** Watchlist and History. The snapshot filters and sorts, so only a page's works are ever read. */
-export const createSavedLists = (
-	{ db }: Platform,
-	catalogue: Catalogue,
-	recommender: Recommender
-) => {
+export const createSavedLists = (catalogue: Catalogue, recommender: Recommender) => {
+	// A history stays the same array until it changes, so the pages of one list share one sort.
+	const arranged = new WeakMap<History, { key: string; entries: Entry[] }>()
+	const entriesOf = (snapshot: Snapshot, history: History, selection: Selection) => {
+		const key = [snapshot.version, selection.sort, ...selection.kinds].join(' ')
+		const kept = arranged.get(history)
+		const entries = kept?.key === key ? kept.entries : arrange(snapshot, history, selection)
+		arranged.set(history, { key, entries })
+		return entries
+	}
+
 	const list = async (account: Account, selection: Selection) => {
-		const { kinds, services, medium, sort, limit, cursor } = selection
+		const { onMyServices = false, medium, sort, limit, cursor } = selection
 		const position = readCursor(cursor, Position)
-		const saved = await readLatestByWork(db, account.id, kinds)
+		const { person } = await recommender.tasteFor({ ...account, onlyMyServices: onMyServices })
 		const snapshot = catalogue.snapshot()
 		const { index } = snapshot
-		const isOffered = passesServiceFilter(index, services)
-		const toEntry = ({ workId, at }: Position): Entry => {
-			const row = index.rowOf.get(workId) ?? -1
-			return { workId, at, row, sortKey: SORT_KEYS[sort](snapshot, row, at) }
-		}
+		const isOffered = person.serviceFilter && passesServiceFilter(index, person.serviceFilter)
+		const matching = entriesOf(snapshot, person.interactions, selection).filter(
+			({ workId, row }) =>
+				(!medium || mediumOf(index, row) === medium) && (!isOffered || isOffered(workId))
+		)
 
-		const matching = saved
-			.filter(({ workId }) => isOffered(workId))
-			.map(toEntry)
-			.filter(({ row }) => !medium || mediumOf(index, row) === medium)
-		const last = position && toEntry(position)
-		const ahead = matching.filter(entry => !last || inOrder(last, entry) < 0).sort(inOrder)
+		const last = position && toEntry(snapshot, sort, position)
+		const ahead = last ? matching.filter(entry => inOrder(last, entry) < 0) : matching
 		const { page, next } = cutPage(ahead, limit, ({ workId, at }) => ({ workId, at }))
 		const entries = await catalogue.attachWorks(page, account)
 		const items = entries.map(({ work, at }) => ({ work, at: toInstant(at) }))
@@ -73,13 +92,10 @@ export const createSavedLists = (
 	}
 
 	return {
-		async watchlist(account: Account, query: SavedQuery & { onMyServices: boolean }) {
-			const viewer = { ...account, onlyMyServices: query.onMyServices }
-			const services = await recommender.serviceFilterFor(viewer)
-			return list(account, { ...query, kinds: ['watchlist'], services })
-		},
+		watchlist: (account: Account, query: Omit<Selection, 'kinds'>) =>
+			list(account, { ...query, kinds: ['watchlist'] }),
 
 		history: (account: Account, { kind, ...query }: SavedQuery & { kind?: HistoryKind }) =>
-			list(account, { ...query, kinds: kind ? [kind] : HistoryKind.options, services: null })
+			list(account, { ...query, kinds: kind ? [kind] : HistoryKind.options })
 	}
 }

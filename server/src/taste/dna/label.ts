@@ -37,8 +37,7 @@ const ADJECTIVES: [Tone, ...Genre[]][] = [
 	['nostalgic'],
 	['atmospheric'],
 	['reflective', 'poetry'],
-	['romantic', 'romance'],
-	['tense', 'thriller', 'horror']
+	['romantic', 'romance']
 ]
 
 const GENRE_WORDS: Partial<Record<Genre, string>> = {
@@ -82,6 +81,7 @@ export const writeLabel = (enjoyed: MarkedWork[], weights: GenreWeights, lead: G
 	if (tone) return capitalised(`${tone}${/[ -]/.test(word + role) ? ' ' : '-'}${word} ${role}`)
 
 	const [first, second] = tellingGenres(weights)
-	const isClose = first && second && second.weight >= first.weight * CLOSE_SECOND
+	const isClose =
+		first && second && second.genre !== 'drama' && second.weight >= first.weight * CLOSE_SECOND
 	return capitalised(isClose ? `${word} and ${wordFor(second.genre)} ${role}` : `${word} ${role}`)
 }

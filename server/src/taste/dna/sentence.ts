@@ -1,6 +1,6 @@
-import type { Genre } from '@tercet/contract'
+import { GENRE_IDS, type Genre } from '@tercet/contract'
 import { groupBy } from '../../platform/lists.ts'
-import { countBits, genreMask, toneMask } from '../../recommend/masks.ts'
+import { genreMask, toneMask } from '../../recommend/masks.ts'
 import { genreName } from '../../recommend/notes/genreWords.ts'
 import { tellingGenres } from './label.ts'
 import { shareOf, weighGenres, type MarkedWork } from './marks.ts'
@@ -12,6 +12,7 @@ const CLEAR_GAP = 0.35
 const MANY_GENRES = 8
 
 const DARK = toneMask(['bleak', 'dark', 'eerie', 'gritty', 'scary', 'violent'])
+const BRIGHT = toneMask(['cosy', 'funny', 'light', 'uplifting', 'whimsical'])
 
 interface Habits {
 	lead: Genre
@@ -57,12 +58,30 @@ const twoLives: Observation = ({ read, watched }) => {
 	return `go to books for ${genreName(inBooks, 'book')} but to the screen for ${genreName(onScreen, 'film')}`
 }
 
+/** Genres that can flavour another. Action with adventure is too common a pair to remark on. */
+const STREAKS: Genre[] = ['horror', 'romance', 'mystery', 'history', 'fantasy', 'comedy', 'crime']
+
+const blend: Observation = habits => {
+	const { lead, enjoyed } = habits
+	const favourites = enjoyed.filter(isIn(lead))
+	const streak = STREAKS.find(genre => genre !== lead && mostly(favourites, isIn(genre)))
+	return streak && `go for ${nameOfLead(habits)} with a streak of ${streak}`
+}
+
 const loyalty: Observation = habits =>
 	mostly(habits.enjoyed, isIn(habits.lead)) && `keep coming back to ${nameOfLead(habits)}`
 
 const breadth: Observation = habits => {
-	const genres = countBits(habits.enjoyed.reduce((mask, work) => mask | work.genres, 0))
+	const genres = GENRE_IDS.filter(
+		genre => habits.enjoyed.filter(isIn(genre)).length >= FEWEST
+	).length
 	return genres >= MANY_GENRES && `roam ${genres} genres with an eye for ${nameOfLead(habits)}`
+}
+
+const shade: Observation = ({ enjoyed }) => {
+	if (mostly(enjoyed, ({ tones }) => tones & DARK)) return 'do not mind the dark'
+	const isBright = ({ tones }: MarkedWork) => tones & BRIGHT && !(tones & DARK)
+	return mostly(enjoyed, isBright) && 'keep to the sunny side'
 }
 
 const decade: Observation = ({ enjoyed }) => {
@@ -87,8 +106,8 @@ const filmLength: Observation = ({ watched }) => {
 const severity: Observation = ({ enjoyed, dislikes }) =>
 	dislikes >= Math.max(FEWEST, enjoyed.length / 2) && 'know just what you do not like'
 
-const TASTES = [darkerSide, twoLives, loyalty, breadth]
-const QUIRKS = [bookLength, filmLength, severity, decade]
+const TASTES = [darkerSide, twoLives, blend, loyalty, breadth]
+const QUIRKS = [bookLength, filmLength, severity, shade, decade]
 
 /** The most particular thing that holds of their taste, then a quirk if they have one. */
 export const writeSentence = (enjoyed: MarkedWork[], lead: Genre, dislikes: number) => {
