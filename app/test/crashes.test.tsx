@@ -46,6 +46,9 @@ const startWith = async (dsn: string) => {
 	await settle()
 }
 
+// Unless it finds Hermes, the SDK swaps Promise for a polyfill that fake timers would stall.
+globalThis.HermesInternal = { hasPromise: () => true, enablePromiseRejectionTracker: jest.fn() }
+
 afterAll(() => void close())
 
 test('with no DSN, Sentry is never started', async () => {

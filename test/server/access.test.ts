@@ -2,9 +2,7 @@ import { subscribe } from 'node:diagnostics_channel'
 import { endpoints } from '@tercet/contract'
 import { afterAll, expect, test } from 'vitest'
 import { createClient } from '../support/client.ts'
-import { startTestServer } from '../support/server.ts'
-import { callEndpoint, rowsHolding, tour } from '../support/tour.ts'
-import { inventWorks } from '../support/works.ts'
+import { callEndpoint, rowsHolding, startTourServer, tour } from '../support/tour.ts'
 
 const PUBLIC = [
 	'GET /*',
@@ -28,7 +26,7 @@ subscribe('fastify.initialization', ({ fastify }) =>
 	})
 )
 
-const server = await startTestServer({ works: inventWorks(16) })
+const { server } = await startTourServer()
 afterAll(() => server.close())
 
 const guarded = registered.filter(route => !PUBLIC.includes(route) && !/^GET \/docs\b/.test(route))

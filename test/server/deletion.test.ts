@@ -1,13 +1,11 @@
 import { isPostgres } from '@tercet/server/platform/database/connect.ts'
 import { sql } from 'kysely'
 import { afterAll, expect, test } from 'vitest'
-import { startTestServer } from '../support/server.ts'
-import { rowsHolding, tour } from '../support/tour.ts'
-import { inventWorks } from '../support/works.ts'
+import { rowsHolding, startTourServer, tour } from '../support/tour.ts'
 
 const NAMES_A_PERSON = /(user|sender|editor|author|owner|reporter|recipient|account)Id$/i
 
-const server = await startTestServer({ works: inventWorks(16) })
+const { server, editor, list } = await startTourServer()
 afterAll(() => server.close())
 
 const { db } = server
@@ -63,4 +61,26 @@ test('after deletion no table names the person, and their tokens and links are d
 		expect((await friend.send('GET', path)).status).toBe(404)
 	}
 	expect(await rowsHolding(server, `"userId":"${friend.id}"`)).toEqual(friendsRows)
+})
+
+test('an editor who leaves is named nowhere, though their published list stays', async () => {
+	const { displayName } = await editor.get('/v1/me')
+	const [workId] = list.workIds
+	await editor.post('/v1/editor/lists', { ...list, title: 'Never finished' })
+	await editor.patch(`/v1/editor/works/${workId}`, { year: 2011 })
+	await editor.post('/v1/editor/notes', {
+		date: '2027-01-07',
+		workId,
+		text: 'Stay for the last scene.'
+	})
+	const viewer = await server.signIn()
+	expect(JSON.stringify(await viewer.get('/v1/bulletin'))).toContain(displayName)
+
+	await editor.delete('/v1/me')
+	expect(await rowsHolding(server, editor.id, editor.email, displayName, 'Never finished')).toEqual(
+		[]
+	)
+	const shown = [await viewer.get('/v1/lists'), await viewer.get('/v1/bulletin')]
+	expect(shown[0].lists).toMatchObject([{ title: list.title }])
+	expect(JSON.stringify(shown)).not.toContain(displayName)
 })

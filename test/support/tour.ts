@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { endpoints } from '@tercet/contract'
-import type { TestServer } from './server.ts'
+import { startTestServer, type TestServer } from './server.ts'
+import { inventWorks } from './works.ts'
 
 const todaysFilm = ({ getBulletin }) => getBulletin.entries[0].work.id
 const aWork = replies => ({ params: { id: todaysFilm(replies) } })
@@ -35,6 +36,9 @@ const REQUESTS = {
 	listSimilarWorks: aWork,
 	runWizard: wizardAnswers,
 	countWizardMatches: wizardAnswers,
+	getWeeklyLists: () => ({}),
+	getList: ({ getWeeklyLists }) => ({ params: { id: getWeeklyLists.lists[0].id } }),
+	matchMood: () => ({ body: { text: 'Something gentle for a wet evening', medium: 'film' } }),
 	search: () => ({ body: { text: 'a stranger in a harbour town' } }),
 	startGame: () => ({ body: { medium: 'book' } }),
 	pickInGame: ({ startGame: { id, pair } }) => ({
@@ -50,6 +54,23 @@ const REQUESTS = {
 }
 
 const LEAVING = ['signOut', 'deleteMe']
+
+/** A server with something behind every endpoint, and the editor who published its list. */
+export const startTourServer = async () => {
+	const server = await startTestServer({ works: inventWorks(16) })
+	const editor = await server.signIn({ displayName: 'Edith Editor' })
+	await server.db.updateTable('users').set({ role: 'editor' }).execute()
+	const workIds = server.features.catalogue.snapshot().index.ids.slice(0, 5)
+	const list = {
+		title: 'Harbours',
+		theme: 'Strangers come to town.',
+		weekStart: '2027-01-04',
+		workIds
+	}
+	const { id, version } = await editor.post('/v1/editor/lists', list)
+	await editor.post(`/v1/editor/lists/${id}/publish`, { version })
+	return { server, editor, list }
+}
 
 export const callEndpoint = (client, name: string, { params = {}, body } = {}) => {
 	const { method, path } = endpoints[name]

@@ -14,6 +14,7 @@ test('acceptance check 11: offline, the cached bulletin shows under the banner a
 	const saved = await server.findWork('Piranesi')
 	await person.mark(saved.id, 'watchlist')
 	const [{ work: film, note }] = (await person.get('/v1/bulletin')).entries
+	const [list] = (await person.get('/v1/lists')).lists
 
 	const app = await openApp(server, { person, serviceWorkers: 'allow' })
 	await app.see(note.text)
@@ -23,7 +24,8 @@ test('acceptance check 11: offline, the cached bulletin shows under the banner a
 	const serversOwn = await app.page.goto('/health')
 	expect(serversOwn.fromServiceWorker()).toBe(true)
 	expect(await serversOwn.json()).toMatchObject({ status: 'ok' })
-	for (const path of await app.page.evaluate(KEPT_PATHS)) expect(path).toMatch(/\.(html|js|css|ttf|png)$/)
+	for (const path of await app.page.evaluate(KEPT_PATHS))
+		expect(path).toMatch(/\.(html|js|css|ttf|png)$/)
 
 	// Chromium's switch does not always reach a service worker, so the server hangs up as well.
 	const hangUp = socket => socket.destroy()
@@ -32,7 +34,10 @@ test('acceptance check 11: offline, the cached bulletin shows under the banner a
 	await app.page.goto('/')
 	await app.see(note.text)
 	await app.see('You are offline')
-	await app.find('group', 'Today’s film').getByRole('checkbox', { name: 'Like', exact: true }).click()
+	await app
+		.find('group', 'Today’s film')
+		.getByRole('checkbox', { name: 'Like', exact: true })
+		.click()
 	await app.see('1 change to send')
 	await app.screenshot('offline-home')
 	expect(await app.violations()).toEqual([])
@@ -40,6 +45,11 @@ test('acceptance check 11: offline, the cached bulletin shows under the banner a
 	await app.tap('Search', 'tab')
 	await app.see('Search needs a connection')
 	expect(await app.find('button', 'Search').isDisabled()).toBe(true)
+
+	await app.page.goto(`/lists/${list.id}`)
+	await app.see(list.theme)
+	await app.page.getByTestId('work-row').first().getByRole('button').first().click()
+	await app.find('checkbox', 'Dislike').waitFor()
 
 	await app.page.goto('/profile')
 	await app.see('of 5')

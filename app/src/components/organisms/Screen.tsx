@@ -17,6 +17,8 @@ export interface ScreenProps extends Partial<HeaderProps> {
 	footer?: ReactNode
 	/** False when the content is a list that scrolls by itself. */
 	scroll?: boolean
+	/** For content with no controls, which a keyboard could not otherwise scroll. */
+	focusable?: boolean
 	/** Lets art run to the edges and under the status bar. */
 	bleed?: boolean
 	/** Round buttons that stay in the top corners of a screen that bleeds. */
@@ -30,6 +32,7 @@ export const Screen = ({
 	children,
 	footer,
 	scroll = true,
+	focusable,
 	bleed,
 	corners,
 	refresh,
@@ -48,6 +51,7 @@ export const Screen = ({
 			{scroll ? (
 				<ScrollView
 					ref={scroller}
+					tabIndex={focusable ? 0 : undefined}
 					keyboardShouldPersistTaps='handled'
 					scrollEventThrottle={50}
 					onScroll={

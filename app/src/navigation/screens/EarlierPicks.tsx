@@ -1,12 +1,10 @@
 import History from '@material-symbols/svg-400/outlined/history.svg'
-import { FlashList } from '@shopify/flash-list'
 import { LIMITS, type EarlierBulletin } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text } from '@/components/atoms'
-import { QueryState, StateBlock, WorkRow, WorkRowSkeletons } from '@/components/molecules'
-import { Screen } from '@/components/organisms'
-import { usePullToRefresh } from '@/hooks'
+import { StateBlock, WorkRow } from '@/components/molecules'
+import { PagedList, Screen } from '@/components/organisms'
 import { useListEarlierBulletinsInfiniteQuery } from '@/store'
 import { SPACE } from '@/theme'
 import { formatDate, noteCredit } from '@/utils'
@@ -27,39 +25,24 @@ const Day = ({ bulletin: { date, entries } }: { bulletin: EarlierBulletin }) => 
 	</View>
 )
 
-const Days = () => {
+export const EarlierPicks = () => {
 	const query = useListEarlierBulletinsInfiniteQuery({ query: {} })
-	const refresh = usePullToRefresh(query.refetch)
-	const days = query.data?.pages.flatMap(({ items }) => items)
-
-	if (!days) return <QueryState query={query} skeleton={<WorkRowSkeletons />} />
-	if (days.length === 0) {
-		return (
-			<StateBlock
-				icon={History}
-				title='No earlier picks yet'
-				hint={`From tomorrow, each day’s three wait here for ${LIMITS.daysWithoutRepeats} days, so a missed morning is not lost.`}
-			/>
-		)
-	}
 	return (
-		<FlashList
-			{...refresh}
-			data={days}
-			keyExtractor={({ date }) => date}
-			renderItem={({ item }) => <Day bulletin={item} />}
-			onEndReached={() => query.hasNextPage && void query.fetchNextPage()}
-			ListFooterComponent={
-				query.hasNextPage ? <QueryState query={{ ...query, refetch: query.fetchNextPage }} /> : null
-			}
-		/>
+		<Screen title='Earlier Picks' scroll={false}>
+			<PagedList
+				query={query}
+				keyExtractor={({ date }) => date}
+				renderItem={({ item }) => <Day bulletin={item} />}
+				empty={
+					<StateBlock
+						icon={History}
+						title='No earlier picks yet'
+						hint={`From tomorrow, each day’s three wait here for ${LIMITS.daysWithoutRepeats} days, so a missed morning is not lost.`}
+					/>
+				}
+			/>
+		</Screen>
 	)
 }
-
-export const EarlierPicks = () => (
-	<Screen title='Earlier Picks' scroll={false}>
-		<Days />
-	</Screen>
-)
 
 const styles = StyleSheet.create({ day: { paddingBottom: SPACE.large } })

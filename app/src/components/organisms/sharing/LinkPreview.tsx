@@ -25,6 +25,7 @@ export const LinkPreview = ({ token }: { token: string }) => {
 	return (
 		<Screen
 			bleed
+			focusable
 			footer={
 				<>
 					<Text variant='meta' colour='muted' centred>
