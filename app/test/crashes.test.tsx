@@ -74,7 +74,8 @@ test('a report has the version and the place, and no address, typed text or toke
 
 	expect(sent()).toHaveLength(3)
 	for (const text of PERSONAL) expect(sent().join()).not.toContain(text)
-	const event = JSON.parse(sent()[0].split('\n')[2])
+	const envelope = sent().find(text => text.includes('TypeError'))
+	const event = JSON.parse(envelope.split('\n')[2])
 	expect(event).toMatchObject({
 		release: 'app.tercet@1.2.3+45',
 		tags: { version: APP_VERSION },

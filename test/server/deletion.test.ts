@@ -67,7 +67,7 @@ test('an editor who leaves is named nowhere, though their published list stays',
 	const { displayName } = await editor.get('/v1/me')
 	const [workId] = list.workIds
 	await editor.post('/v1/editor/lists', { ...list, title: 'Never finished' })
-	await editor.patch(`/v1/editor/works/${workId}`, { year: 2011 })
+	await editor.patch(`/v1/editor/works/${workId}`, { facts: { year: 2011 } })
 	await editor.post('/v1/editor/notes', {
 		date: '2027-01-07',
 		workId,

@@ -41,6 +41,25 @@ test('a damaged cache is dropped, and the queue beside it is still sent', async 
 	expect((await person.get('/v1/interactions')).items).toMatchObject([{ workId, kind: 'like' }])
 })
 
+test('two browser tabs that share a disk lose none of each other’s changes', async () => {
+	const { person, phone, bulletin } = await goOffline()
+	const secondTab = Object.assign(await createPhone(), {
+		disk: phone.disk,
+		keychain: phone.keychain,
+		network: 'down'
+	})
+	await secondTab.restart()
+	for (const [position, tab] of [phone, secondTab].entries()) {
+		const workId = bulletin.entries[position].work.id
+		await tab.act(dispatch => dispatch(app.setInteraction(workId, 'like', true)))
+	}
+	secondTab.switchOff()
+
+	await phone.restart()
+	await phone.setNetwork('fine')
+	expect((await person.get('/v1/interactions')).items).toHaveLength(2)
+})
+
 test('long lists are cut to what Android can read, and never push out the bulletin', async () => {
 	const { phone, bulletin } = await goOffline()
 	const work = { ...bulletin.entries[0].work, summary: '映'.repeat(4000) }
