@@ -28,13 +28,13 @@ export const identityOf = (statement: Statement): Identity => {
 	const shortTitles = medium === 'book' && title ? [titleKey(withoutSubtitle(title))] : []
 	return {
 		medium,
-		externalIds: statement.externalIds,
+		externalIds: uniqueBy(statement.externalIds, idKey),
 		titles,
 		shortTitles: shortTitles.filter(short => !titles.includes(short)),
 		years: year ? [year] : [],
 		runtimes: runtimeMin ? [runtimeMin] : [],
-		creators: statement.creators?.map(normalisePerson) ?? [],
-		cast: statement.cast?.map(normalisePerson) ?? [],
+		creators: unique(statement.creators?.map(normalisePerson) ?? []),
+		cast: unique(statement.cast?.map(normalisePerson) ?? []),
 		serviceIds: unique(offers.map(({ serviceId }) => serviceId)),
 		described: describesWork(statement),
 		curated: isCurated(statement),
@@ -43,21 +43,32 @@ export const identityOf = (statement: Statement): Identity => {
 	}
 }
 
+const union = <Item>(a: Item[], b: Item[]) => (b.length === 0 ? a : unique([...a, ...b]))
+
 export const combineIdentities = (a: Identity, b: Identity): Identity => ({
 	medium: a.medium,
 	externalIds: uniqueBy([...a.externalIds, ...b.externalIds], idKey),
-	titles: unique([...a.titles, ...b.titles]),
-	shortTitles: unique([...a.shortTitles, ...b.shortTitles]),
-	years: unique([...a.years, ...b.years]),
-	runtimes: unique([...a.runtimes, ...b.runtimes]),
-	creators: unique([...a.creators, ...b.creators]),
-	cast: unique([...a.cast, ...b.cast]),
-	serviceIds: unique([...a.serviceIds, ...b.serviceIds]),
+	titles: union(a.titles, b.titles),
+	shortTitles: union(a.shortTitles, b.shortTitles),
+	years: union(a.years, b.years),
+	runtimes: union(a.runtimes, b.runtimes),
+	creators: union(a.creators, b.creators),
+	cast: union(a.cast, b.cast),
+	serviceIds: union(a.serviceIds, b.serviceIds),
 	described: a.described || b.described,
 	curated: a.curated || b.curated,
 	inStarter: a.inStarter || b.inStarter,
 	exported: a.exported || b.exported
 })
+
+const sizeOf = ({ medium, ...parts }: Identity) =>
+	Object.values(parts).reduce(
+		(sum, part) => sum + (Array.isArray(part) ? part.length : Number(part)),
+		0
+	)
+
+export const hasGrown = (identity: Identity, earlier?: Identity) =>
+	!earlier || sizeOf(identity) > sizeOf(earlier)
 
 export const titleKeysOf = ({ titles, shortTitles }: Identity) => [...titles, ...shortTitles]
 

@@ -4,7 +4,7 @@ import type { Database } from '../../platform/database/connect.ts'
 import { groupBy, unique } from '../../platform/lists.ts'
 import { moveInteractions } from '../../taste/moveInteractions.ts'
 import type { CatalogueTables } from '../tables.ts'
-import { keysOf } from './identity.ts'
+import { hasGrown, keysOf } from './identity.ts'
 import { MOST_NAMESAKES, type Candidate } from './matcher.ts'
 
 export const readRecords = async (db: Database, source: string, keys: string[]) => {
@@ -61,7 +61,7 @@ export const saveRecords = (db: Database, rows: CatalogueTables['sourceRecords']
 /** Writes the identities that differ from the `known` ones, with the keys they gained. */
 export const saveIdentities = async (db: Database, works: Candidate[], known: Candidate[]) => {
 	const before = new Map(known.map(({ id, identity }) => [id, identity]))
-	const changed = works.filter(({ id, identity }) => toJson(identity) !== toJson(before.get(id)))
+	const changed = works.filter(({ id, identity }) => hasGrown(identity, before.get(id)))
 	await queryInBatches(changed, batch =>
 		db
 			.insertInto('workIdentities')

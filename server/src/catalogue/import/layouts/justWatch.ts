@@ -1,3 +1,4 @@
+import { z } from 'zod'
 import * as cell from '../cells.ts'
 import { creatorsNamedIn } from '../clean/article.ts'
 import { readLabels } from '../clean/labels.ts'
@@ -51,7 +52,12 @@ export const justWatchCredits = defineLayout({
 	name: 'JustWatch credits',
 	stage: 'ids',
 	knownBy: ['person_id', 'id', 'name', 'role'],
-	cells: { person_id: cell.count, id, name: cell.needed(cell.name), role: cell.needed(cell.name) },
+	cells: {
+		person_id: z.unknown().optional(),
+		id,
+		name: cell.needed(cell.name),
+		role: cell.needed(cell.name)
+	},
 	createReader: () => {
 		const credits = new Map<string, { creators: string[]; cast: string[] }>()
 		return {

@@ -1,4 +1,4 @@
-import { SUBCATEGORIES, SUBCATEGORY_IDS, type Genre, type Subcategory } from '@tercet/contract'
+import { subcategoriesUnder, SUBCATEGORY_IDS, type Genre, type Subcategory } from '@tercet/contract'
 import { phrases, type Evidence } from './evidence.ts'
 import { SUBCATEGORY_CUES } from './subcategoryCues.ts'
 
@@ -49,12 +49,22 @@ const RULES = SUBCATEGORY_IDS.map(id => {
 	return { id, keywords: cues.keywords ?? [], pattern: cues.phrases ? phrases(cues.phrases) : null }
 })
 
+const rulesByGenres = new Map<string, typeof RULES>()
+
+const rulesUnder = (genres: Genre[]) => {
+	const key = genres.toSorted().join()
+	const rules =
+		rulesByGenres.get(key) ??
+		subcategoriesUnder(genres).flatMap(id => RULES.filter(rule => rule.id === id))
+	rulesByGenres.set(key, rules)
+	return rules
+}
+
 /** A cue counts only in a work of one of the subcategory's genres: "alien" in a drama is a migrant. */
 export const deriveSubcategories = (work: Evidence): Subcategory[] => {
 	const keywordText = work.keywords.join(', ')
-	return RULES.filter(
-		({ id }) => isAny(work, ...SUBCATEGORIES[id].genres) && ONLY_IF[id]?.(work) !== false
-	)
+	return rulesUnder(work.genres)
+		.filter(({ id }) => ONLY_IF[id]?.(work) !== false)
 		.map(({ id, keywords, pattern }) => {
 			const isTagged =
 				keywords.some(keyword => work.keywords.includes(keyword)) || pattern?.test(keywordText)
