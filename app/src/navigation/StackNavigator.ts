@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { sharePath } from '@tercet/contract'
+import { editorScreens } from './editorScreens'
 import { About } from './screens/About'
 import { Account } from './screens/Account'
 import { CuratedList } from './screens/CuratedList'
@@ -17,7 +18,13 @@ import { ThisOrThat } from './screens/ThisOrThat'
 import { Wizard } from './screens/Wizard'
 import { WorkDetail } from './screens/WorkDetail'
 import { YourName } from './screens/YourName'
-import { useIsOnboarding, useIsSettled, useIsSignedOut, useIsUnnamed } from './stages'
+import {
+	useIsOnboarding,
+	useIsSettled,
+	useIsSettledEditor,
+	useIsSignedOut,
+	useIsUnnamed
+} from './stages'
 import { TabNavigator } from './TabNavigator'
 
 /** The first screen whose `if` holds is where the app opens, so screens for everyone come last. */
@@ -49,6 +56,7 @@ export const StackNavigator = createNativeStackNavigator({
 				WorkDetail: { screen: WorkDetail, linking: 'works/:id' }
 			}
 		},
+		Editing: { if: useIsSettledEditor, screens: editorScreens },
 		ForEveryone: {
 			screens: {
 				Privacy: { screen: Privacy, linking: 'privacy' },

@@ -1,4 +1,4 @@
-import { useAppSelector } from '@/hooks'
+import { useAppSelector, useIsEditor } from '@/hooks'
 import { selectSignedInUser, type RootState } from '@/store'
 
 const selectStage = (state: RootState) => {
@@ -12,3 +12,4 @@ export const useIsSignedOut = () => useAppSelector(selectStage) === 'signed-out'
 export const useIsUnnamed = () => useAppSelector(selectStage) === 'unnamed'
 export const useIsOnboarding = () => useAppSelector(selectStage) === 'onboarding'
 export const useIsSettled = () => useAppSelector(selectStage) === 'settled'
+export const useIsSettledEditor = () => [useIsSettled(), useIsEditor()].every(Boolean)

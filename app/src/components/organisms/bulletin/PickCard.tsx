@@ -19,6 +19,8 @@ const ART_SHARE = 0.84
 interface Props {
 	work: Work
 	note: BulletinNote
+	/** Home's unless given. */
+	size?: ReturnType<typeof useHeroSize>
 	onPress?: () => void
 	aboveTitle?: ReactNode
 	besideCredit?: ReactNode
@@ -26,8 +28,17 @@ interface Props {
 }
 
 /** How a pick looks: its art, facts and note. `EntryCard` adds what can be done with it. */
-export const PickCard = ({ work, note, onPress, aboveTitle, besideCredit, children }: Props) => {
-	const { width, minHeight, headroom } = useHeroSize()
+export const PickCard = ({
+	work,
+	note,
+	size,
+	onPress,
+	aboveTitle,
+	besideCredit,
+	children
+}: Props) => {
+	const heroSize = useHeroSize()
+	const { width, minHeight, headroom } = size ?? heroSize
 	const [clearArt, setClearArt] = useState(minHeight / 3)
 	const shade = work.posterUrl ? 'black' : choosePalette(work).deep
 	const artHeight = Math.round(minHeight * ART_SHARE)

@@ -3,15 +3,20 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text, Touchable } from '@/components/atoms'
 import { SPACE } from '@/theme'
-import { weekLabel } from '@/utils'
 import { PosterStack } from './PosterStack'
 
-export const ListRow = ({ list, onPress }: { list: CuratedList; onPress: () => void }) => (
+interface Props {
+	list: CuratedList
+	eyebrow: string
+	onPress: () => void
+}
+
+export const ListRow = ({ list, eyebrow, onPress }: Props) => (
 	<Touchable onPress={onPress} style={styles.row}>
-		<PosterStack works={list.works} depth={1} posterWidth={58} />
+		{list.works.length > 0 && <PosterStack works={list.works} depth={1} posterWidth={58} />}
 		<View style={styles.words}>
 			<Text variant='hint' colour='muted'>
-				{weekLabel(list.weekStart)}
+				{eyebrow}
 			</Text>
 			<Text variant='rowTitle' numberOfLines={2}>
 				{list.title}

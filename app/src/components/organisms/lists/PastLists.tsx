@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import { MoreButton, QueryState, Section } from '@/components/molecules'
 import { useGetPastListsInfiniteQuery } from '@/store'
+import { weekLabel } from '@/utils'
 import { ListRow } from './ListRow'
 
 export const PastLists = () => {
@@ -16,6 +17,7 @@ export const PastLists = () => {
 				<ListRow
 					key={list.id}
 					list={list}
+					eyebrow={weekLabel(list.weekStart)}
 					onPress={() => navigation.navigate('CuratedList', { id: list.id })}
 				/>
 			))}

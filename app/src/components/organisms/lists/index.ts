@@ -1,3 +1,4 @@
 export * from './ListPage'
+export * from './ListRow'
 export * from './PastLists'
 export * from './WeeklyShelves'

@@ -4,15 +4,25 @@ import Bookmark from '@material-symbols/svg-400/outlined/bookmark.svg'
 import Flag from '@material-symbols/svg-400/outlined/flag.svg'
 import History from '@material-symbols/svg-400/outlined/history.svg'
 import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
+import Pen from '@material-symbols/svg-400/outlined/stylus_note.svg'
 import Masks from '@material-symbols/svg-400/outlined/theater_comedy.svg'
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { PreferenceRow } from '@/components/molecules'
+import { useIsEditor } from '@/hooks'
 
 export const ProfileLinks = () => {
 	const navigation = useNavigation()
+	const isEditor = useIsEditor()
 	return (
 		<View>
+			{isEditor && (
+				<PreferenceRow
+					icon={Pen}
+					label='Editor Console'
+					onPress={() => navigation.navigate('EditorConsole')}
+				/>
+			)}
 			<PreferenceRow
 				icon={Television}
 				label='My Services'

@@ -10,6 +10,7 @@ import { findCountries } from '@/utils'
 import { Sheet } from '../Sheet'
 
 interface Props {
+	title?: string
 	country: string
 	/** What choosing another country will do. */
 	consequence?: string
@@ -56,7 +57,12 @@ const CountryList = ({ country, consequence, onChange }: Props) => {
 	)
 }
 
-export const CountryPicker = ({ country, consequence, onChange }: Props) => {
+export const CountryPicker = ({
+	title = 'Your country',
+	country,
+	consequence,
+	onChange
+}: Props) => {
 	const [open, setOpen] = useState(false)
 	const choose = (code: string) => {
 		setOpen(false)
@@ -71,7 +77,7 @@ export const CountryPicker = ({ country, consequence, onChange }: Props) => {
 				value={countryName(country)}
 				onPress={() => setOpen(true)}
 			/>
-			<Sheet visible={open} tall title='Your country' onClose={() => setOpen(false)}>
+			<Sheet visible={open} tall title={title} onClose={() => setOpen(false)}>
 				<CountryList country={country} consequence={consequence} onChange={choose} />
 			</Sheet>
 		</>

@@ -5,6 +5,7 @@ import { selectHeldWork, useGetWorkQuery, useListSimilarWorksQuery } from '@/sto
 import { Screen } from '../Screen'
 import { Shelf } from '../Shelf'
 import { WorkActions } from '../WorkActions'
+import { CorrectButton } from './CorrectButton'
 import { NotRight } from './NotRight'
 import { ShareButton } from './ShareButton'
 import { Summary } from './Summary'
@@ -44,6 +45,7 @@ export const WorkPage = ({ id, lead }: { id: string; lead?: ReactNode }) => {
 				{work.summary ? <Summary text={work.summary} /> : null}
 				<WorkFacts work={work} />
 				{!work.availability && <NotRight work={work} />}
+				<CorrectButton id={work.id} />
 			</WorkPanel>
 			{(isOnline || similar.currentData) && (
 				<Shelf title='If you like this' works={similar.currentData?.works} query={similar} />

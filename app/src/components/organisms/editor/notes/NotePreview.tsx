@@ -1,0 +1,30 @@
+import type { Work } from '@tercet/contract'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Section } from '@/components/molecules'
+import { RADIUS } from '@/theme'
+import { PickCard } from '../../bulletin'
+import { useColumnWidth } from '../Columns'
+
+/** Home's card, less the room that its heading and buttons take. */
+const SIZE = { minHeight: 440, headroom: 60 }
+
+interface Props {
+	work: Work
+	text: string
+	editorName: string | null
+}
+
+export const NotePreview = ({ work, text, editorName }: Props) => {
+	const { width } = useColumnWidth()
+	const note = { text: text.trim() || 'Your note will appear here.', generated: false, editorName }
+	return (
+		<Section title='How it will look'>
+			<View role='group' aria-label='Preview' style={styles.frame}>
+				<PickCard work={work} note={note} size={{ ...SIZE, width }} />
+			</View>
+		</Section>
+	)
+}
+
+const styles = StyleSheet.create({ frame: { borderRadius: RADIUS.sheet, overflow: 'hidden' } })

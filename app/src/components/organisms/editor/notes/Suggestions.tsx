@@ -1,0 +1,71 @@
+import Magnifier from '@material-symbols/svg-400/outlined/search.svg'
+import { MEDIA, MEDIUM_NAMES, type Medium, type Placement, type Work } from '@tercet/contract'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { Badge, Button, Text } from '@/components/atoms'
+import { Banner, QueryState, Section, Segments } from '@/components/molecules'
+import { editorialApi } from '@/store'
+import { CompactWork } from '../CompactWork'
+import { WorkPicker } from '../WorkPicker'
+import { people } from './words'
+
+const KINDS = [
+	{ value: 'all', label: 'All' } as const,
+	...MEDIA.map(value => ({ value, label: MEDIUM_NAMES[value].pluralLabel }))
+]
+
+interface Props {
+	placement: Placement
+	onPick: (work: Work) => void
+}
+
+const Ranking = ({ placement, medium, onPick }: Props & { medium?: Medium }) => {
+	const query = editorialApi.useSuggestWorksToNoteQuery({ body: { ...placement, medium } })
+	if (!query.currentData) return <QueryState query={query} />
+
+	const { audience, suggestions } = query.currentData
+	if (audience === 0) return <Banner text='Nobody is in this segment yet. Try a wider one.' />
+	if (suggestions.length === 0) {
+		return <Banner text='The bulletins of these days are already made. Choose later ones.' />
+	}
+	return (
+		<>
+			<Text variant='meta' colour='muted'>
+				{`About how many of ${people(audience)} would get a note on each. Those that add most new readers come first.`}
+			</Text>
+			<View role='group' aria-label='Suggestions'>
+				{suggestions.map(({ work, reach }) => (
+					<CompactWork
+						key={work.id}
+						work={work}
+						trailing={<Badge label={people(reach)} />}
+						onPress={() => onPick(work)}
+					/>
+				))}
+			</View>
+		</>
+	)
+}
+
+export const Suggestions = (props: Props) => {
+	const [kind, setKind] = useState<Medium | 'all'>('all')
+	const [searching, setSearching] = useState(false)
+	return (
+		<Section title='Likely to be picked'>
+			<Segments label='Medium' options={KINDS} value={kind} onChange={setKind} />
+			<Ranking {...props} medium={kind === 'all' ? undefined : kind} />
+			<Button
+				look='surface'
+				icon={Magnifier}
+				label='Find another work'
+				onPress={() => setSearching(true)}
+			/>
+			<WorkPicker
+				visible={searching}
+				title='Choose a work'
+				onPick={props.onPick}
+				onClose={() => setSearching(false)}
+			/>
+		</Section>
+	)
+}

@@ -1,0 +1,53 @@
+import Add from '@material-symbols/svg-400/outlined/add.svg'
+import { useNavigation } from '@react-navigation/native'
+import type { Fortnight } from '@tercet/contract'
+import { View } from 'react-native'
+import { StyleSheet } from 'react-native-unistyles'
+import { Button, Text } from '@/components/atoms'
+import { editorialApi, showFailure } from '@/store'
+import { SPACE } from '@/theme'
+import { weekLabel } from '@/utils'
+import { EditorListRow } from '../lists/EditorListRow'
+
+export const WeekPlan = ({ weekStart, lists, standIn }: Fortnight['weeks'][number]) => {
+	const navigation = useNavigation()
+	const [create, { isLoading }] = editorialApi.useCreateListMutation()
+	const week = weekLabel(weekStart)
+	const start = async () => {
+		const { data, error } = await create({ body: { title: '', theme: '', weekStart, workIds: [] } })
+		if (data) navigation.navigate('EditList', { id: data.id })
+		else showFailure(error)
+	}
+
+	return (
+		<View style={styles.week}>
+			<View style={styles.heading}>
+				<View style={styles.words}>
+					<Text role='heading' aria-level={3} variant='row'>
+						{week}
+					</Text>
+					{standIn ? (
+						<Text variant='meta' colour='muted'>{`Tercet’s “${standIn}” stands in`}</Text>
+					) : null}
+				</View>
+				<Button
+					look='surface'
+					icon={Add}
+					label='New list'
+					aria-label={`New list: ${week}`}
+					busy={isLoading}
+					onPress={() => void start()}
+				/>
+			</View>
+			{lists.map(list => (
+				<EditorListRow key={list.id} list={list} />
+			))}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	week: { paddingBottom: 8, borderBottomWidth: 1, borderBottomColor: theme.colours.divider },
+	heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
+	words: { flex: 1 }
+}))
