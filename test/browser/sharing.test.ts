@@ -42,7 +42,7 @@ test('links opened while signed out are saved after sign-in, onboarding and rest
 	await app.page.reload()
 	for (const step of [1, 2, 3]) {
 		await app.see(`Step ${step} of 3`)
-		await app.tap(/^Skip( this step)?$/)
+		await app.tap('Skip')
 	}
 
 	await app.see('Kept in Shared With Me')

@@ -12,19 +12,24 @@ const withoutMessage = ({ type, mechanism, stacktrace }: Exception): Exception =
 })
 
 /** Names what may be sent, so that nothing a later SDK adds can slip through. */
-const impersonal = (event: ErrorEvent): ErrorEvent => {
-	const { type, event_id, timestamp, level, platform, sdk, debug_meta, contexts } = event
-	const { release, dist, environment } = event
-	return {
-		...{ type, event_id, timestamp, level, platform, sdk, debug_meta, release, dist, environment },
-		tags: { version: APP_VERSION },
-		contexts: {
-			os: { name: contexts?.os?.name, version: contexts?.os?.version },
-			device: { model: contexts?.device?.model }
-		},
-		exception: { values: event.exception?.values?.map(withoutMessage) }
-	}
-}
+const impersonal = ({ contexts, ...event }: ErrorEvent): ErrorEvent => ({
+	type: event.type,
+	event_id: event.event_id,
+	timestamp: event.timestamp,
+	level: event.level,
+	platform: event.platform,
+	sdk: event.sdk,
+	debug_meta: event.debug_meta,
+	release: event.release,
+	dist: event.dist,
+	environment: event.environment,
+	tags: { version: APP_VERSION },
+	contexts: {
+		os: { name: contexts?.os?.name, version: contexts?.os?.version },
+		device: { model: contexts?.device?.model }
+	},
+	exception: { values: event.exception?.values?.map(withoutMessage) }
+})
 
 export const startCrashReports = () => {
 	if (!Config.SENTRY_DSN) return

@@ -4,7 +4,6 @@ import { Cursor, Id, Instant, pageOf } from '../values.ts'
 import { Work } from './works.ts'
 
 export const DEAD_LINK = {
-	code: 'unknown-share',
 	title: 'This link is no longer valid',
 	hint: 'Check that it was copied whole, or ask your friend to send it again.'
 } as const

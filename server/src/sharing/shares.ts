@@ -18,7 +18,7 @@ const Position = z.tuple([z.int(), Id])
 
 const drawToken = () => randomBytes(16).toString('base64url')
 
-const deadLink = () => new Refusal(404, DEAD_LINK.code, `${DEAD_LINK.title}.`)
+const deadLink = () => new Refusal(404, 'unknown-share', `${DEAD_LINK.title}.`)
 
 const sharesWithSenders = (db: Database) =>
 	db

@@ -8,20 +8,22 @@ import { Button, Icon, Text, type IconSource } from '../atoms'
 interface Props {
 	icon: IconSource
 	title: string
+	/** For a block that is the whole screen. */
+	titleRole?: 'heading'
 	hint: string
 	action?: { label: string; onPress: () => void }
 	children?: ReactNode
 }
 
 /** Stands where content would be: says what happened and what to do next. */
-export const StateBlock = ({ icon, title, hint, action, children }: Props) => {
+export const StateBlock = ({ icon, title, titleRole, hint, action, children }: Props) => {
 	useAnnouncement(title)
 	return (
 		<View aria-live='polite' style={styles.block}>
 			<View style={styles.disc}>
 				<Icon icon={icon} size={30} colour='muted' />
 			</View>
-			<Text variant='heading' centred>
+			<Text role={titleRole} variant='heading' centred>
 				{title}
 			</Text>
 			<Text colour='muted' centred style={styles.hint}>

@@ -22,6 +22,7 @@ const CrashScreen = ({ onRestart }: { onRestart: () => void }) => {
 		<StateBlock
 			icon={Broken}
 			title='Tercet has stopped'
+			titleRole='heading'
 			hint='The fault is ours. Your likes and your watchlist are safe.'>
 			<Button label='Restart Tercet' onPress={browser.restart ?? restart} />
 		</StateBlock>

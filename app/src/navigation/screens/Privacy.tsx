@@ -13,7 +13,7 @@ const TOPICS = {
 	'On this device':
 		'Your sign-in, a copy of your picks and lists for reading offline, your recent searches, and changes waiting to be sent. Signing out removes them. If the operator supplies posters or logos, they load from where the operator keeps them.',
 	'Crash reports':
-		'If the phone app was built with crash reports on, a crash is sent to Sentry: where in the code it happened, the app’s version and technical facts about the phone, with a random number for this installation. Never your name, your address or what you typed.',
+		'If the phone app was built with crash reports on, a crash is sent to Sentry: where in the code it happened, the app’s version and technical facts about the phone, with a random number for this installation. Never your name, your e-mail address or what you typed.',
 	Leaving:
 		'Deleting your account erases everything that names you, at once, and ends the links you sent. Backups that the operator made earlier are theirs to expire.'
 }

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit'
-import { DEAD_LINK } from '@tercet/contract'
+import type { Failure } from '../failure'
 import { sharingApi } from './sharing.api'
 
 const MOST_WAITING = 20
@@ -13,8 +13,8 @@ interface Answer {
 const forget = (waiting: string[], { meta }: Answer) =>
 	waiting.filter(token => token !== meta.arg.originalArgs.params.token)
 
-const forgetIfDead = (waiting: string[], answer: Answer & { payload?: { code: string } }) =>
-	answer.payload?.code === DEAD_LINK.code ? forget(waiting, answer) : waiting
+const forgetIfDead = (waiting: string[], answer: Answer & { payload?: Failure }) =>
+	answer.payload?.status === 404 ? forget(waiting, answer) : waiting
 
 /** The tokens of links that were opened before there was an account to keep them in, oldest first. */
 export const waitingLinksSlice = createSlice({

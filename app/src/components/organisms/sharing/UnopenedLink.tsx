@@ -5,7 +5,7 @@ import { useGoToStart } from '@/hooks'
 import { failureOf } from '@/store'
 import { Screen } from '../Screen'
 
-export const isDead = ({ error }: QueryStatus) => failureOf(error).code === DEAD_LINK.code
+export const isDead = ({ error }: QueryStatus) => failureOf(error).status === 404
 
 /** A link that is loading, has failed or leads nowhere. */
 export const UnopenedLink = ({ query }: { query: QueryStatus }) => {
