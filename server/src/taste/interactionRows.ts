@@ -9,12 +9,6 @@ export type InteractionRow = Omit<TasteTables['interactions'], 'since'> & {
 	since?: number | null
 }
 
-export interface PastInteraction {
-	workId: string
-	kind: InteractionKind
-	at: number
-}
-
 /** Stores each row unless the same switch was set later. Of two at one instant, the last given wins. */
 export const saveInteractions = async (db: Database, rows: InteractionRow[]) => {
 	const inTimeOrder = rows.toSorted((a, b) => a.createdAt - b.createdAt)

@@ -4,7 +4,7 @@ import type { Database } from '../platform/database/connect.ts'
 import { NO_AFFINITIES } from '../recommend/affinities.ts'
 import type { Person } from '../recommend/person.ts'
 import { tasteOf, type Taste } from '../recommend/taste.ts'
-import { readHistory } from './interactionRows.ts'
+import { interactionsOf } from './interactionRows.ts'
 
 const INTERACTIONS_KEPT = 100_000
 /** A taste with no history takes about as much memory as this many interactions. */
@@ -44,7 +44,7 @@ export const createTasteReader = (db: Database) => {
 		const stamp = `${version} ${await readRevision(db, userId)}`
 		let kept = recent.get(userId)
 		if (kept?.stamp !== stamp) {
-			const interactions = await readHistory(db, userId)
+			const interactions = await interactionsOf(db, userId).execute()
 			const { verdicts, histories } = tasteOf(index, { ...person, interactions })
 			kept = { stamp, interactions, digest: { verdicts, histories } }
 			recent.set(userId, kept)

@@ -4,7 +4,8 @@ import {
 	type Medium,
 	type WizardAnswers
 } from '@tercet/contract'
-import { countBits, genreMask } from '../recommend/masks.ts'
+import { countBits, genreMask, lowestBit } from '../recommend/masks.ts'
+import { addRow, type RowSet } from '../recommend/rowSet.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 
 interface Measure {
@@ -61,12 +62,26 @@ export const conditionsOf = (index: WorkIndex, answers: WizardAnswers) => {
 	const hasSubcategory = (row: number) => subcategories.length === 0 || subcategoriesMet(row) > 0
 	const hasLength = (row: number) => isWithin(bounds, row)
 
+	const matchesAmong = (candidates: RowSet) => {
+		const rows: RowSet = new Int32Array(candidates.length)
+		let total = 0
+		for (let word = 0; word < candidates.length; word++) {
+			for (let rest = candidates[word] ?? 0; rest !== 0; rest &= rest - 1) {
+				const row = (word << 5) + lowestBit(rest)
+				if (!hasGenre(row) || !hasLength(row) || !hasSubcategory(row)) continue
+				addRow(rows, row)
+				total++
+			}
+		}
+		return { rows, total }
+	}
+
 	return {
 		bounds,
 		hasGenre,
 		hasSubcategory,
 		hasLength,
-		matches: (row: number) => hasGenre(row) && hasLength(row) && hasSubcategory(row),
+		matchesAmong,
 		fit: (row: number) => countBits(genresMet(row)) + subcategoriesMet(row)
 	}
 }

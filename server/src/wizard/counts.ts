@@ -8,12 +8,13 @@ import {
 	type WizardCounts
 } from '@tercet/contract'
 import { addOverBits, zeroByBit } from '../recommend/masks.ts'
+import { rowsIn, type RowSet } from '../recommend/rowSet.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import { boundsOf, conditionsOf, isWithin } from './conditions.ts'
 
 export const countMatches = (
 	index: WorkIndex,
-	candidates: Int32Array,
+	candidates: RowSet,
 	answers: WizardAnswers
 ): WizardCounts => {
 	const { medium } = answers
@@ -28,7 +29,7 @@ export const countMatches = (
 	}))
 	let total = 0
 
-	for (const row of candidates) {
+	for (const row of rowsIn(candidates)) {
 		const genre = hasGenre(row)
 		const subcategory = hasSubcategory(row)
 		const length = hasLength(row)

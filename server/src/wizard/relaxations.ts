@@ -5,6 +5,7 @@ import {
 	type Relaxation,
 	type WizardAnswers
 } from '@tercet/contract'
+import { rowsIn, type RowSet } from '../recommend/rowSet.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import { conditionsOf, type Bound } from './conditions.ts'
 import { countMatches } from './counts.ts'
@@ -13,9 +14,9 @@ interface Shortfall {
 	index: WorkIndex
 	request: WizardAnswers
 	total: number
-	candidates: Int32Array
+	candidates: RowSet
 	/** The candidates with no service filter, if one is in force. */
-	anywhere: Int32Array | undefined
+	anywhere: RowSet | undefined
 	favouriteGenres: Genre[]
 }
 
@@ -46,7 +47,7 @@ const stretchedTo = (request: WizardAnswers, bounds: Bound[], rows: number[]) =>
 const longerLengths = ({ index, request, total, candidates }: Shortfall) => {
 	const { bounds, hasGenre, hasSubcategory, hasLength } = conditionsOf(index, request)
 	const nearest = [
-		...candidates.filter(row => hasGenre(row) && hasSubcategory(row) && !hasLength(row))
+		...rowsIn(candidates).filter(row => hasGenre(row) && hasSubcategory(row) && !hasLength(row))
 	]
 		.map(row => ({ row, stretch: stretchFor(bounds, row) }))
 		.filter(({ stretch }) => stretch < Infinity)
@@ -73,7 +74,7 @@ export const findRelaxations = (shortfall: Shortfall): Relaxation[] => {
 	const relax = (kind: Relaxation['kind'], relaxed: WizardAnswers, rows = candidates) => ({
 		kind,
 		request: relaxed,
-		adds: rows.filter(conditionsOf(index, relaxed).matches).length - total
+		adds: conditionsOf(index, relaxed).matchesAmong(rows).total - total
 	})
 
 	const found: Relaxation[] = []

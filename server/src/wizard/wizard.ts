@@ -2,8 +2,8 @@ import { WIZARD_RESULTS, type WizardAnswers } from '@tercet/contract'
 import type { Account } from '../accounts/account.ts'
 import { serviceFilterState } from '../accounts/serviceFilter.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
-import { findCandidates } from '../recommend/candidates.ts'
-import { rank } from '../recommend/rank.ts'
+import { allowedRows } from '../recommend/candidates.ts'
+import { rankSet } from '../recommend/rank.ts'
 import type { Recommender } from '../taste/recommender.ts'
 import { conditionsOf } from './conditions.ts'
 import { countMatches } from './counts.ts'
@@ -17,7 +17,7 @@ export const createWizard = (catalogue: Catalogue, recommender: Recommender) => 
 	) => {
 		const account = { ...saved, onlyMyServices: onlyMyServices ?? saved.onlyMyServices }
 		const taste = await recommender.tasteFor(account)
-		return { account, taste, candidates: findCandidates(taste, medium, exceptWorkIds) }
+		return { account, taste, candidates: allowedRows(taste, medium, exceptWorkIds) }
 	}
 
 	return {
@@ -30,17 +30,16 @@ export const createWizard = (catalogue: Catalogue, recommender: Recommender) => 
 			const { medium, exceptWorkIds } = request
 			const { account, taste, candidates } = await begin(saved, request)
 			const { index, person } = taste
-			const { matches, fit } = conditionsOf(index, request)
-			const matching = candidates.filter(matches)
+			const { matchesAmong, fit } = conditionsOf(index, request)
+			const { rows, total } = matchesAmong(candidates)
 			const shown = new Set(exceptWorkIds?.map(id => index.franchise[index.rowOf.get(id) ?? -1]))
-			const best = rank(taste, medium, matching, {
+			const best = rankSet(taste, medium, rows, {
 				limit: WIZARD_RESULTS,
 				// Every match fits by at least one, so these wait until nothing else is left.
 				fit: row => (shown.has(index.franchise[row]) ? 0 : fit(row)),
 				onePerFranchise: true
 			})
 
-			const total = matching.length
 			const unfiltered = { ...taste, person: { ...person, serviceFilter: null } }
 			const relax = () =>
 				findRelaxations({
@@ -49,7 +48,7 @@ export const createWizard = (catalogue: Catalogue, recommender: Recommender) => 
 					total,
 					candidates,
 					anywhere: person.serviceFilter
-						? findCandidates(unfiltered, medium, exceptWorkIds)
+						? allowedRows(unfiltered, medium, exceptWorkIds)
 						: undefined,
 					favouriteGenres: account.favouriteGenres[medium]
 				})
