@@ -26,3 +26,7 @@ test('turning a match down changes only its row, to the best left, and undoing r
 		seed: 3
 	})
 })
+
+test('a row goes when there are no longer enough matches for it', () => {
+	expect(fillRows([[0], [1], [2]], 2, () => false)).toEqual([[0], [1]])
+})

@@ -134,7 +134,7 @@ test('“Not there any more” drops the offer, files a report and replaces the 
 	await app.screenshot('not-right')
 	expect(await app.violations()).toEqual([])
 
-	await app.tap(/^Netflix: not there any more/)
+	await app.tap(/^Netflix Not there any more/)
 	await expect.poll(() => app.page.getByText('On your services').count()).toBe(0)
 	expect((await listReports(server.db, {})).items).toMatchObject([
 		{ category: 'wrong_data', text: 'Ash is no longer on Netflix (United States).' }

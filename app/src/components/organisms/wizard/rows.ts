@@ -6,7 +6,8 @@ export type Row = number[]
  * Taking a refusal back returns that match to its row. No other row ever changes.
  */
 export const fillRows = (rows: Row[], total: number, isRefused: (rank: number) => boolean) => {
-	const kept = rows.map(row => {
+	const kept = rows.map(ranks => {
+		const row = ranks.filter(rank => rank < total)
 		const standing = row.findIndex(rank => !isRefused(rank))
 		return standing < 0 ? row : row.slice(0, standing + 1)
 	})

@@ -1,13 +1,11 @@
-import { WIZARD_RESULTS, type InteractionKind, type WizardAnswers } from '@tercet/contract'
+import { WIZARD_RESULTS, type WizardAnswers } from '@tercet/contract'
 import { useEffect, useState } from 'react'
-import { shallowEqual } from 'react-redux'
-import { useAppSelector } from '@/hooks'
-import { selectKinds, wizardApi } from '@/store'
+import { wizardApi } from '@/store'
 import { fillRows, type Row } from './rows'
+import { useRefusals } from './useRefusals'
 
 const { useInfiniteQuery, useInfiniteQueryState } = wizardApi.endpoints.runWizard
 
-const REFUSALS: InteractionKind[] = ['dislike', 'watched', 'read']
 const NEW_ROWS = Array.from({ length: WIZARD_RESULTS }, (): Row => [])
 
 /** The matches on show for one request. It keeps one in hand, so that the next best comes at once. */
@@ -18,18 +16,13 @@ export const useMatches = (request: WizardAnswers) => {
 	const last = pages.at(-1)
 	const unfetched = last && query.hasNextPage ? last.total - last.results.length : 0
 	const total = matches.length + unfetched
-	const refused = useAppSelector(
-		state =>
-			matches.map(({ work }) => selectKinds(state, work.id).some(kind => REFUSALS.includes(kind))),
-		shallowEqual
-	)
+	const refused = useRefusals(matches)
 
 	const [earlier, setRows] = useState<Row[]>([])
 	const atLeastFive = [...earlier, ...NEW_ROWS.slice(earlier.length)]
-	const rows = fillRows(atLeastFive, total, rank => refused[rank] ?? false)
+	const rows = fillRows(atLeastFive, total, rank => refused.includes(rank))
 	if (JSON.stringify(rows) !== JSON.stringify(earlier)) setRows(rows)
-	const spare =
-		total - new Set([...rows.flat(), ...refused.flatMap((is, rank) => (is ? rank : []))]).size
+	const spare = total - new Set([...rows.flat(), ...refused]).size
 
 	const { hasNextPage, isFetching, isError, fetchNextPage } = query
 	const needsMore = spare <= unfetched && hasNextPage && !isFetching && !isError

@@ -1,4 +1,3 @@
-import Missing from '@material-symbols/svg-400/outlined/add_to_queue.svg'
 import Edit from '@material-symbols/svg-400/outlined/edit_note.svg'
 import Gone from '@material-symbols/svg-400/outlined/tv_off.svg'
 import { useNavigation } from '@react-navigation/native'
@@ -13,84 +12,68 @@ import { Sheet } from '../Sheet'
 
 const SCREEN = 'Work Detail'
 
-const Choices = ({ work, onDone }: { work: Work; onDone: () => void }) => {
+/** Reports wrong data about a work. With no offer that could be gone, it goes straight to the form. */
+export const NotRight = ({ work }: { work: Work }) => {
 	const navigation = useNavigation()
-	const country = countryName(useUser().country)
+	const { country } = useUser()
+	const [visible, setVisible] = useState(false)
 	const [send, { error, isLoading }] = useReportProblemMutation()
 	const services = new Map(
 		work.availability?.offers.map(offer => [offer.serviceId, offer.serviceName])
 	)
 
-	const report = async (fault: string, thanks: string, goneFrom?: string) => {
-		const text = `${work.title} ${fault} (${country}).`
-		if (
-			(await send({ category: 'wrong_data', text, screen: SCREEN, workId: work.id, goneFrom }))
-				.error
-		)
-			return
-		onDone()
-		showSnackbar({ text: thanks })
+	const reportGone = async (goneFrom: string, name: string) => {
+		const { data } = await send({
+			category: 'wrong_data',
+			text: `${work.title} is no longer on ${name} (${countryName(country)}).`,
+			screen: SCREEN,
+			workId: work.id,
+			goneFrom
+		})
+		if (!data) return
+		setVisible(false)
+		showSnackbar({ text: `Thank you. We no longer show it on ${name}.` })
 	}
 	const describe = () => {
-		onDone()
+		setVisible(false)
 		navigation.navigate('ReportProblem', { from: SCREEN, workId: work.id })
 	}
-	const choice = { look: 'surface', disabled: isLoading, dimmed: true } as const
 
 	return (
 		<>
-			{Array.from(services, ([id, name]) => (
-				<PreferenceRow
-					key={id}
-					{...choice}
-					icon={Gone}
-					label={`${name}: not there any more`}
-					hint='We will stop suggesting it there'
-					onPress={() =>
-						void report(
-							`is no longer on ${name}`,
-							`Thank you. We no longer show it on ${name}.`,
-							id
-						)
-					}
-				/>
-			))}
-			{work.availability && (
-				<PreferenceRow
-					{...choice}
-					icon={Missing}
-					label='A service is missing'
-					hint='It is streaming somewhere not listed'
-					onPress={() =>
-						void report('is on a service that is not listed', 'Thank you. Your report was sent.')
-					}
-				/>
-			)}
-			<PreferenceRow
-				{...choice}
-				icon={Edit}
-				label='Something else is wrong'
-				hint='The year, length, genres or summary'
-				onPress={describe}
-			/>
-			{error && <Banner isError text={failureOf(error).detail} />}
-		</>
-	)
-}
-
-/** A quiet link, and the sheet that it opens for reporting wrong data about a work. */
-export const NotRight = ({ work }: { work: Work }) => {
-	const [visible, setVisible] = useState(false)
-	const close = () => setVisible(false)
-	return (
-		<>
-			<Touchable onPress={() => setVisible(true)} style={styles.link}>
+			<Touchable
+				onPress={services.size > 0 ? () => setVisible(true) : describe}
+				style={styles.link}>
 				<Text variant='hint' style={styles.label}>
 					Not right?
 				</Text>
 			</Touchable>
-			<Sheet visible={visible} title='What is not right?' onClose={close}>
-				<Choices work={work} onDone={close} />
+			<Sheet visible={visible} title='What is not right?' onClose={() => setVisible(false)}>
+				{Array.from(services, ([id, name]) => (
+					<PreferenceRow
+						key={id}
+						look='surface'
+						icon={Gone}
+						label={name}
+						hint='Not there any more'
+						trailing={
+							<Text variant='button' colour='primaryText'>
+								Report
+							</Text>
+						}
+						dimmed
+						disabled={isLoading}
+						onPress={() => void reportGone(id, name)}
+					/>
+				))}
+				<PreferenceRow
+					look='surface'
+					icon={Edit}
+					label='Something else'
+					hint='A missing service, or a wrong detail'
+					onPress={describe}
+				/>
+				{error && <Banner isError text={failureOf(error).detail} />}
 			</Sheet>
 		</>
 	)
