@@ -191,6 +191,27 @@ describe('merging', () => {
 		])
 	})
 
+	test('joins a series to its branded title only if year and cast agree', async () => {
+		const catalogue = await openTestCatalogue()
+		const series = (Series_Title: string, Star1: string) => ({
+			Series_Title,
+			Runtime_of_Series: '(2004– )',
+			Overview: PLOT,
+			Star1
+		})
+		await catalogue.import({
+			'series.csv': csv([
+				series('Vane', 'Ada Marsh'),
+				series('Vane M.D.', 'Ada Marsh'),
+				series("Cy's Vane", 'Bo Finch')
+			])
+		})
+		expect((await catalogue.works()).map(({ cast }) => cast[0]).sort()).toEqual([
+			'Ada Marsh',
+			'Bo Finch'
+		])
+	})
+
 	test('makes one book of its editions, and keeps the books of a series apart', async () => {
 		const catalogue = await openTestCatalogue()
 		const edition = (isbn13: string, title: string, subtitle = '') => ({
@@ -221,6 +242,7 @@ describe('merging', () => {
 				{
 					goodreads_book_id: 5,
 					work_id: 50,
+
 					title: 'The Salt Road (Tides, #2)',
 					authors: 'Ada Marsh, Bo Finch',
 					original_publication_year: '1965.0',
@@ -247,6 +269,26 @@ describe('merging', () => {
 		expect([...(await findByExternalIds(catalogue.db, ['isbn:0-00-000001-9'])).values()]).toEqual([
 			[book.id]
 		])
+	})
+
+	test('does not join two books on a misprinted ISBN', async () => {
+		const catalogue = await openTestCatalogue()
+		await catalogue.import({
+			'books.csv': csv([
+				{
+					goodreads_book_id: 5,
+					work_id: 50,
+					isbn: '0000000019',
+					title: 'Tides',
+					authors: 'Ada Marsh'
+				}
+			]),
+			'editions.csv': csv([
+				{ isbn13: '9780000000019', title: 'Ferns', authors: 'Bo Finch', description: PLOT }
+			])
+		})
+		expect((await catalogue.work('Tides')).summary).toBe('')
+		expect((await catalogue.work('Ferns')).summary).toBe(PLOT)
 	})
 
 	test('changes nothing the second time', async () => {

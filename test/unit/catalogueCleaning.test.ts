@@ -103,6 +103,23 @@ describe('derived labels', () => {
 		expect(derive(['drama'], { summary }).subcategories).toEqual([])
 	})
 
+	test('one source does not make a documentary of a drama', () => {
+		const says = (origin: string, ...genres: string[]) => ({
+			origin,
+			medium: 'film',
+			externalIds: [],
+			title: 'A',
+			genres
+		})
+		expect(
+			mergeFacts([says('justwatch', 'war', 'documentary'), says('imdb', 'war')]).genres
+		).toEqual(['war'])
+		expect(mergeFacts([says('justwatch', 'war', 'documentary')]).genres).toEqual([
+			'documentary',
+			'war'
+		])
+	})
+
 	test('noir is classic or new by its year', () => {
 		const noirOf = (year: number) =>
 			derive(['crime'], { year, keywords: ['film noir'] }).subcategories
@@ -132,6 +149,7 @@ test('a film is a sequel only where the part before it is there', () => {
 		film('High Water', 1992, 'Cy Dunn', 'It is the sequel to the 1987 film Low Tide II.'),
 		film('Low Tide II', 1987, 'Ada Marsh'),
 		film('Low Tide', 1984, 'Ada Marsh'),
+		film('Last Wave', 1999, 'Cy Dunn', 'The sequel to Low Tide (1984) and High Water (1992).'),
 		film('Henry', 1950, 'Bo Finch'),
 		film('Henry V', 1989, 'Di Reed'),
 		film('Dock 9', 2009, 'Di Reed')
@@ -139,6 +157,7 @@ test('a film is a sequel only where the part before it is there', () => {
 	expect(Object.fromEntries(found)).toEqual({
 		'Low Tide': { name: 'Low Tide', position: 1 },
 		'Low Tide II': { name: 'Low Tide', position: 2 },
-		'High Water': { name: 'Low Tide', position: 3 }
+		'High Water': { name: 'Low Tide', position: 3 },
+		'Last Wave': { name: 'Low Tide', position: 4 }
 	})
 })

@@ -9,6 +9,9 @@ export const idKey = (externalId: string) => {
 
 export const titleKey = (title: string) => `title:${normaliseTitle(title)}`
 
+/** Kept apart from titles, so that no lookup of "Anatomy" finds "Grey's Anatomy". */
+export const unbrandedKey = (key: string) => `unbranded:${key}`
+
 export const directorKey = (director: string, year: number) => `director:${director}:${year}`
 
 export const serviceKey = (serviceId: string) => `service:${serviceId}`

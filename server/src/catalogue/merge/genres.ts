@@ -26,18 +26,29 @@ const TELLING: Partial<Record<Genre, number>> = {
 	drama: 0.8
 }
 
+/** A stray one turns a war film into a documentary, so most sources must agree, or half if it leads. */
+const FACTUAL: Genre[] = ['documentary', 'reality']
+
 /** The share of the leading genre's votes that the first, second, third and fourth need. */
 const SHARE_NEEDED = [0, 0.25, 0.3, 0.6]
 
 /** The few genres that sources agree on, the most defining first. */
 export const voteOnGenres = (statements: Statement[]) => {
-	const voters = statements.filter(({ genres }) => genres?.length)
+	const voters = uniqueBy(
+		statements.filter(({ genres }) => genres?.length),
+		({ origin }) => origin
+	)
 	const votes = new Map<Genre, number>()
-	for (const { origin, genres = [] } of uniqueBy(voters, voter => voter.origin)) {
+	for (const { origin, genres = [] } of voters) {
 		const { weight, decay } = VOTERS[origin] ?? OTHER_VOTER
 		genres.forEach((genre, place) =>
 			votes.set(genre, (votes.get(genre) ?? 0) + weight * decay ** place)
 		)
+	}
+	for (const genre of FACTUAL) {
+		const backers = voters.filter(({ genres }) => genres?.some(each => FACTUAL.includes(each)))
+		const leads = backers.some(({ genres }) => genres?.[0] === genre)
+		if (backers.length * 2 + Number(leads) <= voters.length) votes.delete(genre)
 	}
 	const most = Math.max(...votes.values())
 	const chosen: Genre[] = []

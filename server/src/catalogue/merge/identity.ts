@@ -1,6 +1,6 @@
 import type { Medium } from '@tercet/contract'
 import { unique, uniqueBy } from '../../platform/lists.ts'
-import { directorKey, idKey, serviceKey, titleKey } from '../keys.ts'
+import { directorKey, idKey, serviceKey, titleKey, unbrandedKey } from '../keys.ts'
 import { normalisePerson, withoutSubtitle } from '../names.ts'
 import { describesWork, isCurated, type Statement } from './record.ts'
 
@@ -9,7 +9,7 @@ export interface Identity {
 	medium: Medium
 	externalIds: string[]
 	titles: string[]
-	/** A book's titles with the subtitle cut off. */
+	/** A book's titles less the subtitle, and a series' less its brand. */
 	shortTitles: string[]
 	years: number[]
 	runtimes: number[]
@@ -22,10 +22,17 @@ export interface Identity {
 	exported: boolean
 }
 
+const SHORTEN: Partial<Record<Medium, (title: string) => string>> = {
+	book: withoutSubtitle,
+	// "Agatha Christie's Poirot", "Star Trek: Enterprise", "House M.D."
+	series: title => title.replace(/^.+?(?:['’]s|:) |,? (?:[A-Z]\.){2,}$/, '')
+}
+
 export const identityOf = (statement: Statement): Identity => {
 	const { medium, title, alternativeTitles = [], year, runtimeMin, offers = [] } = statement
 	const titles = unique([...(title ? [title] : []), ...alternativeTitles].map(titleKey))
-	const shortTitles = medium === 'book' && title ? [titleKey(withoutSubtitle(title))] : []
+	const shorten = SHORTEN[medium]
+	const shortTitles = shorten && title ? [titleKey(shorten(title))] : []
 	return {
 		medium,
 		externalIds: uniqueBy(statement.externalIds, idKey),
@@ -70,14 +77,20 @@ const sizeOf = ({ medium, ...parts }: Identity) =>
 export const hasGrown = (identity: Identity, earlier?: Identity) =>
 	!earlier || sizeOf(identity) > sizeOf(earlier)
 
-export const titleKeysOf = ({ titles, shortTitles }: Identity) => [...titles, ...shortTitles]
+/** The keys under which to look for its namesakes. */
+export const titleKeysOf = ({ medium, titles, shortTitles }: Identity) => [
+	...titles,
+	...shortTitles,
+	...(medium === 'series' ? titles.map(unbrandedKey) : [])
+]
 
 export const directorKeysOf = ({ medium, creators: [director], years: [year] }: Identity) =>
 	medium === 'film' && director && year ? [directorKey(director, year)] : []
 
 export const keysOf = (identity: Identity) => [
 	...identity.externalIds.map(idKey),
-	...titleKeysOf(identity),
+	...identity.titles,
+	...(identity.medium === 'series' ? identity.shortTitles.map(unbrandedKey) : identity.shortTitles),
 	...directorKeysOf(identity),
 	...identity.serviceIds.map(serviceKey)
 ]

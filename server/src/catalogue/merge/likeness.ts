@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein'
 import { schemeOf } from '../names.ts'
-import type { Identity } from './identity.ts'
+import { titleKeysOf, type Identity } from './identity.ts'
 
 /** One work has many of these, so two that differ prove nothing. */
 const EDITION_SCHEMES = ['isbn', 'goodreads-book']
@@ -31,13 +31,24 @@ const comparePeople = (a: string[], b: string[]) => {
 	return a.some(one => b.some(other => samePerson(one, other))) ? 'shared' : 'different'
 }
 
+const oneIsShortFor = (a: Identity, b: Identity) =>
+	share(a.titles, b.shortTitles) || share(a.shortTitles, b.titles)
+
+/** Sources misprint ISBNs, so one does not join books of another title and another author. */
+export const areOtherBooks = (a: Identity, b: Identity) =>
+	a.medium === 'book' &&
+	a.externalIds.every(id => schemeOf(id) === 'isbn') &&
+	!(a.curated && b.curated) &&
+	comparePeople(a.creators, b.creators) === 'different' &&
+	!share(titleKeysOf(a), titleKeysOf(b))
+
 // The years of editions say nothing. Two subtitles under one title are two books of a series.
 const bookLikeness = (a: Identity, b: Identity) => {
 	if (a.curated && b.curated)
 		return Number(share(a.titles, b.titles) && share(a.creators, b.creators))
 	if (comparePeople(a.creators, b.creators) !== 'shared') return 0
 	if (share(a.titles, b.titles)) return 2
-	return Number(share(a.titles, b.shortTitles) || share(a.shortTitles, b.titles))
+	return Number(oneIsShortFor(a, b))
 }
 
 // Sources date a work by its festival, home or American release, so the years may differ a little.
@@ -45,6 +56,9 @@ const screenLikeness = (a: Identity, b: Identity) => {
 	const creators = comparePeople(a.creators, b.creators)
 	const cast = comparePeople(a.cast, b.cast)
 	const yearsApart = smallestGap(a.years, b.years)
+	if (!share(a.titles, b.titles)) {
+		return Number(oneIsShortFor(a, b) && cast === 'shared' && yearsApart === 0)
+	}
 	if (creators === 'shared' || cast === 'shared') {
 		if (yearsApart === Infinity) return 1
 		return yearsApart <= 2 ? 6 - yearsApart : 0

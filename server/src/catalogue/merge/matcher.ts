@@ -8,7 +8,7 @@ import {
 	titleKeysOf,
 	type Identity
 } from './identity.ts'
-import { differIn, likenessByDirector, likenessByTitle } from './likeness.ts'
+import { areOtherBooks, differIn, likenessByDirector, likenessByTitle } from './likeness.ts'
 import type { SourceRecord } from './record.ts'
 
 export interface Candidate {
@@ -83,7 +83,8 @@ export const createMatcher = (known: Candidate[], aliases: Map<string, string>) 
 		for (const work of find(identity.externalIds.map(idKey), identity)) {
 			if (work === home) continue
 			// One wrong cross-reference must not fold two works into one.
-			if (matches.some(match => differIn('imdb', match.identity, work.identity))) {
+			const clashes = matches.some(match => differIn('imdb', match.identity, work.identity))
+			if (clashes || areOtherBooks(identity, work.identity)) {
 				for (const id of work.identity.externalIds) disputed.add(id)
 			} else matches.push(work)
 		}

@@ -64,6 +64,7 @@ export const findFranchises = (films: FilmPart[]) => {
 	}
 
 	const found = new Map<string, NonNullable<CatalogueWork['franchise']>>()
+	const latest = new Map<string, number>()
 	for (const film of films.filter(({ franchise }) => !franchise).sort((a, b) => a.year - b.year)) {
 		const earlier = findEarlier(film)
 		if (!earlier) continue
@@ -72,9 +73,18 @@ export const findFranchises = (films: FilmPart[]) => {
 			name: earlier.numbered?.stem ?? withoutSubtitle(earlier.title),
 			position: earlier.numbered?.position ?? 1
 		}
-		if (!held) found.set(earlier.id, { name, position })
-		const next = position === null ? null : position + 1
-		found.set(film.id, { name, position: next && Math.max(next, film.numbered?.position ?? 0) })
+		if (!held) {
+			found.set(earlier.id, { name, position })
+			latest.delete(name)
+		}
+		// "The sequel to A and B" names the first part, so the count goes on from the latest.
+		const next = position === null ? null : Math.max(position, latest.get(name) ?? 0) + 1
+		const own =
+			film.numbered && next !== null && film.numbered.position > (position ?? 0)
+				? film.numbered.position
+				: next
+		found.set(film.id, { name, position: own })
+		latest.set(name, own ?? 0)
 	}
 	return found
 }
