@@ -2,15 +2,24 @@ import type { Learned } from './affinities.ts'
 import { historyOf, type Verdict } from './history.ts'
 import { addAt, numberIn, packLists } from './lists.ts'
 import type { TimedInteraction } from './person.ts'
-import { TRAINING } from './score/constants.ts'
 
 /** These bound the time and memory of training, and the size of its result. */
-export const LIMITS = { steps: 1_000_000, stepsPerPerson: 500, works: 10_000, linksPerWork: 80 }
+const LIMITS = { steps: 1_000_000, stepsPerPerson: 500, works: 10_000, linksPerWork: 80 }
 
 /** A link that one person alone made would show their history to others. */
 const PEOPLE_PER_LINK = 2
 
-export const ENJOYMENT: Record<Verdict, number> = { liked: 1, seen: 0.35, disliked: 0 }
+const PAIRING = {
+	/** What any two works of one history count for, before its length is allowed for. */
+	together: 3,
+	/** What a work just before another counts for, where one just after counts 1. */
+	before: 0.2,
+	stepsToFade: 20,
+	/** Added to every audience, so that a few people do not make a perfect match. */
+	shrink: 3
+}
+
+const ENJOYMENT: Record<Verdict, number> = { liked: 1, seen: 0.35, disliked: 0 }
 
 type Histories = Iterable<TimedInteraction[]> | AsyncIterable<TimedInteraction[]>
 
@@ -60,7 +69,7 @@ const readSteps = async (histories: Histories) => {
 const nearnessTable = () =>
 	Float64Array.from({ length: 2 * LIMITS.stepsPerPerson }, (_, position) => {
 		const distance = position - LIMITS.stepsPerPerson
-		return (distance > 0 ? 1 : TRAINING.before) * Math.exp(-Math.abs(distance) / TRAINING.reach)
+		return (distance > 0 ? 1 : PAIRING.before) * Math.exp(-Math.abs(distance) / PAIRING.stepsToFade)
 	})
 
 /**
@@ -71,9 +80,9 @@ export const train = async (histories: Histories): Promise<Learned> => {
 	const { works, workAt, enjoyment, historyAround } = await readSteps(histories)
 	const nearness = nearnessTable()
 	const audiences = works.map(({ steps }) =>
-		steps.reduce((sum, step) => sum + (enjoyment[step] ?? 0), TRAINING.shrink)
+		steps.reduce((sum, step) => sum + (enjoyment[step] ?? 0), PAIRING.shrink)
 	)
-	const discounts = audiences.map(audience => audience ** -TRAINING.popularityDiscount)
+	const discounts = audiences.map(audience => 1 / Math.sqrt(audience))
 	const sums = new Float64Array(works.length)
 	const people = new Int32Array(works.length)
 
@@ -83,7 +92,7 @@ export const train = async (histories: Histories): Promise<Learned> => {
 		people.fill(0)
 		for (const from of steps) {
 			const { start, end } = historyAround(from)
-			const together = TRAINING.together / Math.sqrt(end - start + 10)
+			const together = PAIRING.together / Math.sqrt(end - start + 10)
 			const weight = Math.sqrt(enjoyment[from] ?? 0)
 			for (let to = start; to < end; to++) {
 				const target = workAt[to] ?? -1
@@ -94,7 +103,7 @@ export const train = async (histories: Histories): Promise<Learned> => {
 				if (people[target] === PEOPLE_PER_LINK) linked.push(target)
 			}
 		}
-		const scale = (audiences[source] ?? 1) ** (TRAINING.popularityDiscount - 1)
+		const scale = discounts[source] ?? 0
 		const strengthOf = (target: number) => (sums[target] ?? 0) * (discounts[target] ?? 0) * scale
 		const weakest = new Float64Array(linked.map(strengthOf)).sort().at(-LIMITS.linksPerWork) ?? 0
 		const targets = linked.filter(each => strengthOf(each) >= weakest).slice(0, LIMITS.linksPerWork)

@@ -1,8 +1,9 @@
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { adaptedStory, leadingCast, mainCreators, nameKey, ownStory } from '../kinship.ts'
 import { numberIn } from '../lists.ts'
-import { TIE_WEIGHTS } from '../score/constants.ts'
 import { type Holder, indexTraits } from './traits.ts'
+
+const TIE_WEIGHTS = { story: 4, franchise: 3, creator: 1, cast: 0.2 }
 
 /** Ties are the hard facts that two works share: a story, a franchise, a creator or a star. */
 export const createTieReader = () => {

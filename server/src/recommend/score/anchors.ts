@@ -3,7 +3,7 @@ import { amountHeld } from '../indexing/traits.ts'
 import { countBits, sumOverBits } from '../masks.ts'
 import type { Taste } from '../taste.ts'
 import type { WorkIndex } from '../workIndex.ts'
-import { type Constants, SHAPE } from './constants.ts'
+import { type Constants, OTHER_MEDIUM } from './constants.ts'
 import type { Served } from './variety.ts'
 
 /** A work from someone's history that candidates are compared with. The weights sum to 1 or less. */
@@ -13,8 +13,9 @@ export interface Anchor {
 	stepsAgo: number
 }
 
-const FROM_OTHER_MEDIUM = 12
-const DISLIKES_PER_MEDIUM = 8
+/** How many works are taken from each medium. Older ones still count through Culture DNA. */
+const LATEST = { own: 30, other: 12, disliked: 12 }
+const MERELY_SEEN = 0.35
 /** How sharply a like gives way to the others once the week's picks have answered it. */
 const TURN_TAKING = 0.8
 /** A pick with all of a like's themes answers it this many times over, beside one in its genres. */
@@ -43,11 +44,11 @@ export const likedAnchors = (
 	let total = 0
 	for (const from of MEDIA) {
 		const isOwn = from === medium
-		const rows = histories[from].enjoyed.slice(0, isOwn ? SHAPE.anchors : FROM_OTHER_MEDIUM)
+		const rows = histories[from].enjoyed.slice(0, isOwn ? LATEST.own : LATEST.other)
 		for (const [stepsAgo, row] of rows.entries()) {
-			const liking = verdicts.get(row) === 'liked' ? 1 : SHAPE.seen
+			const liking = verdicts.get(row) === 'liked' ? 1 : MERELY_SEEN
 			const turn = 1 / (1 + TURN_TAKING * timesAnswered(index, served, row)) ** 2
-			const weight = liking * turn * (isOwn ? 1 : SHAPE.otherMedium) * (1 + stepsAgo) ** -recency
+			const weight = liking * turn * (isOwn ? 1 : OTHER_MEDIUM) * (1 + stepsAgo) ** -recency
 			anchors.push({ row, weight, stepsAgo })
 			total += liking
 		}
@@ -64,10 +65,10 @@ export const forTies = ({ row, weight, stepsAgo }: Anchor, { tiesFading }: Const
 
 export const dislikedAnchors = ({ histories }: Taste, medium: Medium) => {
 	const anchors = MEDIA.flatMap(from =>
-		histories[from].disliked.slice(0, DISLIKES_PER_MEDIUM).map((row, stepsAgo) => ({
+		histories[from].disliked.slice(0, LATEST.disliked).map((row, stepsAgo) => ({
 			row,
 			stepsAgo,
-			weight: (from === medium ? 1 : SHAPE.otherMedium) / Math.sqrt(1 + stepsAgo)
+			weight: (from === medium ? 1 : OTHER_MEDIUM) / Math.sqrt(1 + stepsAgo)
 		}))
 	)
 	return scaledToOne(anchors, 1)

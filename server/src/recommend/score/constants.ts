@@ -51,86 +51,86 @@ const UNTRIED: Constants = {
 
 // The rest were tuned on public ratings: see docs/measurements/ranking.md.
 const FILM_SHORT: Constants = {
-	dnaTrust: 0.2,
-	favourite: 0.03,
-	genreHalf: 0.004,
-	recency: 0.5,
-	genres: 0.025,
+	dnaTrust: 0.15,
+	favourite: 0.024,
+	genreHalf: 0.003,
+	recency: 0.48,
+	genres: 0.015,
 	tones: 0.14,
-	era: 0.06,
+	era: 0.1,
 	themes: 0.16,
 	themesHalf: 0.3,
 	ties: 0.15,
 	tiesHalf: 0.2,
 	tiesFading: 0.05,
-	learned: 0.17,
-	learnedHalf: 0.18,
-	favour: 0.08,
+	learned: 0.16,
+	learnedHalf: 0.2,
+	favour: 0.11,
 	popularity: 0.36,
-	acclaim: 0.18
+	acclaim: 0.2
 }
 
 const FILM_LONG: Constants = {
-	dnaTrust: 0.52,
-	favourite: 0.02,
-	genreHalf: 0.004,
-	recency: 0.9,
-	genres: 0.025,
+	dnaTrust: 0.64,
+	favourite: 0.019,
+	genreHalf: 0.0031,
+	recency: 0.84,
+	genres: 0.035,
 	tones: 0.12,
-	era: 0.16,
+	era: 0.13,
 	themes: 0.15,
 	themesHalf: 0.25,
 	ties: 0.12,
 	tiesHalf: 0.1,
 	tiesFading: 0.1,
-	learned: 0.36,
-	learnedHalf: 0.14,
-	favour: 0.015,
-	popularity: 0.25,
+	learned: 0.4,
+	learnedHalf: 0.19,
+	favour: 0.012,
+	popularity: 0.32,
 	acclaim: 0.12
 }
 
 const BOOK_SHORT: Constants = {
-	dnaTrust: 0.41,
-	favourite: 0.023,
-	genreHalf: 0.004,
-	recency: 0.6,
-	genres: 0.016,
+	dnaTrust: 0.15,
+	favourite: 0.028,
+	genreHalf: 0.0071,
+	recency: 0.83,
+	genres: 0.022,
 	tones: 0.14,
-	era: 0.006,
+	era: 0.024,
 	themes: 0.1,
-	themesHalf: 0.48,
-	ties: 0.067,
-	tiesHalf: 0.048,
-	tiesFading: 0.05,
-	learned: 0.33,
-	learnedHalf: 0.08,
-	favour: 0.22,
-	popularity: 0.34,
-	acclaim: 0.17
+	themesHalf: 0.6,
+	ties: 0.087,
+	tiesHalf: 0.024,
+	tiesFading: 0.019,
+	learned: 0.34,
+	learnedHalf: 0.035,
+	favour: 0.25,
+	popularity: 0.36,
+	acclaim: 0.2
 }
 
 const BOOK_LONG: Constants = {
-	dnaTrust: 0.8,
-	favourite: 0.017,
-	genreHalf: 0.0045,
-	recency: 0.95,
+	dnaTrust: 0.85,
+	favourite: 0.024,
+	genreHalf: 0.0032,
+	recency: 0.72,
 	genres: 0.02,
 	tones: 0.1,
-	era: 0.14,
-	themes: 0.28,
-	themesHalf: 0.58,
-	ties: 0.25,
-	tiesHalf: 0.2,
-	tiesFading: 0.5,
-	learned: 0.3,
-	learnedHalf: 0.044,
-	favour: 0.023,
-	popularity: 0.12,
-	acclaim: 0.12
+	era: 0.12,
+	themes: 0.16,
+	themesHalf: 0.4,
+	ties: 0.29,
+	tiesHalf: 0.27,
+	tiesFading: 0.63,
+	learned: 0.4,
+	learnedHalf: 0.049,
+	favour: 0.058,
+	popularity: 0.11,
+	acclaim: 0.098
 }
 
-export const CONSTANTS: Record<Medium, { short: Constants; long: Constants }> = {
+const CONSTANTS: Record<Medium, { short: Constants; long: Constants }> = {
 	film: { short: FILM_SHORT, long: FILM_LONG },
 	series: {
 		short: UNTRIED,
@@ -139,11 +139,8 @@ export const CONSTANTS: Record<Medium, { short: Constants; long: Constants }> = 
 	book: { short: BOOK_SHORT, long: BOOK_LONG }
 }
 
-export const SHAPE = { seen: 0.35, otherMedium: 0.5, eraYears: 4, anchors: 30 }
-
-export const TIE_WEIGHTS = { story: 4, franchise: 3, creator: 1, cast: 0.2 }
-
-export const TRAINING = { together: 3, before: 0.2, reach: 20, shrink: 3, popularityDiscount: 0.5 }
+/** What a work of another medium counts for, beside one of the medium being ranked. */
+export const OTHER_MEDIUM = 0.5
 
 const SHORT_HISTORY = 5
 const LONG_HISTORY = 25

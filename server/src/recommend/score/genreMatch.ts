@@ -2,7 +2,7 @@ import { GENRE_IDS, MEDIA, type Medium } from '@tercet/contract'
 import { addAt } from '../lists.ts'
 import { addOverBits, type ByBit, countBits, genreMask, zeroByBit } from '../masks.ts'
 import type { Taste } from '../taste.ts'
-import { type Constants, SHAPE } from './constants.ts'
+import { type Constants, OTHER_MEDIUM } from './constants.ts'
 import { lengthOf, overlap } from './profile.ts'
 import { saturate } from './saturate.ts'
 import type { Served } from './variety.ts'
@@ -18,7 +18,6 @@ export interface GenreLeaning {
 	isKnown: boolean
 }
 
-const RESTING = 1
 const WEARINESS = 0.002
 /** With nothing known of someone, every work is half a match. */
 const UNKNOWN_MATCH = 0.5
@@ -36,7 +35,7 @@ export const genreLeaning = (
 	const favourites = genreMask(chosen[medium]) || genreMask(MEDIA.flatMap(from => chosen[from]))
 	const points = zeroByBit()
 	for (const from of MEDIA) {
-		const weight = from === medium ? 1 : SHAPE.otherMedium
+		const weight = from === medium ? 1 : OTHER_MEDIUM
 		histories[from].genrePoints.forEach((own, genre) => addAt(points, genre, weight * own))
 	}
 	const allPoints = points.reduce((sum, each) => sum + Math.max(each, 0), 0)
@@ -48,7 +47,7 @@ export const genreLeaning = (
 	addOverBits(shares, stated, (1 - trust) / Math.min(countBits(stated), MOST_DIVIDED))
 	return {
 		favourites,
-		shares: shares.map((share, genre) => share / (1 + RESTING * (served.genres[genre] ?? 0))),
+		shares: shares.map((share, genre) => share / (1 + (served.genres[genre] ?? 0))),
 		weariness: served.genres.map(times => WEARINESS * Math.min(times, 5) ** 2),
 		isKnown
 	}

@@ -1,7 +1,6 @@
 import { addOverBits, type ByBit, countBits, sumOverBits, zeroByBit } from '../masks.ts'
 import type { WorkIndex } from '../workIndex.ts'
 import type { Anchor } from './anchors.ts'
-import { SHAPE } from './constants.ts'
 
 /** The mean of the anchors' unit vectors of genres or of tones. */
 export const profileOf = (masks: Int32Array, anchors: readonly Anchor[]) => {
@@ -23,6 +22,7 @@ export const lengthOf = (profile: ByBit) =>
 
 const FIRST_YEAR = 1890
 const YEARS = 170
+const YEARS_TO_FADE = 4
 
 const yearSlot = (year: number) => Math.min(Math.max(year - FIRST_YEAR, 0), YEARS - 1)
 
@@ -34,7 +34,7 @@ export const eraOf = ({ year }: WorkIndex, anchors: readonly Anchor[]) => {
 		if (year[row]) era[slot] = (era[slot] ?? 0) + weight
 	}
 	// One pass each way spreads every year's weight over its neighbours, fading with distance.
-	const fade = Math.exp(-1 / SHAPE.eraYears)
+	const fade = Math.exp(-1 / YEARS_TO_FADE)
 	for (let slot = 1; slot < YEARS; slot++)
 		era[slot] = (era[slot] ?? 0) + fade * (era[slot - 1] ?? 0)
 	for (let slot = YEARS - 2; slot >= 0; slot--) {

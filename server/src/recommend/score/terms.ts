@@ -15,7 +15,7 @@ export interface Terms {
 }
 
 /** The part of similarity that a work earns by being unlike what someone disliked. */
-export const UNLIKE = { weight: 0.1, half: 0.3, traits: 0.6, genres: 0.1, tones: 0.3 }
+const UNLIKE = { weight: 0.1, half: 0.3, traits: 0.6, genres: 0.1, tones: 0.3 }
 
 const ROUNDING = 1e-9
 

@@ -18,7 +18,7 @@ export interface Served {
 const DAYS_TO_FADE = { subject: 8, maker: 14 }
 
 /** The share of its genre and similarity terms that a work loses for each of these. */
-export const LOSSES = { earlierPartUnseen: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
+const LOSSES = { earlierPartUnseen: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
 
 export const servedLately = ({ index, person }: Taste, medium: Medium): Served => {
 	const served: Served = {
