@@ -86,9 +86,14 @@ describe('taste crosses media', () => {
 })
 
 describe('a sequel', () => {
+	const STAR = { cast: ['Ivo Penn'] }
 	const part = position => ({ franchise: { name: 'Saga', position } })
 	describe.each([
 		['stated', [work('Saga', part(1)), work('Return', { ...part(2), ...FAMOUS })]],
+		[
+			'known by its star',
+			[work('Saga', STAR), work('Return', { title: 'Saga Reborn', year: 2003, ...STAR, ...FAMOUS })]
+		],
 		['known by its title', [work('Saga'), work('Return', { title: 'Saga II', ...FAMOUS })]]
 	])('%s', async (_, parts) => {
 		const library = await openLibrary([...parts, ...several('other', 20)])

@@ -9,19 +9,25 @@ const EARLIER_PART_MISSING = -2
 
 const ROMAN = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX']
 const NUMBERED = /^(.+?)[:,]?(?: -)? (?:(?:Part|Vol\.?|Volume|Chapter) )?([1-9]|[IVX]+)(?:$|:| - )/
+const FIRST_WORD = /^(?:The )?([\p{L}-]{4,})/u
 
-export interface Part {
+interface Part {
 	name: string
 	position: number | null
 	guessed: boolean
+	/** A film's first word and first star, which also joins "The Matrix Reloaded" to "The Matrix". */
+	vehicle?: string
 }
 
 /** Most imports name no franchise, so the title stands in: "Rocky II" follows "Rocky". */
-export const partOf = ({ franchise, title }: CatalogueWork): Part => {
-	if (franchise) return { ...franchise, name: nameKey(franchise.name), guessed: false }
+export const partOf = ({ franchise, title, medium, cast: [star] }: CatalogueWork): Part => {
+	const word = FIRST_WORD.exec(title)?.[1]
+	const isUnplacedFilm = medium === 'film' && !franchise?.position
+	const vehicle = isUnplacedFilm && word && star ? `${word} ${star}` : undefined
+	if (franchise) return { ...franchise, name: nameKey(franchise.name), guessed: false, vehicle }
 	const [, stem, numeral = ''] = NUMBERED.exec(title) ?? []
 	const position = Number(numeral) || Math.max(ROMAN.indexOf(numeral), 1)
-	return { name: nameKey(withoutSubtitle(stem ?? title)), position, guessed: true }
+	return { name: nameKey(withoutSubtitle(stem ?? title)), position, guessed: true, vehicle }
 }
 
 interface Member {
@@ -30,8 +36,10 @@ interface Member {
 	part: Part
 }
 
+type Placed = Member & { row: number }
+
 /** The last whole part before this one. A prequel numbered 0.5 follows part 1, as it was written. */
-const earlierPart = (work: Member, members: readonly (Member & { row: number })[]) => {
+const partBefore = (work: Member, members: readonly Placed[]) => {
 	const { position, guessed } = work.part
 	if (position === null || position === 1) return NO_EARLIER_PART
 	const latest = Math.max(Math.ceil(position) - 1, 1)
@@ -51,19 +59,37 @@ const earlierPart = (work: Member, members: readonly (Member & { row: number })[
 	return earlier?.row ?? (guessed ? NO_EARLIER_PART : EARLIER_PART_MISSING)
 }
 
-export const indexFranchises = (works: readonly Member[]) => {
+/** From a film's row to that of the last film before it with the same vehicle, oldest first. */
+const linkVehicles = (works: readonly Placed[]) => {
+	const latest = new Map<string, Placed>()
+	const earlier = new Map<number, number>()
+	for (const work of works.filter(({ year }) => year > 0).sort((a, b) => a.year - b.year)) {
+		if (!work.part.vehicle) continue
+		const last = latest.get(work.part.vehicle)
+		if (last?.year === work.year) continue
+		if (last) earlier.set(work.row, last.row)
+		latest.set(work.part.vehicle, work)
+	}
+	return earlier
+}
+
+export const indexFranchises = (members: readonly Member[]) => {
+	const works = members.map(({ medium, year, part }, row) => ({ medium, year, part, row }))
 	const numbers = new Map<string, number>()
-	const members: (Member & { row: number })[][] = []
-	const franchise = Int32Array.from(works, ({ medium, year, part }, row) => {
-		const number = numberIn(numbers, part.name)
-		const parts = (members[number] ??= [])
-		parts.push({ medium, year, part, row })
+	const parts: Placed[][] = []
+	const franchise = Int32Array.from(works, work => {
+		const number = numberIn(numbers, work.part.name)
+		const known = (parts[number] ??= [])
+		known.push(work)
 		return number
 	})
-	return {
-		franchise,
-		earlierPart: Int32Array.from(works, (work, row) =>
-			earlierPart(work, members[franchise[row] ?? 0] ?? [])
-		)
+	const earlierPart = Int32Array.from(works, work =>
+		partBefore(work, parts[franchise[work.row] ?? 0] ?? [])
+	)
+	for (const [row, earlier] of linkVehicles(works)) {
+		if (earlierPart[row] !== NO_EARLIER_PART) continue
+		earlierPart[row] = earlier
+		franchise[row] = franchise[earlier] ?? 0
 	}
+	return { franchise, earlierPart }
 }

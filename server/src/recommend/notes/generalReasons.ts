@@ -1,8 +1,8 @@
 import { mainCreators } from '../kinship.ts'
-import { genreName, genreNoun, mostTelling } from './genreWords.ts'
+import { genreName, genreNoun, mainGenre } from './genreWords.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject, Reason } from './reason.ts'
-import { tellingTone } from './themeWords.ts'
+import { qualified, tellingTone } from './themeWords.ts'
 
 // Reasons that need no liked work.
 
@@ -19,13 +19,13 @@ export const reputationOf = ({ pick, work }: NoteSubject) => {
 /** Lines on the work's own merits, for a row whose reasons have all been given. Some may be empty. */
 export const meritsOf = (subject: NoteSubject) => {
 	const { genres, tones, medium } = subject.work
-	const noun = genreNoun(mostTelling(genres), medium)
+	const noun = genreNoun(mainGenre(genres), medium)
 	const reputation = reputationOf(subject)
 	const makers = listOf(mainCreators(subject.work))
 	const tone = tellingTone(tones)
 	return [
 		reputation && withArticle(`${reputation} ${noun}`),
-		makers && withArticle(`${tone ? `${tone} ${noun}` : noun} from ${makers}`)
+		makers && withArticle(`${qualified(noun, tone)} from ${makers}`)
 	]
 }
 
@@ -99,7 +99,7 @@ export const changeOfGenre = (subject: NoteSubject): Reason | null => {
 /** For someone of whom nothing is known, genres take turns and reputation decides within them. */
 export const firstGuess = (subject: NoteSubject): Reason => {
 	const { genres, tones, medium } = subject.work
-	const genre = mostTelling(genres)
+	const genre = mainGenre(genres)
 	const name = genre ? genreName(genre, medium) : 'something new'
 	const tone = tellingTone(tones)
 	const reputation = reputationOf(subject)

@@ -54,3 +54,9 @@ export const genreNoun = (genre: Genre | undefined, medium: Medium, called: stri
 	if (!genre) return called
 	return (called === medium ? wordsFor(genre, medium) : WORDS[genre])[1].replace('#', called)
 }
+
+/** Sources list the main genre first, but call almost anything a drama. */
+export const mainGenre = (genres: readonly Genre[]) =>
+	genres.includes('nonfiction')
+		? 'nonfiction'
+		: (genres.find(genre => genre !== 'drama') ?? genres[0])

@@ -11,35 +11,29 @@ import {
 import { pairedByPeople, sameGenre, sameSubject, sameTones } from './likenessReasons.ts'
 import { premiseOf } from './premise.ts'
 import { asSentence, capitalised, inTurn } from './prose.ts'
-import type { NoteSubject, Reason } from './reason.ts'
+import type { LikeReason, NoteSubject, Reason } from './reason.ts'
 import { scoreInWords } from './scoreInWords.ts'
 import { sameCreator, sameFranchise, sameStar, sameStory } from './tieReasons.ts'
 
 export type { NoteSubject }
 
-/** The most telling first. */
-const LIKE_REASONS = [
-	sameStory,
-	sameFranchise,
-	sameCreator,
-	sameSubject,
-	sameStar,
-	pairedByPeople,
-	sameTones,
-	sameGenre
+/** The most telling first. Within a tier, one reason is as good as another. */
+const TIERS: LikeReason[][] = [
+	[sameStory],
+	[sameFranchise],
+	[sameCreator],
+	[sameSubject, pairedByPeople],
+	[sameStar, sameTones],
+	[sameGenre]
 ]
 
-/** Every true reason for a pick, the most telling first, with what each rests on. */
-function* reasonsFor(subject: NoteSubject) {
-	for (const kind of LIKE_REASONS) {
-		for (const liked of subject.liked) {
+const reasonsOf = (kinds: LikeReason[], subject: NoteSubject) =>
+	kinds.flatMap(kind =>
+		subject.liked.flatMap(liked => {
 			const reason = kind(subject, liked)
-			if (reason) yield { reason, restsOn: [kind, liked.id] }
-		}
-	}
-	const reason = generalReason(subject)
-	yield { reason, restsOn: [generalReason, reason.line] }
-}
+			return reason ? { ...reason, restsOn: [kind, liked.id] } : []
+		})
+	)
 
 const generalReason = (subject: NoteSubject) =>
 	favouriteGenre(subject) ??
@@ -47,6 +41,15 @@ const generalReason = (subject: NoteSubject) =>
 	editorsChoice(subject) ??
 	changeOfGenre(subject) ??
 	firstGuess(subject)
+
+/** Where several likes counted, they take turns to be named. */
+const bestReason = (subject: NoteSubject): Reason => {
+	for (const tier of TIERS) {
+		const reason = inTurn(reasonsOf(tier, subject), subject.pick.row)
+		if (reason) return reason
+	}
+	return generalReason(subject)
+}
 
 /** The pitch opens the note one day and closes it the next. */
 const withPitch = (pitch: string, { sentences, leadIns }: Reason, turn: number) => {
@@ -77,13 +80,11 @@ export const writeReasons = (subjects: readonly NoteSubject[]) => {
 	const repeats = ({ restsOn }: { restsOn: unknown[] }) =>
 		used.filter(each => restsOn.includes(each)).length
 	return subjects.map(subject => {
-		const lines = Array.from(reasonsFor(subject), ({ reason, restsOn }) => ({
-			line: reason.line,
-			restsOn
-		}))
-		const merits = meritsOf(subject).map((line, kind) => ({ line, restsOn: [kind, line] }))
-		const best = [...lines, ...merits.filter(({ line }) => line)].reduce((a, b) =>
-			repeats(b) < repeats(a) - 1 ? b : a
+		const others = [generalReason(subject).line, ...meritsOf(subject)]
+			.map((line, kind) => ({ line, restsOn: [kind, line] }))
+			.filter(({ line }) => line)
+		const best = [...reasonsOf(TIERS.flat(), subject), ...others].reduce((leader, next) =>
+			repeats(next) < repeats(leader) - 1 ? next : leader
 		)
 		used.push(...best.restsOn)
 		return { work: subject.work, reason: capitalised(best.line) }
@@ -93,8 +94,7 @@ export const writeReasons = (subjects: readonly NoteSubject[]) => {
 /** `day` varies the wording: pass the bulletin date as a count of days. */
 export const writeNote = (subject: NoteSubject, day: number): { note: string; score: Score } => {
 	const { pitch, medium } = subject.work
-	const [best] = reasonsFor(subject)
-	const reason = best?.reason ?? generalReason(subject)
+	const reason = bestReason(subject)
 	const turn = day + 2 * MEDIA.indexOf(medium)
 	const sentences = pitch ? withPitch(pitch, reason, turn) : withoutPitch(subject, reason, turn)
 	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }

@@ -1,12 +1,17 @@
+import type { CatalogueWork } from '../../catalogue/work.ts'
 import { genreNoun, mostTelling } from './genreWords.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { LikeReason, Reason } from './reason.ts'
-import { fewTopics, formsOf, tellingTone, topicsOf } from './themeWords.ts'
+import { fewTopics, formsOf, qualified, tellingTone, topicsOf } from './themeWords.ts'
 
 // Reasons from a resemblance between the pick and a liked work.
 
 const inBoth = <Item>(items: readonly Item[], others: readonly Item[]) =>
 	items.filter(item => others.includes(item))
+
+/** An import's tones are guessed from its genres, and would call any romantic comedy light. */
+const sharedTone = (work: CatalogueWork, liked: CatalogueWork) =>
+	work.pitch ? tellingTone(inBoth(work.tones, liked.tones)) : undefined
 
 const another = (form: string, inFull: string, title: string, named: string): Reason => ({
 	line: `Another ${form}, since you liked ${title}`,
@@ -27,12 +32,14 @@ const asLiked = (title: string, medium: string, pickMedium: string) =>
 export const sameSubject: LikeReason = ({ work }, liked) => {
 	const { title } = liked
 	const named = asLiked(title, liked.medium, work.medium)
-	const notInPitch = (words: string) => !work.pitch?.includes(words)
+	const notInPitch = (words: string) =>
+		!work.pitch?.replaceAll('-', ' ').includes(words.replace(' story', '').replaceAll('-', ' '))
 	const form = inBoth(formsOf(work), formsOf(liked)).find(notInPitch)
 	const topics = listOf(fewTopics(inBoth(topicsOf(work), topicsOf(liked))))
 	if (form) {
-		const inFull = topics && !form.includes(' of ') ? `${form} about ${topics}` : form
-		return another(form, inFull, title, named)
+		const kind = qualified(form, sharedTone(work, liked))
+		const inFull = topics && !form.includes(' of ') ? `${form} about ${topics}` : kind
+		return another(kind, inFull, title, named)
 	}
 	if (!topics) return null
 	return {
@@ -40,7 +47,7 @@ export const sameSubject: LikeReason = ({ work }, liked) => {
 		sentences: [
 			`It has to do with ${topics}, as did ${named}`,
 			`You liked ${title}, and both touch on ${topics}`,
-			`It shares some ground with ${named}: ${topics}`
+			`The thread that ties this to ${named}, is ${topics}`
 		],
 		leadIns: [
 			`More on ${topics}, since you liked ${title}:`,
@@ -88,10 +95,10 @@ export const pairedByPeople: LikeReason = ({ pick }, { id, title }) => {
 
 export const sameGenre: LikeReason = ({ work }, liked) => {
 	const genre = mostTelling(inBoth(work.genres, liked.genres))
-	const tone = tellingTone(inBoth(work.tones, liked.tones))
+	const tone = sharedTone(work, liked)
 	// Half of everything is a drama, so sharing only that says nothing.
 	if (!genre || (genre === 'drama' && !tone)) return null
 	const noun = genreNoun(genre, work.medium, liked.medium === work.medium ? work.medium : 'story')
-	const kind = tone && !noun.includes(' of ') ? `${tone} ${noun}` : noun
+	const kind = qualified(noun, tone)
 	return another(kind, kind, liked.title, asLiked(liked.title, liked.medium, work.medium))
 }

@@ -4,6 +4,7 @@ import type { CatalogueWork } from '../../catalogue/work.ts'
 /** Subcategories that say what a work is: "another whodunit". */
 const FORMS: Partial<Record<Subcategory, string>> = {
 	'adult-animation': 'animation for adults',
+	aliens: 'alien story',
 	'alternate-history': 'alternate history',
 	anime: 'anime',
 	buddy: 'buddy story',
@@ -25,6 +26,7 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	'ghost-story': 'ghost story',
 	gothic: 'Gothic tale',
 	heist: 'heist story',
+	magic: 'tale of magic',
 	'magical-realism': 'work of magical realism',
 	memoir: 'memoir',
 	'mind-bender': 'mind-bender',
@@ -37,6 +39,7 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	'period-drama': 'period piece',
 	'picture-book': 'picture book',
 	'police-procedural': 'police procedural',
+	'post-apocalyptic': 'post-apocalyptic story',
 	'psychological-horror': 'piece of psychological horror',
 	'psychological-thriller': 'psychological thriller',
 	quest: 'quest',
@@ -47,6 +50,7 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	sitcom: 'sitcom',
 	slasher: 'slasher',
 	'slice-of-life': 'slice of life',
+	space: 'space story',
 	'space-opera': 'space opera',
 	superhero: 'superhero story',
 	supernatural: 'supernatural tale',
@@ -54,11 +58,13 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	'true-crime': 'true-crime story',
 	'true-story': 'story drawn from life',
 	'urban-fantasy': 'urban fantasy',
-	whodunit: 'whodunit'
+	vampires: 'vampire story',
+	whodunit: 'whodunit',
+	zombies: 'zombie story'
 }
 
 // Only these themes are ever named. Raw keywords read badly, and some give the ending away.
-const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, aliens, ambition, art,
+const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, ambition, art,
 	artificial intelligence, artists, assassins, astronauts, baseball, basketball, belonging, boxing,
 	brothers, bullying, business, capitalism, censorship, chess, childhood, Christmas, civil rights,
 	class, colonialism, community, con artists, conformity, corruption, courage, dance, dinosaurs,
@@ -67,13 +73,13 @@ const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, aliens, ambit
 	first contact, first love, food, forbidden love, forgiveness, found family, free will, freedom,
 	friendship, gambling, genius, greed, grief, guilt, Hollywood, honour, hubris, idealism, identity,
 	imagination, immigration, immortality, isolation, jazz, jealousy, journalism, justice, kindness,
-	language, leadership, loneliness, loyalty, magic, marriage, martial arts, masculinity, memory,
+	language, leadership, loneliness, loyalty, marriage, martial arts, masculinity, memory,
 	mental health, money, monsters, mortality, motherhood, musicians, nature, nuclear war, obsession,
 	old age, paranoia, parenthood, philosophy, pirates, politics, poverty, power, prejudice,
 	propaganda, psychology, racism, rebellion, redemption, regret, religion, revenge, revolution,
 	rivalry, royalty, science, second chances, show business, siblings, sisters, slavery, solitude,
-	space, sport, storytelling, surveillance, survival, technology, terrorism, time travel, trauma,
-	travel, underdogs, vampires, wealth, witches, zombies`
+	sport, storytelling, surveillance, survival, technology, terrorism, time travel, trauma,
+	travel, underdogs, wealth, witches`
 
 const REWORDED = {
 	'ancient world': 'the ancient world',
@@ -100,7 +106,6 @@ const REWORDED = {
 	'mother daughter relationship': 'mothers and daughters',
 	'mother son relationship': 'mothers and sons',
 	mythology: 'myth',
-	'post apocalyptic': 'life after the collapse',
 	prison: 'life behind bars',
 	robot: 'robots',
 	seafaring: 'the sea',
@@ -135,8 +140,11 @@ export const fewTopics = (topics: readonly string[]) => {
 	return two.some(topic => topic.includes(' and ')) ? two.slice(0, 1) : two
 }
 
-const IMPLIED_BY_GENRE: readonly Tone[] = ['funny', 'romantic', 'scary']
+const UNTELLING: readonly Tone[] = ['exciting', 'funny', 'romantic', 'scary', 'sad', 'violent']
 
-/** The first tone that adds something to a genre's name: nobody says "a funny comedy". */
-export const tellingTone = (tones: readonly Tone[]) =>
-	tones.find(tone => !IMPLIED_BY_GENRE.includes(tone))
+/** The first tone that suits a genre's name: nobody recommends "a funny comedy" or "a sad war film". */
+export const tellingTone = (tones: readonly Tone[]) => tones.find(tone => !UNTELLING.includes(tone))
+
+/** "witty whodunit", but neither "dark dark comedy" nor "eerie piece of folk horror". */
+export const qualified = (noun: string, tone: Tone | undefined) =>
+	tone && !noun.includes(tone) && !noun.includes(' of ') ? `${tone} ${noun}` : noun
