@@ -53,8 +53,8 @@ test('the same reason is worded differently five days running', async () => {
 
 test('a work with no pitch or summary is described from its facts', async () => {
 	const pick = { pitch: null, creators: ['Ada Marsh'], cast: ['Ivo Penn', 'Una Voss'] }
-	expect((await entryFor({ pick })).note).toMatch(
-		/^Ada Marsh directs Ivo Penn and Una Voss in this 1985 crime story\. /
+	expect((await entryFor({ pick })).note).toBe(
+		'Ada Marsh directs Ivo Penn and Una Voss in this 1985 film. You liked Salt, and this is another crime story.'
 	)
 })
 

@@ -12,14 +12,16 @@ const anyWord = (words: string) => new RegExp(`\\b${anyOf(words)}\\b`, 'i')
 
 const SELLING = anyWord(`best-?sell\\w+ awards? prize winning acclaimed edition isbn published
 	masterpiece masterwork unforgettable riveting stunning directed starring sequel season episodes?`)
-const CREDITS = /\bis an? \d{4}\b|\bstars \p{Lu}|\b(supporting (roles|actors)|cast includes|based on the)\b/u
+const CREDITS =
+	/\bis an? \d{4}\b|\bstars \p{Lu}|\b(supporting (roles|actors)|cast includes|based on the)\b/u
 const ABOUT_THE_BOOK = anyWord('novels? authors? books? series readers? classic beloved volume')
 
 const CONTINUING = new RegExp(
 	`^${anyOf(`And But Yet So Then Now Finally Soon However Instead Meanwhile Together Here There That
 		These He She It They His Her Their Be Meet Join Welcome`)}\\b`
 )
-const STARTS_AFRESH = /^(In \d{4}|Set in|When \p{Lu}|The film (follows|tells)|\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+ is an? )/u
+const STARTS_AFRESH =
+	/^(In \d{4}|Set in|When \p{Lu}|The film (follows|tells)|\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+ is an? )/u
 const NARRATING = anyWord('you your we our my')
 const UNTIDY = /(?<!War )\bI\b|\p{Lu}{5}|["“”*[\]<>|\n]|--| [-.]|\.\.|…/u
 
@@ -38,7 +40,8 @@ const openingOf = (summary: string, isBook: boolean) => {
 	const text = summary.slice(0, CHARACTERS_READ).replace(ACTOR_IN_BRACKETS, '')
 	const isPreamble = (sentence: string) =>
 		SELLING.test(sentence) || CREDITS.test(sentence) || (isBook && ABOUT_THE_BOOK.test(sentence))
-	const opens = (sentence: string, place: number) => !isPreamble(sentence) && (place === 0 || STARTS_AFRESH.test(sentence))
+	const opens = (sentence: string, place: number) =>
+		!isPreamble(sentence) && (place === 0 || STARTS_AFRESH.test(sentence))
 	const sentence = text.split(BETWEEN_SENTENCES, 3).find(opens) ?? ''
 	return {
 		sentence: capitalised(sentence.replace(/^In the film, /, '')),
