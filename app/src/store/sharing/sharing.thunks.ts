@@ -14,7 +14,7 @@ export const restoreWaitingLinks = (): AppThunk<Promise<void>> => async dispatch
 export const saveWaitingLinks = (): AppThunk<string | undefined> => (dispatch, getState) => {
 	const { waitingLinks } = getState()
 	for (const token of waitingLinks.slice(0, -1)) {
-		dispatch(sharingApi.util.prefetch('openShare', { params: { token } }, { force: true }))
+		void dispatch(sharingApi.util.prefetch('openShare', { params: { token } }, { force: true }))
 	}
 	return waitingLinks.at(-1)
 }

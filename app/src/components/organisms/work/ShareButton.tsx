@@ -11,20 +11,22 @@ import { Sheet } from '../Sheet'
 
 const DIMMED = { opacity: 0.45 }
 
+const explain = () => showSnackbar({ text: 'Sharing needs a connection.' })
+
 /** Makes a link and hands it to the system's share sheet or, where there is none, shows it. */
 export const ShareButton = ({ work }: { work: Work }) => {
 	const isOnline = useIsOnline()
 	const [createShare, { data: link, isLoading }] = useCreateShareMutation()
 	const [showingLink, setShowingLink] = useState(false)
 
+	const offer = (url: string) =>
+		openShareSheet(`I think you would like ${work.title}.`, url).catch(() => setShowingLink(true))
+
 	const share = async () => {
 		if (isLoading) return
-		if (!isOnline) return showSnackbar({ text: 'Sharing needs a connection.' })
 		const made = link ? { data: link } : await createShare({ body: { workId: work.id } })
-		if (!made.data) return showFailure(made.error, () => void share())
-		await openShareSheet(`I think you would like ${work.title}.`, made.data.url).catch(() =>
-			setShowingLink(true)
-		)
+		if (made.data) await offer(made.data.url)
+		else showFailure(made.error, () => void share())
 	}
 
 	const copy = (url: string) =>
@@ -45,7 +47,7 @@ export const ShareButton = ({ work }: { work: Work }) => {
 				look='artShade'
 				round
 				aria-busy={isLoading}
-				onPress={() => void share()}
+				onPress={isOnline ? () => void share() : explain}
 				style={(isLoading || !isOnline) && DIMMED}
 			/>
 			{link && (
