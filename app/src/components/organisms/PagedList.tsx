@@ -3,20 +3,25 @@ import type { ReactNode } from 'react'
 import { usePullToRefresh } from '@/hooks'
 import { QueryState, WorkRowSkeletons, type QueryStatus } from '../molecules'
 
-interface PagedQuery<Item> extends QueryStatus {
-	data?: { pages: { items: Item[] }[] }
+interface PagedQuery extends QueryStatus {
+	data?: { pages: { items: unknown[] }[] }
 	hasNextPage: boolean
 	fetchNextPage: () => unknown
 	refetch: () => PromiseLike<unknown>
 }
 
-interface Props<Item> extends Pick<FlashListProps<Item>, 'keyExtractor' | 'renderItem'> {
-	query: PagedQuery<Item>
+type ItemOf<Query extends PagedQuery> = NonNullable<Query['data']>['pages'][number]['items'][number]
+
+interface Props<Query extends PagedQuery> extends Pick<
+	FlashListProps<ItemOf<Query>>,
+	'keyExtractor' | 'renderItem'
+> {
+	query: Query
 	empty: ReactNode
 }
 
 /** A paged query's items, which load as the list is scrolled and refresh when it is pulled. */
-export const PagedList = <Item,>({ query, empty, ...rows }: Props<Item>) => {
+export const PagedList = <Query extends PagedQuery>({ query, empty, ...rows }: Props<Query>) => {
 	const refresh = usePullToRefresh(query.refetch)
 	const items = query.data?.pages.flatMap(page => page.items)
 
