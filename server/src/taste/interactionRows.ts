@@ -1,4 +1,3 @@
-import type { InteractionKind } from '@tercet/contract'
 import { sql } from 'kysely'
 import type { Database } from '../platform/database/connect.ts'
 import { markDnaStale } from './dna/staleness.ts'
@@ -43,7 +42,3 @@ export const interactionsOf = (db: Database, userId: string) =>
 		.select(['workId', 'kind', INTERACTED_AT.as('at')])
 		.where('userId', '=', userId)
 		.where('isOn', '=', 1)
-
-/** All that is now on, oldest first. */
-export const readHistory = (db: Database, userId: string): Promise<PastInteraction[]> =>
-	interactionsOf(db, userId).orderBy('at').orderBy('workId').execute()
