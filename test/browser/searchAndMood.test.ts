@@ -4,6 +4,7 @@ import { startTestServer } from '../support/server.ts'
 
 const server = await startTestServer()
 afterAll(() => server.close())
+await server.features.language.library()
 
 const REFUSAL = { type: 'about:blank', title: 'Unavailable', status: 503, code: 'busy' }
 
@@ -74,7 +75,7 @@ test('Mood shows what it understood, lets a chip go, and keeps the words', async
 	await app.tap('Find me a film')
 	await app.see('Mood is unavailable')
 	await app.tap('Try again')
-	await app.see('No horror')
+	await app.find('button', 'Remove Nothing scary').waitFor()
 	expect(await app.rows.count()).toBe(10)
 	expect(await app.rows.first().innerText()).toMatch(/A warm/)
 	await app.look('mood-results')

@@ -7,12 +7,15 @@ import { Recommendation } from './works.ts'
 export const MOOD_LENGTH = { min: 10, max: 300 } as const
 export const MOOD_RESULTS = 10
 
-export const MoodLabels = z.object({
-	genres: z.array(Genre),
-	tones: z.array(Tone),
-	keywords: z.array(z.string())
+export const MoodReading = z.object({
+	understood: z.object({
+		genres: z.array(Genre),
+		tones: z.array(Tone),
+		keywords: z.array(z.string())
+	}),
+	avoided: z.array(z.string()).describe('What the person ruled out, such as “Nothing scary”')
 })
-export type MoodLabels = z.infer<typeof MoodLabels>
+export type MoodReading = z.infer<typeof MoodReading>
 
 export const MoodRequest = z.object({
 	text: typedText(MOOD_LENGTH),
@@ -21,7 +24,7 @@ export const MoodRequest = z.object({
 		.array(z.string())
 		.max(100)
 		.optional()
-		.describe('Genres, tones and keywords of an earlier reply that the person removed')
+		.describe('What the person removed from an earlier reply’s `understood` and `avoided`')
 })
 export type MoodRequest = z.infer<typeof MoodRequest>
 
@@ -32,10 +35,6 @@ export const moodEndpoints = {
 		summary: 'Up to ten unseen works for a mood, a day or an atmosphere',
 		access: 'user',
 		body: MoodRequest,
-		reply: z.object({
-			understood: MoodLabels,
-			avoided: MoodLabels.describe('What the person ruled out. No result has any of it'),
-			results: z.array(Recommendation)
-		})
+		reply: MoodReading.extend({ results: z.array(Recommendation) })
 	}
 } as const satisfies Record<string, Endpoint>

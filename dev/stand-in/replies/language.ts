@@ -12,7 +12,7 @@ export const languageReplies: Canned = {
 	},
 	matchMood: {
 		understood: { genres: ['comedy'], tones: ['warm', 'gentle'], keywords: [] },
-		avoided: { genres: ['horror'], tones: [], keywords: [] },
+		avoided: ['Nothing scary'],
 		results: works.map(work => ({ work, reason: 'A warm and gentle story' }))
 	}
 }

@@ -14,23 +14,26 @@ const NEGATION = new RegExp(
 )
 /** These hold a negative word, and yet rule nothing out. */
 const NO_REFUSAL = new RegExp(
-	String.raw`${NOT} (?:mind|wait|stop|get enough|go wrong)|nothing (?:but|beats|like a|better)|why not|not (?:just|only)|(?:i'?m|i am) not (?!in|up|look|after|a fan|keen|ready|want|feeling (?:like|up))|${NOT} feel(?:ing)? (?!like|up)`
+	String.raw`${NOT} (?:mind|wait|stop|get enough|go wrong)|nothing (?:but|beats|like a|better)|no idea|why not|not (?:just|only)|(?:i'?m|i am) not (?!in|up|look|after|a fan|keen|ready|want|feeling (?:like|up))|${NOT} feel(?:ing)? (?!like|up)`
 )
 const FILLER =
 	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
 
-const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|looking for|in the mood for|something`
-const WISH = new RegExp(String.raw`\b(?:${ASKS}|(?:film|movie|series|show|book|novel|story) \w+)\b`)
+const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|(?:i'?m )?(?:looking|in the mood|up) for|i'?m (?:after|into)|something`
+const WISH = new RegExp(
+	String.raw`\b(?:${ASKS}|feel(?:ing)? like|mood|(?:film|movie|series|show|book|novel|story)s?)\b`
+)
 const FEELING =
 	/\b(?:i'?m|i am|i'?ve|i was|i feel|feeling|(?:i|we) (?:had|got|just)|had an?|been|my|day|week|today)\b/
 
 const BREAK =
 	/[.!?;:,()\n…—–]+|\s-\s|\b(?:but|though|although|because|instead|so(?= i\b| no| some))\b/
 const FRESH_START = new RegExp(
-	String.raw`\b(?:and|just)\b(?= (?:i|${ASKS}|a|lots|plenty)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|me|watch|read)) (?=(?:${ASKS})\b)`
+	String.raw`(?<!\b(?:i|i'm|we|not) )\bjust\b(?! (?:${ASKS}))|\band\b(?= (?:i|${ASKS}|an?|lots|plenty|has|is|with)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|with|me|watch|read)) (?=(?:${ASKS})\b)`
 )
 /** In "no gore, ghosts or war" the commas do not end the refusal. */
 const LIST_COMMA = /,(?=(?: [\w-]+){1,2}(?:,(?: [\w-]+){1,2})*,? n?or )|,(?= n?or )/g
+const BARE_LIST = /\b(?:no|without) [\w-]+(?:, [\w-]+){2,}(?! ?\w)/g
 
 const hasWords = (text: string) => contentWordsOf(text).length > 0
 
@@ -53,14 +56,33 @@ const splitAtNegation = (text: string): Clause[] => {
 
 export const isNegative = (text: string) => NEGATION.test(text.replaceAll('’', "'"))
 
-/** Cuts a mood into the separate things that it says. */
-export const clausesOf = (mood: string) =>
+const partsOf = (mood: string) =>
 	mood
 		.toLowerCase()
 		.replaceAll('’', "'")
 		.replace(/\b(?:anything|everything) but\b/g, 'no')
 		.replace(LIST_COMMA, ' or')
+		.replace(BARE_LIST, list => list.replaceAll(',', ' or'))
 		.split(BREAK)
 		.flatMap(part => part.split(FRESH_START))
 		.flatMap(splitAtNegation)
 		.filter(({ text }) => hasWords(text))
+
+const FRAMING = new RegExp(
+	String.raw`\b(?:(?!make|take)(?:${ASKS})|(?:i )?feel like(?= an? | some| watch| read)|please|tonight)\b`,
+	'g'
+)
+
+/** Cuts a mood into the separate things that it says. A list of images stays together as one. */
+export const clausesOf = (mood: string) => {
+	const clauses: Clause[] = []
+	for (const part of partsOf(mood)) {
+		const text = part.text.replace(FRAMING, '').replace(/\s+/g, ' ').trim()
+		const last = clauses.at(-1)
+		const goesOn =
+			last && [last, part].every(each => !isNegative(each.text)) && last.form === part.form
+		if (goesOn) last.text += `, ${text}`
+		else if (hasWords(text)) clauses.push({ ...part, text })
+	}
+	return clauses
+}

@@ -12,7 +12,15 @@ import { addRow, emptyRowSet, hasRow } from '../recommend/rowSet.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import type { Understanding } from './understanding.ts'
 
-const WEIGHTS = { genres: 1, tones: 1, keywords: 1.2, clash: 0.3, popularity: 0.5, acclaim: 0.5 }
+const WEIGHTS = {
+	genres: 1.3,
+	tones: 1,
+	keywords: 1.2,
+	clash: 0.3,
+	forChildren: 0.7,
+	popularity: 0.5,
+	acclaim: 0.5
+}
 
 const LIGHT = {
 	genres: genreMask(['comedy', 'family', 'animation']),
@@ -58,6 +66,7 @@ export const createFit = (index: WorkIndex, mood: Understanding) => {
 	}
 	const [genreShare, toneShare] = [shareOf(mood.genres, genreMask), shareOf(mood.tones, toneMask)]
 	const clash = clashesWith(mood)
+	const forChildren = mood.genres.has('family') ? 0 : genreMask(['family'])
 	const wantsAnything = mood.genres.size + mood.tones.size + keywords.length === 0
 
 	return (row: number) => {
@@ -71,6 +80,7 @@ export const createFit = (index: WorkIndex, mood: Understanding) => {
 		if (match === 0 && !wantsAnything) return -Infinity
 		return (
 			match -
+			(row >= index.spans.book.start && genres & forChildren ? WEIGHTS.forChildren : 0) -
 			WEIGHTS.clash * (countBits(genres & clash.genres) + countBits(tones & clash.tones)) +
 			WEIGHTS.popularity * Math.sqrt(index.popularity[row] ?? 0) +
 			WEIGHTS.acclaim * (index.acclaim[row] ?? 0)

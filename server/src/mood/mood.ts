@@ -74,7 +74,7 @@ export const createMood = (
 		const mood = understand(await readMood(language, library.text, text), medium, ignore)
 		const labels = labelsOf(mood)
 		const wanted = Object.values(labels.understood).flat()
-		if (wanted.length + Object.values(labels.avoided).flat().length === 0) {
+		if (wanted.length + labels.avoided.length === 0) {
 			return { ...labels, results: [] }
 		}
 

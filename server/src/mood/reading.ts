@@ -1,9 +1,11 @@
+import type { Tone } from '@tercet/contract'
 import { respell } from '../language/text/spelling.ts'
 import { lookUp, type TextIndex } from '../language/text/textIndex.ts'
 import { contentWordsOf, termOf } from '../language/text/words.ts'
 import { uniqueBy } from '../platform/lists.ts'
 import { clausesOf, isNegative, type Clause } from './clauses.ts'
-import { compareWithExamples, isExampleWord, QUOTED, type Match, type Reader } from './closeness.ts'
+import { closestSenses, isExampleWord, QUOTED, type Match, type Reader } from './closeness.ts'
+import { AVERSIONS } from './examples/aversions.ts'
 import type { Kind, Sense } from './examples/index.ts'
 import { keywordsIn, type Keyword } from './keywords.ts'
 
@@ -11,71 +13,89 @@ import { keywordsIn, type Keyword } from './keywords.ts'
 export interface Reading {
 	kind: Kind
 	text: string
-	senses: { sense: Sense; weight: number }[]
+	senses: { sense: Sense; quoted: string[]; weight: number }[]
 	keywords: Keyword[]
 }
 
-/** The closeness at which an example begins to count, and that at which it counts in full. */
-const CLOSENESS = { least: 0.28, sure: 0.6, toRuleOut: 0.55 }
+/** The closeness at which a sense begins to count, and counts in full, by the clause's form. */
+const CLOSENESS = {
+	wish: { least: 0.2, sure: 0.38 },
+	feeling: { least: 0.2, sure: 0.55 },
+	unmarked: { least: 0.28, sure: 0.8 }
+}
+const CLOSE_ENOUGH_TO_RULE_OUT = 0.45
+const GUESS_BESIDE_QUOTE = 0.35
 /** A sense this much further away than the closest counts about a third as much. */
-const FALL_OFF = 0.06
-const FORM_BONUS = 0.12
+const FALL_OFF = 0.035
+const FORM_BONUS = 0.1
+/** "Feeling romantic" asks for romance, but "I'm terrified" does not ask for terror. */
+const DISTRESS: (Tone | undefined)[] = ['bleak', 'eerie', 'sad', 'scary', 'tense', 'violent']
 
-const closestFirst = (matches: Match[]) => matches.sort((a, b) => b.closeness - a.closeness)
+const isQuoted = ({ quoted }: { quoted: string[] }) => quoted.length > 0
 
-const sensesOf = (matches: Match[]) => {
+const weigh = (matches: Match[], form: Clause['form']) => {
+	const { least, sure } = CLOSENESS[form ?? 'unmarked']
 	const closest = matches[0]?.closeness ?? 0
-	const sureness = Math.min((closest - CLOSENESS.least) / (CLOSENESS.sure - CLOSENESS.least), 1)
-	const weights = new Map<Sense, number>()
-	for (const { sense, closeness, isQuoted } of matches) {
-		const weight = isQuoted ? 1 : sureness * Math.exp((closeness - closest) / FALL_OFF)
-		if (weight > (weights.get(sense) ?? 0.05)) weights.set(sense, weight)
-	}
-	return Array.from(weights, ([sense, weight]) => ({ sense, weight }))
+	const mostForAGuess = matches.some(isQuoted) ? GUESS_BESIDE_QUOTE : 1
+	const sureness = Math.min((closest - least) / (sure - least), mostForAGuess)
+	return matches
+		.filter(({ closeness }) => closeness > least)
+		.map(match => ({
+			...match,
+			weight: isQuoted(match) ? 1 : sureness * Math.exp((match.closeness - closest) / FALL_OFF)
+		}))
 }
 
+const mainLabel = ({ tones, genres }: Sense) => tones[0] ?? genres[0]
+
+/** Any word for a wish can also be refused. */
+const aversionTo = ({ kind, sense }: Match) =>
+	kind === 'aversion'
+		? sense
+		: Object.values(AVERSIONS).find(each => mainLabel(each) === mainLabel(sense))
+
 const createClauseReader = (reader: Reader, index: TextIndex) => {
-	const readStatement = ({ text, form }: Clause, matches: Match[]): Reading => {
-		const [wishes = [], feelings = []] = ['wish', 'feeling'].map(kind =>
-			closestFirst(matches.filter(match => match.kind === kind))
+	const readStatement = async ({ text, form, negated }: Clause): Promise<Reading> => {
+		// The model barely hears a "not", so "I'm not happy" is compared with other negatives only.
+		const negativesOnly = negated.length > 0 || (form === 'feeling' && isNegative(text))
+		const matches = (await closestSenses(reader, text, { negativesOnly })).filter(
+			({ sense }) => form !== 'feeling' || !DISTRESS.includes(sense.tones[0])
 		)
-		const claim = ([best]: Match[]) =>
-			(best?.closeness ?? 0) + (best?.kind === form ? FORM_BONUS : 0)
-		return claim(feelings) > claim(wishes)
-			? { kind: 'feeling', text, senses: sensesOf(feelings), keywords: [] }
-			: { kind: 'wish', text, senses: sensesOf(wishes), keywords: keywordsIn(index, text) }
+		const ofKind = (kind: Kind) => matches.filter(match => match.kind === kind)
+		const claim = (kind: Kind) =>
+			(ofKind(kind)[0]?.closeness ?? 0) + (kind === form ? FORM_BONUS : 0)
+		const kind = claim('feeling') > claim('wish') ? 'feeling' : 'wish'
+		const keywords = kind === 'wish' && !negativesOnly ? keywordsIn(index, text) : []
+		const senses = weigh(ofKind(kind), form)
+		// "Something with dinosaurs" names a subject, and leaves the tone open.
+		const isAllSubject =
+			keywords.map(({ words }) => words).join(' ') === contentWordsOf(text).join(' ')
+		if (isAllSubject) return { kind, text, senses: senses.filter(isQuoted), keywords }
+		return { kind, text, senses, keywords: (form ?? senses[0]) ? keywords : [] }
 	}
 
 	const readAversion = async (text: string): Promise<Reading> => {
-		const matches = await compareWithExamples(reader, text)
+		const matches = (await closestSenses(reader, text)).filter(({ kind }) => kind !== 'feeling')
 		const keywords = keywordsIn(index, text)
 		// "No vampires" rules out vampires, and not all that is somewhat like them.
-		const least = keywords.length > 0 ? QUOTED : CLOSENESS.toRuleOut
-		const senses = closestFirst(matches.filter(({ kind }) => kind === 'aversion'))
-			.filter(({ isQuoted, closeness }, place) => isQuoted || (place === 0 && closeness >= least))
-			.map(({ sense }) => ({ sense, weight: 1 }))
+		const least = keywords.length > 0 ? QUOTED : CLOSE_ENOUGH_TO_RULE_OUT
+		const named = matches.filter(match => match.kind === 'aversion' && isQuoted(match))
+		const meant =
+			named.length > 0 ? named : matches.slice(0, 1).filter(({ closeness }) => closeness >= least)
+		const senses = meant
+			.flatMap(match => aversionTo(match) ?? [])
+			.map(sense => ({ sense, quoted: [], weight: 1 }))
 		return { kind: 'aversion', text, senses, keywords }
 	}
 
 	return async (clause: Clause): Promise<Reading[]> => {
-		const matches = await compareWithExamples(reader, clause.text)
-		// The model barely hears a "not", so a negative is only compared with other negatives.
-		const alike = matches.filter(({ saying }) => isNegative(saying) === isNegative(clause.text))
-		if (clause.negated.length === 0) {
-			return [
-				readStatement(
-					clause,
-					isNegative(clause.text) && clause.form !== 'feeling' ? matches : alike
-				)
-			]
-		}
-		const idiom = { ...readStatement(clause, alike), keywords: [] }
+		const statement = await readStatement(clause)
+		const isIdiom = statement.senses.some(isQuoted)
+		if (clause.negated.length === 0 || isIdiom) return [statement]
 		const aversions = await Promise.all(clause.negated.map(readAversion))
-		const isIdiom = alike.some(({ isQuoted, closeness }) => isQuoted || closeness >= QUOTED)
-		const rulesOut = aversions.some(({ senses, keywords }) => senses.length + keywords.length > 0)
-		if (isIdiom) return [idiom]
-		if (rulesOut) return aversions
-		return idiom.kind === 'feeling' ? [idiom] : []
+		if (aversions.some(({ senses, keywords }) => senses.length + keywords.length > 0))
+			return aversions
+		return statement.kind === 'feeling' ? [statement] : []
 	}
 }
 
@@ -85,10 +105,11 @@ export const readMood = async (reader: Reader, index: TextIndex, typed: string) 
 		isExampleWord(word) || lookUp(index, termOf(word)).rows.length > 0
 	const text = typed
 		.toLowerCase()
-		.replace(/\p{L}{5,}(?![\p{L}'’])/gu, word => (isKnown(word) ? word : respell(index, word)))
+		.replace(/\p{L}{4,}(?![\p{L}'’])/gu, word => (isKnown(word) ? word : respell(index, word)))
 	const words = contentWordsOf(text)
-	if (words.filter(isKnown).length < words.length / 2) return []
+	const isMostlyWords = words.filter(isKnown).length > words.length / 2
 
 	const clauses = uniqueBy(clausesOf(text), clause => clause.text)
-	return (await Promise.all(clauses.map(createClauseReader(reader, index)))).flat()
+	const readings = (await Promise.all(clauses.map(createClauseReader(reader, index)))).flat()
+	return isMostlyWords || readings.some(({ senses }) => senses.some(isQuoted)) ? readings : []
 }

@@ -1,6 +1,6 @@
 import type { CatalogueWork } from '../catalogue/work.ts'
 import { subjectsOf } from '../language/text/fields.ts'
-import { contentWordsOf, termOf } from '../language/text/words.ts'
+import { phraseOf } from '../language/text/words.ts'
 import { genreNoun, mostTelling } from '../recommend/notes/genreWords.ts'
 import { capitalised, listOf, withArticle } from '../recommend/notes/prose.ts'
 import type { NoteSubject } from '../recommend/notes/reason.ts'
@@ -9,11 +9,9 @@ import type { Understanding } from './understanding.ts'
 
 const MOST_TONES = 2
 
-const termsOf = (text: string) => ` ${contentWordsOf(text).map(termOf).join(' ')} `
-
 const subjectInWords = ({ keywords }: Understanding, work: CatalogueWork) => {
 	const isAskedFor = (subject: string) =>
-		keywords.some(({ term }) => termsOf(subject).includes(` ${term} `))
+		keywords.some(({ term }) => phraseOf(subject).includes(` ${term} `))
 	const topics = topicsOf(work)
 	const topic = topics.find(isAskedFor)
 	const tag = subjectsOf(work).find(isAskedFor)

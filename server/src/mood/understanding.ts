@@ -1,11 +1,7 @@
-import {
-	genresOfferedFor,
-	type Genre,
-	type Medium,
-	type MoodLabels,
-	type Tone
-} from '@tercet/contract'
+import { genresOfferedFor, type Genre, type Medium, type Tone } from '@tercet/contract'
+import { phraseOf } from '../language/text/words.ts'
 import { unique, uniqueBy } from '../platform/lists.ts'
+import { AVERSIONS } from './examples/aversions.ts'
 import type { Label, Sense } from './examples/index.ts'
 import type { Keyword } from './keywords.ts'
 import type { Reading } from './reading.ts'
@@ -15,7 +11,7 @@ export interface Understanding {
 	genres: Map<Genre, number>
 	tones: Map<Tone, number>
 	keywords: Keyword[]
-	avoided: { genres: Genre[]; tones: Tone[]; keywords: Keyword[] }
+	avoided: { names: string[]; genres: Genre[]; tones: Tone[]; keywords: Keyword[] }
 	/** The clauses that ask for something. */
 	wishes: string[]
 }
@@ -23,9 +19,21 @@ export interface Understanding {
 const MOST = { genres: 3, tones: 3, keywords: 3 }
 const LEAST_SHARE_OF_STRONGEST = 0.4
 /** Each later label of a sense counts this much of the one before. */
-const LATER_LABEL = 0.75
+const LATER_LABEL = 0.8
+const NAMED_LABEL = 1.5
 /** How far a clear wish silences a feeling: "I'm sad, make me cry" asks for tears. */
 const WISH_OVER_FEELING = 0.8
+
+/** Whoever refuses one of these and asks for nothing is taken to want something easy. */
+const HARD_GOING: Tone[] = ['bleak', 'cerebral', 'scary', 'tense', 'violent']
+const EASE: Reading = {
+	kind: 'feeling',
+	text: '',
+	senses: [
+		{ sense: { tones: ['light', 'warm'], genres: ['comedy'], sayings: [] }, quoted: [], weight: 1 }
+	],
+	keywords: []
+}
 
 const vote = <Id extends Label>(readings: Reading[], labelsOf: (sense: Sense) => Id[]) => {
 	const wishes = readings.filter(({ kind }) => kind === 'wish').flatMap(({ senses }) => senses)
@@ -33,17 +41,19 @@ const vote = <Id extends Label>(readings: Reading[], labelsOf: (sense: Sense) =>
 	const say = { wish: 1, feeling: 1 - WISH_OVER_FEELING * clearestWish ** 2, aversion: 0 }
 	const votes = new Map<Id, number>()
 	for (const { kind, senses } of readings) {
-		for (const { sense, weight } of senses) {
+		for (const { sense, quoted, weight } of senses) {
+			const words = quoted.map(phraseOf).join()
 			for (const [place, label] of labelsOf(sense).entries()) {
-				votes.set(
-					label,
-					Math.hypot(votes.get(label) ?? 0, say[kind] * weight * LATER_LABEL ** place)
-				)
+				const emphasis =
+					words && words.includes(phraseOf(label)) ? NAMED_LABEL : LATER_LABEL ** place
+				votes.set(label, Math.hypot(votes.get(label) ?? 0, say[kind] * weight * emphasis))
 			}
 		}
 	}
 	return [...votes].filter(([, weight]) => weight > 0).sort(([, a], [, b]) => b - a)
 }
+
+const refusalOf = ({ words }: Keyword) => `No ${words}`
 
 /** Sums up the clauses of a mood, less the labels that the person has removed. */
 export const understand = (
@@ -59,14 +69,26 @@ export const understand = (
 			({ term }) => term
 		)
 
-	const refused = ofKind('aversion').flatMap(({ senses }) => senses.map(({ sense }) => sense))
+	const aversions = ofKind('aversion').flatMap(({ senses }) => senses.map(({ sense }) => sense))
+	const refusals = Object.entries(AVERSIONS).filter(
+		([name, sense]) => aversions.includes(sense) && isKept(name)
+	)
+	const refused = refusals.map(([, sense]) => sense)
+	const refusedKeywords = keywordsOf('aversion').filter(keyword => isKept(refusalOf(keyword)))
 	const isAllowed = (label: Label) =>
 		!refused.some(({ genres, tones }) => [...genres, ...tones].includes(label))
 	const offered = genresOfferedFor(medium)
-	const genres = vote(readings, sense =>
-		sense.genres.filter(id => offered.includes(id) && isAllowed(id))
-	)
-	const tones = vote(readings, sense => sense.tones.filter(isAllowed))
+	// A family film can comfort anyone, but a children's book has to be asked for.
+	const suits = (genre: Genre, place: number) =>
+		offered.includes(genre) && !(medium === 'book' && genre === 'family' && place > 0)
+	const wantsEase =
+		refused.some(({ tones }) => tones.some(tone => HARD_GOING.includes(tone))) &&
+		readings.every(
+			({ kind, senses, keywords }) => kind === 'aversion' || senses.length + keywords.length === 0
+		)
+	const voters = wantsEase ? [EASE] : readings
+	const genres = vote(voters, sense => sense.genres.filter(suits).filter(isAllowed))
+	const tones = vote(voters, sense => sense.tones.filter(isAllowed))
 
 	const strongest = Math.max(...[...genres, ...tones].map(([, weight]) => weight))
 	const leading = <Id extends Label>(votes: [Id, number][], most: number) =>
@@ -84,9 +106,10 @@ export const understand = (
 			.slice(0, MOST.keywords)
 			.filter(({ words }) => isKept(words)),
 		avoided: {
-			genres: unique(refused.flatMap(sense => sense.genres)).filter(isKept),
-			tones: unique(refused.flatMap(sense => sense.tones)).filter(isKept),
-			keywords: keywordsOf('aversion').filter(({ words }) => isKept(words))
+			names: unique([...refusals.map(([name]) => name), ...refusedKeywords.map(refusalOf)]),
+			genres: refused.flatMap(sense => sense.genres),
+			tones: refused.flatMap(sense => sense.tones),
+			keywords: refusedKeywords
 		},
 		wishes: ofKind('wish').map(({ text }) => text)
 	}
@@ -97,6 +120,6 @@ export const labelsOf = ({ genres, tones, keywords, avoided }: Understanding) =>
 		genres: [...genres.keys()],
 		tones: [...tones.keys()],
 		keywords: keywords.map(({ words }) => words)
-	} satisfies MoodLabels,
-	avoided: { ...avoided, keywords: avoided.keywords.map(({ words }) => words) } satisfies MoodLabels
+	},
+	avoided: avoided.names
 })

@@ -1,7 +1,10 @@
+import { GENRE_IDS } from '@tercet/contract'
+import { namesOf } from '../language/text/fields.ts'
 import { respell } from '../language/text/spelling.ts'
 import { lookUp, type TextIndex } from '../language/text/textIndex.ts'
-import { contentWordsOf, pairsOf, termOf, WORD, wordsOf } from '../language/text/words.ts'
+import { contentWordsOf, pairOf, phraseOf, termOf, WORD, wordsOf } from '../language/text/words.ts'
 import { unique } from '../platform/lists.ts'
+import { genreMask } from '../recommend/masks.ts'
 import { readHints } from './hints.ts'
 import { matchTitles } from './titles.ts'
 
@@ -22,15 +25,21 @@ export const readQuery = (text: TextIndex, typed: string) => {
 		return meant === word ? written : meant
 	})
 	const terms = contentWordsOf(spelt).map(termOf)
+	const phrase = phraseOf(spelt)
 	const indexed = (list: string[]) => unique(list).map(term => lookUp(text, term))
 	const asTyped = indexed(contentWordsOf(subject).map(termOf))
 
 	return {
 		...hints,
+		genres: genreMask(
+			GENRE_IDS.filter(genre => namesOf(genre).some(name => phrase.includes(phraseOf(name))))
+		),
 		/** What the model is given to read. */
 		description: spelt,
+		/** The model finds some meaning even in letters typed at random. */
+		isGarbled: 2 * asTyped.filter(({ rows }) => rows.length === 0).length > asTyped.length,
 		terms: indexed(terms),
-		pairs: indexed(pairsOf(terms)),
+		pairs: indexed(terms.slice(1).map((term, at) => pairOf(terms[at], term))),
 		titles: matchTitles(text, [typed, subject, subject.replace(/\W*\b\d{4}\W*$/, '')], asTyped)
 	}
 }

@@ -21,7 +21,7 @@ export const createSearch =
 		const query = readQuery(library.text, text)
 		const meaning = await language.meaningOf(query.description)
 		const end = offset + SEARCH_PAGE
-		const rows = findMatches(library, { ...query, meaning }, { medium, count: end + 1 })
+		const rows = findMatches(library, query, { meaning, medium, count: end + 1 })
 		const ids = rows.slice(offset).flatMap(row => library.index.ids[row] ?? [])
 		const { page, next } = cutPage(ids, SEARCH_PAGE, () => end)
 

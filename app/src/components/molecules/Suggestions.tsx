@@ -48,5 +48,5 @@ const styles = StyleSheet.create({
 		padding: SPACE.small
 	}),
 	art: { borderRadius: RADIUS.control - 2, overflow: 'hidden' },
-	text: { flex: 1 }
+	text: { flex: 1, paddingRight: SPACE.small }
 })

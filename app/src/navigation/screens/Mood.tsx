@@ -72,6 +72,7 @@ export const Mood = () => {
 				control={control}
 				name='text'
 				label='Your mood, your day or an atmosphere'
+				placeholder='Rough day. I could use a laugh, but no romance.'
 				multiline
 				error={isShort ? undefined : formState.errors.text?.message}
 				hint={

@@ -14,6 +14,7 @@ export interface Passages {
 const PASSAGE_LENGTH = 420
 /** This many works of each medium are embedded in depth, and the rest by their opening alone. */
 const WELL_KNOWN = 10_000
+const BRIEF_OPENING = /^.{0,220}\S{0,20}/su
 const MOST_PLOT_PASSAGES = 2
 const KEYWORDS = { fewest: 5, most: 30 }
 const LEAST_NEW_SHARE = 0.4
@@ -49,7 +50,9 @@ export const passagesOf = (work: CatalogueWork, row: number, spans: WorkIndex['s
 	const { title, pitch, keywords, summary, medium } = work
 	const [opening = '', ...later] = plotPassages(work)
 	const passages = summary ? [`${title}. ${opening}`] : []
-	if (row - spans[medium].start >= WELL_KNOWN) return passages
+	if (row - spans[medium].start >= WELL_KNOWN) {
+		return passages.flatMap(passage => BRIEF_OPENING.exec(passage) ?? [])
+	}
 
 	const subjects = keywords.length >= KEYWORDS.fewest && keywords.slice(0, KEYWORDS.most).join(', ')
 	if (pitch ?? subjects) passages.push([title, pitch, subjects].filter(Boolean).join('. '))

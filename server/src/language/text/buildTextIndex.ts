@@ -1,60 +1,15 @@
 import { normaliseTitle } from '../../catalogue/names.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { unique } from '../../platform/lists.ts'
-import { addAt, numberIn } from '../../recommend/lists.ts'
+import { addAt } from '../../recommend/lists.ts'
 import { inCodeOrder, packDictionary } from './dictionary.ts'
-import { fieldsOf, subjectsOf, titlesOf } from './fields.ts'
+import { titlesOf } from './fields.ts'
 import { FULL_IMPACT, type TextIndex } from './textIndex.ts'
-import { contentWordsOf, pairsOf, termOf } from './words.ts'
+import { createWorkReader, type Reading } from './workReader.ts'
 
 /** BM25's constants (Robertson and Zaragoza, 2009). A long record is mostly a well-known work. */
 const SATURATION = 1.2
 const LENGTH_PENALTY = 0.4
-
-interface Reading {
-	terms: Int32Array
-	mentions: Float32Array
-}
-
-const createReader = () => {
-	const termNumbers = new Map<string, number>()
-	const termsByWord = new Map<string, string>()
-	const subjects: number[] = []
-
-	const termsOf = (text: string) =>
-		contentWordsOf(text).map(word => {
-			const known = termsByWord.get(word)
-			if (known) return known
-			const term = termOf(word)
-			termsByWord.set(word, term)
-			return term
-		})
-
-	const phraseTermsOf = (text: string) => {
-		const terms = termsOf(text)
-		return [...terms, ...pairsOf(terms)]
-	}
-
-	const read = (work: CatalogueWork): Reading => {
-		const mentions = new Map<number, number>()
-		for (const { weight, isPhrases, texts } of fieldsOf(work)) {
-			for (const term of isPhrases ? texts.flatMap(phraseTermsOf) : termsOf(texts.join(' '))) {
-				const number = numberIn(termNumbers, term)
-				mentions.set(number, (mentions.get(number) ?? 0) + weight)
-			}
-		}
-		for (const subject of subjectsOf(work)) {
-			const number = termNumbers.get(termsOf(subject).join(' '))
-			if (number !== undefined) subjects.push(number)
-		}
-		return {
-			terms: new Int32Array(mentions.keys()),
-			mentions: new Float32Array(mentions.values())
-		}
-	}
-
-	return { read, termNumbers, termsByWord, subjects }
-}
 
 /** Turns each work's terms into each term's works. */
 const invert = (readings: Map<number, Reading>, positions: Int32Array) => {
@@ -85,7 +40,7 @@ const invert = (readings: Map<number, Reading>, positions: Int32Array) => {
 export const buildTextIndex = async (
 	works: AsyncIterable<{ work: CatalogueWork; row: number }>
 ): Promise<TextIndex> => {
-	const { read, termNumbers, termsByWord, subjects } = createReader()
+	const { read, termNumbers, wordNumbers, subjects } = createWorkReader()
 	const readings = new Map<number, Reading>()
 	const titles: { title: string; row: number }[] = []
 	for await (const { work, row } of works) {
@@ -100,13 +55,16 @@ export const buildTextIndex = async (
 	for (const [position, term] of terms.entries()) positions[termNumbers.get(term) ?? 0] = position
 	const timesSubject = new Uint16Array(terms.length)
 	for (const number of subjects) addAt(timesSubject, positions[number] ?? 0, 1)
+	const { postings, impacts } = invert(readings, positions)
 
 	return {
 		workCount: readings.size,
 		terms: packDictionary(terms),
-		...invert(readings, positions),
+		postings,
+		impacts,
 		timesSubject,
-		spellings: packDictionary([...termsByWord.keys()].sort()),
+		subjectShare: subjects.length / impacts.length,
+		spellings: packDictionary([...wordNumbers.keys()].sort()),
 		titles: packDictionary(titles.map(({ title }) => title)),
 		titleRows: Int32Array.from(titles, ({ row }) => row)
 	}

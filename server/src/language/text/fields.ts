@@ -4,7 +4,7 @@ import { unique } from '../../platform/lists.ts'
 
 const OTHER_NAMES: Partial<Record<Genre, string[]>> = {
 	animation: ['cartoon'],
-	family: ['kids'],
+	family: ['kids', 'children’s'],
 	'science-fiction': ['science fiction', 'scifi'],
 	'young-adult': ['YA', 'teen']
 }
@@ -14,23 +14,30 @@ export const subjectsOf = ({ keywords, subcategories }: CatalogueWork) => [
 	...subcategories.map(id => SUBCATEGORIES[id].label)
 ]
 
-export const genreNamesOf = ({ genres, medium }: CatalogueWork) =>
-	unique(
-		genres.flatMap(id => [GENRES[id].label, genreLabel(id, medium), ...(OTHER_NAMES[id] ?? [])])
-	)
+export const namesOf = (genre: Genre) => [GENRES[genre].label, ...(OTHER_NAMES[genre] ?? [])]
+
+const genreNamesOf = ({ genres, medium }: CatalogueWork) =>
+	unique(genres.flatMap(genre => [...namesOf(genre), genreLabel(genre, medium)]))
 
 export const titlesOf = ({ title, alternativeTitles }: CatalogueWork) => [
 	title,
 	...alternativeTitles
 ]
 
-/** What a work can be found by, and how many mentions in a summary each is worth. */
-export const fieldsOf = (work: CatalogueWork) => [
-	{ weight: 2, isPhrases: true, texts: [work.title, work.franchise?.name ?? ''] },
-	{ weight: 1, isPhrases: true, texts: work.alternativeTitles },
-	{ weight: 3, isPhrases: true, texts: work.creators },
-	{ weight: 1.5, isPhrases: true, texts: work.cast },
-	{ weight: 1.5, isPhrases: true, texts: subjectsOf(work) },
-	{ weight: 1.5, isPhrases: false, texts: [...genreNamesOf(work), ...work.tones] },
-	{ weight: 1, isPhrases: false, texts: [work.summary, work.pitch ?? '', ...work.otherSummaries] }
+interface Field {
+	kind: 'names' | 'subjects' | 'prose'
+	/** How many mentions in a summary one mention here is worth. */
+	weight: number
+	texts: string[]
+}
+
+/** What a work can be found by. */
+export const fieldsOf = (work: CatalogueWork): Field[] => [
+	{ weight: 2, kind: 'names', texts: [work.title, work.franchise?.name ?? ''] },
+	{ weight: 1, kind: 'names', texts: work.alternativeTitles },
+	{ weight: 3, kind: 'names', texts: work.creators },
+	{ weight: 1.5, kind: 'names', texts: work.cast },
+	{ weight: 1.5, kind: 'subjects', texts: subjectsOf(work) },
+	{ weight: 1.5, kind: 'prose', texts: [...genreNamesOf(work), ...work.tones] },
+	{ weight: 1, kind: 'prose', texts: [work.summary, work.pitch ?? '', ...work.otherSummaries] }
 ]

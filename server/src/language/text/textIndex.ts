@@ -12,6 +12,8 @@ export interface TextIndex {
 	impacts: Uint8Array
 	/** For each term, how many works have just that as a keyword or a subcategory. */
 	timesSubject: Uint16Array
+	/** The share of all mentions that are such subjects. */
+	subjectShare: number
 	/** Every word as the catalogue spells it. */
 	spellings: Dictionary
 	titles: Dictionary

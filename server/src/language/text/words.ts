@@ -24,9 +24,14 @@ export const isStopWord = (word: string) => STOP_WORDS.has(word)
 
 export const contentWordsOf = (text: string) => wordsOf(text).filter(word => !isStopWord(word))
 
+/** The stemmer would confuse these with "animated", "university", "even" and "new". */
+const NOT_STEMMED = /^(animal|anime|universe|evening|news)s?$/
+
 /** What the index holds for a word: "tattoos" and "tattooed" are one term. */
-export const termOf = (word: string) => stemmer(word)
+export const termOf = (word: string) => NOT_STEMMED.exec(word)?.[1] ?? stemmer(word)
 
 /** Neighbours as one term, so that "time travel" counts for more than its two words apart. */
-export const pairsOf = (terms: readonly string[]) =>
-	terms.slice(1).map((term, position) => `${terms[position] ?? ''} ${term}`)
+export const pairOf = (first = '', second = '') => `${first} ${second}`
+
+/** A text's terms between spaces, so that `includes` finds one phrase in another. */
+export const phraseOf = (text: string) => ` ${contentWordsOf(text).map(termOf).join(' ')} `

@@ -5,29 +5,36 @@ import { sense } from './sense.ts'
 export const FEELINGS = [
 	sense(['warm', 'uplifting', 'funny'], ['comedy', 'family'], `I’m sad; feeling down; feeling
 		low and blue; I’m depressed; miserable; I’ve been crying all day; I’m not happy; I’m not
-		okay`),
+		okay; everything feels hopeless and grey; I’m really upset; gutted`),
 	sense(['warm', 'funny', 'light'], ['comedy'], `an awful day; a terrible week; a rough, bad day
 		at work; everything went wrong; nothing went right; the car broke down and I missed my train;
-		I embarrassed myself`),
+		I embarrassed myself; rude customers all day; a horrible commute; one disaster after
+		another`),
 	sense(['light', 'funny'], ['comedy', 'animation'], `I’m tired; exhausted; drained; burnt out;
 		knackered; I have no energy; a long day of meetings; I worked twelve hours; my head is fried;
-		I can’t concentrate; the baby kept me up all night`),
+		I can’t concentrate; the baby kept me up all night; worn out after night shifts; jet-lagged;
+		revising all day; running on three hours of sleep; too frazzled to think`),
 	sense(['gentle', 'cosy', 'light'], ['comedy', 'family'], `I’m anxious; stressed; overwhelmed;
 		worried; nervous about tomorrow; I’m scared; I had a panic attack; deadlines are piling up;
-		waiting for the hospital to ring; the news is getting to me`),
-	sense(['gentle', 'warm', 'uplifting'], ['family', 'comedy', 'animation'], `I’m grieving;
+		waiting for the hospital to ring; the news is getting to me; I have an interview in the
+		morning; dreading the exam; money worries and bills; my stomach is in knots`),
+	sense(['gentle', 'warm', 'uplifting'], ['comedy', 'family', 'animation'], `I’m grieving;
 		someone I love has died; my grandmother passed away; back from a funeral; we had to put our
-		pet to sleep; my father is seriously ill`),
+		pet to sleep; my father is seriously ill; I lost my mum last month; the cat is gone and I
+		miss her`),
 	sense(['funny', 'uplifting', 'warm'], ['comedy'], `we broke up; I got dumped; I’m heartbroken;
-		going through a divorce; my partner cheated on me; I miss my ex; a bad date`),
+		going through a divorce; my partner cheated on me; I miss my ex; a bad date; he left me and
+		moved out; my relationship is over; I got ghosted`),
 	sense(['warm', 'cosy', 'funny'], ['comedy', 'family'], `I’m lonely; homesick; I miss my
 		friends; I don’t know anyone in this city; nobody remembered my birthday; the house feels
-		empty`),
+		empty; everyone is out without me; on my own again with no one to talk to`),
 	sense(['cosy', 'light', 'gentle'], ['comedy', 'family', 'animation'], `I’m ill in bed; sick
 		with flu and a fever; I’m not feeling well; hungover; I drank too much last night; a headache
-		and cramps; recovering from surgery`),
+		and cramps; recovering from surgery; coughing and sneezing; under the weather; in pain after
+		the dentist`),
 	sense(['exciting'], ['action', 'thriller'], `I’m angry; furious; frustrated; I want to punch a
-		wall; my boss shouted at me; I was treated unfairly; to let off steam`),
+		wall; my boss shouted at me; I was treated unfairly; to let off steam; seething with rage;
+		fuming about an injustice; fed up with everyone`),
 	sense(['exciting', 'twisty'], ['adventure', 'action', 'thriller'], `I’m bored; restless; every
 		day is the same; nothing ever happens; a dull, tedious day of paperwork; stuck waiting for
 		hours`),
@@ -35,17 +42,19 @@ export const FEELINGS = [
 		buzzing after the gym; too much coffee`),
 	sense(['uplifting', 'funny', 'light'], ['comedy', 'music', 'adventure'], `I’m happy; in a
 		great mood; celebrating; I got the job; I passed my exams; it’s my birthday; wonderful news
-		today; the weekend is finally here`),
+		today; the weekend is finally here; I got promoted; over the moon; I finished a huge project
+		at last; first day of the holidays; we won`),
 	sense(['romantic', 'warm'], ['romance', 'comedy'], `I’m in love; I have a crush; date night;
 		our anniversary; we got engaged; butterflies after a first kiss; an evening in with my
-		partner`),
+		partner; smitten; Valentine’s Day; cuddling with my girlfriend or boyfriend`),
 	sense(['uplifting', 'moving'], ['biography', 'drama', 'comedy'], `I lost my job; I failed; I
 		was rejected; I feel like giving up; I have no motivation; I doubt myself; starting over;
 		training for a big challenge`),
 	sense(['reflective', 'uplifting'], ['drama'], `I feel lost; what am I doing with my life;
 		stuck in a rut; at a crossroads; getting older; I feel empty and numb; I’m pensive`),
 	sense(['nostalgic', 'warm'], ['family', 'comedy', 'adventure'], `I miss being young; looking
-		through old photographs; back in my home town; I met my old school friends`),
+		through old photographs; back in my home town; I met my old school friends; remembering my
+		childhood; thinking back to my teenage years`),
 	sense(['gentle', 'cosy'], ['documentary', 'family', 'comedy'], `I can’t sleep; insomnia; wide
 		awake in the middle of the night; my mind won’t stop racing; nearly bedtime`),
 	sense(['cerebral'], ['documentary', 'nonfiction', 'mystery'], `I’m curious; I feel sharp and
@@ -61,5 +70,7 @@ export const FEELINGS = [
 	sense(['funny', 'warm'], ['comedy'], `I had an argument with my family; we had a row; I fell
 		out with my best friend`),
 	sense(['cosy', 'warm'], ['comedy', 'romance', 'family'], `it’s pouring outside; snowed in; a
-		slow Sunday in pyjamas; a cold winter evening at home`)
+		slow Sunday in pyjamas; a cold winter evening at home`),
+	sense(['exciting', 'witty'], [], `surprise me; I can’t decide; I have no idea what to pick;
+		I don’t know`)
 ]

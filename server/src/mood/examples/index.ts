@@ -14,7 +14,7 @@ const examplesOf = (kind: Kind, senses: Sense[]) =>
 export const EXAMPLES = [
 	...examplesOf('wish', WISHES),
 	...examplesOf('feeling', FEELINGS),
-	...examplesOf('aversion', AVERSIONS)
+	...examplesOf('aversion', Object.values(AVERSIONS))
 ]
 
 export const SAYINGS = EXAMPLES.map(({ saying }) => saying)

@@ -1,32 +1,23 @@
 import Close from '@material-symbols/svg-400/outlined/close.svg'
 import Undo from '@material-symbols/svg-400/outlined/undo.svg'
-import { genreLabel, TONES, type Medium, type MoodLabels } from '@tercet/contract'
+import { genreLabel, TONES, type Medium, type MoodReading } from '@tercet/contract'
 import { StyleSheet } from 'react-native-unistyles'
 import { Chip, Wrap } from '@/components/atoms'
 import { SPACE } from '@/theme'
 
-interface Props {
-	understood: MoodLabels
-	avoided: MoodLabels
+interface Props extends MoodReading {
 	medium: Medium
 	ignored: string[]
 	onIgnore: (ids: string[]) => void
 }
 
-const named = ({ tones, genres, keywords }: MoodLabels, medium: Medium) => [
-	...tones.map(id => ({ id, label: TONES[id].label, negation: 'Not' })),
-	...genres.map(id => ({ id, label: genreLabel(id, medium), negation: 'No' })),
-	...keywords.map(id => ({ id, label: `“${id}”`, negation: 'No' }))
-]
-
 /** What the mood was taken to mean. A tap takes one thing out of it. */
 export const MoodChips = ({ understood, avoided, medium, ignored, onIgnore }: Props) => {
 	const chips = [
-		...named(understood, medium),
-		...named(avoided, medium).map(({ id, label, negation }) => ({
-			id,
-			label: `${negation} ${label.toLowerCase()}`
-		}))
+		...understood.tones.map(id => ({ id, label: TONES[id].label })),
+		...understood.genres.map(id => ({ id, label: genreLabel(id, medium) })),
+		...understood.keywords.map(id => ({ id, label: `“${id}”` })),
+		...avoided.map(id => ({ id, label: id }))
 	].filter(({ id }) => !ignored.includes(id))
 
 	return (

@@ -1,5 +1,5 @@
 import SearchOff from '@material-symbols/svg-400/outlined/search_off.svg'
-import { MEDIUM_NAMES, type MoodLabels, type MoodRequest } from '@tercet/contract'
+import { MEDIUM_NAMES, type MoodReading, type MoodRequest } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { StateBlock, Unavailable, WorkRow } from '@/components/molecules'
@@ -13,7 +13,8 @@ interface Props extends Pick<MoodRequest, 'text' | 'medium'> {
 	onReword: () => void
 }
 
-const isBlank = (labels: MoodLabels) => Object.values(labels).flat().length === 0
+const isBlank = ({ understood, avoided }: MoodReading) =>
+	[...Object.values(understood), avoided].flat().length === 0
 
 export const MoodResults = ({ text, medium, onReword }: Props) => {
 	const { serviceFilter } = useUser()
@@ -31,7 +32,7 @@ export const MoodResults = ({ text, medium, onReword }: Props) => {
 					icon={SearchOff}
 					title='Nothing found'
 					hint={
-						isBlank(reply.understood) && isBlank(reply.avoided)
+						isBlank(reply)
 							? 'Say how your day went, or what you would like to feel.'
 							: `No new ${MEDIUM_NAMES[medium].many}${where} fit that. Remove a tag above, or try another medium.`
 					}

@@ -2,13 +2,13 @@ import type { Suggestion } from '@/components/molecules'
 
 export const MOOD_EXAMPLES: Suggestion[] = [
 	{
-		text: 'Long week. Something kind, nothing heavy',
+		text: 'Long week. Nothing heavy, please',
 		art: { motif: 'teacup', palette: 'apricot' }
 	},
 	{ text: 'Wide awake, and I want to be outwitted', art: { motif: 'maze', palette: 'plum' } },
 	{ text: 'A storm, an old house, one candle left', art: { motif: 'candle', palette: 'indigo' } },
 	{
-		text: 'Take me somewhere far away and magical',
+		text: 'Take me somewhere magical',
 		art: { motif: 'balloon', palette: 'lilac' }
 	}
 ]

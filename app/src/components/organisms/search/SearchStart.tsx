@@ -8,11 +8,11 @@ import { SPACE } from '@/theme'
 
 const DESCRIPTIONS: Suggestion[] = [
 	{
-		text: 'A 90s film where his whole life is a TV show',
+		text: 'A 90s film where his life is a TV show',
 		art: { motif: 'eye', palette: 'morning' }
 	},
 	{
-		text: 'The series with the orphan who plays chess',
+		text: 'The series with the chess prodigy',
 		art: { motif: 'chess', palette: 'velvet' }
 	},
 	{ text: 'A book about a boy adrift with a tiger', art: { motif: 'openSea', palette: 'coral' } }
