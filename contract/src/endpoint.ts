@@ -1,5 +1,12 @@
 import type { z } from 'zod'
 
+export interface UploadLimits {
+	megabytes: number
+	files: number
+	/** What to do about an upload that is past them. */
+	advice: string
+}
+
 /** One route, described once for the server, the app, the stand-in and the OpenAPI document. */
 export interface Endpoint {
 	method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'
@@ -9,7 +16,11 @@ export interface Endpoint {
 	params?: z.ZodType
 	query?: z.ZodType
 	body?: z.ZodType
+	/** The body is a multipart form, whose file fields are arrays. */
+	upload?: UploadLimits
 	reply?: z.ZodType
+	/** The reply is a file to save as it is. */
+	download?: boolean
 	status?: number
 }
 

@@ -5,6 +5,11 @@ export const LIMITS = {
 	codeMinutes: 10,
 	secondsBetweenCodes: 60,
 	displayName: { min: 1, max: 50 },
+	historyUpload: {
+		megabytes: 20,
+		files: 30,
+		advice: 'Bring only the CSV files of your history, or pack a larger file into a ZIP.'
+	},
 	reportText: { min: 10, max: 1000 },
 	reportsPerDay: 10,
 	favouriteGenresAsked: 3,

@@ -25,6 +25,8 @@ import { createDna } from './taste/dna/dna.ts'
 import { createInteractions } from './taste/interactions.ts'
 import { createRecommender } from './taste/recommender.ts'
 import { createSavedLists } from './taste/savedLists.ts'
+import { createArrivals } from './transfer/arrivals.ts'
+import { createTransfers } from './transfer/transfers.ts'
 import { createWizard } from './wizard/wizard.ts'
 
 export type Features = Awaited<ReturnType<typeof openFeatures>>
@@ -43,6 +45,8 @@ export const openFeatures = async (platform: Platform) => {
 	const dna = createDna(platform, catalogue, recommender)
 	const games = createGames(platform, catalogue, recommender)
 	const language = createLanguage(platform, catalogue, SAYINGS)
+	const arrivals = createArrivals(platform, catalogue, recommender)
+	const transfers = createTransfers(platform, arrivals)
 
 	const jobs: Job[] = [
 		catalogue.watch,
@@ -54,10 +58,12 @@ export const openFeatures = async (platform: Platform) => {
 		interactions.sweep,
 		...learning.jobs,
 		rateLimits.sweep,
-		signIns.sweep
+		signIns.sweep,
+		...transfers.jobs
 	]
 
 	return {
+		arrivals,
 		bulletins,
 		catalogue,
 		codes,
@@ -75,6 +81,7 @@ export const openFeatures = async (platform: Platform) => {
 		shares: createShares(platform, catalogue),
 		search: createSearch(platform, catalogue, language, rateLimits),
 		signIns,
+		transfers,
 		weeklyLists: createWeeklyLists(platform, catalogue),
 		wizard: createWizard(catalogue, recommender),
 		jobs,

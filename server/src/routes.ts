@@ -15,6 +15,7 @@ import { searchRoutes } from './search/routes.ts'
 import { serveLinkPages } from './sharing/linkPages.ts'
 import { sharingRoutes } from './sharing/routes.ts'
 import { tasteRoutes } from './taste/routes.ts'
+import { transferRoutes } from './transfer/routes.ts'
 import { wizardRoutes } from './wizard/routes.ts'
 
 export const createApi = async (platform: Platform, features: Features) => {
@@ -33,6 +34,7 @@ export const createApi = async (platform: Platform, features: Features) => {
 	reportRoutes(route, features)
 	searchRoutes(route, features)
 	tasteRoutes(route, features)
+	transferRoutes(route, features)
 	wizardRoutes(route, features)
 	serveLinkPages(http, features, platform)
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { endpoints } from '@tercet/contract'
+import { uploadOf } from './histories.ts'
 import { startTestServer, type TestServer } from './server.ts'
 import { inventWorks } from './works.ts'
 
@@ -48,12 +49,15 @@ const REQUESTS = {
 	abandonGame: ({ startGame }) => ({ params: { id: startGame.id } }),
 	createShare: replies => ({ body: { workId: todaysFilm(replies) } }),
 	openShare: aLink,
+	previewImport: () => ({ body: uploadOf({ 'history.csv': 'Title,Date\nNowhere Known,1/31/25' }) }),
+	applyImport: ({ previewImport }) => ({ params: { id: previewImport.id } }),
+	markArrivalsSeen: replies => ({ body: { workIds: [todaysFilm(replies)] } }),
 	reportProblem: () => ({
 		body: { category: 'bug', text: 'The hero is upside down.', appVersion: '1' }
 	})
 }
 
-const LEAVING = ['signOut', 'deleteMe']
+const LEAVING = ['signOut', 'deleteMe', 'undoImport']
 
 /** A server with something behind every endpoint, and the editor who published its list. */
 export const startTourServer = async () => {

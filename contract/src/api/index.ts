@@ -12,6 +12,7 @@ import { reportEndpoints } from './reports.ts'
 import { savedEndpoints } from './saved.ts'
 import { searchEndpoints } from './search.ts'
 import { sharingEndpoints } from './sharing.ts'
+import { transferEndpoints } from './transfer.ts'
 import { wizardEndpoints } from './wizard.ts'
 import { workEndpoints } from './works.ts'
 
@@ -23,6 +24,7 @@ export * from './dna.ts'
 export * from './editorial.ts'
 export * from './editorLists.ts'
 export * from './editorNotes.ts'
+export * from './exportFile.ts'
 export * from './game.ts'
 export * from './interactions.ts'
 export * from './lists.ts'
@@ -31,6 +33,7 @@ export * from './reports.ts'
 export * from './saved.ts'
 export * from './search.ts'
 export * from './sharing.ts'
+export * from './transfer.ts'
 export * from './wizard.ts'
 export * from './works.ts'
 
@@ -49,6 +52,7 @@ export const endpoints = {
 	...savedEndpoints,
 	...searchEndpoints,
 	...sharingEndpoints,
+	...transferEndpoints,
 	...wizardEndpoints,
 	...workEndpoints
 }

@@ -6,6 +6,7 @@ import { languageReplies } from './language.ts'
 import { listReplies } from './lists.ts'
 import { sharingReplies } from './sharing.ts'
 import { tasteReplies } from './taste.ts'
+import { transferReplies } from './transfer.ts'
 import { wizardReplies } from './wizard.ts'
 
 export const replies: Canned = {
@@ -28,5 +29,6 @@ export const replies: Canned = {
 	...listReplies,
 	...sharingReplies,
 	...tasteReplies,
+	...transferReplies,
 	...wizardReplies
 }

@@ -14,6 +14,12 @@ export const normaliseTitle = (title: string) =>
 		.replace(/^(the|an?)\s+/, '')
 		.replace(NOT_A_LETTER, '') || title.trim()
 
+const articleOf = (title: string) => /^\W*(the|an?)\s/.exec(fold(title))?.[1]
+
+/** Lookups ignore a leading article, but "Batman" is not "The Batman". */
+export const isSameTitle = (a: string, b: string) =>
+	a === b || (normaliseTitle(a) === normaliseTitle(b) && articleOf(a) === articleOf(b))
+
 /** "J.K. Rowling" and "Joanne Rowling" both give "j rowling". */
 export const normalisePerson = (name: string) => {
 	const words = fold(name)

@@ -4,11 +4,13 @@ import type { Route } from '../platform/http/route.ts'
 
 export const tasteRoutes = (
 	route: Route,
-	{ dna, interactions, recommender, savedLists }: Features
+	{ arrivals, dna, interactions, recommender, savedLists }: Features
 ) => {
-	route(endpoints.changeInteractions, ({ user, body }) =>
-		interactions.change(user.id, body.changes)
-	)
+	route(endpoints.changeInteractions, async ({ user, body }) => {
+		const outcome = await interactions.change(user.id, body.changes)
+		await arrivals.noteSaved(user, body.changes)
+		return outcome
+	})
 	route(endpoints.listInteractions, ({ user, query }) => interactions.list(user.id, query.cursor))
 	route(endpoints.listWatchlist, ({ user, query }) => savedLists.watchlist(user, query))
 	route(endpoints.listHistory, ({ user, query }) => savedLists.history(user, query))

@@ -9,6 +9,7 @@ import type { LearningTables } from '../../learning/tables.ts'
 import type { ReportTables } from '../../reports/tables.ts'
 import type { SharingTables } from '../../sharing/tables.ts'
 import type { TasteTables } from '../../taste/tables.ts'
+import type { TransferTables } from '../../transfer/tables.ts'
 
 export interface Tables
 	extends
@@ -22,7 +23,8 @@ export interface Tables
 		LearningTables,
 		ReportTables,
 		SharingTables,
-		TasteTables {
+		TasteTables,
+		TransferTables {
 	rateLimits: { key: string; uses: number; resetsAt: number }
 	jobLeases: { name: string; dueAt: number }
 }

@@ -1,5 +1,6 @@
 import { pipeline, Readable } from 'node:stream'
 import { DecodeStream } from 'encoding-sniffer'
+import { ensureString } from 'ensure-string'
 import { Refusal } from '../refusal.ts'
 import { openCsv } from './csv.ts'
 import { openJson, readJsonArray, readJsonLines } from './json.ts'
@@ -7,7 +8,7 @@ import { peek } from './peek.ts'
 import type { FileLayout, Row, Table } from './row.ts'
 
 const OPENING_CHARACTERS = 32_000
-const SLICE_BYTES = 65_536
+const SLICE_CHARACTERS = 65_536
 
 /** UTF-8, unless a byte-order mark says UTF-16. */
 export const UNICODE = { transportLayerEncodingLabel: 'utf-8' }
@@ -23,10 +24,16 @@ const toRefusal = (error: unknown) => {
 	return new Refusal(400, 'unreadable_file', `The file is damaged or cut off: ${cause}.`)
 }
 
-function* slicesOf(bytes: Buffer) {
-	for (let start = 0; start < bytes.length; start += SLICE_BYTES)
-		yield bytes.subarray(start, start + SLICE_BYTES)
+function* slicesOf(text: string) {
+	for (let start = 0; start < text.length; start += SLICE_CHARACTERS)
+		yield text.slice(start, start + SLICE_CHARACTERS)
 }
+
+/** A whole file may also be in Windows-1252. A failure in a pipeline reaches whoever reads its end. */
+const decode = (input: Readable | Uint8Array): AsyncIterable<string> =>
+	input instanceof Readable
+		? pipeline(input, new DecodeStream(UNICODE), () => undefined)
+		: Readable.from(slicesOf(ensureString(input)))
 
 const open = async <Layout extends FileLayout>(
 	decoded: AsyncIterable<string>,
@@ -48,12 +55,10 @@ const open = async <Layout extends FileLayout>(
  * A bad row comes with its `fault`; a bad file throws a `Refusal`, here or while its rows are read.
  */
 export const openTable = async <Layout extends FileLayout>(
-	input: Readable | Buffer,
+	input: Readable | Uint8Array,
 	layouts: readonly Layout[]
 ): Promise<OpenTable<Layout>> => {
-	const bytes = Buffer.isBuffer(input) ? Readable.from(slicesOf(input)) : input
-	// A failure anywhere in the pipeline reaches whoever reads its end.
-	const decoded: AsyncIterable<string> = pipeline(bytes, new DecodeStream(UNICODE), () => undefined)
+	const decoded = decode(input)
 	let lastChunk = ''
 	let lastRow: Row | undefined
 

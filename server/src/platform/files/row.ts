@@ -14,6 +14,8 @@ export interface FileLayout {
 	/** The columns that a file must have to be of this kind. */
 	columns: readonly string[]
 	optionalColumns?: readonly string[]
+	/** Columns that show a file to be of some other kind. */
+	foreignColumns?: readonly string[]
 }
 
 export interface Table<Layout> {
@@ -28,7 +30,8 @@ export const findLayout = <Layout extends FileLayout>(
 	header: string[]
 ) => {
 	const present = new Set(header.map(foldColumn))
-	return layouts.find(({ columns }) => columns.every(column => present.has(foldColumn(column))))
+	const has = (column: string) => present.has(foldColumn(column))
+	return layouts.find(layout => layout.columns.every(has) && !layout.foreignColumns?.some(has))
 }
 
 /** Gives the layout's spelling of a column, or nothing for a column that it does not read. */
@@ -48,7 +51,7 @@ export const unknownLayout = (layouts: readonly FileLayout[], headers: string[][
 				return { missing, found: columns.length - missing.length }
 			})
 		)
-		.filter(({ found, missing }) => found > missing.length)
+		.filter(({ found, missing }) => missing.length > 0 && found > missing.length)
 		.sort((a, b) => b.found - a.found)
 	const detail = nearest
 		? `The file lacks these columns: ${nearest.missing.join(', ')}.`

@@ -1,4 +1,5 @@
 import helmet from '@fastify/helmet'
+import multipart from '@fastify/multipart'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
 import { LIMITS } from '@tercet/contract'
@@ -69,6 +70,7 @@ export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 
 			}
 		}
 	})
+	await http.register(multipart)
 	await describeApi(http)
 	await serveBrowserApp(http)
 	return http

@@ -11,6 +11,7 @@ import * as game from './0009-game.ts'
 import * as dna from './0010-dna.ts'
 import * as sharing from './0011-sharing.ts'
 import * as editorial from './0012-editorial.ts'
+import * as transfer from './0013-transfer.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
@@ -24,5 +25,6 @@ export const migrations: Record<string, Migration> = {
 	'0009-game': game,
 	'0010-dna': dna,
 	'0011-sharing': sharing,
-	'0012-editorial': editorial
+	'0012-editorial': editorial,
+	'0013-transfer': transfer
 }

@@ -1,0 +1,75 @@
+import type { Clue, Medium } from '@tercet/contract'
+import type { CatalogueWork } from '../../catalogue/work.ts'
+import { groupBy, unique } from '../../platform/lists.ts'
+import { readEpisode, readTag } from './netflixTitles.ts'
+import { isCalled } from './screen.ts'
+import { ask, soleOf, yearsApart, type Rules, type Shelves } from './verdict.ts'
+
+const FILM_WORD = /\b(movie|film)\b/i
+/** Under one name, this many different rows are episodes and not a few films of a franchise. */
+const ROWS_OF_A_SERIES = 4
+
+const versionFrom = (country: string, works: CatalogueWork[]) => {
+	const known = works.filter(({ countries }) => countries.includes(country))
+	if (known.length > 0) return known
+	// Of two versions, the one that is not the British original is the American remake.
+	const isBritish = ({ countries }: CatalogueWork) => countries.includes('GB')
+	const isPair = country === 'US' && works.length === 2 && works.some(isBritish)
+	return isPair ? works.filter(({ countries }) => countries.length === 0) : []
+}
+
+/** Nothing if no work has that name. With no year, a remake and its original are a question. */
+const judgeName = (name: string, media: Medium[], { titled }: Shelves) => {
+	const { title, country, year } = readTag(name)
+	const namesakes = unique([name, title].flatMap(titled)).filter(
+		work => media.includes(work.medium) && (yearsApart({ year }, work) ?? 0) <= 1
+	)
+	if (namesakes.length === 0) return undefined
+	const called = (wanted: string) => namesakes.filter(work => isCalled(work, wanted))
+	const tagged = country ? versionFrom(country, called(title)) : called(title)
+	return soleOf(called(name), tagged) ?? ask(namesakes)
+}
+
+/** Netflix gives only a line of text, so the file's other rows serve as evidence. */
+export const createNetflixRules = (clues: Clue[]): Rules => {
+	const rowsByName = groupBy(
+		clues.flatMap(({ naming, title }) =>
+			naming === 'netflix-play' ? readEpisode(title).names : []
+		),
+		name => name
+	)
+	const rowsUnder = (name: string) => rowsByName.get(name)?.length ?? 0
+
+	/** "Spider-Man: Far from Home" is no episode of "Spider-Man", though the catalogue lack it. */
+	const mayBeFilm = (text: string, name: string, series: CatalogueWork, { titled }: Shelves) => {
+		if (rowsUnder(name) >= ROWS_OF_A_SERIES) return false
+		if (FILM_WORD.test(text.slice(name.length))) return true
+		if (series.offers.some(({ serviceId }) => serviceId === 'netflix')) return false
+		const isElsewhere = series.offers.length > 0 && rowsUnder(name) === 1
+		return isElsewhere || titled(name).some(({ medium }) => medium === 'film')
+	}
+
+	return {
+		titlesOf: ({ title }) =>
+			[title, ...readEpisode(title).names].flatMap(name => [name, readTag(name).title]),
+
+		judge({ title, naming }, shelves) {
+			const isPlay = naming === 'netflix-play'
+			const whole = judgeName(title, isPlay ? ['film'] : ['film', 'series'], shelves)
+			if (whole) return whole
+
+			const { names, isEpisode } = readEpisode(title)
+			for (const name of names) {
+				const verdict = judgeName(name, ['series'], shelves)
+				if (!verdict) continue
+				const { work } = verdict
+				const isDoubtful = work && !isEpisode && (!isPlay || mayBeFilm(title, name, work, shelves))
+				return isDoubtful ? ask([work]) : { ...verdict, heading: name }
+			}
+			const heading = isEpisode
+				? names.at(-1)
+				: names.find(name => rowsUnder(name) >= ROWS_OF_A_SERIES)
+			return { ...ask(shelves.titled(title).filter(({ medium }) => medium === 'series')), heading }
+		}
+	}
+}

@@ -1,0 +1,42 @@
+import { COUNTRIES } from '@tercet/contract'
+import { fold } from '../../catalogue/names.ts'
+
+const SEASON_WORD =
+	'season|series|serie|part[e]?|partie|volumen?|vol\\.|collection|coleccion|book|saison|temporada|seizoen|sezon|sezonul|staffel|teil|stagione|sasong|sesong|sæson|kausi|deel|livre|libro|livro|buch|сезон|シーズン|시즌'
+const SEASON = new RegExp(
+	fold(
+		`^((${SEASON_WORD}) ?\\d+[a-z]?|\\d+\\.? ?(${SEASON_WORD})|limited series|mini-?series?|mini dizi|第.+季)$`
+	)
+)
+const EPISODE_NUMBER = / ?\((?:\p{L}+\.? ?\d+|\d+\.? ?\p{L}+)\)$/u
+const MOST_PARTS_IN_A_NAME = 4
+
+const COUNTRY_TAGS = new Map<string, string>([
+	...COUNTRIES.map(({ code, name }) => [name.toUpperCase(), code] as const),
+	['US', 'US'],
+	['USA', 'US'],
+	['UK', 'GB']
+])
+
+/** Netflix tells namesakes apart as "The Office (U.S.)" or "Dynasty (2017)". */
+export const readTag = (name: string): { title: string; country?: string; year?: number } => {
+	const [, title = '', tag = ''] = /^(.+) \(([^()]+)\)$/.exec(name) ?? []
+	const country = COUNTRY_TAGS.get(tag.replaceAll('.', '').toUpperCase())
+	if (country) return { title, country }
+	return /^(19|20)\d\d$/.test(tag) ? { title, year: Number(tag) } : { title: name }
+}
+
+/** The series that "Show: Season 1: Episode" could belong to, the longest name first. */
+export const readEpisode = (text: string) => {
+	const parts = text.replace(EPISODE_NUMBER, '').split(/ ?: /)
+	const season = parts.findIndex((part, at) => at > 0 && SEASON.test(fold(part)))
+	// All before a season is the name: "Star Trek: Discovery: Season 1" is never "Star Trek".
+	const shortest = Math.max(season, 1)
+	const names = parts
+		.slice(0, MOST_PARTS_IN_A_NAME + 1)
+		.map((_, length) => parts.slice(0, length).join(': '))
+		.slice(shortest)
+		.reverse()
+	const isEpisode = EPISODE_NUMBER.test(text) || (season > 0 && season < parts.length - 1)
+	return { names, isEpisode }
+}

@@ -1,0 +1,62 @@
+import type { Clue } from '@tercet/contract'
+import { present } from '../../catalogue/import/cells.ts'
+import { isSameTitle, normalisePerson, schemeOf } from '../../catalogue/names.ts'
+import type { CatalogueWork } from '../../catalogue/work.ts'
+import { unique } from '../../platform/lists.ts'
+import { ask, namesOf, soleOf, yearsApart, type Rules } from './verdict.ts'
+
+export const compareCreators = ({ creators = [] }: Clue, work: CatalogueWork) => {
+	if (creators.length === 0 || work.creators.length === 0) return 'unknown'
+	const theirs = work.creators.map(normalisePerson)
+	return creators.some(name => theirs.includes(normalisePerson(name))) ? 'shared' : 'different'
+}
+
+export const isCalled = (work: CatalogueWork, title: string) =>
+	namesOf(work).some(name => isSameTitle(name, title))
+
+const titlesOf = ({ title, originalTitle }: Clue) => present(title, originalTitle)
+
+/** Asked only of works that share no id with the clue. */
+const hasOtherId = ({ externalIds = [] }: Clue, work: CatalogueWork) =>
+	externalIds
+		.map(schemeOf)
+		.some(scheme => scheme !== 'tercet' && work.externalIds.map(schemeOf).includes(scheme))
+
+/** Letterboxd lists mini-series among its films. IMDb's rarer types could be anything. */
+const isOfLikelyMedium = ({ medium, naming }: Clue, work: CatalogueWork) =>
+	naming === 'letterboxd' ? (work.seasons ?? 1) === 1 : work.medium === medium
+
+/** Films and series named by an id, or by title and year. */
+export const SCREEN_RULES: Rules = {
+	titlesOf,
+
+	judge(clue, { withId, titled }) {
+		const onScreen = (works: CatalogueWork[]) => works.filter(({ medium }) => medium !== 'book')
+		const identified = (clue.externalIds ?? []).flatMap(id => {
+			const works = onScreen(withId(id))
+			// Other catalogues number their films and their series apart.
+			return [
+				works.filter(({ medium }) => medium === clue.medium),
+				schemeOf(id) === 'imdb' ? works : []
+			]
+		})
+		const byId = soleOf(...identified)
+		if (byId) return byId
+
+		const possible = onScreen(unique(titlesOf(clue).flatMap(titled))).filter(
+			work =>
+				work.medium === (clue.medium ?? work.medium) &&
+				(yearsApart(clue, work) ?? 0) <= 1 &&
+				!hasOtherId(clue, work)
+		)
+		const likely = possible.filter(
+			work =>
+				isOfLikelyMedium(clue, work) &&
+				compareCreators(clue, work) !== 'different' &&
+				titlesOf(clue).some(title => isCalled(work, title))
+		)
+		// Sources date a film by its festival or by its release.
+		const apart = (years: number) => likely.filter(work => yearsApart(clue, work) === years)
+		return soleOf(apart(0), apart(1)) ?? ask(possible)
+	}
+}

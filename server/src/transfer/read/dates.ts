@@ -1,0 +1,78 @@
+import type { DateOrder } from '@tercet/contract'
+import { DateTime } from 'luxon'
+import { TypedDay } from '../../catalogue/import/typedValues.ts'
+import { DAY, toDay } from '../../platform/clock.ts'
+
+const YEAR_FIRST = /^(\d{4})(?:[-/.] ?(\d\d?)(?:[-/.] ?(\d\d?)\.?)?)?$/
+const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d\d|\d{4})\.?$/
+const WEEKDAY_FIRST = /^\w{3} (\w{3}) +(\d\d?) [\d:]{8} (\d{4})$/
+const TIME = /[ T](\d\d?):(\d\d)(:\d\d(?:\.\d+)?)? ?([AP]M)? ?(?:Z|UTC|([+-]\d\d:?\d\d))?$/i
+const SPREADSHEET_EPOCH = Date.parse('1899-12-30')
+const LONGEST_DATE = 40
+
+const realDay = (year: string, month = '1', day = '1') => {
+	const text = `${year.padStart(4, '20')}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`
+	const time = Date.parse(text)
+	return time > SPREADSHEET_EPOCH && toDay(time) === text ? text : undefined
+}
+
+const readDay = (written: string, order: DateOrder) => {
+	if (!written || written.length > LONGEST_DATE) return undefined
+	const text = written.replace(WEEKDAY_FIRST, '$2 $1 $3').replace(TIME, '')
+	const [, year, month, day] = YEAR_FIRST.exec(text) ?? []
+	if (year) return realDay(year, month, day)
+	const [, first, second, last] = YEAR_LAST.exec(text) ?? []
+	if (last)
+		return order === 'day-first' ? realDay(last, second, first) : realDay(last, first, second)
+	if (/^\d{5}$/.test(text)) return toDay(SPREADSHEET_EPOCH + Number(text) * DAY)
+	return TypedDay.safeParse(text.replace(/(?<=[a-z]-)\d\d$/i, '20$&')).data
+}
+
+/**
+ * The order of day and month that a file's dates allow, or nothing if either would do.
+ * In a file that runs newest first, the wrong order is likely to break the run.
+ */
+export const settleOrder = (
+	dates: string[],
+	now: number,
+	runsNewestFirst: boolean
+): DateOrder | undefined => {
+	const tomorrow = toDay(now + DAY)
+	const readAll = (order: DateOrder) =>
+		dates.flatMap(date => readDay(date, order) ?? []).filter(day => day <= tomorrow)
+	const [byDay, byMonth] = [readAll('day-first'), readAll('month-first')]
+	if (byDay.join() === byMonth.join()) return 'day-first'
+	const keepsRun = (days: string[]) =>
+		runsNewestFirst && days.every((day, at) => day >= (days[at + 1] ?? ''))
+	const lead = byDay.length - byMonth.length || Number(keepsRun(byDay)) - Number(keepsRun(byMonth))
+	if (lead === 0) return undefined
+	return lead > 0 ? 'day-first' : 'month-first'
+}
+
+/** Nobody who writes dates with dots puts the month first. */
+export const likeliestOrder = (dates: string[], country: string): DateOrder =>
+	country === 'US' && dates.some(date => date.includes('/')) ? 'month-first' : 'day-first'
+
+const readInstant = (day: string, [, hour, minute, second = '', half, offset = 'Z']: string[]) => {
+	const hours = half ? (Number(hour) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hour)
+	return Date.parse(`${day}T${String(hours).padStart(2, '0')}:${minute}${second}${offset}`)
+}
+
+/** A time is in UTC. A bare day is the person's noon, which is the same day nearly everywhere. */
+export const createTimeReader = (order: DateOrder, zone: string, now: number) => {
+	const noons = new Map<string, number>()
+	const noonOf = (day: string) => {
+		const noon = noons.get(day) ?? DateTime.fromISO(`${day}T12:00`, { zone }).toMillis()
+		noons.set(day, noon)
+		return noon
+	}
+
+	return (text: string) => {
+		const day = readDay(text, order)
+		if (!day) return null
+		// A spreadsheet writes a bare day as midnight.
+		const clock = TIME.exec(text.replace(/[ T]0?0:00(:00)?$/, ''))
+		const time = clock ? readInstant(day, clock) : noonOf(day)
+		return time <= now + DAY ? time : null
+	}
+}

@@ -1,0 +1,73 @@
+import { basename } from 'node:path'
+import type { Clue, InteractionKind } from '@tercet/contract'
+import { year } from '../../../catalogue/import/cells.ts'
+import { Refusal } from '../../../platform/refusal.ts'
+import { defineLayout, said } from '../layout.ts'
+import { opinionOfStars } from '../opinions.ts'
+
+const source = 'letterboxd'
+const FILM = ['Date', 'Name', 'Year', 'Letterboxd URI'] as const
+
+// A viewing's date beats the day it was logged, and a rating beats a heart.
+const RANK = { logged: 1, viewed: 2, rated: 1 }
+
+const clueOf = (cell: (column: 'Name' | 'Year') => string): Clue => ({
+	title: cell('Name'),
+	year: year.parse(cell('Year')),
+	naming: source
+})
+
+const kindOfFile = (path: string): InteractionKind => {
+	const name = basename(path)
+	if (/watchlist/i.test(name)) return 'watchlist'
+	if (/watched/i.test(name)) return 'watched'
+	if (/^films|like/i.test(name)) return 'like'
+	throw new Refusal(
+		400,
+		'unknown_layout',
+		'Only its name could tell whether these films were watched, saved or liked. Call it watched.csv, watchlist.csv or likes.csv.'
+	)
+}
+
+const diary = defineLayout({
+	source,
+	columns: [...FILM, 'Watched Date'],
+	read: cell => ({
+		clue: clueOf(cell),
+		says: said(
+			['watched'],
+			[cell('Watched Date'), cell('Date')],
+			cell('Watched Date') ? RANK.viewed : undefined
+		)
+	})
+})
+
+const ratings = defineLayout({
+	source,
+	columns: [...FILM, 'Rating'],
+	read: cell => ({
+		clue: clueOf(cell),
+		says: [
+			...said(['watched'], [cell('Date')]),
+			...said(opinionOfStars(cell('Rating')) ?? [], [cell('Date')], RANK.rated)
+		]
+	})
+})
+
+const films = defineLayout({
+	source,
+	columns: FILM,
+	read: (cell, path) => {
+		const kind = kindOfFile(path)
+		const rank = kind === 'watched' ? RANK.logged : undefined
+		return { clue: clueOf(cell), says: said([kind], [cell('Date')], rank) }
+	}
+})
+
+const list = defineLayout({
+	source,
+	columns: ['Position', 'Name', 'Year', 'URL'],
+	read: cell => ({ clue: clueOf(cell), says: said(['watchlist'], []) })
+})
+
+export const LETTERBOXD = [diary, ratings, films, list]

@@ -1,0 +1,24 @@
+import { connect } from '../platform/database/connect.ts'
+import { Refusal } from '../platform/refusal.ts'
+import type { Settings } from '../platform/settings.ts'
+import { answerWith } from '../platform/threads.ts'
+import { TASKS, type Outcome, type Tasks } from './tasks.ts'
+
+interface Request {
+	settings: Settings
+	now: number
+	task: keyof Tasks
+	input: never
+}
+
+await answerWith(async ({ settings, now, task, input }: Request): Promise<Outcome<unknown>> => {
+	const db = connect(settings)
+	try {
+		return { result: await TASKS[task](db, now, input) }
+	} catch (error) {
+		if (!(error instanceof Refusal)) throw error
+		return { refusal: { status: error.status, code: error.code, message: error.message } }
+	} finally {
+		await db.destroy()
+	}
+})

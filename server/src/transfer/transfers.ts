@@ -1,0 +1,95 @@
+import {
+	EXPORT_TYPES,
+	exportName,
+	type ExportFormat,
+	type ImportDecisions,
+	type ImportOptions
+} from '@tercet/contract'
+import pLimit from 'p-limit'
+import type { Account } from '../accounts/account.ts'
+import { readAccountByEmail } from '../accounts/users.ts'
+import { catalogueVersion } from '../catalogue/works.ts'
+import { HOUR, SECOND, toDay } from '../platform/clock.ts'
+import { Encoded } from '../platform/http/encoded.ts'
+import type { Job } from '../platform/jobs.ts'
+import type { Platform } from '../platform/platform.ts'
+import { Refusal } from '../platform/refusal.ts'
+import { runInThread, threadFile } from '../platform/threads.ts'
+import type { Arrivals } from './arrivals.ts'
+import { importsBehind, listImports, PREVIEW_LIFETIME } from './importRows.ts'
+import type { Outcome, Tasks } from './tasks.ts'
+
+const THREADS = 2
+
+export const createTransfers = ({ db, now, settings }: Platform, arrivals: Arrivals) => {
+	const inTurn = pLimit(THREADS)
+
+	const run = async <Task extends keyof Tasks>(
+		task: Task,
+		input: Parameters<Tasks[Task]>[2],
+		signal?: AbortSignal
+	) => {
+		const outcome = await inTurn(() =>
+			runInThread<Outcome<Awaited<ReturnType<Tasks[Task]>>>>(
+				threadFile('transfer', import.meta.url),
+				{ settings, now: now(), task, input },
+				signal
+			)
+		)
+		if ('result' in outcome) return outcome.result
+		throw new Refusal(outcome.refusal.status, outcome.refusal.code, outcome.refusal.message)
+	}
+
+	const jobs: Job[] = [
+		{
+			name: 'settle-waiting-rows',
+			every: 5 * SECOND,
+			async run(signal) {
+				const behind = await importsBehind(db, await catalogueVersion(db))
+					.limit(1)
+					.execute()
+				// Halfway through a catalogue import, a remake may look like the only work of its name.
+				const unmerged = await db.selectFrom('staleWorks').select('id').limit(1).execute()
+				if (behind.length > 0 && unmerged.length === 0) await run('settle', undefined, signal)
+			}
+		},
+		{
+			name: 'sweep-import-previews',
+			every: HOUR,
+			run: () =>
+				db
+					.deleteFrom('importPreviews')
+					.where('createdAt', '<=', now() - PREVIEW_LIFETIME)
+					.execute()
+		}
+	]
+
+	return {
+		async preview(account: Account, { file, ...options }: ImportOptions & { file: File[] }) {
+			const files = await Promise.all(
+				file.map(async each => ({
+					path: each.name,
+					bytes: new Uint8Array(await each.arrayBuffer())
+				}))
+			)
+			return new Encoded(await run('preview', { ...options, account, files }))
+		},
+
+		async apply(account: Account, id: string, decisions?: ImportDecisions | null) {
+			const applied = await run('apply', { ...decisions, userId: account.id, id })
+			await arrivals.review(await readAccountByEmail(db, account.email))
+			return applied
+		},
+
+		undo: (userId: string, id: string) => run('undo', { userId, id }),
+
+		list: async (userId: string) => ({ imports: await listImports(db, userId) }),
+
+		async export(account: Account, format: ExportFormat) {
+			const bytes = await run('export', { account, format })
+			return new Encoded(bytes, EXPORT_TYPES[format], `${exportName(toDay(now()))}.${format}`)
+		},
+
+		jobs
+	}
+}
