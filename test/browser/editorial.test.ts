@@ -55,11 +55,11 @@ test('an editor publishes a list and writes a note, and each viewer gets theirs 
 	await app.tap(/^Country/)
 	await app.page.getByLabel('Search countries').fill('New Zealand')
 	await app.tap('New Zealand', 'radio')
-	await app.see('of 1 person')
+	await app.see('This segment has 1 person')
 	await inspect(app, 'editor-note-suggestions')
 	await app.find('group', 'Suggestions').getByRole('button').first().click()
 	await app.find('textbox', 'Your note').fill(NOTE)
-	await app.see('About 1 of 1 person would get it')
+	await app.see('Likely to reach 1 of 1 person')
 	expect(await app.find('group', 'Preview').innerText()).toContain(NOTE)
 	await inspect(app, 'editor-note')
 	await app.tap('Save note')
@@ -136,7 +136,40 @@ test('at a desk, an editor whose draft was changed meanwhile keeps their text', 
 	await expect.poll(() => app.find('button', /Twists/).count()).toBe(1)
 })
 
-test('an editor answers a report with a correction, pastes arrivals and adds a work', async () => {
+test('at a desk, an editor writes two notes in a row, edits one and withdraws it', async () => {
+	const editor = await signInEditor(server)
+	const app = await openApp(server, { person: editor, path: '/editor', width: 1280, height: 800 })
+	await app.tap(/^Wed 20 Jan/)
+	await app.find('group', 'Suggestions').getByRole('button').first().click()
+	await app.find('textbox', 'Your note').fill('The first of two.')
+	await app.tap('Save, write another')
+	await app.tap('Find a work')
+	await app.find('searchbox', 'Search works').fill('Piranesi')
+	await app
+		.find('dialog')
+		.getByRole('button', { name: /^Piranesi/ })
+		.click()
+	await app.find('textbox', 'Your note').fill('A house with tides.')
+	await app.tap('Save note')
+	await app.find('button', 'Wed 20 Jan: 2 notes').waitFor()
+
+	await app.tap('All notes')
+	await app.tap(/A house with tides/)
+	await app
+		.find('textbox', 'Your note')
+		.fill('An endless house, and the kindest narrator in years.')
+	await inspect(app, 'editor-note-desk')
+	await app.tap('Back')
+	await app.tap('Keep editing')
+	await app.tap('Save note')
+	await app.tap(/An endless house/)
+	await app.tap('Withdraw')
+	await app.tap('Withdraw the note')
+	await app.see('Note withdrawn')
+	expect(JSON.stringify(await editor.get('/v1/editor/notes'))).not.toContain('An endless house')
+})
+
+test('on a small phone, an editor answers a report, pastes arrivals and adds a work', async () => {
 	const viewer = await server.signIn({ country: 'GB' })
 	const heat = await server.findWork('Heat')
 	const text = 'This has been on Netflix here since December.'
@@ -146,7 +179,11 @@ test('an editor answers a report with a correction, pastes arrivals and adds a w
 		appVersion: '1.0.0',
 		workId: heat.id
 	})
-	const app = await openApp(server, { person: await signInEditor(server), path: '/editor' })
+	const app = await openApp(server, {
+		person: await signInEditor(server),
+		path: '/editor',
+		width: 320
+	})
 
 	await app.tap('1 report waiting')
 	await app.see(text)

@@ -26,6 +26,7 @@ export const Header = ({ title, back = {}, trailing, progress }: HeaderProps) =>
 				)}
 				<Text
 					role='heading'
+					aria-level={1}
 					variant={back || progress ? 'heading' : 'title'}
 					numberOfLines={2}
 					style={styles.title}>

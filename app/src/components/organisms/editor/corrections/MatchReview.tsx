@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list'
-import type { OfferChange, TitleMatch } from '@tercet/contract'
+import { countryName, type OfferChange, type TitleMatch } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Badge, Button, Text, Wrap } from '@/components/atoms'
+import { Question } from '@/components/molecules'
 import { useStepBack } from '@/hooks'
 import { editorialApi } from '@/store'
 import { SPACE } from '@/theme'
@@ -51,13 +52,15 @@ export const MatchReview = ({ matches, change, serviceName, onBack }: Props) => 
 					/>
 				</>
 			}>
-			<Text variant='control'>
-				{dotted(
+			<Question
+				title={`${change.on ? 'Arriving on' : 'Leaving'} ${serviceName}`}
+				hint={dotted(
+					countryName(change.country),
 					`${sure.length} matched`,
 					`${doubtful.length} to check`,
 					`${missing.length} not found`
 				)}
-			</Text>
+			/>
 			<FlashList
 				data={[...doubtful, ...sure, ...missing]}
 				extraData={workIds}

@@ -12,9 +12,8 @@ interface Props {
 
 export const WeekStepper = ({ weekStart, onChange }: Props) => (
 	<PreferenceRow
-		look='surface'
 		label={weekLabel(weekStart)}
-		hint={`From ${formatDate(weekStart, 'EEEE d MMMM')}`}
+		hint={`Shows from ${formatDate(weekStart, 'EEEE d MMMM')}`}
 		trailing={
 			<Wrap gap={0}>
 				<IconButton

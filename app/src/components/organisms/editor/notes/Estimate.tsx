@@ -24,7 +24,7 @@ export const Estimate = ({ placement, workId }: { placement: Placement; workId: 
 		<View style={styles.estimate}>
 			<Text variant='control' aria-live='polite'>
 				{estimate
-					? `About ${estimate.reach.toLocaleString('en-GB')} of ${people(estimate.audience)} would get it`
+					? `Likely to reach ${estimate.reach.toLocaleString('en-GB')} of ${people(estimate.audience)}`
 					: 'Estimating its reach…'}
 			</Text>
 			<ProgressBar label='Estimated reach' value={estimate?.reach ?? 0} max={estimate?.audience} />

@@ -4,9 +4,9 @@ import { useDebounce } from 'use-debounce'
 import { Button, TextField } from '@/components/atoms'
 import { Banner, Section } from '@/components/molecules'
 import { useUser } from '@/hooks'
-import { editorialApi, failureOf } from '@/store'
-import { Confirmation } from '../../Confirmation'
+import { editorialApi, failureOf, showSnackbar } from '@/store'
 import { FormScreen } from '../../FormScreen'
+import { ButtonRow } from '../ButtonRow'
 import { Columns } from '../Columns'
 import { CompactWork } from '../CompactWork'
 import { daysAfter, today } from '../days'
@@ -16,11 +16,13 @@ import { Estimate } from './Estimate'
 import { NotePreview } from './NotePreview'
 import { PlacementFields, type NotePlacement } from './PlacementFields'
 import { Suggestions } from './Suggestions'
+import { WithdrawButton } from './WithdrawButton'
 import { readership } from './words'
 
 /** A forecast ranks for hundreds of people, so it waits until the editor has settled. */
 const SETTLE_MS = 400
 
+const SAVED = 'Note saved'
 const OVERTAKEN = ['stale-edit', 'unknown-note']
 
 interface Props {
@@ -43,38 +45,59 @@ export const NoteForm = (props: Props) => {
 	const [settled] = useDebounce(placement, SETTLE_MS)
 	const [work, setWork] = useState(note?.work)
 	const [text, setText] = useState(note?.text ?? '')
-	const [withdrawing, setWithdrawing] = useState(false)
+	const [outcome, setOutcome] = useState<string>()
 	const [create, creation] = editorialApi.useCreateNoteMutation()
 	const [update, change] = editorialApi.useUpdateNoteMutation()
-	const [withdraw, withdrawal] = editorialApi.useWithdrawNoteMutation()
 
 	const fault = NoteContent.shape.text.safeParse(text).error?.issues[0]?.message
-	const body = work && !fault ? { ...placement, workId: work.id, text } : undefined
-	const saveAsNew = () => void (body && create({ body }))
-	const save = () =>
-		note && body
-			? void update({ params: { id: note.id }, body: { ...body, version: note.version } })
-			: saveAsNew()
+	const busy = creation.isLoading || change.isLoading
+
+	/** Replaces `over`, or else saves a new note. */
+	const save = async (over: EditorNote | undefined, then = () => setOutcome(SAVED)) => {
+		if (!work) return
+		const body = { ...placement, workId: work.id, text }
+		const { error } = await (over
+			? update({ params: { id: over.id }, body: { ...body, version: over.version } })
+			: create({ body }))
+		if (!error) then()
+	}
+	const startAnother = () => {
+		showSnackbar({ text: SAVED })
+		setWork(undefined)
+		setText('')
+	}
+	const saveAsNew = { label: 'Save as new', onPress: () => void save(undefined) }
 	const isOvertaken = OVERTAKEN.includes(failureOf(change.error).code)
+	const disabled = fault !== undefined
 
 	return (
 		<FormScreen
 			title={note ? 'Edit note' : 'New note'}
 			trailing={
-				note && <Button look='link' label='Withdraw' onPress={() => setWithdrawing(true)} />
+				note && <WithdrawButton id={note.id} onWithdrawn={() => setOutcome('Note withdrawn')} />
 			}
 			footer={
 				work && (
 					<>
 						<FailureBanner
 							error={creation.error ?? change.error}
-							action={isOvertaken ? { label: 'Save as new', onPress: saveAsNew } : undefined}
+							action={isOvertaken ? saveAsNew : undefined}
 						/>
-						<Button
-							label='Save note'
-							disabled={!body}
-							busy={creation.isLoading || change.isLoading}
-							onPress={save}
+						<ButtonRow
+							buttons={[
+								!note && {
+									label: 'Save, write another',
+									disabled: disabled || busy,
+									onPress: () => void save(undefined, startAnother)
+								},
+								{
+									look: 'primary',
+									label: 'Save note',
+									disabled,
+									busy,
+									onPress: () => void save(note)
+								}
+							]}
 						/>
 					</>
 				)
@@ -112,28 +135,11 @@ export const NoteForm = (props: Props) => {
 					</Section>
 				)}
 			</Columns>
-			{note && (
-				<Confirmation
-					visible={withdrawing && !withdrawal.isSuccess}
-					title='Withdraw this note?'
-					text='It will go into no more bulletins. Those already made keep it.'
-					confirmLabel='Withdraw the note'
-					destructive
-					busy={withdrawal.isLoading}
-					error={withdrawal.error && failureOf(withdrawal.error).detail}
-					onConfirm={() => void withdraw({ params: { id: note.id } })}
-					onCancel={() => setWithdrawing(false)}
-				/>
-			)}
 			<FormExit
 				unsaved={
 					note ? text !== note.text || work !== note.work || placement !== first : text !== ''
 				}
-				outcome={
-					withdrawal.isSuccess
-						? 'Note withdrawn'
-						: (creation.isSuccess || change.isSuccess) && 'Note saved'
-				}
+				outcome={outcome}
 			/>
 		</FormScreen>
 	)

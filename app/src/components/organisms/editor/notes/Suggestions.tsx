@@ -2,7 +2,7 @@ import Magnifier from '@material-symbols/svg-400/outlined/search.svg'
 import { MEDIA, MEDIUM_NAMES, type Medium, type Placement, type Work } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
-import { Badge, Button, Text } from '@/components/atoms'
+import { Badge, Text } from '@/components/atoms'
 import { Banner, QueryState, Section, Segments } from '@/components/molecules'
 import { editorialApi } from '@/store'
 import { CompactWork } from '../CompactWork'
@@ -31,14 +31,14 @@ const Ranking = ({ placement, medium, onPick }: Props & { medium?: Medium }) => 
 	return (
 		<>
 			<Text variant='meta' colour='muted'>
-				{`About how many of ${people(audience)} would get a note on each. Those that add most new readers come first.`}
+				{`This segment has ${people(audience)}. Works that would reach those whom other notes miss come first.`}
 			</Text>
 			<View role='group' aria-label='Suggestions'>
 				{suggestions.map(({ work, reach }) => (
 					<CompactWork
 						key={work.id}
 						work={work}
-						trailing={<Badge label={people(reach)} />}
+						trailing={<Badge label={`Reaches ${reach.toLocaleString('en-GB')}`} />}
 						onPress={() => onPick(work)}
 					/>
 				))}
@@ -51,15 +51,11 @@ export const Suggestions = (props: Props) => {
 	const [kind, setKind] = useState<Medium | 'all'>('all')
 	const [searching, setSearching] = useState(false)
 	return (
-		<Section title='Likely to be picked'>
+		<Section
+			title='Likely to be picked'
+			action={{ label: 'Find a work', icon: Magnifier, onPress: () => setSearching(true) }}>
 			<Segments label='Medium' options={KINDS} value={kind} onChange={setKind} />
 			<Ranking {...props} medium={kind === 'all' ? undefined : kind} />
-			<Button
-				look='surface'
-				icon={Magnifier}
-				label='Find another work'
-				onPress={() => setSearching(true)}
-			/>
 			<WorkPicker
 				visible={searching}
 				title='Choose a work'

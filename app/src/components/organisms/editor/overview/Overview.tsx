@@ -1,7 +1,8 @@
+import Onwards from '@material-symbols/svg-400/outlined/chevron_right.svg'
 import Flag from '@material-symbols/svg-400/outlined/flag.svg'
 import { useNavigation } from '@react-navigation/native'
 import type { Fortnight } from '@tercet/contract'
-import { Button, Text } from '@/components/atoms'
+import { Text } from '@/components/atoms'
 import { PreferenceRow, Section } from '@/components/molecules'
 import { counted } from '@/utils'
 import { Columns } from '../Columns'
@@ -16,11 +17,17 @@ const MOST_DOTS = 4
 const coverage = (days: Fortnight['days']) => {
 	const bare = days.filter(({ notes }) => notes === 0).length
 	if (bare === 0) return 'Every day of the coming fortnight has a note.'
-	return `${bare} of the next ${days.length} days ${bare === 1 ? 'has' : 'have'} no note. Choose a day to write one.`
+	return `${counted(bare, 'day has', 'days have')} no note yet. Choose a day to write one.`
 }
 
 export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 	const navigation = useNavigation()
+	const linkTo = (screen: 'AllLists' | 'AllNotes', label: string) => ({
+		label,
+		icon: Onwards,
+		onPress: () => navigation.navigate(screen)
+	})
+
 	return (
 		<>
 			<PreferenceRow
@@ -33,20 +40,15 @@ export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 			<Columns
 				aside={
 					<>
-						<Section title='Weekly lists'>
+						<Section title='Weekly lists' action={linkTo('AllLists', 'All lists')}>
 							{weeks.map(week => (
 								<WeekPlan key={week.weekStart} {...week} />
 							))}
-							<Button
-								look='link'
-								label='All lists'
-								onPress={() => navigation.navigate('AllLists')}
-							/>
 						</Section>
 						<CatalogueLinks />
 					</>
 				}>
-				<Section title='Bulletin notes'>
+				<Section title='Bulletin notes' action={linkTo('AllNotes', 'All notes')}>
 					<DayGrid
 						days={days.map(day => ({
 							date: day.date,
@@ -62,7 +64,6 @@ export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 					{notes.slice(0, NOTES_SHOWN).map(note => (
 						<NoteRow key={note.id} note={note} />
 					))}
-					<Button look='link' label='All notes' onPress={() => navigation.navigate('AllNotes')} />
 				</Section>
 			</Columns>
 		</>

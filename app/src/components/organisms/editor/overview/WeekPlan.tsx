@@ -47,7 +47,13 @@ export const WeekPlan = ({ weekStart, lists, standIn }: Fortnight['weeks'][numbe
 }
 
 const styles = StyleSheet.create(theme => ({
-	week: { paddingBottom: 8, borderBottomWidth: 1, borderBottomColor: theme.colours.divider },
+	week: {
+		gap: SPACE.small,
+		paddingTop: 2,
+		paddingBottom: SPACE.gutter,
+		borderBottomWidth: 1,
+		borderBottomColor: theme.colours.divider
+	},
 	heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.gutter },
 	words: { flex: 1 }
 }))
