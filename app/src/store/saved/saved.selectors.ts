@@ -34,5 +34,14 @@ export const selectSavedEntries = (state: RootState, view: SavedView, fetched: S
 		return work ? [{ work, at }] : []
 	})
 
-	return { kept: fetched.filter(belongs), added: added.filter(belongs).reverse() }
+	const isNews = ({ work }: SavedEntry) =>
+		!changedIds.has(work.id) &&
+		!state.interactions.confirmed[work.id]?.some(on => kinds.includes(on))
+
+	return {
+		kept: fetched.filter(belongs),
+		added: added.filter(belongs).reverse(),
+		/** Another device has made changes that this one has not fetched. */
+		isBehind: fetched.some(isNews)
+	}
 }

@@ -8,6 +8,7 @@ import { posterHeight, RADIUS, SPACE, TARGET } from '@/theme'
 import { CandidateDetails } from './CandidateDetails'
 import { GameCard } from './GameCard'
 
+const TALL_FROM = 700
 const NARROWEST_CARD = 140
 /** Of the window's height, so that the titles stay in view on a short screen. */
 const CARD_WIDTH_SHARE = 0.28
@@ -32,13 +33,15 @@ interface Props {
 
 export const Round = ({ pair, streak, chosenId, onChoose }: Props) => {
 	const [inspected, setInspected] = useState<Work>()
-	const tallest = Math.max(useWindowDimensions().height * CARD_WIDTH_SHARE, NARROWEST_CARD)
-	const width = Math.floor(Math.min((useColumn().width - 3 * SPACE.gutter) / 2, tallest))
+	const { height } = useWindowDimensions()
+	const isTall = height >= TALL_FROM
+	const widest = Math.max(height * CARD_WIDTH_SHARE, NARROWEST_CARD)
+	const width = Math.floor(Math.min((useColumn().width - 3 * SPACE.gutter) / 2, widest))
 
 	return (
 		<View style={styles.round(2 * width + SPACE.gutter)}>
-			<View style={styles.question}>
-				<Text role='heading' aria-level={2} variant='title' centred>
+			<View style={isTall && styles.question}>
+				<Text role='heading' aria-level={2} variant={isTall ? 'title' : 'heading'} centred>
 					{questionFor(pair)}
 				</Text>
 			</View>
@@ -81,12 +84,12 @@ export const Round = ({ pair, streak, chosenId, onChoose }: Props) => {
 	)
 }
 
-const styles = StyleSheet.create((theme, runtime) => ({
+const styles = StyleSheet.create(theme => ({
 	round: (width: number) => ({ flexGrow: 1, width, alignSelf: 'center', gap: 8 }),
 	question: {
 		maxWidth: 300,
 		alignSelf: 'center',
-		paddingVertical: runtime.screen.height > 700 ? 28 : 0
+		paddingVertical: 28
 	},
 	standings: { flexDirection: 'row', gap: SPACE.gutter },
 	standing: { flex: 1 },

@@ -25,7 +25,7 @@ const Caption = ({ name, share }: { name: string; share: string }) => (
 
 /** The heaviest genres as wedges of equal angle, whose areas are in proportion to their weights. */
 export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
-	const { colours } = useUnistyles().theme
+	const { colours, isDark } = useUnistyles().theme
 	const { fontScale } = useWindowDimensions()
 	const room = useColumn().width - 2 * SPACE.gutter
 	const ranked = rankGenres(weights)
@@ -57,7 +57,11 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 							stroke={colours.page}
 							strokeWidth={3}
 							strokeLinejoin='round'>
-							<Path d={wedgePath(position, wedges.length, radius)} fillOpacity={TRACK_OPACITY} />
+							<Path
+								d={wedgePath(position, wedges.length, radius)}
+								fill={isDark ? colours.track : colour}
+								fillOpacity={TRACK_OPACITY}
+							/>
 							<Path d={wedgePath(position, wedges.length, radius * scale)} />
 						</G>
 					))}

@@ -1,15 +1,17 @@
-import { useMemo } from 'react'
+import { useEffect, useMemo } from 'react'
 import { shallowEqual } from 'react-redux'
-import { useAppSelector, useIsOnline } from '@/hooks'
+import { useAppDispatch, useAppSelector, useIsOnline } from '@/hooks'
 import {
 	selectSavedEntries,
 	selectWatchlistCopy,
+	syncInteractions,
 	useBrowseSavedInfiniteQuery,
 	type SavedView
 } from '@/store'
 
 /** A list as the person should see it now, whether or not the server has heard their changes. */
 export const useSavedEntries = (view: SavedView) => {
+	const dispatch = useAppDispatch()
 	const isOnline = useIsOnline()
 	const query = useBrowseSavedInfiniteQuery(view)
 	const pages = query.currentData?.pages
@@ -17,10 +19,17 @@ export const useSavedEntries = (view: SavedView) => {
 	const copy = useAppSelector(state => (copyServes ? selectWatchlistCopy(state).data : undefined))
 	const fetched = useMemo(() => pages?.flatMap(({ items }) => items) ?? copy?.items, [pages, copy])
 
-	const { kept, added } = useAppSelector(
+	const { kept, added, isBehind } = useAppSelector(
 		state => selectSavedEntries(state, view, fetched ?? []),
-		(a, b) => shallowEqual(a.kept, b.kept) && JSON.stringify(a.added) === JSON.stringify(b.added)
+		(a, b) =>
+			a.isBehind === b.isBehind &&
+			shallowEqual(a.kept, b.kept) &&
+			JSON.stringify(a.added) === JSON.stringify(b.added)
 	)
+	useEffect(() => {
+		if (isBehind) void dispatch(syncInteractions())
+	}, [dispatch, isBehind])
+
 	// In another order a newcomer may belong on a later page, so the server is left to place it.
 	const addedGoFirst = view.sort === 'newest' || !query.hasNextPage || !isOnline
 	const entries = useMemo(
