@@ -12,7 +12,7 @@ export interface Ranked {
 	terms: Terms
 }
 
-export interface RankOptions {
+interface RankOptions {
 	limit: number
 	/** How well a row answers a request. A better fit comes first, whatever its score. */
 	fit?: (row: number) => number

@@ -43,6 +43,14 @@ describe('likes and dislikes', async () => {
 		expect(pickAfter([...marks('dislike', 'heist-0'), watched])).not.toMatch(/^heist/)
 	})
 
+	test('a long run of viewings does not bury an older like', async () => {
+		const seen = several('seen', 40)
+		const { entryFor } = await openLibrary([...several('liked', 2, { tones: ['warm'] }), ...seen])
+		const viewings = marks('watched', ...seen.map(({ id }) => id))
+		const interactions = [{ workId: 'liked-0', kind: 'like', at: -1 }, ...viewings]
+		expect(entryFor({ interactions }).pick.likedIds).toEqual(['liked-0'])
+	})
+
 	test('two tastes within one genre both get their turn in a week', () => {
 		const interactions = marks('like', 'trial-0', 'trial-1', 'heist-0', 'heist-1', 'heist-2')
 		const week = kindsOver(library, { interactions }, 7)
@@ -100,6 +108,10 @@ describe('a sequel', () => {
 
 		test('waits while anything else is left, and then fills the slot', () => {
 			expect(kindsOver(library, {}, 23).indexOf('Return')).toBe(21)
+		})
+
+		test('goes on waiting if the part before it was disliked', () => {
+			expect(library.entryFor({ interactions: marks('dislike', 'Saga') }).work.id).toMatch(/^other/)
 		})
 
 		test('comes once the part before it is seen', () => {

@@ -49,7 +49,7 @@ const UNTRIED: Constants = {
 	acclaim: 0.14
 }
 
-// The rest were tuned on public ratings: see docs/measurements/ranking.md.
+// The rest were tuned on public ratings, as far as those reach: see docs/measurements/ranking.md.
 const FILM_SHORT: Constants = {
 	dnaTrust: 0.15,
 	favourite: 0.024,

@@ -7,7 +7,7 @@ import { lengthOf, overlap } from './profile.ts'
 import { saturate } from './saturate.ts'
 import type { Served } from './variety.ts'
 
-export interface GenreLeaning {
+interface GenreLeaning {
 	/** Those chosen for this medium or, failing that, for the others. */
 	favourites: number
 	/** Each genre's share of their taste, less for the genres of recent picks. */

@@ -8,8 +8,7 @@ import { servedLately } from './variety.ts'
 
 const buildOutlook = (taste: Taste, medium: Medium) => {
 	const { index, person, histories } = taste
-	const history = histories[medium]
-	const constants = constantsFor(medium, history.enjoyed.length + history.disliked.length)
+	const constants = constantsFor(medium, histories[medium].length)
 	const served = servedLately(taste, medium)
 	const liked = likedAnchors(taste, medium, constants, served)
 	const disliked = dislikedAnchors(taste, medium)

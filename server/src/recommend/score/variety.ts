@@ -18,7 +18,7 @@ export interface Served {
 const DAYS_TO_FADE = { subject: 8, maker: 14 }
 
 /** The share of its genre and similarity terms that a work loses for each of these. */
-const LOSSES = { earlierPartUnseen: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
+const LOSSES = { waiting: 0.5, sameFranchise: 0.3, sameTie: 0.15 }
 
 export const servedLately = ({ index, person }: Taste, medium: Medium): Served => {
 	const served: Served = {
@@ -54,11 +54,12 @@ export const regardForStanding = ({ fame }: Served) => 1 / (1 + 0.35 * fame)
 /** 1 for most works; less for a sequel ahead of its turn, or more from a recent pick's makers. */
 export const timeliness = ({ index, verdicts }: Taste, served: Served, row: number) => {
 	const earlierPart = index.earlierPart[row] ?? NO_EARLIER_PART
-	const waits = earlierPart !== NO_EARLIER_PART && !verdicts.has(earlierPart)
+	const verdict = verdicts.get(earlierPart)
+	const waits = earlierPart !== NO_EARLIER_PART && (!verdict || verdict === 'disliked')
 	const franchise = served.franchises.get(index.franchise[row] ?? 0) ?? 0
 	const ties = amountHeld(index.ties, row, served.ties)
 	return (
-		(waits ? 1 - LOSSES.earlierPartUnseen : 1) *
+		(waits ? 1 - LOSSES.waiting : 1) *
 		(1 - LOSSES.sameFranchise * Math.min(franchise, 1)) *
 		(1 - LOSSES.sameTie * Math.min(ties, 1))
 	)
