@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
 import { Command } from 'commander'
 import { VERSION } from '../installation.ts'
+import { addBackupCommands } from './backup.ts'
 import { addBulletinCommand } from './bulletin.ts'
 import { addCatalogueCommands } from './catalogue.ts'
 import { addIndexCommand } from './catalogueIndex.ts'
@@ -23,6 +24,7 @@ addIndexCommand(addCatalogueCommands(program))
 addBulletinCommand(program)
 addEditorCommands(program)
 addReportCommands(program)
+addBackupCommands(program)
 
 try {
 	if (existsSync('.env')) process.loadEnvFile()

@@ -1,0 +1,35 @@
+import { statSync } from 'node:fs'
+import { chmod, rename } from 'node:fs/promises'
+import { dirname } from 'node:path'
+import { sql } from 'kysely'
+import { isPostgres } from '../platform/database/connect.ts'
+import { migrate } from '../platform/database/migrate.ts'
+import type { Platform } from '../platform/platform.ts'
+import { countContents, isBackup, markAsBackup, withDraft, withSqliteFile } from './backupFile.ts'
+import { copyTables, listTables } from './copyTables.ts'
+
+/** Safe while serving. An earlier backup at `file` is replaced only by a complete one. */
+export const backUp = async ({ db }: Platform, file: string) => {
+	if (statSync(file, { throwIfNoEntry: false })?.size && !(await isBackup(file))) {
+		throw new Error(`${file} exists and is not a Tercet backup, so it was left alone.`)
+	}
+	const { people, works } = await countContents(db)
+	if (people + works === 0) {
+		throw new Error('This database is empty. Check TERCET_DATA_DIR and DATABASE_URL.')
+	}
+
+	return withDraft(dirname(file), async draft => {
+		if (!isPostgres(db)) await sql`vacuum into ${draft}`.execute(db)
+		const contents = await withSqliteFile(draft, async copy => {
+			if (isPostgres(db)) {
+				await migrate(copy)
+				await copyTables(await listTables(copy), db, copy)
+			}
+			await markAsBackup(copy)
+			return countContents(copy)
+		})
+		await chmod(draft, 0o600)
+		await rename(draft, file)
+		return contents
+	})
+}
