@@ -1,9 +1,12 @@
 import { endpoints } from '@tercet/contract'
 import type { Features } from '../features.ts'
+import { clientNetwork } from '../platform/http/clientNetwork.ts'
 import { bearerToken, type Route } from '../platform/http/route.ts'
 
 export const accountRoutes = (route: Route, { codes, signIns, profiles }: Features) => {
-	route(endpoints.requestCode, ({ body, request }) => codes.send(body.email, request.ip))
+	route(endpoints.requestCode, ({ body, request }) =>
+		codes.send(body.email, clientNetwork(request))
+	)
 	route(endpoints.signIn, async ({ body }) => {
 		const { token, account } = await signIns.start(body)
 		const timeZone = body.timeZone ?? account.timeZone

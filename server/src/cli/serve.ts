@@ -1,4 +1,5 @@
 import type { Command } from 'commander'
+import type { FastifyInstance } from 'fastify'
 import { ensureStarterCatalogue } from '../catalogue/import/starter.ts'
 import { startJobs, type Job } from '../platform/jobs.ts'
 import { requireMailSettings } from '../platform/mail.ts'
@@ -7,30 +8,39 @@ import { createApi } from '../routes.ts'
 import { withFeatures } from './withFeatures.ts'
 import { withPlatform } from './withPlatform.ts'
 
-const runJobsUntilStopped = async (platform: Platform, jobs: Job[]) => {
-	const stopJobs = startJobs(platform, jobs)
-	const signal = await new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve))
-	platform.log.info({ signal }, 'stopping')
-	await stopJobs()
+const startMetrics = async (platform: Platform) => {
+	if (!platform.settings.TERCET_METRICS_PORT) return undefined
+	const { serveMetrics } = await import('../platform/metrics.ts')
+	return serveMetrics(platform)
+}
+
+const runUntilStopped = async (platform: Platform, jobs: Job[], api?: FastifyInstance) => {
+	const { settings, log } = platform
+	const metrics = await startMetrics(platform)
+	try {
+		if (api) metrics?.watchRequests(api)
+		const stopped = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+		await api?.listen({ host: settings.HOST, port: settings.PORT })
+		const stopJobs = startJobs(platform, metrics ? jobs.map(metrics.watchJob) : jobs)
+		log.info('started')
+		log.info({ signal: await stopped }, 'stopping')
+		await Promise.all([stopJobs(), api?.close()])
+	} finally {
+		await metrics?.close()
+	}
 }
 
 const serve = async (platform: Platform) => {
-	const { settings } = platform
-	requireMailSettings(settings)
+	requireMailSettings(platform.settings)
 	await ensureStarterCatalogue(platform)
 	await withFeatures(platform, async features => {
 		const api = await createApi(platform, features)
-		await api.listen({ host: settings.HOST, port: settings.PORT })
-		await runJobsUntilStopped(platform, [...features.jobs, features.language.watch])
-		await api.close()
+		await runUntilStopped(platform, [...features.jobs, features.language.watch], api)
 	})
 }
 
 const work = (platform: Platform) =>
-	withFeatures(platform, features => {
-		platform.log.info('worker started')
-		return runJobsUntilStopped(platform, features.jobs)
-	})
+	withFeatures(platform, ({ jobs }) => runUntilStopped(platform, jobs))
 
 export const addServeCommands = (program: Command) => {
 	program

@@ -30,6 +30,8 @@ const Settings = z
 		TERCET_ANDROID_FINGERPRINTS: Fingerprints.optional(),
 		TERCET_MODEL: z.string().default('Xenova/all-MiniLM-L6-v2'),
 		TERCET_TRUSTED_PROXIES: z.string().optional(),
+		TERCET_METRICS_HOST: z.string().default('127.0.0.1'),
+		TERCET_METRICS_PORT: Count.max(65535).optional(),
 		TERCET_SEARCHES_PER_MINUTE: Count.default(30),
 		TERCET_CODES_PER_CLIENT_HOUR: Count.default(30)
 	})
