@@ -1,13 +1,11 @@
 import { Presets, SingleBar } from 'cli-progress'
 import type { Command } from 'commander'
-import { sql } from 'kysely'
 import { addService } from '../availability/addService.ts'
 import { refreshAvailability } from '../availability/refresh.ts'
 import { readCatalogueStatus } from '../availability/status.ts'
 import { exportCatalogue } from '../catalogue/exportCatalogue.ts'
 import { importCatalogue, type ImportOptions } from '../catalogue/import/importCatalogue.ts'
 import type { ImportReport } from '../catalogue/import/report.ts'
-import { isPostgres } from '../platform/database/connect.ts'
 import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
 import { describeFailures, describeImport, describeStatus, shortPath } from './catalogueOutput.ts'
@@ -24,8 +22,6 @@ const runImport = (
 	task: (platform: Platform, options: ImportOptions) => Promise<ImportReport>
 ) =>
 	withPlatform(async platform => {
-		// An import writes all over its indexes, and this connection serves nothing else.
-		if (!isPostgres(platform.db)) await sql`pragma cache_size = -160000`.execute(platform.db)
 		const format = '{bar} {percentage}% {step}'
 		const bar = new SingleBar(
 			{ format, clearOnComplete: true, linewrap: true },
