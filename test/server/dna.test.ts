@@ -79,7 +79,7 @@ test.each([
 test.each([
 	['mysteries', 'Dark-mystery reader', 'keep coming back to mysteries, and like your books short'],
 	['comedies', 'Warm-comedy filmgoer', 'to comedy, and feel most at home in the 1990s'],
-	['sagas', 'Epic fantasy binge-watcher', 'keep coming back to fantasy'],
+	['sagas', 'Epic fantasy series fan', 'keep coming back to fantasy'],
 	['westerns', 'Western filmgoer', 'to westerns, and like a film to take its time']
 ])('someone who likes %s is called “%s”', async (name, label, sentence) => {
 	const dna = await dnaAfter(['like', shelf[name]])
@@ -96,6 +96,12 @@ test('the sentence compares media only on works that the person did not dislike'
 		['dislike', shelf.mysteries]
 	)
 	expect(disliked.characterSentence).not.toMatch(/read|book/)
+})
+
+test('two works are not yet a habit', async () => {
+	const liked = [shelf.comedies[0], shelf.comedies[1], shelf.sagas[0]]
+	const dna = await dnaAfter(['like', liked], ['watchlist', shelf.westerns])
+	expect(dna.characterSentence).toBe('You lean towards comedy.')
 })
 
 test('months begin at midnight in the person’s time zone, and follow it when it changes', async () => {

@@ -51,7 +51,7 @@ const GENRE_WORDS: Partial<Record<Genre, string>> = {
 const ROLES: { role: string; media: Medium[]; share: number }[] = [
 	{ role: 'reader', media: ['book'], share: 0.6 },
 	{ role: 'filmgoer', media: ['film'], share: 0.7 },
-	{ role: 'binge-watcher', media: ['series'], share: 0.7 },
+	{ role: 'series fan', media: ['series'], share: 0.7 },
 	{ role: 'viewer', media: ['film', 'series'], share: 0.8 }
 ]
 

@@ -26,7 +26,7 @@ interface Habits {
 type Observation = (habits: Habits) => string | false | undefined
 
 const mostly = (works: MarkedWork[], holds: (work: MarkedWork) => unknown) =>
-	works.length >= FEWEST && shareOf(works, holds) >= MOST
+	works.filter(holds).length >= FEWEST && shareOf(works, holds) >= MOST
 
 const isIn = (genre: Genre) => {
 	const mask = genreMask([genre])
