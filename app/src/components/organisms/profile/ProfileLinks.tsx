@@ -10,9 +10,12 @@ import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { PreferenceRow } from '@/components/molecules'
 import { useIsEditor } from '@/hooks'
+import type { SavedList } from '@/store'
 
 export const ProfileLinks = () => {
 	const navigation = useNavigation()
+	const openSaved = (list: SavedList) =>
+		navigation.navigate('Tabs', { screen: 'Saved', params: { list } })
 	const isEditor = useIsEditor()
 	return (
 		<View>
@@ -33,20 +36,8 @@ export const ProfileLinks = () => {
 				label='Favourite Genres'
 				onPress={() => navigation.navigate('FavouriteGenres')}
 			/>
-			<PreferenceRow
-				icon={Bookmark}
-				label='Watchlist'
-				onPress={() =>
-					navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'watchlist' } })
-				}
-			/>
-			<PreferenceRow
-				icon={History}
-				label='History'
-				onPress={() =>
-					navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'history' } })
-				}
-			/>
+			<PreferenceRow icon={Bookmark} label='Watchlist' onPress={() => openSaved('watchlist')} />
+			<PreferenceRow icon={History} label='History' onPress={() => openSaved('history')} />
 			<PreferenceRow
 				icon={Inbox}
 				label='Shared With Me'
