@@ -10,6 +10,7 @@ import type { Account } from '../../accounts/account.ts'
 import { servicesIn } from '../../availability/services.ts'
 import type { Catalogue } from '../../catalogue/catalogue.ts'
 import { addWork, applyCorrections, type Correction } from '../../catalogue/corrections.ts'
+import { isStated } from '../../catalogue/merge/facts.ts'
 import { readWorks } from '../../catalogue/works.ts'
 import { SECOND } from '../../platform/clock.ts'
 import { unique } from '../../platform/lists.ts'
@@ -55,8 +56,10 @@ export const createCorrectionDesk = (platform: Platform, catalogue: Catalogue) =
 			return read(editor, workId)
 		},
 
-		async add(editor: Account, work: MissingWork) {
-			const id = await addWork(platform, work)
+		async add(editor: Account, { medium, title, ...facts }: MissingWork) {
+			// The work may be there already, and a blank must not erase what is known of it.
+			const known = Object.fromEntries(Object.entries(facts).filter(([, fact]) => isStated(fact)))
+			const id = await addWork(platform, { ...known, medium, title })
 			await takeEffect()
 			return read(editor, id)
 		},

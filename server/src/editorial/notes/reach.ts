@@ -1,4 +1,4 @@
-import type { Medium } from '@tercet/contract'
+import { perMedium, type Medium } from '@tercet/contract'
 import { unique } from '../../platform/lists.ts'
 import { findCandidates } from '../../recommend/candidates.ts'
 import { EDITOR_BOOSTS } from '../../recommend/person.ts'
@@ -13,10 +13,13 @@ const WORKS_TRIED = 400
 /** What someone still counts for after each note that reaches them. */
 const ALREADY_REACHED = 0.2
 
+/** Notes in one medium compete for one slot, so each makes the next there worth a little less. */
+const SAME_SLOT = 0.85
+
 /** What notes could do for one person. */
 export interface Prospect {
 	/** The works that would be picked if they had a note, each with the score it would then have. */
-	winners: Map<string, number>
+	winners: Map<string, { medium: Medium; score: number }>
 	/** How many of the notes written so far should reach them. */
 	notesDue: number
 }
@@ -49,7 +52,7 @@ export const prospectOf = (
 		const { termsOf } = createScorer(outlookOf({ ...taste, person: { ...person, boosts } }, medium))
 		for (const { row, id } of tried) {
 			const terms = termsOf(row, leaders[days - 1]?.terms.total ?? 0)
-			if (terms) prospect.winners.set(id, terms.total)
+			if (terms) prospect.winners.set(id, { medium, score: terms.total })
 		}
 	}
 	return prospect
@@ -61,16 +64,22 @@ export const widestReaching = (prospects: Prospect[], count: number) => {
 		winners,
 		weight: ALREADY_REACHED ** notesDue
 	}))
+	const room = perMedium(() => 1)
 	const chosen: string[] = []
 	while (chosen.length < count) {
-		const gains = new Map<string, number>()
+		const gains = new Map(chosen.map(id => [id, -Infinity]))
+		let best: { id: string; medium: Medium; gain: number } | undefined
 		for (const { winners, weight } of people) {
-			for (const [id, score] of winners) gains.set(id, (gains.get(id) ?? 0) + weight * score)
+			for (const [id, { medium, score }] of winners) {
+				const gain = (gains.get(id) ?? 0) + weight * room[medium] * score
+				gains.set(id, gain)
+				if (gain > (best?.gain ?? 0)) best = { id, medium, gain }
+			}
 		}
-		const [best] = [...gains].filter(([id]) => !chosen.includes(id)).sort((a, b) => b[1] - a[1])
 		if (!best) break
-		chosen.push(best[0])
-		for (const person of people) if (person.winners.has(best[0])) person.weight *= ALREADY_REACHED
+		chosen.push(best.id)
+		room[best.medium] *= SAME_SLOT
+		for (const person of people) if (person.winners.has(best.id)) person.weight *= ALREADY_REACHED
 	}
 	return chosen
 }
