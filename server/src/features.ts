@@ -86,6 +86,7 @@ export const openFeatures = async (platform: Platform) => {
 		wizard: createWizard(catalogue, recommender),
 		jobs,
 		close: async () => {
+			await transfers.close()
 			await language.close()
 			await catalogue.close()
 		}

@@ -1,1 +1,5 @@
-export { getCountry as deviceCountry, getTimeZone as deviceTimeZone } from 'react-native-localize'
+export {
+	getCountry as deviceCountry,
+	getTimeZone as deviceTimeZone,
+	uses24HourClock
+} from 'react-native-localize'

@@ -6,6 +6,7 @@ import { Account } from './screens/Account'
 import { CuratedList } from './screens/CuratedList'
 import { EarlierPicks } from './screens/EarlierPicks'
 import { FavouriteGenres } from './screens/FavouriteGenres'
+import { ImportHistory } from './screens/ImportHistory'
 import { Mood } from './screens/Mood'
 import { MyServices } from './screens/MyServices'
 import { Onboarding } from './screens/Onboarding'
@@ -19,6 +20,7 @@ import { Wizard } from './screens/Wizard'
 import { WorkDetail } from './screens/WorkDetail'
 import { YourName } from './screens/YourName'
 import {
+	useIsNamed,
 	useIsOnboarding,
 	useIsSettled,
 	useIsSettledEditor,
@@ -55,6 +57,10 @@ export const StackNavigator = createNativeStackNavigator({
 				Wizard: { screen: Wizard, linking: 'wizard' },
 				WorkDetail: { screen: WorkDetail, linking: 'works/:id' }
 			}
+		},
+		Named: {
+			if: useIsNamed,
+			screens: { ImportHistory: { screen: ImportHistory, linking: 'import' } }
 		},
 		Editing: { if: useIsSettledEditor, screens: editorScreens },
 		ForEveryone: {

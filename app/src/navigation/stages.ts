@@ -12,4 +12,5 @@ export const useIsSignedOut = () => useAppSelector(selectStage) === 'signed-out'
 export const useIsUnnamed = () => useAppSelector(selectStage) === 'unnamed'
 export const useIsOnboarding = () => useAppSelector(selectStage) === 'onboarding'
 export const useIsSettled = () => useAppSelector(selectStage) === 'settled'
+export const useIsNamed = () => [useIsOnboarding(), useIsSettled()].some(Boolean)
 export const useIsSettledEditor = () => [useIsSettled(), useIsEditor()].every(Boolean)

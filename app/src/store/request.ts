@@ -13,30 +13,34 @@ import { failureOf, TIMED_OUT, UNREACHABLE, type Failure } from './failure'
 import { sessionExpired, type SessionState } from './session/session.slice'
 
 const TIMEOUT_MS = 15_000
+const FILE_TIMEOUT_MS = 120_000
 
-export type Reply<Name extends EndpointName> = ReplyOf<Endpoints[Name]>
+export type Reply<Name extends EndpointName> = Endpoints[Name] extends { download: true }
+	? Blob
+	: ReplyOf<Endpoints[Name]>
 
 export interface Call<Name extends EndpointName = EndpointName> {
 	name: Name
 	params?: Record<string, string | number>
 	query?: object
 	body?: object
-	/** Only for calls that are slow by nature, such as an upload. */
-	timeoutMs?: number
 }
 
 type Outcome<Data> = { data: Data; error?: undefined } | { error: Failure; data?: undefined }
 
 /** Makes one call as whoever is signed in at this instant. It never throws. */
 export const request = async <Name extends EndpointName>(
-	{ name, params, query, body, timeoutMs = TIMEOUT_MS }: Call<Name>,
+	{ name, params, query, body }: Call<Name>,
 	{ dispatch, getState }: { dispatch: Dispatch; getState: () => unknown }
 ): Promise<Outcome<Reply<Name>>> => {
-	const { method, path }: Endpoint = endpoints[name]
+	const { method, path, upload, download }: Endpoint = endpoints[name]
 	const currentToken = () => (getState() as { session: SessionState }).session.token
 	const token = currentToken()
 	const deadline = new AbortController()
-	const timer = setTimeout(() => deadline.abort(), timeoutMs)
+	const timer = setTimeout(
+		() => deadline.abort(),
+		upload || download ? FILE_TIMEOUT_MS : TIMEOUT_MS
+	)
 	try {
 		const { data } = await axios.request<Reply<Name>>({
 			baseURL: SERVER_URL,
@@ -46,6 +50,7 @@ export const request = async <Name extends EndpointName>(
 			// Without a body axios would label a POST as a form.
 			data: body ?? (method === 'POST' ? {} : undefined),
 			headers: token ? { Authorization: `Bearer ${token}` } : {},
+			responseType: download ? 'blob' : undefined,
 			signal: deadline.signal
 		})
 		return { data }

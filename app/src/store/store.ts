@@ -5,9 +5,11 @@ import { listenToDna } from './dna/dna.listeners'
 import { listenToInteractions } from './interactions/interactions.listeners'
 import { listenToPreferences } from './preferences/preferences.storage'
 import { reducer, type AppDispatch, type RootState } from './reducer'
+import { listenToReminder } from './reminder/reminder.listeners'
 import { listenToSaved } from './saved/saved.listeners'
 import { listenToSession } from './session/session.listeners'
 import { listenToSharing } from './sharing/sharing.listeners'
+import { listenToTransfer } from './transfer/transfer.listeners'
 
 export const createStore = () => {
 	const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>()
@@ -15,9 +17,11 @@ export const createStore = () => {
 	listenToDna(startListening)
 	listenToInteractions(startListening)
 	listenToPreferences(startListening)
+	listenToReminder(startListening)
 	listenToSaved(startListening)
 	listenToSession(startListening)
 	listenToSharing(startListening)
+	listenToTransfer(startListening)
 
 	return configureStore({
 		reducer,

@@ -1,5 +1,13 @@
-import { genreLabel, MEDIUM_NAMES, type Work } from '@tercet/contract'
+import { genreLabel, MEDIUM_NAMES, type InteractionKind, type Work } from '@tercet/contract'
 import { counted, dotted } from './words'
+
+export const KIND_WORDS: Record<InteractionKind, string> = {
+	like: 'Liked',
+	dislike: 'Disliked',
+	watched: 'Watched',
+	read: 'Read',
+	watchlist: 'Saved'
+}
 
 export const formatMinutes = (total: number) => {
 	const hours = Math.floor(total / 60)

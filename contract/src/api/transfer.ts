@@ -142,7 +142,7 @@ export type ExportFormat = z.infer<typeof ExportFormat>
 
 export const EXPORT_TYPES = { json: 'application/json', csv: 'text/csv' } as const
 
-export const exportName = (day: string) => `tercet-${day}`
+export const exportName = (day: string, format: ExportFormat) => `tercet-${day}.${format}`
 
 const params = z.object({ id: Id })
 

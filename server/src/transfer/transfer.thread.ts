@@ -1,7 +1,6 @@
 import { connect } from '../platform/database/connect.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { Settings } from '../platform/settings.ts'
-import { answerWith } from '../platform/threads.ts'
 import { TASKS, type Outcome, type Tasks } from './tasks.ts'
 
 interface Request {
@@ -11,7 +10,7 @@ interface Request {
 	input: never
 }
 
-await answerWith(async ({ settings, now, task, input }: Request): Promise<Outcome<unknown>> => {
+const runTask = async ({ settings, now, task, input }: Request): Promise<Outcome<unknown>> => {
 	const db = connect(settings)
 	try {
 		return { result: await TASKS[task](db, now, input) }
@@ -21,4 +20,6 @@ await answerWith(async ({ settings, now, task, input }: Request): Promise<Outcom
 	} finally {
 		await db.destroy()
 	}
-})
+}
+
+export default runTask

@@ -5,37 +5,38 @@ import {
 	type ImportDecisions,
 	type ImportOptions
 } from '@tercet/contract'
-import pLimit from 'p-limit'
+import { Piscina } from 'piscina'
 import type { Account } from '../accounts/account.ts'
 import { readAccountByEmail } from '../accounts/users.ts'
 import { catalogueVersion } from '../catalogue/works.ts'
-import { HOUR, SECOND, toDay } from '../platform/clock.ts'
+import { HOUR, MINUTE, SECOND, toDay } from '../platform/clock.ts'
 import { Encoded } from '../platform/http/encoded.ts'
 import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
-import { runInThread, threadFile } from '../platform/threads.ts'
+import { threadFile } from '../platform/threads.ts'
 import type { Arrivals } from './arrivals.ts'
 import { importsBehind, listImports, PREVIEW_LIFETIME } from './importRows.ts'
 import type { Outcome, Tasks } from './tasks.ts'
 
-const THREADS = 2
-
 export const createTransfers = ({ db, now, settings }: Platform, arrivals: Arrivals) => {
-	const inTurn = pLimit(THREADS)
+	// A thread stays long enough for a preview's apply to find it warm, then gives its memory back.
+	const threads = new Piscina({
+		filename: threadFile('transfer', import.meta.url).href,
+		minThreads: 0,
+		maxThreads: 2,
+		idleTimeout: MINUTE
+	})
 
 	const run = async <Task extends keyof Tasks>(
 		task: Task,
 		input: Parameters<Tasks[Task]>[2],
 		signal?: AbortSignal
 	) => {
-		const outcome = await inTurn(() =>
-			runInThread<Outcome<Awaited<ReturnType<Tasks[Task]>>>>(
-				threadFile('transfer', import.meta.url),
-				{ settings, now: now(), task, input },
-				signal
-			)
-		)
+		const request = { settings, now: now(), task, input }
+		const outcome = (await threads.run(request, { signal })) as Outcome<
+			Awaited<ReturnType<Tasks[Task]>>
+		>
 		if ('result' in outcome) return outcome.result
 		throw new Refusal(outcome.refusal.status, outcome.refusal.code, outcome.refusal.message)
 	}
@@ -87,9 +88,10 @@ export const createTransfers = ({ db, now, settings }: Platform, arrivals: Arriv
 
 		async export(account: Account, format: ExportFormat) {
 			const bytes = await run('export', { account, format })
-			return new Encoded(bytes, EXPORT_TYPES[format], `${exportName(toDay(now()))}.${format}`)
+			return new Encoded(bytes, EXPORT_TYPES[format], exportName(toDay(now()), format))
 		},
 
-		jobs
+		jobs,
+		close: () => threads.destroy()
 	}
 }

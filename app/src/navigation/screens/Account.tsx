@@ -1,12 +1,14 @@
 import Info from '@material-symbols/svg-400/outlined/info.svg'
 import Shield from '@material-symbols/svg-400/outlined/shield.svg'
+import Upload from '@material-symbols/svg-400/outlined/upload.svg'
 import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { PreferenceRow, Section } from '@/components/molecules'
 import { Screen, SignOutButton } from '@/components/organisms'
-import { DeleteAccount, Identity, ThemePicker } from '@/components/organisms/account'
+import { DeleteAccount, Identity, Reminder, ThemePicker } from '@/components/organisms/account'
 import { MyCountry } from '@/components/organisms/services'
+import { ExportData } from '@/components/organisms/transfer'
 import { SPACE } from '@/theme'
 
 export const Account = () => {
@@ -19,6 +21,14 @@ export const Account = () => {
 				<ThemePicker />
 			</Section>
 			<View>
+				<Reminder />
+				<PreferenceRow
+					icon={Upload}
+					label='Import your history'
+					hint='From Letterboxd, Goodreads, Netflix and more'
+					onPress={() => navigation.navigate('ImportHistory')}
+				/>
+				<ExportData />
 				<PreferenceRow
 					icon={Shield}
 					label='Privacy'

@@ -9,6 +9,7 @@ import { Screen } from '@/components/organisms'
 import { Hero, HeroPlaceholder, ServiceHint } from '@/components/organisms/bulletin'
 import { Shortcuts } from '@/components/organisms/explore'
 import { WeeklyShelves } from '@/components/organisms/lists'
+import { Arrivals } from '@/components/organisms/transfer'
 import { useAppDispatch, useMarkSeen, usePullToRefresh, useWaitingLinks } from '@/hooks'
 import { api, showFailure, useGetBulletinQuery } from '@/store'
 import { SPACE } from '@/theme'
@@ -41,6 +42,7 @@ export const Home = () => {
 				<Shortcuts />
 				<ServiceHint />
 			</View>
+			<Arrivals />
 			<WeeklyShelves />
 			<View style={styles.links}>
 				<PreferenceRow

@@ -3,11 +3,11 @@ import { Article } from '@/components/organisms'
 
 const TOPICS = {
 	'What the server keeps':
-		'Your e-mail address, name, country, time zone, genres and services. What you like, dislike, save, watch and read, with any history you import. Your daily picks, your games, the links you send and open, and the problems you report.',
+		'Your e-mail address, name, country, time zone, genres and services. What you like, dislike, save, watch and read, with any history you import, titles that the catalogue lacks included. Your daily picks, your games, the links you send and open, and the problems you report.',
 	'What it is for':
 		'Your address is for sign-in codes and for answering your reports. The rest is for choosing your picks and keeping your lists. The server also learns which titles people tend to like together, and what it learns names nobody.',
 	'What it does not keep':
-		'What you type into Mood and Search is neither stored nor logged on the server. Your network address is held for a few hours, scrambled, to limit requests for sign-in codes.',
+		'What you type into Mood and Search is neither stored nor logged on the server. A file that you import is read in memory and dropped. Your network address is held for a few hours, scrambled, to limit requests for sign-in codes.',
 	'What others see':
 		'Anyone who has a link you sent sees its title and your name, never your address. Editors see the problems you report, with your name and address, and their own names appear on what they publish. Whoever runs this server can read what it keeps.',
 	'On this device':

@@ -1,3 +1,4 @@
 export * from './DeleteAccount'
 export * from './Identity'
+export * from './Reminder'
 export * from './ThemePicker'

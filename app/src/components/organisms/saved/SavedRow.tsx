@@ -1,21 +1,13 @@
 import Close from '@material-symbols/svg-400/outlined/close.svg'
 import Eye from '@material-symbols/svg-400/outlined/visibility.svg'
-import { finishedKind, type InteractionKind, type SavedEntry } from '@tercet/contract'
+import { finishedKind, type SavedEntry } from '@tercet/contract'
 import { memo } from 'react'
 import { View } from 'react-native'
 import { IconButton, Text } from '@/components/atoms'
 import { WorkRow } from '@/components/molecules'
 import { useAppDispatch, useInteractions } from '@/hooks'
 import { LIST_KINDS, setInteraction, showSnackbar, type SavedList } from '@/store'
-import { dotted, formatDate } from '@/utils'
-
-const DONE: Record<InteractionKind, string> = {
-	like: 'Liked',
-	dislike: 'Disliked',
-	watched: 'Watched',
-	read: 'Read',
-	watchlist: 'Saved'
-}
+import { dotted, formatDate, KIND_WORDS } from '@/utils'
 
 const UNBROKEN_DATE = 'd\u00a0MMM\u00a0yyyy'
 
@@ -54,7 +46,7 @@ const Row = ({ work, at, list }: SavedEntry & { list: SavedList }) => {
 	return (
 		<WorkRow work={work} trailing={actions}>
 			<Text variant='meta' colour='muted'>
-				{dotted(...listed.map(kind => DONE[kind]), formatDate(at, UNBROKEN_DATE))}
+				{dotted(...listed.map(kind => KIND_WORDS[kind]), formatDate(at, UNBROKEN_DATE))}
 			</Text>
 		</WorkRow>
 	)

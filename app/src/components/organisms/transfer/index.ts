@@ -1,0 +1,7 @@
+export * from './Arrivals'
+export * from './ChooseFile'
+export * from './ChooseProfile'
+export * from './ExportData'
+export * from './Imported'
+export * from './Preview'
+export * from './useUpload'

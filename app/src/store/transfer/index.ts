@@ -1,0 +1,2 @@
+export * from './transfer.api'
+export * from './transfer.thunks'
