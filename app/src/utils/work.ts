@@ -1,4 +1,4 @@
-import { genreLabel, MEDIUM_NAMES, type InteractionKind, type Work } from '@tercet/contract'
+import { genreLabel, MEDIA, MEDIUM_NAMES, type InteractionKind, type Work } from '@tercet/contract'
 import { counted, dotted } from './words'
 
 export const KIND_WORDS: Record<InteractionKind, string> = {
@@ -8,6 +8,12 @@ export const KIND_WORDS: Record<InteractionKind, string> = {
 	read: 'Read',
 	watchlist: 'Saved'
 }
+
+/** The options of a filter by medium. */
+export const MEDIUM_SCOPES = [
+	{ value: 'all', label: 'All' } as const,
+	...MEDIA.map(value => ({ value, label: MEDIUM_NAMES[value].pluralLabel }))
+]
 
 export const formatMinutes = (total: number) => {
 	const hours = Math.floor(total / 60)

@@ -14,11 +14,7 @@ import { SearchField, Segments, Unavailable } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
 import { SearchResults, SearchStart, useRecentSearches } from '@/components/organisms/search'
 import { useIsOnline } from '@/hooks'
-
-const SCOPES = [
-	{ value: 'all', label: 'All' } as const,
-	...MEDIA.map(value => ({ value, label: MEDIUM_NAMES[value].pluralLabel }))
-]
+import { MEDIUM_SCOPES } from '@/utils'
 
 export const Search = () => {
 	const isOnline = useIsOnline()
@@ -67,7 +63,7 @@ export const Search = () => {
 					<IconButton look='primary' icon={Go} label='Search' disabled={!submit} onPress={submit} />
 				}
 			/>
-			{isOnline && <Segments label='Medium' options={SCOPES} value={scope} onChange={setScope} />}
+			{isOnline && <Segments label='Medium' options={MEDIUM_SCOPES} value={scope} onChange={setScope} />}
 			{content()}
 		</Screen>
 	)

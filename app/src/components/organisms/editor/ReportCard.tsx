@@ -74,8 +74,7 @@ export const ReportCard = ({ report }: { report: EditorReport }) => {
 const styles = StyleSheet.create(theme => ({
 	card: {
 		gap: 8,
-		paddingTop: SPACE.small,
-		paddingBottom: SPACE.inset,
+		paddingVertical: SPACE.inset,
 		borderBottomWidth: 1,
 		borderBottomColor: theme.colours.divider
 	}

@@ -1,10 +1,9 @@
 import AllDone from '@material-symbols/svg-400/outlined/task_alt.svg'
 import type { ReportState } from '@tercet/contract'
 import { useState } from 'react'
-import { Segments } from '@/components/molecules'
-import { Screen } from '@/components/organisms'
-import { Pages, ReportCard } from '@/components/organisms/editor'
-import { usePullToRefresh } from '@/hooks'
+import { Segments, StateBlock } from '@/components/molecules'
+import { PagedList, Screen } from '@/components/organisms'
+import { ReportCard } from '@/components/organisms/editor'
 import { editorialApi } from '@/store'
 
 const STATES = [
@@ -25,19 +24,24 @@ const EMPTY: Record<ReportState, { title: string; hint: string }> = {
 	closed: { title: 'Nothing closed yet', hint: 'Reports that you close are kept here.' }
 }
 
+const InState = ({ state }: { state: ReportState }) => {
+	const query = editorialApi.useGetReportsInfiniteQuery({ query: { state } })
+	return (
+		<PagedList
+			query={query}
+			keyExtractor={({ id }) => id}
+			renderItem={({ item }) => <ReportCard report={item} />}
+			empty={<StateBlock icon={AllDone} {...EMPTY[state]} />}
+		/>
+	)
+}
+
 export const Reports = () => {
 	const [state, setState] = useState<ReportState>('new')
-	const query = editorialApi.useGetReportsInfiniteQuery({ query: { state } })
-	const refresh = usePullToRefresh(query.refetch)
 	return (
-		<Screen title='Reports' refresh={refresh}>
+		<Screen title='Reports' scroll={false}>
 			<Segments label='State' options={STATES} value={state} onChange={setState} />
-			<Pages
-				query={query}
-				pages={query.currentData?.pages}
-				empty={{ icon: AllDone, ...EMPTY[state] }}>
-				{report => <ReportCard key={report.id} report={report} />}
-			</Pages>
+			<InState key={state} state={state} />
 		</Screen>
 	)
 }

@@ -1,7 +1,9 @@
+import AddWork from '@material-symbols/svg-400/outlined/library_add.svg'
+import { useNavigation } from '@react-navigation/native'
 import type { EditableWork, OfferChange } from '@tercet/contract'
 import { useState } from 'react'
 import { Button, Text } from '@/components/atoms'
-import { SwitchRow } from '@/components/molecules'
+import { PreferenceRow, SwitchRow } from '@/components/molecules'
 import { editorialApi } from '@/store'
 import { counted } from '@/utils'
 import { FormScreen } from '../../FormScreen'
@@ -22,6 +24,7 @@ export const CorrectionForm = ({
 	offers,
 	country
 }: EditableWork & { country: string }) => {
+	const navigation = useNavigation()
 	const [typed, setTyped] = useState<Partial<TypedFacts>>({})
 	const [offerChanges, setOfferChanges] = useState<OfferChange[]>([])
 	const [retiring, setRetiring] = useState<boolean>()
@@ -76,6 +79,7 @@ export const CorrectionForm = ({
 				on={retiring ?? retired}
 				onChange={on => setRetiring(on === retired ? undefined : on)}
 			/>
+<PreferenceRow icon={AddWork} label='Add a missing work' hint='For a remake or a namesake that is not this one' onPress={() => navigation.navigate('AddWork')} />
 			<FormExit unsaved={count > 0} outcome={isSuccess && 'Correction saved'} />
 		</FormScreen>
 	)

@@ -1,18 +1,14 @@
 import Magnifier from '@material-symbols/svg-400/outlined/search.svg'
-import { MEDIA, MEDIUM_NAMES, type Medium, type Placement, type Work } from '@tercet/contract'
+import type { Medium, Placement, Work } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { Badge, Text } from '@/components/atoms'
 import { Banner, QueryState, Section, Segments } from '@/components/molecules'
 import { editorialApi } from '@/store'
+import { MEDIUM_SCOPES } from '@/utils'
 import { CompactWork } from '../CompactWork'
 import { WorkPicker } from '../WorkPicker'
 import { people } from './words'
-
-const KINDS = [
-	{ value: 'all', label: 'All' } as const,
-	...MEDIA.map(value => ({ value, label: MEDIUM_NAMES[value].pluralLabel }))
-]
 
 interface Props {
 	placement: Placement
@@ -54,7 +50,7 @@ export const Suggestions = (props: Props) => {
 		<Section
 			title='Likely to be picked'
 			action={{ label: 'Find a work', icon: Magnifier, onPress: () => setSearching(true) }}>
-			<Segments label='Medium' options={KINDS} value={kind} onChange={setKind} />
+			<Segments label='Medium' options={MEDIUM_SCOPES} value={kind} onChange={setKind} />
 			<Ranking {...props} medium={kind === 'all' ? undefined : kind} />
 			<WorkPicker
 				visible={searching}
