@@ -4,8 +4,7 @@ import { EXAMPLES } from './examples/index.ts'
 
 export type Keyword = IndexedTerm & { words: string }
 
-/** "Submarine" is often a keyword of the works that mention it; "evening" hardly ever is. */
-const SUBJECT = { fewestWorks: 2, timesUsualShare: 1.5 }
+const isSubject = ({ timesSubject, subjectness }: IndexedTerm) => timesSubject >= 2 && subjectness >= 1.5
 
 const termFor = (words: string[]) => words.map(termOf).join(' ')
 
@@ -24,13 +23,9 @@ export const keywordsIn = (index: TextIndex, text: string) => {
 	const take = (count: number) => {
 		const words = left.slice(0, count)
 		const found = lookUp(index, termFor(words))
-		const least = Math.max(
-			SUBJECT.fewestWorks,
-			SUBJECT.timesUsualShare * index.subjectShare * found.rows.length
-		)
 		if (TAKEN.has(found.term)) return true
-		if (found.timesSubject >= least) keywords.push({ ...found, words: words.join(' ') })
-		return found.timesSubject >= least
+		if (isSubject(found)) keywords.push({ ...found, words: words.join(' ') })
+		return isSubject(found)
 	}
 	while (left.length > 0) left.splice(0, [2, 1].find(take) ?? 1)
 	return keywords

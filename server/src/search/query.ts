@@ -12,7 +12,7 @@ export type Query = ReturnType<typeof readQuery>
 
 /** How people ask, which says nothing of what they are asking for. */
 const ASKING =
-	/\b(?:(?:i(?:['’]?m| am)? )?(?:looking for|trying to (?:find|remember))|help me(?: find)?|please|i (?:think|believe|saw|read|watched|remember)|(?:i )?can['’]?t remember|maybe|possibly|probably|perhaps|(?:sort|kind) of|main character|a scene|starring|directed by|written by)\b/gi
+	/\b(?:(?:i(?:['’]?m| am)? )?(?:looking for|trying to (?:find|remember))|help me(?: find)?|please|i (?:think|believe|saw|read|watched|remember)|(?:i )?(?:can['’]?t|don['’]?t) remember|(?:a few |some )?years ago|at the end|(?:early|mid|late)(?=[- ]+(?:to|or|$)|[- ]{2})|plot|maybe|possibly|probably|perhaps|(?:sort|kind) of|main character|protagonist|scenes?|involving|starring|directed by|written by)\b/gi
 
 export const readQuery = (text: TextIndex, typed: string) => {
 	const { rest, ...hints } = readHints(typed)

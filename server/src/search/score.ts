@@ -4,16 +4,20 @@ import type { Query } from './query.ts'
 
 /** What each sign adds to the log-odds that a work is the one meant. */
 export const WEIGHTS = {
-	words: 2.5,
-	pairs: 0.75,
-	meaning: 14,
-	popularity: 6,
-	genre: 1,
+	words: 3.1,
+	pairs: 1.5,
+	meaning: 13,
+	popularity: 5,
+	genre: 0.5,
 	years: 2,
 	medium: 4,
 	title: 40
 }
 const YEARS_MISREMEMBERED = 4
+/** In a longer description, neighbouring words match a title or a keyword mostly by chance. */
+const MOST_WORDS_WITH_PAIRS = 4
+
+const topicality = ({ subjectness }: IndexedTerm) => 0.75 + 0.25 * Math.min(subjectness, 2)
 
 /** For each row, its score by BM25 and title, and the share of the query's words that it has, by their rarity. */
 export const matchWords = ({ terms, pairs, titles }: Query, rowCount: number) => {
@@ -29,8 +33,8 @@ export const matchWords = ({ terms, pairs, titles }: Query, rowCount: number) =>
 			coverage[row] = (coverage[row] ?? 0) + share
 		}
 	}
-	for (const term of terms) add(term, WEIGHTS.words, term.rarity / total)
-	for (const pair of pairs) add(pair, WEIGHTS.pairs, 0)
+	for (const term of terms) add(term, WEIGHTS.words * topicality(term), term.rarity / total)
+	for (const pair of terms.length <= MOST_WORDS_WITH_PAIRS ? pairs : []) add(pair, WEIGHTS.pairs, 0)
 	for (const [row, strength] of titles) {
 		scores[row] = (scores[row] ?? 0) + WEIGHTS.title * strength
 		coverage[row] = 1

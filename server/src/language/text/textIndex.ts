@@ -25,12 +25,15 @@ export const lookUp = (text: TextIndex, term: string) => {
 	const position = positionOf(text.terms, term)
 	const [start, end] = position === undefined ? [0, 0] : starts.subarray(position)
 	const rows = values.subarray(start, end)
+	const timesSubject = position === undefined ? 0 : (text.timesSubject[position] ?? 0)
 	return {
 		term,
 		rows,
 		impacts: text.impacts.subarray(start, end),
 		rarity: Math.log1p((text.workCount - rows.length + 0.5) / (rows.length + 0.5)),
-		timesSubject: position === undefined ? 0 : (text.timesSubject[position] ?? 0)
+		timesSubject,
+		/** 1 is usual. "Submarine" is often a keyword where it is mentioned; "evening" hardly ever. */
+		subjectness: timesSubject && timesSubject / rows.length / text.subjectShare
 	}
 }
 

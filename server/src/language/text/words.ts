@@ -27,8 +27,13 @@ export const contentWordsOf = (text: string) => wordsOf(text).filter(word => !is
 /** The stemmer would confuse these with "animated", "university", "even" and "new". */
 const NOT_STEMMED = /^(animal|anime|universe|evening|news)s?$/
 
+/** People speak of a guy or a mum where a summary has a man or a mother. */
+const SAME_AS = new Map(
+	Object.entries({ guy: 'man', guys: 'men', dad: 'father', mom: 'mother', mum: 'mother' })
+)
+
 /** What the index holds for a word: "tattoos" and "tattooed" are one term. */
-export const termOf = (word: string) => NOT_STEMMED.exec(word)?.[1] ?? stemmer(word)
+export const termOf = (word: string) => SAME_AS.get(word) ?? NOT_STEMMED.exec(word)?.[1] ?? stemmer(word)
 
 /** Neighbours as one term, so that "time travel" counts for more than its two words apart. */
 export const pairOf = (first = '', second = '') => `${first} ${second}`
