@@ -1,0 +1,73 @@
+import { matchEntries } from '@tercet/server/transfer/match/matchEntries.ts'
+import { afterAll, expect, test } from 'vitest'
+import { startTestServer } from '../support/server.ts'
+import { inventWork, offer } from '../support/works.ts'
+
+const work = (medium, title: string, year: number, more = {}) =>
+	inventWork(medium, title, { year, externalId: `test:${medium}-${year}`, ...more })
+
+const server = await startTestServer({
+	works: [
+		work('film', 'Tide', 1984, { externalId: 'imdb:tt0000001', creators: ['Ann Lee'] }),
+		work('film', 'Tide', 2021),
+		work('series', 'Tide', 2014, { externalId: 'imdb:tt0000002' }),
+		work('film', 'The Pier', 1996),
+		work('film', 'Gull: Part 1', 2010),
+		work('series', 'Reactor', 2019, { seasons: 1 }),
+		work('series', 'Star Barge', 1966, { availability: [offer('netflix')] }),
+		work('series', 'Tide: The Last Ferry', 2005),
+		work('series', 'The Dock', 2001, { countries: ['GB'] }),
+		work('series', 'The Dock', 2006),
+		work('book', 'Salt', 1990, { creators: ['Zoë Marsh'], externalId: 'isbn:0306406152' }),
+		work('book', 'Reed: A Memoir', 1991, { creators: ['Zoë Marsh'] })
+	]
+})
+afterAll(() => server.close())
+
+const logged = (title: string, year?: number) => ({ title, year, naming: 'letterboxd' })
+const played = (title: string) => ({ title, naming: 'netflix-play' })
+const book = (title: string, more = {}) => ({ medium: 'book', title, creators: ['Z. Marsh'], ...more })
+
+test.each([
+	[logged('TIDE', 2021), 2021],
+	[logged('Tide', 1985), 1984],
+	[logged('Tide', 2000), []],
+	[logged('Reactor', 2019), 2019],
+	[logged('Tide', 2014), [2014]],
+	[logged('The Pier'), [1996]],
+	[logged('Pier', 1996), [1996]],
+	[{ title: 'Marée', externalIds: ['imdb:tt0000002'] }, 2014],
+	[{ title: 'Tide', year: 1984, medium: 'film', externalIds: ['imdb:tt0000009'] }, []],
+	[{ title: 'Tide', year: 2021, medium: 'film', externalIds: ['imdb:tt0000009'] }, 2021],
+	[{ title: 'Tide', year: 2021, externalIds: ['imdb:tt0000009'] }, [2021]],
+	[{ title: 'Tide', year: 1984, medium: 'film', creators: ['Bo Other'] }, [1984]],
+	[played('The Pier'), 1996],
+	[played('Tide'), [1984, 2021]],
+	[played('Gull: Part 1'), 2010],
+	[played('Tide: The Last Ferry: Book 1: Fog'), 2005],
+	[played('Tide : Saison 1 : Brume (Épisode 2)'), 2014],
+	[played('Reactor: 1. Sezon: Sis'), 2019],
+	[played('Star Barge: Adrift'), 1966],
+	[played('Star Barge: Discovery: Season 1: Adrift'), []],
+	[played('Star Barge: The Movie'), [1966]],
+	[played('Tide: Far from Home'), [2014]],
+	[played('The Dock (U.K.): Series 1: Pilot'), 2001],
+	[played('The Dock (U.S.): Season 1: Pilot'), 2006],
+	[played('The Dock (Australia): Season 1: Pilot'), [2001, 2006]],
+	[played('The Dock: Season 1: Pilot'), [2001, 2006]],
+	[book('Sel', { externalIds: ['isbn:9780306406157'] }), 1990],
+	[book('Pepper', { externalIds: ['isbn:9780306406157'], creators: ['Bo Other'] }), []],
+	[book('Salt: A Novel (Coast, #1)'), 1990],
+	[book('Reed'), 1991],
+	[book('Salt', { creators: ['Bo Other'] }), []],
+	[book('Salt Cellars of Europe'), []],
+	[book('Salt: The Graphic Novel'), [1990]],
+	[book('Salt: Homecoming', { year: 2003 }), [1990]],
+	[book('Reed: The Later Years'), [1991]]
+])('%j gives the work of %j, where a list is a question', async (clue, expected) => {
+	const found = []
+	for await (const [, { work, choices }] of matchEntries(server.db, [{ clue }])) {
+		found.push(work?.year ?? choices.map(({ year }) => year).sort())
+	}
+	expect(found).toEqual([expected])
+})
