@@ -9,7 +9,7 @@ import { findOrCreateAccount, toAccount } from './users.ts'
 const EXPIRES_WHEN_UNUSED_FOR = 90 * DAY
 
 // Not keyed: a token is too random to guess, and this way it survives a restore elsewhere.
-const hashToken = (token: string) => createHash('sha256').update(token).digest('hex')
+export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex')
 
 export type SignIns = ReturnType<typeof createSignIns>
 
