@@ -126,9 +126,20 @@ describe('derived labels', () => {
 		expect([noirOf(1947), noirOf(1997)]).toEqual([['noir'], ['neo-noir']])
 	})
 
-	test('a horror film at Christmas is not cosy', () => {
-		expect(derive(['romance'], { keywords: ['christmas'] }).tones).toEqual(['romantic', 'cosy'])
-		expect(derive(['horror'], { keywords: ['christmas'] }).tones).toEqual(['scary'])
+	test('Christmas alone does not make a film cosy', () => {
+		const tonesOf = (...genres: string[]) => derive(genres, { keywords: ['christmas'] }).tones
+		expect([tonesOf('family'), tonesOf('drama'), tonesOf('horror')]).toEqual([
+			['cosy'],
+			[],
+			['scary']
+		])
+	})
+
+	test('a book is judged by the shelves that readers use most', () => {
+		const shelved = (...keywords: string[]) =>
+			derive(['nonfiction'], { medium: 'book', keywords }).subcategories
+		expect(shelved('travel', 'italy', 'europe', 'essays')).toEqual(['travel'])
+		expect(shelved('italy', 'europe', 'essays', 'travel')).toEqual([])
 	})
 })
 

@@ -3,6 +3,8 @@ import { phrases, type Evidence } from './evidence.ts'
 import { SUBCATEGORY_CUES } from './subcategoryCues.ts'
 
 const MOST_SUBCATEGORIES = 4
+/** A book's keywords are readers' shelves, the most used first. The later ones are mostly whims. */
+const TELLING_SHELVES = 3
 const LAST_YEAR_OF_CLASSIC_NOIR = 1964
 
 type Test = (evidence: Evidence) => boolean
@@ -34,8 +36,10 @@ const FOLLOWS_FROM: Partial<Record<Subcategory, Test>> = {
 /** A novel that poses as a memoir is not one, nor is a documentary a "true story". */
 const ONLY_IF: Partial<Record<Subcategory, Test>> = {
 	memoir: work => work.medium === 'book' && isFactual(work),
+	musical: isFiction,
 	'period-drama': isFiction,
 	sitcom: work => work.medium === 'series',
+	'slice-of-life': work => !isAny(work, 'crime', 'thriller', 'war'),
 	'stand-up': work => work.medium !== 'book',
 	'talking-animals': work =>
 		isFiction(work) && (work.medium === 'book' || isAny(work, 'animation')),
@@ -62,12 +66,12 @@ const rulesUnder = (genres: Genre[]) => {
 
 /** A cue counts only in a work of one of the subcategory's genres: "alien" in a drama is a migrant. */
 export const deriveSubcategories = (work: Evidence): Subcategory[] => {
-	const keywordText = work.keywords.join(', ')
+	const tags = work.medium === 'book' ? work.keywords.slice(0, TELLING_SHELVES) : work.keywords
+	const tagText = tags.join(', ')
 	return rulesUnder(work.genres)
 		.filter(({ id }) => ONLY_IF[id]?.(work) !== false)
 		.map(({ id, keywords, pattern }) => {
-			const isTagged =
-				keywords.some(keyword => work.keywords.includes(keyword)) || pattern?.test(keywordText)
+			const isTagged = keywords.some(keyword => tags.includes(keyword)) || pattern?.test(tagText)
 			const score =
 				(FOLLOWS_FROM[id]?.(work) ? 3 : 0) + (isTagged ? 2 : 0) + (pattern?.test(work.plot) ? 1 : 0)
 			return { id, score }

@@ -20,20 +20,24 @@ const CLASHES: { labels: Label[]; tones: Tone[] }[] = [
 			'drug-trade',
 			'adult-animation'
 		],
-		tones: ['cosy', 'gentle', 'light', 'uplifting', 'warm', 'whimsical']
+		tones: ['cosy', 'gentle', 'light', 'nostalgic', 'uplifting', 'warm', 'whimsical']
 	},
-	{ labels: ['action'], tones: ['cosy', 'gentle'] },
+	{ labels: ['action', 'survival'], tones: ['cosy', 'gentle'] },
+	{ labels: ['action', 'horror', 'thriller'], tones: ['sad'] },
 	{
 		labels: ['family', 'romantic-comedy', 'sitcom', 'stand-up'],
 		tones: ['bleak', 'dark', 'gritty', 'scary', 'violent']
 	},
-	{ labels: ['comedy'], tones: ['bleak', 'gritty'] },
+	{ labels: ['comedy'], tones: ['bleak', 'eerie', 'gritty', 'sad', 'scary'] },
 	{ labels: ['documentary', 'nonfiction', 'reality'], tones: ['scary', 'violent'] }
 ]
 
 const RULES = TONE_IDS.map(id => {
 	const cues = TONE_CUES[id]
-	return { id, ...cues, pattern: cues.phrases ? phrases(cues.phrases) : null }
+	const [pattern, hintPattern] = [cues.phrases, cues.hintPhrases].map(each =>
+		each ? phrases(each) : null
+	)
+	return { id, ...cues, pattern, hintPattern }
 })
 
 export const deriveTones = (work: Evidence, subcategories: Subcategory[]): Tone[] => {
@@ -48,9 +52,10 @@ export const deriveTones = (work: Evidence, subcategories: Subcategory[]): Tone[
 		labels.filter(label => held.has(label)).length
 
 	return RULES.filter(({ id }) => !ruledOut.includes(id))
-		.map(({ id, sure, hints, pattern }) => {
+		.map(({ id, sure, hints, pattern, hintPattern }) => {
 			const fromLabels = 1.5 * countIn(defining, sure) + countIn(all, sure) + countIn(all, hints)
-			return { id, score: fromLabels + (pattern?.test(text) ? 2 : 0) }
+			const fromWords = (pattern?.test(text) ? 2 : 0) + (hintPattern?.test(text) ? 1 : 0)
+			return { id, score: fromLabels + fromWords }
 		})
 		.filter(({ score }) => score >= 2)
 		.sort((a, b) => b.score - a.score)
