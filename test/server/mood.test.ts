@@ -71,7 +71,15 @@ test.each([
 	['no romance just explosions', ['No romance']],
 	['no horror, war or cartoons, but lots of jokes', ['Nothing scary', 'No animation', 'No war']],
 	['no horror, gore, zombies', ['Nothing scary', 'No violence', 'No zombies']],
-	['not scary, funny, warm', ['Nothing scary']]
+	['not scary, funny, warm', ['Nothing scary']],
+	['scary stuff is not for me, I like romance', ['Nothing scary']],
+	['I like jokes but horror isn’t my thing', ['Nothing scary']],
+	['romance is the last thing I need', ['No romance']],
+	['Horror? No thanks. Something sweet', ['Nothing scary']],
+	['horror gives me nightmares', ['Nothing scary']],
+	['I get scared easily, something fun', ['Nothing scary']],
+	['something that scares me', []],
+	['less kissing more explosions', ['No romance']]
 ])('hears the refusals in “%s”', async (text, avoided) => {
 	expect((await ask(text)).avoided).toEqual(avoided)
 })
@@ -99,6 +107,22 @@ test('reads subjects as keywords, wanted or refused', async () => {
 	const titles = titlesOf(await ask('horror but no zombies'))
 	expect(titles[0]).toBe('The Cellar')
 	expect(titles).not.toContain('Shamblers')
+})
+
+test('keeps a tone that is asked for beside a refusal of its neighbour', async () => {
+	const reply = await ask('something spooky, but no horror')
+	expect(reply.understood.tones[0]).toBe('eerie')
+	expect(titlesOf(reply)).not.toContain('The Cellar')
+})
+
+test('takes a named work as a wish for others of its kind', async () => {
+	const reply = await ask('something like marmalade street, please')
+	expect(reply.understood).toMatchObject({ genres: ['comedy', 'family'] })
+	expect(titlesOf(reply)[0]).toBe('Plum Season')
+	expect(titlesOf(reply)).not.toContain('Marmalade Street')
+
+	const refusing = await ask('a sad film, nothing like Marmalade Street')
+	expect(refusing.understood.genres).not.toContain('comedy')
 })
 
 test('leaves out what the person removed, and adds nothing in its place', async () => {

@@ -16,6 +16,12 @@ const NEGATION = new RegExp(
 const NO_REFUSAL = new RegExp(
 	String.raw`${NOT} (?:mind|wait|stop|get enough|go wrong)|nothing (?:but|beats|like a|better)|no idea|why not|not (?:just|only)|(?:i'?m|i am) not (?!in|up|look|after|a fan|keen|ready|want|feeling (?:like|up))|${NOT} feel(?:ing)? (?!like|up)`
 )
+const UNWANTED = String.raw`(?:is|are)(?:n'?t| not)(?: really)? (?:for me|my (?:thing|cup of tea)|what i \w+)|(?:is|are) (?:the last thing i \w+|out of the question)|gives me nightmares|(?:scares|bores|upsets|depresses) me|freaks me out|(?<=\? )no(?:pe| thanks| way)`
+/** A refusal that comes after the thing refused: "horror is not for me". */
+const REFUSED_AFTERWARDS = new RegExp(
+	String.raw`(?<=^|[.!?;:,] ?|\b(?:but|though|so) )((?:(?!(?:but|though|so|that|which|to|will|something) )[\w-]+\?? ){1,4}?)(?:${UNWANTED})`,
+	'g'
+)
 const FILLER =
 	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
 
@@ -24,12 +30,12 @@ const WISH = new RegExp(
 	String.raw`\b(?:${ASKS}|feel(?:ing)? like|mood|(?:film|movie|series|show|book|novel|story)s?)\b`
 )
 const FEELING =
-	/\b(?:i'?m|i am|i'?ve|i was|i feel|feeling|(?:i|we) (?:had|got|just)|had an?|been|my|day|week|today)\b/
+	/\b(?:i'?m|i am|i'?ve|we'[rv]e|i was|i feel|feeling|(?:i|we) (?:had|got|just|keep|miss)|had an?|been|my|our|day|week|today|yesterday|tomorrow)\b/
 
 const BREAK =
 	/[.!?;:,()\n…—–]+|\s-\s|\b(?:but|though|although|because|instead|so(?= i\b| no| some))\b/
 const FRESH_START = new RegExp(
-	String.raw`(?<!\b(?:i|i'm|we|not) )\bjust\b(?! (?:${ASKS}))|\band\b(?= (?:i|${ASKS}|an?|lots|plenty|has|is|with)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|with|me|watch|read)) (?=(?:${ASKS})\b)`
+	String.raw`(?<!\b(?:i|i'm|we|not) )\bjust\b(?! (?:${ASKS}))|(?<=\bless [\w -]+) more |\band\b(?= (?:i|${ASKS}|an?|lots|plenty|has|is|with)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|with|me|watch|read)) (?=(?:${ASKS})\b)`
 )
 /** In "no gore, ghosts or war" the commas do not end the refusal. */
 const LIST_COMMA = /,(?=(?: [\w-]+){1,2}(?:,(?: [\w-]+){1,2})*,? n?or )|,(?= n?or )/g
@@ -61,6 +67,11 @@ const partsOf = (mood: string) =>
 		.toLowerCase()
 		.replaceAll('’', "'")
 		.replace(/\b(?:anything|everything) but\b/g, 'no')
+		.replace(REFUSED_AFTERWARDS, 'no $1')
+		.replace(
+			/\bi(?:'m| am| get)? (?:(?:scared?|frightened) easily|easily (?:scared|frightened))/g,
+			'nothing scary'
+		)
 		.replace(LIST_COMMA, ' or')
 		.replace(BARE_LIST, list => list.replaceAll(',', ' or'))
 		.split(BREAK)

@@ -1,5 +1,5 @@
 import type { Language } from '../language/language.ts'
-import { likeness } from '../language/meaning/vectors.ts'
+import { likenessToMean } from '../language/meaning/vectors.ts'
 import { contentWordsOf, termOf, wordsOf } from '../language/text/words.ts'
 import { groupBy, unique } from '../platform/lists.ts'
 import { isNegative } from './clauses.ts'
@@ -16,8 +16,8 @@ export interface Match {
 }
 
 /** The least closeness of a text to a sense that it quotes. */
-export const QUOTED = 0.6
-/** A sense is judged by its closest sayings together, since any one can be alike by chance. */
+export const QUOTED = 0.65
+/** Without the model, a sense is judged by its three closest sayings. */
 const SAYING_WEIGHTS = [0.55, 0.3, 0.15]
 
 const termsOf = (text: string) => unique(contentWordsOf(text).map(termOf))
@@ -54,11 +54,9 @@ export const closestSenses = async (
 		weightOf(terms.filter(term => said.has(term))) / weightOf(terms)
 
 	const closenessOf = (sayings: typeof SAYINGS) => {
-		const alike = sayings
-			.map(({ position, terms }) =>
-				meaning ? likeness(vectors, position, meaning) : Math.sqrt(shared(terms))
-			)
-			.sort((a, b) => b - a)
+		const positions = sayings.map(({ position }) => position)
+		if (meaning) return likenessToMean(vectors, positions, meaning)
+		const alike = sayings.map(({ terms }) => Math.sqrt(shared(terms))).sort((a, b) => b - a)
 		return SAYING_WEIGHTS.reduce((sum, weight, place) => sum + weight * (alike[place] ?? 0), 0)
 	}
 

@@ -15,6 +15,7 @@ import type { Taste } from '../recommend/taste.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import type { Recommender } from '../taste/recommender.ts'
 import { createFit } from './fit.ts'
+import { takeNamedWork, wishToRepeat } from './namedWork.ts'
 import { readMood } from './reading.ts'
 import { writeMoodReason } from './reason.ts'
 import { labelsOf, understand } from './understanding.ts'
@@ -55,9 +56,27 @@ export const createMood = (
 			likenessOfRow(meanings, row, at => likeness(meanings.vectors, at, meaning)) ?? USUAL_LIKENESS
 	}
 
-	const choose = (taste: Taste, medium: Medium, byLabels: ByRow, alike: ByRow) => {
+	const read = async (library: Library, text: string) => {
+		const { ids, isRefused, rest } = takeNamedWork(library, text)
+		const named = await catalogue.read(isRefused ? [] : ids.slice(0, 1))
+		return {
+			readings: [
+				...(await readMood(language, library.text, rest)),
+				...Array.from(named.values(), wishToRepeat)
+			],
+			namedIds: ids
+		}
+	}
+
+	const choose = (
+		taste: Taste,
+		medium: Medium,
+		except: string[],
+		byLabels: ByRow,
+		alike: ByRow
+	) => {
 		const fit = (row: number) => byLabels(row) + WEIGHTS.meaning * alike(row)
-		const longList = bestRows(findCandidates(taste, medium), byLabels, LISTS.long)
+		const longList = bestRows(findCandidates(taste, medium, except), byLabels, LISTS.long)
 		const shortList = bestRows(longList, fit, LISTS.short)
 		const scored = rank(taste, medium, shortList, { limit: LISTS.short })
 		const scores = new Map(scored.map(({ row, terms }) => [row, terms.total]))
@@ -71,7 +90,8 @@ export const createMood = (
 	return async (account: Account, { text, medium, ignore = [] }: MoodRequest) => {
 		await rateLimits.spend(searchLimit(settings), account.id)
 		const library = await language.library()
-		const mood = understand(await readMood(language, library.text, text), medium, ignore)
+		const { readings, namedIds } = await read(library, text)
+		const mood = understand(readings, medium, ignore)
 		const labels = labelsOf(mood)
 		const wanted = Object.values(labels.understood).flat()
 		if (wanted.length + labels.avoided.length === 0) {
@@ -85,7 +105,8 @@ export const createMood = (
 			likenessTo(library, [`A ${labels.understood.tones.join(' ')} story`, ...words].join(', '))
 		])
 		const current = inRowsOf(taste.index, library.index)
-		const picks = choose(taste, medium, current(createFit(library.index, mood)), current(alike))
+		const byLabels = current(createFit(library.index, mood))
+		const picks = choose(taste, medium, namedIds, byLabels, current(alike))
 		const results = picks.map(async pick => {
 			const subject = await recommender.subjectOf(explain(taste, pick))
 			return {

@@ -19,11 +19,12 @@ export interface Reading {
 
 /** The closeness at which a sense begins to count, and counts in full, by the clause's form. */
 const CLOSENESS = {
-	wish: { least: 0.2, sure: 0.38 },
-	feeling: { least: 0.2, sure: 0.55 },
+	wish: { least: 0.23, sure: 0.42 },
+	feeling: { least: 0.22, sure: 0.6 },
 	unmarked: { least: 0.28, sure: 0.8 }
 }
-const CLOSE_ENOUGH_TO_RULE_OUT = 0.45
+const CLOSE_ENOUGH_TO_RULE_OUT = 0.6
+const CLOSE_ENOUGH_TO_A_SUBJECT = 0.58
 const GUESS_BESIDE_QUOTE = 0.35
 /** A sense this much further away than the closest counts about a third as much. */
 const FALL_OFF = 0.035
@@ -49,10 +50,14 @@ const weigh = (matches: Match[], form: Clause['form']) => {
 const mainLabel = ({ tones, genres }: Sense) => tones[0] ?? genres[0]
 
 /** Any word for a wish can also be refused. */
-const aversionTo = ({ kind, sense }: Match) =>
-	kind === 'aversion'
-		? sense
-		: Object.values(AVERSIONS).find(each => mainLabel(each) === mainLabel(sense))
+const aversionTo = ({ kind, sense }: Match) => {
+	if (kind === 'aversion') return sense
+	const [all, label] = [Object.values(AVERSIONS), mainLabel(sense)]
+	return (
+		all.find(each => mainLabel(each) === label) ??
+		all.find(each => each.tones.some(tone => tone === label))
+	)
+}
 
 const createClauseReader = (reader: Reader, index: TextIndex) => {
 	const readStatement = async ({ text, form, negated }: Clause): Promise<Reading> => {
@@ -67,10 +72,11 @@ const createClauseReader = (reader: Reader, index: TextIndex) => {
 		const kind = claim('feeling') > claim('wish') ? 'feeling' : 'wish'
 		const keywords = kind === 'wish' && !negativesOnly ? keywordsIn(index, text) : []
 		const senses = weigh(ofKind(kind), form)
-		// "Something with dinosaurs" names a subject, and leaves the tone open.
+		// "Something with dinosaurs" names a subject, and leaves the tone open. Spaceships imply sci-fi.
 		const isAllSubject =
 			keywords.map(({ words }) => words).join(' ') === contentWordsOf(text).join(' ')
-		if (isAllSubject) return { kind, text, senses: senses.filter(isQuoted), keywords }
+		const implied = senses.filter(({ closeness }) => closeness >= CLOSE_ENOUGH_TO_A_SUBJECT)
+		if (isAllSubject) return { kind, text, senses: implied, keywords }
 		return { kind, text, senses, keywords: (form ?? senses[0]) ? keywords : [] }
 	}
 

@@ -13,8 +13,12 @@ const subjectInWords = ({ keywords }: Understanding, work: CatalogueWork) => {
 	const isAskedFor = (subject: string) =>
 		keywords.some(({ term }) => phraseOf(subject).includes(` ${term} `))
 	const topics = topicsOf(work)
-	const topic = topics.find(isAskedFor)
-	const tag = subjectsOf(work).find(isAskedFor)
+	const tags = subjectsOf(work).filter(isAskedFor)
+	// Any plural can follow "about", where "about candle" cannot.
+	const plural = keywords.find(
+		({ term, words }) => words.endsWith('s') && tags.some(tag => phraseOf(tag) === ` ${term} `)
+	)
+	const [topic, tag] = [topics.find(isAskedFor) ?? plural?.words, tags[0]]
 	if (topic ?? tag)
 		return { words: topic ? ` about ${topic}` : `, tagged “${tag}”`, isAskedFor: true }
 	return { words: topics[0] ? ` about ${topics[0]}` : '', isAskedFor: false }

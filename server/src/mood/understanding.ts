@@ -53,6 +53,15 @@ const vote = <Id extends Label>(readings: Reading[], labelsOf: (sense: Sense) =>
 	return [...votes].filter(([, weight]) => weight > 0).sort(([, a], [, b]) => b - a)
 }
 
+/** "Spooky, but no horror": a tone asked for by name is lost only if it is itself refused. */
+const sparingWishes = (refused: Sense, wishes: Reading[]): Sense => {
+	const named = wishes
+		.flatMap(({ senses }) => senses)
+		.flatMap(({ sense, quoted }) => (quoted.length > 0 ? sense.tones.slice(0, 1) : []))
+	const tones = refused.tones.filter((tone, place) => place === 0 || !named.includes(tone))
+	return { ...refused, tones }
+}
+
 const refusalOf = ({ words }: Keyword) => `No ${words}`
 
 /** Sums up the clauses of a mood, less the labels that the person has removed. */
@@ -73,7 +82,7 @@ export const understand = (
 	const refusals = Object.entries(AVERSIONS).filter(
 		([name, sense]) => aversions.includes(sense) && isKept(name)
 	)
-	const refused = refusals.map(([, sense]) => sense)
+	const refused = refusals.map(([, sense]) => sparingWishes(sense, ofKind('wish')))
 	const refusedKeywords = keywordsOf('aversion').filter(keyword => isKept(refusalOf(keyword)))
 	const isAllowed = (label: Label) =>
 		!refused.some(({ genres, tones }) => [...genres, ...tones].includes(label))

@@ -42,6 +42,24 @@ export const likeness = (vectors: Vectors, position: number, meaning: Float32Arr
 	return sum * (scales[position] ?? 0)
 }
 
+/** The same for the mean of several stored vectors. */
+export const likenessToMean = (
+	{ dimensions, values, scales }: Vectors,
+	positions: number[],
+	meaning: Float32Array
+) => {
+	let [product, squares] = [0, 0]
+	for (let at = 0; at < dimensions; at++) {
+		let sum = 0
+		for (const position of positions) {
+			sum += (values[position * dimensions + at] ?? 0) * (scales[position] ?? 0)
+		}
+		product += sum * (meaning[at] ?? 0)
+		squares += sum * sum
+	}
+	return squares && product / Math.sqrt(squares)
+}
+
 /** Estimates `likeness` from the signs alone, eight dimensions at a step, to draw up a shortlist. */
 export const roughLikeness = ({ dimensions, signs }: Vectors, meaning: Float32Array) => {
 	const width = signBytes(dimensions)

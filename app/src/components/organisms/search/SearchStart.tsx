@@ -15,7 +15,7 @@ const DESCRIPTIONS: Suggestion[] = [
 		text: 'The series with the chess prodigy',
 		art: { motif: 'chess', palette: 'velvet' }
 	},
-	{ text: 'A book about a boy adrift with a tiger', art: { motif: 'openSea', palette: 'coral' } }
+	{ text: 'The book with a tiger in a lifeboat', art: { motif: 'openSea', palette: 'coral' } }
 ]
 
 const THEMES: Suggestion[] = [
