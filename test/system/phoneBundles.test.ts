@@ -2,14 +2,8 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join, relative } from 'node:path'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
-import { reactNative, ROOT, runInApp } from '../support/phone.ts'
+import { bundleFor, HERMESC, reactNative, ROOT, runInApp } from '../support/phoneBuild.ts'
 
-const HERMESC = join(
-	ROOT,
-	'node_modules/hermes-compiler/hermesc',
-	{ linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform],
-	'hermesc'
-)
 const HERMES_MAGIC = 'c61fbc03c103191f'
 const COLD_BUILD_MS = 600_000
 
@@ -31,16 +25,7 @@ describe.each(['android', 'ios'])('the %s release', platform => {
 	let sources: string[]
 
 	beforeAll(async () => {
-		// As in Gradle and Xcode, which leave minifying to Hermes.
-		await reactNative(
-			'bundle',
-			`--platform=${platform}`,
-			'--entry-file=index.js',
-			'--dev=false',
-			'--minify=false',
-			`--bundle-output=${bundle}`,
-			`--sourcemap-output=${bundle}.map`
-		)
+		await bundleFor(platform, bundle)
 		sources = JSON.parse(readFileSync(`${bundle}.map`, 'utf8')).sources.map(path =>
 			relative(ROOT, path)
 		)
@@ -61,16 +46,23 @@ describe.each(['android', 'ios'])('the %s release', platform => {
 		).toEqual([])
 	})
 
-	test('uses nothing of ours that Hermes lacks', () => {
-		const uses = sources
+	const findInOurSource = patterns =>
+		sources
 			.filter(path => /^(app|contract)\/src\//.test(path))
 			.flatMap(path => {
 				const source = readFileSync(join(ROOT, path), 'utf8')
-				return MISSING_ON_PHONES.flatMap(api => api.exec(source)?.[0] ?? []).map(
-					use => `${path}: ${use}`
-				)
+				return patterns.flatMap(each => each.exec(source)?.[0] ?? []).map(use => `${path}: ${use}`)
 			})
-		expect(uses).toEqual([])
+
+	test('uses nothing of ours that Hermes lacks', () => {
+		expect(findInOurSource(MISSING_ON_PHONES)).toEqual([])
+	})
+
+	test('names no host, and makes its requests in one place', () => {
+		expect(findInOurSource([/https?:\/\/\w[\w.-]*/])).toEqual([])
+		expect(findInOurSource([/\bfetch\(|XMLHttpRequest|WebSocket|from 'axios'/])).toEqual([
+			"app/src/store/request.ts: from 'axios'"
+		])
 	})
 
 	test('gets its native bindings from codegen', async () => {

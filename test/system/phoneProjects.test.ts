@@ -4,7 +4,7 @@ import { basename, join } from 'node:path'
 import plist from 'plist'
 import { afterAll, describe, expect, test } from 'vitest'
 import xcode from 'xcode'
-import { APP, reactNative, readInApp, ROOT, runInApp } from '../support/phone.ts'
+import { APP, reactNative, readInApp, ROOT, runInApp } from '../support/phoneBuild.ts'
 
 const manifest = JSON.parse(readInApp('package.json'))
 const linking = JSON.parse((await reactNative('config')).stdout)
