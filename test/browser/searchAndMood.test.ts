@@ -10,7 +10,7 @@ const REFUSAL = { type: 'about:blank', title: 'Unavailable', status: 503, code: 
 
 const open = async (path: string) => {
 	const person = await server.signIn({ country: 'US', serviceIds: ['netflix', 'disney-plus'] })
-	const app = await openApp(server, { person, path, width: Number(process.env.W ?? 390) })
+	const app = await openApp(server, { person, path })
 	const look = async (name: string) => {
 		await app.screenshot(name)
 		expect(await app.violations()).toEqual([])
@@ -48,6 +48,7 @@ test('Mind Search pages, filters, keeps recent searches and says when it cannot 
 	await app.tap('Search everything')
 	await app.see('Search is unavailable')
 	await app.see('Back in a minute.')
+	await app.screenshot('search-refused')
 	await app.tap('Try again')
 	await app.see('Nothing found')
 
@@ -70,10 +71,12 @@ test('Mood shows what it understood, lets a chip go, and keeps the words', async
 
 	await app.find('textbox').fill('so tired '.repeat(40))
 	await app.see('Keep it to 300 characters.')
+	await app.screenshot('mood-too-long')
 	await app.find('textbox').fill(text)
 	await app.refuseOnce()
 	await app.tap('Find me a film')
 	await app.see('Mood is unavailable')
+	await app.screenshot('mood-refused')
 	await app.tap('Try again')
 	await app.find('button', 'Remove Nothing scary').waitFor()
 	expect(await app.rows.count()).toBe(10)

@@ -1,5 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest'
 import { openApp } from '../../support/browser.ts'
+import { HALF_REMEMBERED } from '../../support/halfRememberedFilm.ts'
 import { startTestServer } from '../../support/server.ts'
 
 test('acceptance check 8: a description finds the film, with a service badge', async () => {
@@ -9,7 +10,7 @@ test('acceptance check 8: a description finds the film, with a service badge', a
 	const app = await openApp(server, { person: await server.signIn({ country: 'US' }) })
 
 	await app.tap('Search', 'tab')
-	await app.find('searchbox').fill('a film where a man loses his memory and uses tattoos')
+	await app.find('searchbox').fill(HALF_REMEMBERED)
 	await app.tap('Search')
 
 	const best = app.page.getByTestId('work-row').first()
