@@ -51,7 +51,8 @@ export const openFeatures = async (platform: Platform) => {
 	const jobs: Job[] = [
 		catalogue.watch,
 		bulletinJob(platform, bulletins),
-		refreshJob(platform),
+		// A process with no folder must not take this job's turn from one that has it.
+		...(platform.settings.TERCET_CATALOGUE_DIR ? [refreshJob(platform)] : []),
 		dna.job,
 		...embeddingJobs(platform, catalogue),
 		games.sweep,

@@ -1,7 +1,7 @@
 import { readFile, stat, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { backUp } from '@tercet/server/backup/backup.ts'
-import { withSqliteFile } from '@tercet/server/backup/backupFile.ts'
+import { seal, unseal, withSqliteFile } from '@tercet/server/backup/backupFile.ts'
 import { restore } from '@tercet/server/backup/restore.ts'
 import { sql } from 'kysely'
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
@@ -43,15 +43,23 @@ test('a restore replaces data only when forced', async () => {
 	expect(await readEveryRow(server.db)).toEqual(rows)
 })
 
-test('a wrong, cut-off or newer file is refused and changes nothing', async () => {
+test('a wrong, cut-off, changed or newer file is refused and changes nothing', async () => {
 	const bytes = await readFile(file)
 	await writeFile(beside('wrong'), 'title,year\n'.repeat(20))
 	await writeFile(beside('cut'), bytes.subarray(0, bytes.length / 2))
 	await writeFile(beside('newer'), bytes)
+	await unseal(beside('newer'))
 	await withSqliteFile(beside('newer'), sqlite =>
 		sql`insert into kysely_migration values ('9999-later', '2030-01-01')`.execute(sqlite)
 	)
-	const causes = { wrong: 'was not made by', cut: 'cut short', newer: 'newer release' }
+	await seal(beside('newer'))
+	await writeFile(beside('changed'), bytes.with(bytes.indexOf('Zoë'), 0x59))
+	const causes = {
+		wrong: 'was not made by',
+		cut: 'cut short',
+		changed: 'damaged',
+		newer: 'newer release'
+	}
 	for (const [name, cause] of Object.entries(causes)) {
 		await expect(restore(server, beside(name), { force: true })).rejects.toThrow(cause)
 	}

@@ -8,10 +8,14 @@ export type Inbox = Awaited<ReturnType<typeof startInbox>>
 /** A real SMTP server on loopback that keeps what it is sent. */
 export const startInbox = async () => {
 	const mails: (ParsedMail & { recipient?: string })[] = []
-	const state = { refusing: false }
+	const state = { refusing: false, hanging: false, leftHanging: 0 }
 	const smtp = new SMTPServer({
 		disabledCommands: ['STARTTLS', 'AUTH'],
 		disableReverseLookup: true,
+		onMailFrom(_address, _session, done) {
+			if (state.hanging) state.leftHanging += 1
+			else done()
+		},
 		onRcptTo: ({ address }, _session, done) =>
 			done(state.refusing ? new Error(`No mail for ${address} today`) : null),
 		onData(stream, { envelope }, done) {
@@ -21,6 +25,8 @@ export const startInbox = async () => {
 			}, done)
 		}
 	})
+	// A sender that is killed resets its connection.
+	smtp.on('error', () => undefined)
 	const server = smtp.listen(0, '127.0.0.1')
 	await once(server, 'listening')
 

@@ -42,6 +42,8 @@ export const createSignIns = ({ db, now }: Platform, codes: Codes) => ({
 				.set({ lastUsedAt: now() })
 				.where('tokenHash', '=', tokenHash)
 				.execute()
+				// A full disk must not stop people from reading. The next request tries again.
+				.catch(() => undefined)
 		}
 		return toAccount(row)
 	},

@@ -8,7 +8,6 @@ export const refreshJob = ({ settings, now, log }: Platform): Job => ({
 	name: 'refresh availability',
 	every: 6 * HOUR,
 	run: async signal => {
-		if (!settings.TERCET_CATALOGUE_DIR) return
 		const file = threadFile('refresh', import.meta.url)
 		const input = { settings, time: now() }
 		const { changed, errors } = await runInThread<RefreshSummary>(file, input, signal)

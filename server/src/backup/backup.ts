@@ -4,8 +4,9 @@ import { dirname } from 'node:path'
 import { sql } from 'kysely'
 import { isPostgres } from '../platform/database/connect.ts'
 import { migrate } from '../platform/database/migrate.ts'
+import { withDraft } from '../platform/drafts.ts'
 import type { Platform } from '../platform/platform.ts'
-import { countContents, isBackup, markAsBackup, withDraft, withSqliteFile } from './backupFile.ts'
+import { countContents, isBackup, seal, withSqliteFile } from './backupFile.ts'
 import { copyTables, listTables } from './copyTables.ts'
 
 /** Safe while serving. An earlier backup at `file` is replaced only by a complete one. */
@@ -25,9 +26,9 @@ export const backUp = async ({ db }: Platform, file: string) => {
 				await migrate(copy)
 				await copyTables(await listTables(copy), db, copy)
 			}
-			await markAsBackup(copy)
 			return countContents(copy)
 		})
+		await seal(draft)
 		await chmod(draft, 0o600)
 		await rename(draft, file)
 		return contents

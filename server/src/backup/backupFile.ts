@@ -1,7 +1,8 @@
+import { createHash } from 'node:crypto'
 import { createReadStream } from 'node:fs'
-import { mkdtemp, rm } from 'node:fs/promises'
-import { join } from 'node:path'
+import { appendFile, stat, truncate } from 'node:fs/promises'
 import { buffer } from 'node:stream/consumers'
+import { pipeline } from 'node:stream/promises'
 import { Kysely, sql } from 'kysely'
 import type { Database } from '../platform/database/connect.ts'
 import { sqliteDialect } from '../platform/database/sqlite.ts'
@@ -10,13 +11,13 @@ import { sqliteDialect } from '../platform/database/sqlite.ts'
 // told apart by the application id in its header: https://sqlite.org/fileformat2.html#application_id
 const APPLICATION_ID = Buffer.from('Trct')
 
+// SQLite does not notice a changed byte inside a row, so the file is followed by its SHA-256.
+const CHECKSUM_BYTES = 32
+
+const checksumOf = (file: string) => pipeline(createReadStream(file), createHash('sha256'), buffer)
+
 export const isBackup = async (file: string) =>
 	APPLICATION_ID.equals(await buffer(createReadStream(file, { start: 68, end: 71 })))
-
-export const markAsBackup = async (sqlite: Database) => {
-	await sql`pragma journal_mode = delete`.execute(sqlite)
-	await sql`pragma application_id = ${sql.lit(APPLICATION_ID.readInt32BE())}`.execute(sqlite)
-}
 
 export const withSqliteFile = <Result>(
 	file: string,
@@ -26,13 +27,21 @@ export const withSqliteFile = <Result>(
 	return use(sqlite).finally(() => sqlite.destroy())
 }
 
-/** Lends a private path inside `folder`, and clears up whatever is left there. */
-export const withDraft = async <Result>(
-	folder: string,
-	use: (draft: string) => Promise<Result>
-) => {
-	const scratch = await mkdtemp(join(folder, '.tercet-draft-'))
-	return use(join(scratch, 'backup')).finally(() => rm(scratch, { recursive: true }))
+/** Turns a SQLite file into a backup. */
+export const seal = async (file: string) => {
+	await withSqliteFile(file, async sqlite => {
+		await sql`pragma journal_mode = delete`.execute(sqlite)
+		await sql`pragma application_id = ${sql.lit(APPLICATION_ID.readInt32BE())}`.execute(sqlite)
+	})
+	await appendFile(file, await checksumOf(file), { flush: true })
+}
+
+/** Turns a backup into a SQLite file again, and says whether it is the one that was sealed. */
+export const unseal = async (file: string) => {
+	const size = (await stat(file)).size - CHECKSUM_BYTES
+	const checksum = await buffer(createReadStream(file, { start: size }))
+	await truncate(file, size)
+	return checksum.equals(await checksumOf(file))
 }
 
 export const countContents = async (db: Database) => {

@@ -1,15 +1,9 @@
 import { chmod, copyFile } from 'node:fs/promises'
-import { sql } from 'kysely'
-import type { Database } from '../platform/database/connect.ts'
 import { migrate } from '../platform/database/migrate.ts'
+import { withDraft } from '../platform/drafts.ts'
 import type { Platform } from '../platform/platform.ts'
-import { countContents, isBackup, withDraft, withSqliteFile } from './backupFile.ts'
+import { countContents, isBackup, unseal, withSqliteFile } from './backupFile.ts'
 import { copyTables, listTables } from './copyTables.ts'
-
-const checkIntegrity = async (sqlite: Database) => {
-	const { rows } = await sql<{ quick_check: string }>`pragma quick_check(1)`.execute(sqlite)
-	if (rows[0]?.quick_check !== 'ok') throw new Error(rows[0]?.quick_check)
-}
 
 /** All or nothing. It works on a copy, so that upgrading an old backup leaves the file as it was. */
 export const restore = async ({ db, settings }: Platform, file: string, { force = false } = {}) => {
@@ -24,10 +18,8 @@ export const restore = async ({ db, settings }: Platform, file: string, { force 
 	return withDraft(settings.TERCET_DATA_DIR, async draft => {
 		await copyFile(file, draft)
 		await chmod(draft, 0o600)
-		try {
-			await withSqliteFile(draft, checkIntegrity)
-		} catch (cause) {
-			throw new Error(`${file} is damaged or cut short, so nothing was restored.`, { cause })
+		if (!(await unseal(draft))) {
+			throw new Error(`${file} is damaged or cut short, so nothing was restored.`)
 		}
 		return withSqliteFile(draft, async copy => {
 			await migrate(copy)

@@ -1,9 +1,11 @@
 import { createWriteStream } from 'node:fs'
-import { lstat, rename, rm } from 'node:fs/promises'
+import { lstat, rename } from 'node:fs/promises'
+import { dirname } from 'node:path'
 import { PassThrough } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
 import type { Database } from '../platform/database/connect.ts'
+import { withDraft } from '../platform/drafts.ts'
 import { groupBy } from '../platform/lists.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { WorkLine } from './import/layouts/tercet.ts'
@@ -40,13 +42,10 @@ export const exportCatalogue = async (db: Database, path: string) => {
 		}
 	}
 
-	const draft = `${path}.${process.pid}.part`
-	try {
+	await withDraft(dirname(path), async draft => {
 		const pack = /\.gz$/i.test(path) ? createGzip() : new PassThrough()
 		await pipeline(lines, pack, createWriteStream(draft))
 		await rename(draft, path)
-	} finally {
-		await rm(draft, { force: true })
-	}
+	})
 	return count
 }

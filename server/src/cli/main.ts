@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs'
 import { Command } from 'commander'
 import { VERSION } from '../installation.ts'
+import { asOutage } from '../platform/outages.ts'
 import { addBackupCommands } from './backup.ts'
 import { addBulletinCommand } from './bulletin.ts'
 import { addCatalogueCommands } from './catalogue.ts'
@@ -30,6 +31,8 @@ try {
 	if (existsSync('.env')) process.loadEnvFile()
 	await program.parseAsync()
 } catch (error) {
+	const outage = asOutage(error)
+	if (outage) console.error(outage.message)
 	console.error(describe(error))
 	process.exitCode = 1
 }

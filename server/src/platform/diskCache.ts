@@ -1,7 +1,8 @@
-import { readFile, rename, rm, writeFile } from 'node:fs/promises'
+import { readFile, rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { deserialize, serialize } from 'node:v8'
 import { codeStamp } from '../installation.ts'
+import { withDraft } from './drafts.ts'
 import type { Platform } from './platform.ts'
 
 /** Keeps something slow to build for the next start. Losing the file only costs that time. */
@@ -18,13 +19,9 @@ export const keptOnDisk = async <Value>(
 	if (kept?.key === key) return kept.value
 
 	const value = await build()
-	const draft = `${file}.${process.pid}`
-	try {
+	await withDraft(settings.TERCET_DATA_DIR, async draft => {
 		await writeFile(draft, serialize({ key, value }), { flush: true })
 		await rename(draft, file)
-	} catch (err) {
-		log.warn({ err, cache: name }, 'cache not saved')
-		await rm(draft, { force: true })
-	}
+	}).catch((err: unknown) => log.warn({ err, cache: name }, 'cache not saved'))
 	return value
 }

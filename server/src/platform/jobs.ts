@@ -1,5 +1,7 @@
+import { setMaxListeners } from 'node:events'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { MINUTE, SECOND } from './clock.ts'
+import { asOutage, pauseAfter } from './outages.ts'
 import type { Platform } from './platform.ts'
 
 export interface Job {
@@ -43,18 +45,24 @@ const runUnderLease = async ({ db, now, log }: Platform, job: Job, signal: Abort
 
 const repeat = async (platform: Platform, job: Job, signal: AbortSignal) => {
 	const pause = job.everywhere ? job.every : Math.min(job.every, LEASE_POLL)
+	let failures = 0
 	const report = (err: unknown) => {
-		if (!signal.aborted) platform.log.error({ err, job: job.name }, 'job failed')
+		if (signal.aborted) return
+		failures += 1
+		platform.log.error({ job: job.name, outage: asOutage(err)?.code, err }, 'job failed')
 	}
 	while (!signal.aborted) {
-		await (job.everywhere ? job.run(signal) : runUnderLease(platform, job, signal)).catch(report)
-		await sleep(pause, undefined, { signal }).catch(report)
+		const run = job.everywhere ? job.run(signal) : runUnderLease(platform, job, signal)
+		await run.then(() => (failures = 0), report)
+		await sleep(Math.max(pause, pauseAfter(failures)), undefined, { signal }).catch(report)
 	}
 }
 
 /** Starts the jobs. The result stops them and waits for those under way. */
 export const startJobs = (platform: Platform, jobs: Job[]) => {
 	const stopping = new AbortController()
+	// Every job listens, and Node takes more than ten listeners for a leak.
+	setMaxListeners(0, stopping.signal)
 	const loops = jobs.map(job => repeat(platform, job, stopping.signal))
 	return async () => {
 		stopping.abort()

@@ -4,10 +4,19 @@ import { z } from 'zod'
 
 const Folder = z.string().transform(path => resolve(path))
 const Count = z.coerce.number().int().positive()
-const Fingerprints = z
-	.string()
-	.transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
-	.pipe(z.array(z.string().regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'expected SHA-256 as AB:CD:…')))
+const List = z.string().transform(list => list.split(',').map(item => item.trim()))
+const ProxyAddress = z.union(
+	[z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'linklocal', 'uniquelocal'])],
+	'expected an address, a range such as 10.0.0.0/8, loopback or uniquelocal'
+)
+const Fingerprints = List.pipe(
+	z.array(
+		z
+			.string()
+			.toUpperCase()
+			.regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'expected SHA-256 as AB:CD:…')
+	)
+)
 
 const Settings = z
 	.object({
@@ -29,7 +38,7 @@ const Settings = z
 		TERCET_APPLE_TEAM_ID: z.string().length(10).optional(),
 		TERCET_ANDROID_FINGERPRINTS: Fingerprints.optional(),
 		TERCET_MODEL: z.string().default('Xenova/all-MiniLM-L6-v2'),
-		TERCET_TRUSTED_PROXIES: z.string().optional(),
+		TERCET_TRUSTED_PROXIES: List.pipe(z.array(ProxyAddress)).optional(),
 		TERCET_METRICS_HOST: z.string().default('127.0.0.1'),
 		TERCET_METRICS_PORT: Count.max(65535).optional(),
 		TERCET_SEARCHES_PER_MINUTE: Count.default(30),

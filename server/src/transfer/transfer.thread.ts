@@ -1,4 +1,5 @@
 import { connect } from '../platform/database/connect.ts'
+import { asOutage } from '../platform/outages.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { Settings } from '../platform/settings.ts'
 import { TASKS, type Outcome, type Tasks } from './tasks.ts'
@@ -15,8 +16,9 @@ const runTask = async ({ settings, now, task, input }: Request): Promise<Outcome
 	try {
 		return { result: await TASKS[task](db, now, input) }
 	} catch (error) {
-		if (!(error instanceof Refusal)) throw error
-		return { refusal: { status: error.status, code: error.code, message: error.message } }
+		const refusal = error instanceof Refusal ? error : asOutage(error)
+		if (!refusal) throw error
+		return { refusal: { status: refusal.status, code: refusal.code, message: refusal.message } }
 	} finally {
 		await db.destroy()
 	}

@@ -72,10 +72,8 @@ export const importCatalogue = async (
 	const works = await mergeStaleWorks(db, fraction =>
 		onProgress?.(READING_SHARE + fraction * (1 - READING_SHARE), 'merging')
 	)
-	if (
-		files.some(({ layout, error }) => layout !== tercetLayout.name && !error) &&
-		works.added + works.changed > 0
-	) {
+	// Even with nothing changed, since the import before may have been killed just here.
+	if (files.some(({ layout, error }) => layout !== tercetLayout.name && !error)) {
 		await linkSequels(db)
 		await mergeStaleWorks(db)
 	}

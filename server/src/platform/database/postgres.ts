@@ -1,5 +1,6 @@
 import { PostgresDialect } from 'kysely'
 import pg from 'pg'
+import { SECOND } from '../clock.ts'
 
 // Times and counts are bigint, and all fit in a number.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number)
@@ -7,9 +8,24 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 // Unheard, a dropped connection crashes the process. The query that needs it reports the failure.
 const keepRunning = () => undefined
 
+/** Gives the many ways of not reaching the server the one code that SQL has for it. */
+const failToConnect = (error: NodeJS.ErrnoException) => {
+	if (error instanceof pg.DatabaseError) throw error
+	const reason = error.message || error.code
+	throw Object.assign(new Error(`No connection to PostgreSQL: ${reason}`), { code: '08001' })
+}
+
 export const postgresDialect = (connectionString: string) => {
-	const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 })
+	const pool = new pg.Pool({
+		connectionString,
+		connectionTimeoutMillis: 5 * SECOND,
+		// A query would otherwise wait for ever on a machine that vanished.
+		keepAlive: true,
+		keepAliveInitialDelayMillis: 10 * SECOND
+	})
 	pool.on('error', keepRunning)
 	pool.on('connect', client => client.on('error', keepRunning))
-	return new PostgresDialect({ pool })
+	return new PostgresDialect({
+		pool: { connect: () => pool.connect().catch(failToConnect), end: () => pool.end() }
+	})
 }

@@ -2,20 +2,35 @@ import Sqlite from 'better-sqlite3'
 import { SqliteDialect } from 'kysely'
 import { LRUCache } from 'lru-cache'
 
-export const sqliteDialect = (file: string) => {
+const open = (file: string) => {
 	const sqlite = new Sqlite(file, { timeout: 10_000 })
-	sqlite.pragma('journal_mode = WAL')
-	// A reopened WAL file would otherwise acknowledge commits that a power cut can lose.
-	sqlite.pragma('synchronous = FULL')
-	sqlite.pragma('foreign_keys = ON')
+	try {
+		sqlite.pragma('journal_mode = WAL')
+		// A reopened WAL file would otherwise acknowledge commits that a power cut can lose.
+		sqlite.pragma('synchronous = FULL')
+		sqlite.pragma('foreign_keys = ON')
+		return sqlite
+	} catch (error) {
+		sqlite.close()
+		throw error
+	}
+}
 
+export const sqliteDialect = (file: string) => {
+	const sqlite = open(file)
 	const statements = new LRUCache<string, Sqlite.Statement>({
 		max: 300,
-		// A plain `begin` fails at once, without waiting, if another process wrote since its first read.
-		memoMethod: sql => sqlite.prepare(sql === 'begin' ? 'begin immediate' : sql)
+		memoMethod: sql => sqlite.prepare(sql)
 	})
 
+	const adapt = (sql: string) => {
+		// A plain `begin` fails at once, without waiting, if another process wrote since its first read.
+		if (sql === 'begin') return 'begin immediate'
+		// On a full disk SQLite rolls back by itself, and the error of a second try would hide why.
+		return sql === 'rollback' && !sqlite.inTransaction ? 'select 1' : sql
+	}
+
 	return new SqliteDialect({
-		database: { prepare: sql => statements.memo(sql), close: () => sqlite.close() }
+		database: { prepare: sql => statements.memo(adapt(sql)), close: () => sqlite.close() }
 	})
 }

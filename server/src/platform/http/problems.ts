@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http'
 import { Problem } from '@tercet/contract'
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import { asOutage } from '../outages.ts'
 import { Refusal } from '../refusal.ts'
 
 const PROBLEM_TYPE = 'application/problem+json'
@@ -23,8 +24,13 @@ const explain = (error: FastifyError, request: FastifyRequest) => {
 	if (error.statusCode && error.statusCode < 500) {
 		return new Refusal(error.statusCode, 'invalid-request', error.message)
 	}
-	request.log.error({ err: error, route: request.routeOptions.url }, 'request failed')
-	return new Refusal(500, 'server-error', 'Something went wrong on our side. Try again shortly.')
+	const outage = asOutage(error)
+	const cause = outage ? { outage: outage.code, cause: error.code } : { err: error }
+	request.log.error({ route: request.routeOptions.url, ...cause }, 'request failed')
+	return (
+		outage ??
+		new Refusal(500, 'server-error', 'Something went wrong on our side. Try again shortly.')
+	)
 }
 
 export const sendProblem = (
