@@ -1,6 +1,7 @@
-import { createHash, randomBytes } from 'node:crypto'
+import { hash, randomBytes } from 'node:crypto'
 import type { SignInRequest } from '@tercet/contract'
 import { DAY, HOUR } from '../platform/clock.ts'
+import { compiledOnce, type Given } from '../platform/database/compiledOnce.ts'
 import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
 import type { Codes } from './codes.ts'
@@ -9,7 +10,16 @@ import { findOrCreateAccount, toAccount } from './users.ts'
 const EXPIRES_WHEN_UNUSED_FOR = 90 * DAY
 
 // Not keyed: a token is too random to guess, and this way it survives a restore elsewhere.
-export const hashToken = (token: string) => createHash('sha256').update(token).digest('hex')
+export const hashToken = (token: string) => hash('sha256', token)
+
+const readSignIn = compiledOnce((db, tokenHash: Given) =>
+	db
+		.selectFrom('signIns')
+		.innerJoin('users', 'users.id', 'signIns.userId')
+		.selectAll('users')
+		.select('lastUsedAt')
+		.where('tokenHash', '=', tokenHash)
+)
 
 export type SignIns = ReturnType<typeof createSignIns>
 
@@ -27,13 +37,7 @@ export const createSignIns = ({ db, now }: Platform, codes: Codes) => ({
 
 	authenticate: async (token: string) => {
 		const tokenHash = hashToken(token)
-		const row = await db
-			.selectFrom('signIns')
-			.innerJoin('users', 'users.id', 'signIns.userId')
-			.selectAll('users')
-			.select('lastUsedAt')
-			.where('tokenHash', '=', tokenHash)
-			.executeTakeFirst()
+		const [row] = await readSignIn(db, tokenHash)
 		if (!row || now() - row.lastUsedAt > EXPIRES_WHEN_UNUSED_FOR) return undefined
 
 		if (now() - row.lastUsedAt > DAY) {

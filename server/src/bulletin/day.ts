@@ -4,7 +4,7 @@ import type { CatalogueWork } from '../catalogue/work.ts'
 import { readNoteAuthors } from '../editorial/notes/noteRows.ts'
 import type { Database } from '../platform/database/connect.ts'
 import { passesServiceFilter } from '../recommend/candidates.ts'
-import { interactionsOf } from '../taste/interactionRows.ts'
+import { readInteractionsWith } from '../taste/interactionRows.ts'
 import type { Recommender } from '../taste/recommender.ts'
 import type { EntryRow } from './tables.ts'
 
@@ -37,9 +37,7 @@ export const reviewDay = async (
 	if (works.size === 0) return { ...day, picks: [] }
 
 	const workIds = [...works.values()].map(({ id }) => id)
-	const interactions = await interactionsOf(db, day.account.id)
-		.where('workId', 'in', workIds)
-		.execute()
+	const interactions = await readInteractionsWith(db, day.account.id, ...workIds)
 	const { index } = catalogue.snapshot()
 	const passes = passesServiceFilter(index, await recommender.serviceFilterFor(day.account))
 	const authorOf = await readNoteAuthors(db, current)

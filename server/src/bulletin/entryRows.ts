@@ -1,6 +1,8 @@
 import { LIMITS } from '@tercet/contract'
 import { lockAccounts } from '../accounts/users.ts'
 import { addDays, daysBetween } from '../platform/clock.ts'
+import { queryInBatches } from '../platform/database/batches.ts'
+import { compiledOnce, type Given } from '../platform/database/compiledOnce.ts'
 import type { Database } from '../platform/database/connect.ts'
 import { nextBulletinAt } from './dates.ts'
 import type { EntryRow } from './tables.ts'
@@ -15,12 +17,13 @@ export interface Plan {
 	added: EntryRow[]
 }
 
-const entriesOf = (db: Database, userId: string) =>
+const entriesOf = (db: Database, userId: string | Given) =>
 	db.selectFrom('bulletinEntries').where('userId', '=', userId)
 
 /** A day's entries, replaced ones too. */
-export const readDay = (db: Database, userId: string, date: string): Promise<EntryRow[]> =>
-	entriesOf(db, userId).selectAll().where('date', '=', date).execute()
+export const readDay = compiledOnce((db, userId: Given, date: Given) =>
+	entriesOf(db, userId).selectAll().where('date', '=', date)
+)
 
 export const readCurrentEntries = (db: Database, userId: string, from: string, before: string) =>
 	entriesOf(db, userId)
@@ -33,12 +36,15 @@ export const readCurrentEntries = (db: Database, userId: string, from: string, b
 
 export type PastPick = Pick<EntryRow, 'workId' | 'date'>
 
-export const readPicksBefore = (db: Database, userId: string, date: string): Promise<PastPick[]> =>
+const readPicksBetween = compiledOnce((db, userId: Given, from: Given, before: Given) =>
 	entriesOf(db, userId)
 		.select(['workId', 'date'])
-		.where('date', '>=', addDays(date, -LIMITS.daysWithoutRepeats))
-		.where('date', '<', date)
-		.execute()
+		.where('date', '>=', from)
+		.where('date', '<', before)
+)
+
+export const readPicksBefore = (db: Database, userId: string, date: string): Promise<PastPick[]> =>
+	readPicksBetween(db, userId, addDays(date, -LIMITS.daysWithoutRepeats), date)
 
 export const recentAmong = (picks: PastPick[], date: string) =>
 	picks
@@ -53,6 +59,15 @@ export const markDaySeen = (db: Database, userId: string, date: string) =>
 		.where('replaced', 'is', null)
 		.execute()
 
+const markMade = compiledOnce(
+	(db, userId: Given, bulletinDate: Given, bulletinDueAt: Given<number>) =>
+		db.updateTable('users').set({ bulletinDate, bulletinDueAt }).where('id', '=', userId)
+)
+
+const forgetBefore = compiledOnce((db, userId: Given, date: Given) =>
+	db.deleteFrom('bulletinEntries').where('userId', '=', userId).where('date', '<', date)
+)
+
 /** When generators race, the unique index keeps the first pick of each slot and drops the rest. */
 export const storePlans = (db: Database, plans: Plan[]) =>
 	db.transaction().execute(async transaction => {
@@ -60,35 +75,31 @@ export const storePlans = (db: Database, plans: Plan[]) =>
 			transaction,
 			plans.map(({ userId }) => userId)
 		)
-		for (const { userId, date, replaced, added } of plans) {
-			const account = accounts.find(({ id }) => id === userId)
+		const standing = plans.flatMap(plan => {
+			const account = accounts.find(({ id }) => id === plan.userId)
 			// A later day was planned meanwhile without these picks, and might repeat them.
-			if (!account || (account.bulletinDate ?? date) > date) continue
+			if (!account || (account.bulletinDate ?? plan.date) > plan.date) return []
+			return { ...plan, dueAt: nextBulletinAt(plan.date, account.timeZone) }
+		})
 
-			for (const entry of replaced) {
-				await transaction
-					.updateTable('bulletinEntries')
-					.set({ replaced: entry.replaced })
-					.where(row => row.and({ userId, date, workId: entry.workId }))
-					.where('replaced', 'is', null)
-					.execute()
-			}
-			if (added.length > 0) {
-				await transaction
+		for (const { userId, date, workId, replaced } of standing.flatMap(plan => plan.replaced)) {
+			await transaction
+				.updateTable('bulletinEntries')
+				.set({ replaced })
+				.where(row => row.and({ userId, date, workId }))
+				.where('replaced', 'is', null)
+				.execute()
+		}
+		await queryInBatches(
+			standing.flatMap(({ added }) => added),
+			entries =>
+				transaction
 					.insertInto('bulletinEntries')
-					.values(added)
+					.values(entries)
 					.onConflict(conflict => conflict.doNothing())
-					.execute()
-			}
-			await transaction
-				.updateTable('users')
-				.set({ bulletinDate: date, bulletinDueAt: nextBulletinAt(date, account.timeZone) })
-				.where('id', '=', userId)
-				.execute()
-			await transaction
-				.deleteFrom('bulletinEntries')
-				.where('userId', '=', userId)
-				.where('date', '<', addDays(date, -DAYS_KEPT))
-				.execute()
+		)
+		for (const { userId, date, dueAt } of standing) {
+			await markMade(transaction, userId, date, dueAt)
+			await forgetBefore(transaction, userId, addDays(date, -DAYS_KEPT))
 		}
 	})

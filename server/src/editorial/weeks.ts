@@ -1,10 +1,10 @@
-import { DateTime } from 'luxon'
 import type { Account } from '../accounts/account.ts'
 import { addDays } from '../platform/clock.ts'
+import { localTime } from '../platform/localTime.ts'
 
 export const mondayOf = (day: string) => addDays(day, -((new Date(day).getUTCDay() + 6) % 7))
 
 export const addWeeks = (day: string, weeks: number) => addDays(day, 7 * weeks)
 
 export const localDayAt = (time: number, { timeZone }: Pick<Account, 'timeZone'>) =>
-	DateTime.fromMillis(time, { zone: timeZone }).toFormat('yyyy-MM-dd')
+	localTime(time, timeZone).day

@@ -13,30 +13,32 @@ import {
 import type { Taste } from './taste.ts'
 import type { WorkIndex } from './workIndex.ts'
 
-const rowsOnServices = (
-	index: WorkIndex,
-	{ country, serviceIds, droppedOffers }: ServiceFilter
-) => {
-	const rows = emptyRowSet(index.ids.length)
-	for (const serviceId of serviceIds) {
+/** What each of their services offers, less what they found to be gone from it. */
+const rowsByService = (index: WorkIndex, { country, serviceIds, droppedOffers }: ServiceFilter) =>
+	serviceIds.flatMap(serviceId => {
 		const listed = index.flatrate.get(country)?.get(serviceId)
-		if (!listed) continue
+		if (!listed) return []
 		const gone = droppedOffers
 			.filter(offer => offer.country === country && offer.serviceId === serviceId)
 			.flatMap(offer => index.rowOf.get(offer.workId) ?? [])
 		const offered = gone.length > 0 ? listed.slice() : listed
 		for (const row of gone) removeRow(offered, row)
-		addAll(rows, offered)
-	}
+		return [offered]
+	})
+
+const rowsOnServices = (index: WorkIndex, filter: ServiceFilter) => {
+	const rows = emptyRowSet(index.ids.length)
+	for (const offered of rowsByService(index, filter)) addAll(rows, offered)
 	return rows
 }
 
 /** Whether the service filter lets a work through. Books always pass. */
 export const passesServiceFilter = (index: WorkIndex, filter: ServiceFilter | null) => {
-	const offered = filter && rowsOnServices(index, filter)
+	const offered = filter && rowsByService(index, filter)
 	return (workId: string) => {
 		const row = index.rowOf.get(workId)
-		return row !== undefined && (!offered || row >= index.spans.book.start || hasRow(offered, row))
+		if (row === undefined) return false
+		return !offered || row >= index.spans.book.start || offered.some(rows => hasRow(rows, row))
 	}
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely'
+import { compiledOnce, type Given } from '../platform/database/compiledOnce.ts'
 import type { Database } from '../platform/database/connect.ts'
 import { markDnaStale } from './dna/staleness.ts'
 import type { TasteTables } from './tables.ts'
@@ -36,9 +37,16 @@ export const saveInteractions = async (db: Database, rows: InteractionRow[]) => 
 
 export const INTERACTED_AT = sql<number>`coalesce(since, "createdAt")`
 
-export const interactionsOf = (db: Database, userId: string) =>
+export const interactionsOf = (db: Database, userId: string | Given) =>
 	db
 		.selectFrom('interactions')
 		.select(['workId', 'kind', INTERACTED_AT.as('at')])
 		.where('userId', '=', userId)
 		.where('isOn', '=', 1)
+
+export const readInteractions = compiledOnce((db, userId: Given) => interactionsOf(db, userId))
+
+/** For a handful of works, and at least one. */
+export const readInteractionsWith = compiledOnce((db, userId: Given, ...workIds: Given[]) =>
+	interactionsOf(db, userId).where('workId', 'in', workIds)
+)

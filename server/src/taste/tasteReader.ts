@@ -1,10 +1,11 @@
 import { LRUCache } from 'lru-cache'
 import type { Snapshot } from '../catalogue/snapshot.ts'
+import { compiledOnce, type Given } from '../platform/database/compiledOnce.ts'
 import type { Database } from '../platform/database/connect.ts'
 import { NO_AFFINITIES } from '../recommend/affinities.ts'
 import type { Person } from '../recommend/person.ts'
 import { tasteOf, type Taste } from '../recommend/taste.ts'
-import { interactionsOf } from './interactionRows.ts'
+import { readInteractions } from './interactionRows.ts'
 
 const INTERACTIONS_KEPT = 100_000
 /** A taste with no history takes about as much memory as this many interactions. */
@@ -18,14 +19,9 @@ interface Kept {
 }
 
 /** `saveInteractions` raises it, on whichever server and in the same transaction. */
-const readRevision = async (db: Database, userId: string) => {
-	const row = await db
-		.selectFrom('dnaSnapshots')
-		.select('revision')
-		.where('userId', '=', userId)
-		.executeTakeFirst()
-	return row?.revision ?? 0
-}
+const readRevision = compiledOnce((db, userId: Given) =>
+	db.selectFrom('dnaSnapshots').select('revision').where('userId', '=', userId)
+)
 
 /** `tasteOf` from the database. A history is read again only once it or the catalogue changes. */
 export const createTasteReader = (db: Database) => {
@@ -41,10 +37,11 @@ export const createTasteReader = (db: Database) => {
 		affinities = NO_AFFINITIES
 	): Promise<Taste> => {
 		// Read before the history, so that a change in between can only make the stamp too old.
-		const stamp = `${version} ${await readRevision(db, userId)}`
+		const [latest] = await readRevision(db, userId)
+		const stamp = `${version} ${latest?.revision ?? 0}`
 		let kept = recent.get(userId)
 		if (kept?.stamp !== stamp) {
-			const interactions = await interactionsOf(db, userId).execute()
+			const interactions = await readInteractions(db, userId)
 			const { verdicts, histories } = tasteOf(index, { ...person, interactions })
 			kept = { stamp, interactions, digest: { verdicts, histories } }
 			recent.set(userId, kept)

@@ -7,9 +7,9 @@ import fastify, { LogController, type FastifyInstance } from 'fastify'
 import {
 	jsonSchemaTransform,
 	jsonSchemaTransformObject,
-	serializerCompiler,
 	validatorCompiler
 } from 'fastify-type-provider-zod'
+import { z } from 'zod'
 import { VERSION } from '../../installation.ts'
 import { MINUTE } from '../clock.ts'
 import type { Platform } from '../platform.ts'
@@ -42,6 +42,12 @@ const acceptEmptyJson = (http: FastifyInstance) => {
 	)
 }
 
+/** Checks a reply and drops undeclared fields. Compiling waits for first use, to spare the start. */
+const serialiserFor = ({ schema }: { schema: z.ZodType }) => {
+	let compiled: z.ZodType | undefined
+	return (reply: unknown) => JSON.stringify((compiled ??= z.compile(schema)).parse(reply))
+}
+
 export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 'log'>) => {
 	const http = fastify({
 		loggerInstance: log,
@@ -53,7 +59,7 @@ export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 
 		frameworkErrors: sendProblem
 	})
 	http.setValidatorCompiler(validatorCompiler)
-	http.setSerializerCompiler(serializerCompiler)
+	http.setSerializerCompiler<z.ZodType>(serialiserFor)
 	http.setErrorHandler(sendProblem)
 	acceptEmptyJson(http)
 	http.addHook('onResponse', ({ method, routeOptions }, { statusCode, elapsedTime }, done) => {
