@@ -20,10 +20,10 @@ export const writeSpreadsheet = ({ history, waiting }: ExportFile) => {
 			work.title,
 			work.year,
 			work.medium,
-			work.creators?.join('; '),
+			work.creators?.join('; ') ?? '',
 			kind,
 			at,
-			work.externalIds?.join('; '),
+			work.externalIds?.join('; ') ?? '',
 			work.naming
 		])
 	)
