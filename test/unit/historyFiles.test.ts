@@ -1,6 +1,6 @@
+import { windows1252fromString } from '@exodus/bytes/single-byte.js'
 import { readHistory } from '@tercet/server/transfer/read/readHistory.ts'
 import fc from 'fast-check'
-import { encode } from 'iconv-lite'
 import Papa from 'papaparse'
 import { describe, expect, test } from 'vitest'
 import { HEADERS, lines, zipOf } from '../support/histories.ts'
@@ -48,7 +48,7 @@ const FILES = {
 		'tt0000004,9,2025-01-31,Quest,Video Game,9.9,2002',
 		'tt0000005,eleven,2025-01-31,Odd,Movie,9.9,2002'
 	),
-	netflix: lines(HEADERS.netflix, '"Café","27/07/2020"', '" ","03/04/2020"', '"Tide","03/04/2020"')
+	netflix: lines(HEADERS.netflix, '"Café de l’Œil","27/07/2020"', '" ","03/04/2020"', '"Tide","03/04/2020"')
 }
 
 test('Letterboxd: the path gives the meaning, and what was deleted stays deleted', async () => {
@@ -193,8 +193,8 @@ describe.each(Object.entries(FILES))('a %s file reads the same', (_, clean) => {
 		['semicolons and CRLF', Papa.unparse([header, ...rows], { delimiter: ';' })],
 		['tabs and CR', Papa.unparse([header, ...rows], { delimiter: '\t', newline: '\r' })],
 		['a byte-order mark', `\uFEFF${clean}`],
-		['UTF-16', encode(clean, 'utf-16')],
-		['Windows-1252', encode(clean, 'windows-1252')],
+		['UTF-16', Buffer.from(`\uFEFF${clean}`, 'utf16le')],
+		['Windows-1252', windows1252fromString(clean)],
 		['capitals', Papa.unparse([header.map(name => name.toUpperCase()), ...rows])],
 		['a title and empty rows', Papa.unparse([['My history'], [], header, width, ...rows, width])],
 		['padding', Papa.unparse([header, ...rows].map(row => [...row, '', '']))],

@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream'
+import { windows1252fromString } from '@exodus/bytes/single-byte.js'
 import { openTable } from '@tercet/server/platform/files/openTable.ts'
 import { batchesOf } from '@tercet/server/platform/lists.ts'
 import fc from 'fast-check'
@@ -8,7 +9,7 @@ import { expect, test } from 'vitest'
 const LAYOUTS = [{ columns: ['Title', 'Release year', 'Note'] }]
 
 const read = async (input: string | Buffer | Readable) => {
-	const table = await openTable(typeof input === 'string' ? Buffer.from(input) : input, LAYOUTS)
+	const table = await openTable(input instanceof Readable ? input : Readable.from(Buffer.from(input)), LAYOUTS)
 	const rows = []
 	for await (const row of table.rows) rows.push(row)
 	return { rows, cells: rows.map(({ cells }) => cells), isCutOff: table.isCutOff() }
@@ -31,6 +32,19 @@ test.each([
 	expect((await read(file)).cells).toEqual([
 		{ Title: 'Amélie', 'Release year': '2001', Note: 'a, b; c' }
 	])
+})
+
+test('reads the letters that Windows-1252 has and Latin-1 lacks', async () => {
+	const { cells } = await read(Buffer.from(windows1252fromString(`${CLEAN}Cœur d’or – “€5”,,`)))
+	expect(cells.map(({ Title }) => Title)).toEqual(['Amélie', 'Cœur d’or – “€5”'])
+})
+
+test('streams a file that is too large to decode whole', async () => {
+	const row = Buffer.from(`Zoë,2001,${'a'.repeat(60_000)}\n`)
+	const cutInALetter = [row.subarray(0, 3), row.subarray(3)]
+	const chunks = [Buffer.from(`\uFEFF${CLEAN}`), ...Array(550).fill(cutInALetter).flat()]
+	const { cells } = await read(Readable.from(chunks))
+	expect(cells.map(({ Title }) => Title)).toEqual(['Amélie', ...Array(550).fill('Zoë')])
 })
 
 test('gives back any cells, wherever the stream is broken', async () => {

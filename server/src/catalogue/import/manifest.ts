@@ -1,10 +1,9 @@
 import { readFile, stat } from 'node:fs/promises'
 import { dirname, resolve } from 'node:path'
 import { Country, OfferType, ServiceId, StorableText } from '@tercet/contract'
-import { decodeBuffer } from 'encoding-sniffer'
 import JSON5 from 'json5'
 import { z } from 'zod'
-import { UNICODE } from '../../platform/files/openTable.ts'
+import { decodeText } from '../../platform/files/text.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { describeError } from './report.ts'
 import { inAnyCase, TypedDay } from './typedValues.ts'
@@ -39,7 +38,7 @@ const Manifest = z.object({ sources: z.array(SourceFile) })
 /** The files that a manifest lists, or nothing if the file at this path is not a manifest. */
 export const readManifest = async (path: string): Promise<SourceFile[] | undefined> => {
 	if (!/\.json$/i.test(path) || (await stat(path)).size > LARGEST_MANIFEST_BYTES) return undefined
-	const text = decodeBuffer(await readFile(path), UNICODE)
+	const text = decodeText(await readFile(path))
 	if (/^\s*\[|"externalId"\s*:/.test(text)) return undefined
 	try {
 		const { sources } = Manifest.parse(JSON5.parse(text))

@@ -1,6 +1,5 @@
 import { open } from 'node:fs/promises'
 import { pipeline } from 'node:stream'
-import { buffer } from 'node:stream/consumers'
 import { createGunzip } from 'node:zlib'
 import { ZodError } from 'zod'
 import { openTable, type OpenTable } from '../../platform/files/openTable.ts'
@@ -9,9 +8,6 @@ import { Refusal } from '../../platform/refusal.ts'
 import type { Layout, Reading, ReadingContext } from './layout.ts'
 import { LAYOUTS } from './layouts/index.ts'
 import { countRows, describeError, noteRow, type FileReport } from './report.ts'
-
-/** Up to this size a file may have been through a spreadsheet, and is decoded whole. */
-const SMALL_FILE_BYTES = 32_000_000
 
 /** Opens a data file, gzipped or not, for as long as `use` runs. */
 export const withDataFile = async <Result>(
@@ -29,8 +25,7 @@ export const withDataFile = async <Result>(
 		const bytes = /\.gz$/i.test(path)
 			? pipeline(file, createGunzip({ chunkSize: 65_536 }), () => undefined)
 			: file
-		const isSmall = bytes === file && stats.size <= SMALL_FILE_BYTES
-		const table = await openTable(isSmall ? await buffer(file) : bytes, LAYOUTS)
+		const table = await openTable(bytes, LAYOUTS)
 		file.on('data', () => onProgress?.(file.bytesRead / stats.size))
 		return await use(table)
 	} finally {

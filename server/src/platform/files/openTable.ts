@@ -1,17 +1,17 @@
-import { pipeline, Readable } from 'node:stream'
-import { DecodeStream } from 'encoding-sniffer'
-import { ensureString } from 'ensure-string'
 import { Refusal } from '../refusal.ts'
 import { openCsv } from './csv.ts'
 import { openJson, readJsonArray, readJsonLines } from './json.ts'
 import { peek } from './peek.ts'
 import type { FileLayout, Row, Table } from './row.ts'
+import { decodeStream, decodeText } from './text.ts'
 
 const OPENING_CHARACTERS = 32_000
 const SLICE_CHARACTERS = 65_536
 
-/** UTF-8, unless a byte-order mark says UTF-16. */
-export const UNICODE = { transportLayerEncodingLabel: 'utf-8' }
+/** Up to this size a file may have been through a spreadsheet, and is decoded whole. */
+const SMALL_FILE_BYTES = 32_000_000
+
+type Input = string | AsyncIterable<Uint8Array>
 
 export interface OpenTable<Layout> extends Table<Layout> {
 	/** Once the rows are read: whether the file stopped in the middle of its last one. */
@@ -29,11 +29,13 @@ function* slicesOf(text: string) {
 		yield text.slice(start, start + SLICE_CHARACTERS)
 }
 
-/** A whole file may also be in Windows-1252. A failure in a pipeline reaches whoever reads its end. */
-const decode = (input: Readable | Uint8Array): AsyncIterable<string> =>
-	input instanceof Readable
-		? pipeline(input, new DecodeStream(UNICODE), () => undefined)
-		: Readable.from(slicesOf(ensureString(input)))
+async function* decode(input: Input): AsyncIterable<string> {
+	if (typeof input === 'string') return yield* slicesOf(input)
+	const isLarge = (chunks: Uint8Array[]) =>
+		chunks.reduce((total, { length }) => total + length, 0) > SMALL_FILE_BYTES
+	const { first, all } = await peek(input, isLarge)
+	yield* isLarge(first) ? decodeStream(all) : slicesOf(decodeText(Buffer.concat(first.splice(0))))
+}
 
 const open = async <Layout extends FileLayout>(
 	decoded: AsyncIterable<string>,
@@ -55,7 +57,7 @@ const open = async <Layout extends FileLayout>(
  * A bad row comes with its `fault`; a bad file throws a `Refusal`, here or while its rows are read.
  */
 export const openTable = async <Layout extends FileLayout>(
-	input: Readable | Uint8Array,
+	input: Input,
 	layouts: readonly Layout[]
 ): Promise<OpenTable<Layout>> => {
 	const decoded = decode(input)

@@ -1,6 +1,6 @@
 import { basename } from 'node:path'
 import { SkipReason, type SkippedRows } from '@tercet/contract'
-import { ensureString } from 'ensure-string'
+import { decodeText } from '../../platform/files/text.ts'
 import { groupBy, unique } from '../../platform/lists.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { mergeBy } from '../entry.ts'
@@ -36,9 +36,9 @@ const readFiles = async (files: UploadedFile[], context: ReadingContext) => {
 	}
 	const readings: FileReading[] = []
 	for (const file of files) {
-		const text = ensureString(file.bytes)
+		const text = decodeText(file.bytes)
 		if (!isExport(text)) {
-			readings.push(await readTable(file, context, countRow))
+			readings.push(await readTable(file.path, text, context, countRow))
 			continue
 		}
 		try {

@@ -5,7 +5,6 @@ import { openTable, type OpenTable } from '../../platform/files/openTable.ts'
 import type { Row } from '../../platform/files/row.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { withAdvice } from './advice.ts'
-import type { UploadedFile } from './archive.ts'
 import { createTimeReader, likeliestOrder, settleOrder } from './dates.ts'
 import type { HistoryLayout, Line } from './layout.ts'
 import { LAYOUTS } from './layouts/index.ts'
@@ -54,11 +53,12 @@ const readLines = async (table: OpenTable<HistoryLayout>, path: string, countRow
 }
 
 export const readTable = async (
-	{ path, bytes }: UploadedFile,
+	path: string,
+	text: string,
 	{ now, timeZone, country, dateOrder }: ReadingContext,
 	countRow: () => void
 ): Promise<FileReading> => {
-	const table = await openTable(bytes, LAYOUTS).catch((error: unknown) => {
+	const table = await openTable(text, LAYOUTS).catch((error: unknown) => {
 		throw withAdvice(error, path)
 	})
 	const { source } = table.layout
