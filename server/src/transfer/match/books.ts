@@ -12,7 +12,13 @@ import { ask, namesOf, soleOf, yearsApart, type Rules } from './verdict.ts'
 
 /** A subtitle that makes another book of it, and not another edition. */
 const ANOTHER_BOOK =
-	/\b(vol(ume)?|part|book|no)\.? (\d|one|two|three|[ivx]+\b)|graphic|manga|companion|guide to|workbook|journal\b|screenplay|box(ed)? set|trilogy|sequel|prequel|novella/i
+	/\b(vol(ume)?|part|book|no)\.? (\d|one|two|three|[ivx]+\b)|#\d|graphic|manga|comic|adaptation|the play\b|companion|guide( to|$)|workbook|journal\b|screenplay|box(ed)? set|trilogy|sequel|prequel|novella/i
+
+/** Sources file a collection under its first book's title too. */
+const COLLECTION = / \/ | and (other|selected) |^the complete |box(ed)? set|trilogy:|omnibus/i
+
+/** "Sapiens: A Brief History" describes its book, whereas "The Stand: Captain Trips" names another. */
+const DESCRIPTION = /^(: an? | \(|[,;] or)|( \S+){4}/i
 
 const titlesOf = (clue: Clue) => {
 	const { title } = splitSeriesSuffix(clue.title)
@@ -20,6 +26,12 @@ const titlesOf = (clue: Clue) => {
 }
 
 const subtitleOf = (title: string) => title.slice(withoutSubtitle(title).length)
+
+const isSameBook = (subtitles: string[], yearsBetween?: number) =>
+	!subtitles.some(subtitle => ANOTHER_BOOK.test(subtitle)) &&
+	(yearsBetween === undefined
+		? subtitles.every(subtitle => DESCRIPTION.test(subtitle))
+		: yearsBetween <= 1)
 
 const isAnotherPart = (clue: Clue, work: CatalogueWork) => {
 	const { franchise } = splitSeriesSuffix(clue.title)
@@ -48,13 +60,16 @@ export const BOOK_RULES: Rules = {
 		if (byId) return byId
 
 		const possible = namesakes.filter(work => mayBeByAuthor(work) && !isAnotherPart(clue, work))
-		const byAuthor = possible.filter(work => compareCreators(clue, work) === 'shared')
+		const byAuthor = possible.filter(
+			work =>
+				compareCreators(clue, work) === 'shared' &&
+				COLLECTION.test(work.title) === COLLECTION.test(title)
+		)
 		const named = (wanted: string, names: (work: CatalogueWork) => string[]) =>
 			byAuthor.filter(work => names(work).map(normaliseTitle).includes(normaliseTitle(wanted)))
 		const isEdition = (work: CatalogueWork) =>
 			!isCollection &&
-			(yearsApart(clue, work) ?? 0) <= 1 &&
-			![title, work.title].some(name => ANOTHER_BOOK.test(subtitleOf(name)))
+			isSameBook([title, work.title].map(subtitleOf).filter(Boolean), yearsApart(clue, work))
 		const butForSubtitle = unique([
 			...named(withoutSubtitle(title), namesOf),
 			...named(title, work => [withoutSubtitle(work.title)])

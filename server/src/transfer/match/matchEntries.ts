@@ -5,7 +5,7 @@ import type { Database } from '../../platform/database/connect.ts'
 import { batchesOf, unique } from '../../platform/lists.ts'
 import { BOOK_RULES } from './books.ts'
 import { createNetflixRules } from './netflix.ts'
-import { SCREEN_RULES } from './screen.ts'
+import { createScreenRules } from './screen.ts'
 import type { Shelves, Verdict } from './verdict.ts'
 
 const CLUES_AT_A_TIME = 2000
@@ -22,15 +22,25 @@ const readShelves = async (db: Database, ids: string[], titles: string[]): Promi
 	return { withId: id => worksOf(idsUnder(id)), titled: title => worksOf(byTitle.get(title)) }
 }
 
+const hasListingOf = async (db: Database, serviceId: string) => {
+	const listings = db
+		.selectFrom('serviceSnapshots')
+		.select('asOf')
+		.where('serviceId', '=', serviceId)
+	return Boolean(await listings.executeTakeFirst())
+}
+
 /** Gives each entry its verdict, holding only a batch's works in memory at a time. */
 export async function* matchEntries<Item extends { clue: Clue }>(
 	db: Database,
 	entries: Item[]
 ): AsyncIterable<[Item, Verdict]> {
-	const netflixRules = createNetflixRules(entries.map(({ clue }) => clue))
+	const clues = entries.map(({ clue }) => clue)
+	const screenRules = createScreenRules(clues)
+	const netflixRules = createNetflixRules(clues, await hasListingOf(db, 'netflix'))
 	const rulesFor = ({ naming, medium }: Clue) => {
 		if (naming?.startsWith('netflix')) return netflixRules
-		return medium === 'book' ? BOOK_RULES : SCREEN_RULES
+		return medium === 'book' ? BOOK_RULES : screenRules
 	}
 
 	for (const batch of batchesOf(entries, CLUES_AT_A_TIME)) {

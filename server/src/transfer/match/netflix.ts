@@ -9,6 +9,18 @@ const FILM_WORD = /\b(movie|film)\b/i
 /** Under one name, this many different rows are episodes and not a few films of a franchise. */
 const ROWS_OF_A_SERIES = 4
 
+const FAMOUS_FROM_RATINGS = 10_000
+const WORDS_OF_A_RARE_TITLE = 4
+
+const isOnNetflix = ({ offers }: CatalogueWork) =>
+	offers.some(({ serviceId }) => serviceId === 'netflix')
+
+/** Netflix has many titles that the catalogue lacks, and its "Ivy" is hardly the "Ivy" of 1947. */
+const mayBeNamesake = (work: CatalogueWork) =>
+	!isOnNetflix(work) &&
+	(work.ratingCount ?? 0) < FAMOUS_FROM_RATINGS &&
+	work.title.replace(/^(the|an?) /i, '').split(' ').length < WORDS_OF_A_RARE_TITLE
+
 const versionFrom = (country: string, works: CatalogueWork[]) => {
 	const known = works.filter(({ countries }) => countries.includes(country))
 	if (known.length > 0) return known
@@ -30,8 +42,11 @@ const judgeName = (name: string, media: Medium[], { titled }: Shelves) => {
 	return soleOf(called(name), tagged) ?? ask(namesakes)
 }
 
-/** Netflix gives only a line of text, so the file's other rows serve as evidence. */
-export const createNetflixRules = (clues: Clue[]): Rules => {
+/**
+ * Netflix gives only a line of text, so the file's other rows serve as evidence. So does a work's
+ * absence from Netflix, where the catalogue holds a listing of all that Netflix has.
+ */
+export const createNetflixRules = (clues: Clue[], hasListing: boolean): Rules => {
 	const rowsByName = groupBy(
 		clues.flatMap(({ naming, title }) =>
 			naming === 'netflix-play' ? readEpisode(title).names : []
@@ -44,32 +59,37 @@ export const createNetflixRules = (clues: Clue[]): Rules => {
 	const mayBeFilm = (text: string, name: string, series: CatalogueWork, { titled }: Shelves) => {
 		if (rowsUnder(name) >= ROWS_OF_A_SERIES) return false
 		if (FILM_WORD.test(text.slice(name.length))) return true
-		if (series.offers.some(({ serviceId }) => serviceId === 'netflix')) return false
+		if (isOnNetflix(series)) return false
 		const isElsewhere = series.offers.length > 0 && rowsUnder(name) === 1
 		return isElsewhere || titled(name).some(({ medium }) => medium === 'film')
+	}
+
+	const judgeText: Rules['judge'] = ({ title, naming }, shelves) => {
+		const isPlay = naming === 'netflix-play'
+		const whole = judgeName(title, isPlay ? ['film'] : ['film', 'series'], shelves)
+		if (whole) return whole
+
+		const { names, isEpisode } = readEpisode(title)
+		for (const name of names) {
+			const verdict = judgeName(name, ['series'], shelves)
+			if (!verdict) continue
+			const { work } = verdict
+			const isDoubtful = work && !isEpisode && (!isPlay || mayBeFilm(title, name, work, shelves))
+			return isDoubtful ? ask([work]) : { ...verdict, heading: name }
+		}
+		const heading = isEpisode
+			? names.at(-1)
+			: names.find(name => rowsUnder(name) >= ROWS_OF_A_SERIES)
+		return { ...ask(shelves.titled(title).filter(({ medium }) => medium === 'series')), heading }
 	}
 
 	return {
 		titlesOf: ({ title }) =>
 			[title, ...readEpisode(title).names].flatMap(name => [name, readTag(name).title]),
 
-		judge({ title, naming }, shelves) {
-			const isPlay = naming === 'netflix-play'
-			const whole = judgeName(title, isPlay ? ['film'] : ['film', 'series'], shelves)
-			if (whole) return whole
-
-			const { names, isEpisode } = readEpisode(title)
-			for (const name of names) {
-				const verdict = judgeName(name, ['series'], shelves)
-				if (!verdict) continue
-				const { work } = verdict
-				const isDoubtful = work && !isEpisode && (!isPlay || mayBeFilm(title, name, work, shelves))
-				return isDoubtful ? ask([work]) : { ...verdict, heading: name }
-			}
-			const heading = isEpisode
-				? names.at(-1)
-				: names.find(name => rowsUnder(name) >= ROWS_OF_A_SERIES)
-			return { ...ask(shelves.titled(title).filter(({ medium }) => medium === 'series')), heading }
+		judge(clue, shelves) {
+			const { work, ...verdict } = judgeText(clue, shelves)
+			return { ...verdict, ...(work && hasListing && mayBeNamesake(work) ? ask([work]) : { work }) }
 		}
 	}
 }

@@ -9,6 +9,7 @@ const SEASON = new RegExp(
 	)
 )
 const EPISODE_NUMBER = / ?\((?:\p{L}+\.? ?\d+|\d+\.? ?\p{L}+)\)$/u
+const UNNAMED_EPISODE = /^(pilot[eo]?|(episod\p{L}*|folge|aflevering|odcinek) \d+|\d+\. bolum)$/u
 const MOST_PARTS_IN_A_NAME = 4
 
 const COUNTRY_TAGS = new Map<string, string>([
@@ -29,7 +30,8 @@ export const readTag = (name: string): { title: string; country?: string; year?:
 /** The series that "Show: Season 1: Episode" could belong to, the longest name first. */
 export const readEpisode = (text: string) => {
 	const parts = text.replace(EPISODE_NUMBER, '').split(/ ?: /)
-	const season = parts.findIndex((part, at) => at > 0 && SEASON.test(fold(part)))
+	// A closing "Part 2" is half of an episode, or a film.
+	const season = parts.slice(0, -1).findIndex((part, at) => at > 0 && SEASON.test(fold(part)))
 	// All before a season is the name: "Star Trek: Discovery: Season 1" is never "Star Trek".
 	const shortest = Math.max(season, 1)
 	const names = parts
@@ -37,6 +39,7 @@ export const readEpisode = (text: string) => {
 		.map((_, length) => parts.slice(0, length).join(': '))
 		.slice(shortest)
 		.reverse()
-	const isEpisode = EPISODE_NUMBER.test(text) || (season > 0 && season < parts.length - 1)
+	const isUnnamed = parts.length > 1 && UNNAMED_EPISODE.test(fold(parts.at(-1) ?? ''))
+	const isEpisode = season > 0 || isUnnamed || EPISODE_NUMBER.test(text)
 	return { names, isEpisode }
 }

@@ -16,7 +16,7 @@ export const isCalled = (work: CatalogueWork, title: string) =>
 
 const titlesOf = ({ title, originalTitle }: Clue) => present(title, originalTitle)
 
-/** Asked only of works that share no id with the clue. */
+/** Asked only of works that share no id with the clue. Sources get ids wrong, so it is no proof. */
 const hasOtherId = ({ externalIds = [] }: Clue, work: CatalogueWork) =>
 	externalIds
 		.map(schemeOf)
@@ -27,10 +27,12 @@ const isOfLikelyMedium = ({ medium, naming }: Clue, work: CatalogueWork) =>
 	naming === 'letterboxd' ? (work.seasons ?? 1) === 1 : work.medium === medium
 
 /** Films and series named by an id, or by title and year. */
-export const SCREEN_RULES: Rules = {
-	titlesOf,
+export const createScreenRules = (clues: Clue[]): Rules => {
+	// Beside a row for "Saw, 2004", one for "Saw, 2003" is the short film.
+	const named = new Set(clues.map(({ title, year }) => `${year} ${title}`))
+	const hasOwnRow = ({ title }: Clue, { year }: CatalogueWork) => named.has(`${year} ${title}`)
 
-	judge(clue, { withId, titled }) {
+	const judge: Rules['judge'] = (clue, { withId, titled }) => {
 		const onScreen = (works: CatalogueWork[]) => works.filter(({ medium }) => medium !== 'book')
 		const identified = (clue.externalIds ?? []).flatMap(id => {
 			const works = onScreen(withId(id))
@@ -44,19 +46,20 @@ export const SCREEN_RULES: Rules = {
 		if (byId) return byId
 
 		const possible = onScreen(unique(titlesOf(clue).flatMap(titled))).filter(
-			work =>
-				work.medium === (clue.medium ?? work.medium) &&
-				(yearsApart(clue, work) ?? 0) <= 1 &&
-				!hasOtherId(clue, work)
+			work => work.medium === (clue.medium ?? work.medium) && (yearsApart(clue, work) ?? 0) <= 1
 		)
 		const likely = possible.filter(
 			work =>
 				isOfLikelyMedium(clue, work) &&
+				!hasOtherId(clue, work) &&
 				compareCreators(clue, work) !== 'different' &&
 				titlesOf(clue).some(title => isCalled(work, title))
 		)
 		// Sources date a film by its festival or by its release.
 		const apart = (years: number) => likely.filter(work => yearsApart(clue, work) === years)
-		return soleOf(apart(0), apart(1)) ?? ask(possible)
+		const nearby = apart(1).filter(work => !hasOwnRow(clue, work))
+		return soleOf(apart(0), nearby) ?? ask(possible)
 	}
+
+	return { titlesOf, judge }
 }
