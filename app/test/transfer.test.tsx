@@ -5,7 +5,8 @@ import { renderApp } from './support/renderApp'
 
 jest.mock('@react-native-documents/picker', () => ({
 	...jest.requireActual('@react-native-documents/picker'),
-	pick: jest.fn()
+	pick: jest.fn(),
+	releaseSecureAccess: jest.fn()
 }))
 
 const answer = (authorizationStatus: AuthorizationStatus) =>

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring'
 import {
 	EXPORT_TYPES,
 	exportName,
@@ -69,7 +70,8 @@ export const createTransfers = ({ db, now, settings }: Platform, arrivals: Arriv
 		async preview(account: Account, { file, ...options }: ImportOptions & { file: File[] }) {
 			const files = await Promise.all(
 				file.map(async each => ({
-					path: each.name,
+					// React Native sends a file's name percent-encoded.
+					path: unescape(each.name),
 					bytes: new Uint8Array(await each.arrayBuffer())
 				}))
 			)
