@@ -35,6 +35,8 @@ test.each([
 	['year', '(2011–2019)', 2011],
 	['year', '20/01/2008', 2008],
 	['year', '-720.0', -720],
+	['year', '２００８', 2008],
+	['yearOfDate', '40157', 2009],
 	['imdbId', '114709', 'imdb:tt0114709'],
 	['list', `['caf\\xe9', "it's"]`, ['café', "it's"]],
 	['countries', "['US', 'Lebanon', 'XX']", ['US']],

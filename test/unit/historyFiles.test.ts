@@ -10,7 +10,8 @@ const CONTEXT = { now: Date.parse('2027-01-07T12:00Z'), timeZone: 'UTC', country
 const read = async (files: Record<string, string | Uint8Array>, context = {}) => {
 	const uploads = Object.entries(files).map(([path, text]) => ({ path, bytes: Buffer.from(text) }))
 	const history = await readHistory(uploads, { ...CONTEXT, ...context })
-	const inWords = ({ kind, at }) => `${kind} ${at === null ? 'undated' : new Date(at).toISOString().slice(0, 10)}`
+	const inWords = ({ kind, at }) =>
+		`${kind} ${at === null ? 'undated' : new Date(at).toISOString().slice(0, 10)}`
 	return {
 		...history,
 		said: Object.fromEntries(
@@ -48,7 +49,12 @@ const FILES = {
 		'tt0000004,9,2025-01-31,Quest,Video Game,9.9,2002',
 		'tt0000005,eleven,2025-01-31,Odd,Movie,9.9,2002'
 	),
-	netflix: lines(HEADERS.netflix, '"Café de l’Œil","27/07/2020"', '" ","03/04/2020"', '"Tide","03/04/2020"')
+	netflix: lines(
+		HEADERS.netflix,
+		'"Café de l’Œil","27/07/2020"',
+		'" ","03/04/2020"',
+		'"Tide","03/04/2020"'
+	)
 }
 
 test('Letterboxd: the path gives the meaning, and what was deleted stays deleted', async () => {
@@ -174,6 +180,7 @@ test.each([
 	[['3/4/25'], '2025-04-03', 'day-first'],
 	[['31-Jan-25'], '2025-01-31', null],
 	[['45688'], '2025-01-31', null],
+	[['45688.8125'], '2025-01-31', null],
 	[['2025-02-30'], 'undated', null],
 	[['2099-01-01'], 'undated', null]
 ])('the dates %j begin with %s', async (dates, day, dateOrder) => {
@@ -192,6 +199,7 @@ describe.each(Object.entries(FILES))('a %s file reads the same', (_, clean) => {
 	test.each([
 		['semicolons and CRLF', Papa.unparse([header, ...rows], { delimiter: ';' })],
 		['tabs and CR', Papa.unparse([header, ...rows], { delimiter: '\t', newline: '\r' })],
+		['decomposed accents', clean.normalize('NFD')],
 		['a byte-order mark', `\uFEFF${clean}`],
 		['UTF-16', Buffer.from(`\uFEFF${clean}`, 'utf16le')],
 		['Windows-1252', windows1252fromString(clean)],

@@ -9,7 +9,10 @@ import { expect, test } from 'vitest'
 const LAYOUTS = [{ columns: ['Title', 'Release year', 'Note'] }]
 
 const read = async (input: string | Buffer | Readable) => {
-	const table = await openTable(input instanceof Readable ? input : Readable.from(Buffer.from(input)), LAYOUTS)
+	const table = await openTable(
+		input instanceof Readable ? input : Readable.from(Buffer.from(input)),
+		LAYOUTS
+	)
 	const rows = []
 	for await (const row of table.rows) rows.push(row)
 	return { rows, cells: rows.map(({ cells }) => cells), isCutOff: table.isCutOff() }

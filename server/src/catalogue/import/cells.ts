@@ -1,6 +1,7 @@
 import { COUNTRIES } from '@tercet/contract'
 import JSON5 from 'json5'
 import { z } from 'zod'
+import { readSerialDate } from '../../platform/files/serialDate.ts'
 import { normaliseIsbn } from '../names.ts'
 import { cleanSummary, plainText } from './clean/text.ts'
 
@@ -29,7 +30,8 @@ export const name = cell('a name of up to 400 characters, saved as UTF-8', readN
 
 export const summary = cell('a shorter text', cleanSummary)
 
-const readWholeNumber = (text: string) => {
+const readWholeNumber = (written: string) => {
+	const text = written.normalize('NFKC')
 	if (/^\d{1,15}$/.test(text)) return Number(text)
 	if (/^\d(\.\d+)?e\+?0?\d$/i.test(text)) return Math.round(Number(text))
 	const digits = /^(\d{1,3}(?:[,.\s'’]\d{3})+|-?\d{1,15})(?:[.,]0{1,2})?(?: ?min)?$/.exec(text)?.[1]
@@ -41,15 +43,22 @@ export const count = cell('a whole number', readWholeNumber)
 
 export const ratingOutOf = (top: number) =>
 	cell(`a rating from 0 to ${top}`, text => {
-		const rating = Number(text.replace(',', '.'))
+		const rating = Number(text.normalize('NFKC').replace(',', '.'))
 		return rating >= 0 && rating <= top ? Math.round((rating * 1000) / top) / 100 : null
 	})
 
 /** A year alone, or the first in a date or a span, where the order of day and month is no matter. */
-export const year = cell('a year of four digits', text => {
+const readYear = (text: string) => {
 	const found = readWholeNumber(text) ?? Number(/(?<!\d)\d{4}(?!\d)/.exec(text)?.[0])
 	if (Number.isNaN(found) || found > 2200) return null
 	return text.startsWith('-') ? parseInt(text) : found
+}
+
+export const year = cell('a year of four digits', readYear)
+
+export const yearOfDate = cell('a date with a year of four digits', text => {
+	const serial = readSerialDate(text)
+	return serial === undefined ? readYear(text) : new Date(serial).getUTCFullYear()
 })
 
 const Literal = z.array(z.string().or(z.object({ name: z.string() }).transform(item => item.name)))

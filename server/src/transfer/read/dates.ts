@@ -2,12 +2,12 @@ import type { DateOrder } from '@tercet/contract'
 import { DateTime } from 'luxon'
 import { TypedDay } from '../../catalogue/import/typedValues.ts'
 import { DAY, toDay } from '../../platform/clock.ts'
+import { readSerialDate, SPREADSHEET_EPOCH } from '../../platform/files/serialDate.ts'
 
 const YEAR_FIRST = /^(\d{4})(?:[-/.] ?(\d\d?)(?:[-/.] ?(\d\d?)\.?)?)?$/
 const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d\d|\d{4})\.?$/
 const WEEKDAY_FIRST = /^\w{3} (\w{3}) +(\d\d?) [\d:]{8} (\d{4})$/
 const TIME = /[ T](\d\d?):(\d\d)(:\d\d(?:\.\d+)?)? ?([AP]M)? ?(?:Z|UTC|([+-]\d\d:?\d\d))?$/i
-const SPREADSHEET_EPOCH = Date.parse('1899-12-30')
 const LONGEST_DATE = 40
 
 const realDay = (year: string, month = '1', day = '1') => {
@@ -24,7 +24,8 @@ const readDay = (written: string, order: DateOrder) => {
 	const [, first, second, last] = YEAR_LAST.exec(text) ?? []
 	if (last)
 		return order === 'day-first' ? realDay(last, second, first) : realDay(last, first, second)
-	if (/^\d{5}$/.test(text)) return toDay(SPREADSHEET_EPOCH + Number(text) * DAY)
+	const serial = readSerialDate(text)
+	if (serial) return toDay(serial)
 	return TypedDay.safeParse(text.replace(/(?<=[a-z]-)\d\d$/i, '20$&')).data
 }
 
@@ -67,12 +68,18 @@ export const createTimeReader = (order: DateOrder, zone: string, now: number) =>
 		return noon
 	}
 
+	const timeOn = (day: string, text: string) => {
+		const serial = readSerialDate(text)
+		if (serial && serial % DAY > 0) return serial
+		// A spreadsheet writes a bare day as midnight.
+		const clock = TIME.exec(text.replace(/[ T]0?0:00(:00)?$/, ''))
+		return clock ? readInstant(day, clock) : noonOf(day)
+	}
+
 	return (text: string) => {
 		const day = readDay(text, order)
 		if (!day) return null
-		// A spreadsheet writes a bare day as midnight.
-		const clock = TIME.exec(text.replace(/[ T]0?0:00(:00)?$/, ''))
-		const time = clock ? readInstant(day, clock) : noonOf(day)
+		const time = timeOn(day, text)
 		return time <= now + DAY ? time : null
 	}
 }

@@ -29,7 +29,9 @@ const tidyClue = (clue: Clue): Clue => ({
 const readLine = (layout: HistoryLayout, { number, cells, fault }: Row, path: string): Line => {
 	try {
 		if (!fault) {
-			const line = layout.read(name => (typeof cells[name] === 'string' ? cells[name] : ''), path)
+			const cell = (name: string) =>
+				typeof cells[name] === 'string' ? cells[name].normalize() : ''
+			const line = layout.read(cell, path)
 			const clue = tidyClue(line.clue)
 			const isNamed = Boolean(clue.title) || Boolean(clue.externalIds?.length)
 			return { ...line, clue, says: isNamed ? line.says : 'no-title' }

@@ -26,7 +26,7 @@ export const tmdbFilms = defineLayout({
 		title: cell.needed(cell.name),
 		original_title: cell.name,
 		overview: cell.summary,
-		release_date: cell.year,
+		release_date: cell.yearOfDate,
 		runtime: cell.count,
 		genres: cell.list,
 		keywords: cell.list,

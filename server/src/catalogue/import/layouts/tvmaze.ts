@@ -16,8 +16,8 @@ export const tvmaze = defineLayout({
 	cells: {
 		Name: cell.needed(cell.name),
 		Summary: cell.summary,
-		'Premiere Date': cell.year,
-		'End Date': cell.year,
+		'Premiere Date': cell.yearOfDate,
+		'End Date': cell.yearOfDate,
 		'Average Runtime': cell.count,
 		'Total Seasons': cell.count,
 		'Person Names': leadingCast,
