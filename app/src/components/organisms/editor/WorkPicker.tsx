@@ -1,11 +1,10 @@
 import Magnifier from '@material-symbols/svg-400/outlined/search.svg'
 import NotFound from '@material-symbols/svg-400/outlined/search_off.svg'
-import { FlashList } from '@shopify/flash-list'
 import { SEARCH_LENGTH, SearchRequest, type Work } from '@tercet/contract'
 import { useState } from 'react'
 import { useDebounce } from 'use-debounce'
 import { Button } from '@/components/atoms'
-import { MoreButton, QueryState, SearchField, StateBlock } from '@/components/molecules'
+import { LongList, MoreButton, QueryState, SearchField, StateBlock } from '@/components/molecules'
 import { useSearchInfiniteQuery } from '@/store'
 import { Sheet } from '../Sheet'
 import { CompactWork } from './CompactWork'
@@ -34,7 +33,7 @@ const Results = ({ text, chosen, onPick }: Choice & { text: string }) => {
 		)
 	}
 	return (
-		<FlashList
+		<LongList
 			data={results}
 			extraData={chosen}
 			keyExtractor={({ work }) => work.id}

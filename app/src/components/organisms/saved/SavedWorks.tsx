@@ -1,8 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import type { SavedEntry } from '@tercet/contract'
 import { useEffect, useRef, useState } from 'react'
-import { QueryState, WorkRowSkeletons } from '@/components/molecules'
+import { LongList, QueryState, WorkRowSkeletons, type LongListRef } from '@/components/molecules'
 import { useAppDispatch, usePullToRefresh } from '@/hooks'
 import { syncInteractions } from '@/store'
 import { NothingMatches, NothingSaved } from './EmptyStates'
@@ -25,7 +24,7 @@ interface Props extends SavedViewProps {
 export const SavedWorks = ({ saved: { query, entries, hasMore }, ...props }: Props) => {
 	const dispatch = useAppDispatch()
 	const refresh = usePullToRefresh(() => dispatch(syncInteractions()).then(() => query.refetch()))
-	const scroller = useRef<FlashListRef<SavedEntry>>(null)
+	const scroller = useRef<LongListRef<SavedEntry>>(null)
 	useScrollToTop(scroller)
 
 	// A page that is asked for during a refetch would be dropped, so the wish waits its turn.
@@ -44,7 +43,7 @@ export const SavedWorks = ({ saved: { query, entries, hasMore }, ...props }: Pro
 
 	const rest = query.hasNextPage ? { ...query, refetch: fetchNextPage } : query
 	return (
-		<FlashList
+		<LongList
 			{...refresh}
 			ref={scroller}
 			data={entries}

@@ -1,9 +1,15 @@
 import SearchOff from '@material-symbols/svg-400/outlined/search_off.svg'
 import { useScrollToTop } from '@react-navigation/native'
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { MEDIUM_NAMES, type SearchRequest, type SearchResult } from '@tercet/contract'
 import { useRef } from 'react'
-import { QueryState, StateBlock, Unavailable, WorkRow } from '@/components/molecules'
+import {
+	LongList,
+	QueryState,
+	StateBlock,
+	Unavailable,
+	WorkRow,
+	type LongListRef
+} from '@/components/molecules'
 import { useAnnouncement } from '@/hooks'
 import { useSearchInfiniteQuery } from '@/store'
 import { Snippet } from './Snippet'
@@ -15,7 +21,7 @@ interface Props {
 
 export const SearchResults = ({ request, onWiden }: Props) => {
 	const query = useSearchInfiniteQuery({ body: request })
-	const list = useRef<FlashListRef<SearchResult>>(null)
+	const list = useRef<LongListRef<SearchResult>>(null)
 	useScrollToTop(list)
 	// A catalogue that changes between two pages can put one work on both.
 	const byId = new Map(
@@ -37,7 +43,7 @@ export const SearchResults = ({ request, onWiden }: Props) => {
 		)
 	}
 	return (
-		<FlashList
+		<LongList
 			ref={list}
 			data={results}
 			keyboardDismissMode='on-drag'

@@ -1,11 +1,10 @@
 import Check from '@material-symbols/svg-400/outlined/check.svg'
 import Globe from '@material-symbols/svg-400/outlined/public.svg'
 import Search from '@material-symbols/svg-400/outlined/search.svg'
-import { FlashList } from '@shopify/flash-list'
 import { countryName } from '@tercet/contract'
 import { useState } from 'react'
 import { Icon, TextField } from '@/components/atoms'
-import { PreferenceRow, StateBlock } from '@/components/molecules'
+import { LongList, PreferenceRow, StateBlock } from '@/components/molecules'
 import { findCountries } from '@/utils'
 import { Sheet } from '../Sheet'
 
@@ -31,7 +30,7 @@ const CountryList = ({ country, consequence, onChange }: Props) => {
 				value={text}
 				onChangeText={setText}
 			/>
-			<FlashList
+			<LongList
 				data={findCountries(text, country)}
 				keyExtractor={({ code }) => code}
 				keyboardShouldPersistTaps='handled'

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import type { AppliedImport, ImportPreview } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Button, Text } from '@/components/atoms'
-import { Banner, Segments, SwitchRow } from '@/components/molecules'
+import { Banner, LongList, Segments, SwitchRow } from '@/components/molecules'
 import { failureOf, useApplyImportMutation } from '@/store'
 import { POSTER_WIDTH, SPACE } from '@/theme'
 import { counted, dotted } from '@/utils'
@@ -100,7 +99,7 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 					/>
 				</>
 			}>
-			<FlashList
+			<LongList
 				data={items}
 				extraData={choices}
 				maintainVisibleContentPosition={{ disabled: true }}

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { countryName, type OfferChange, type TitleMatch } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Badge, Button, Text, Wrap } from '@/components/atoms'
-import { Question } from '@/components/molecules'
+import { LongList, Question } from '@/components/molecules'
 import { useStepBack } from '@/hooks'
 import { editorialApi } from '@/store'
 import { SPACE } from '@/theme'
@@ -61,7 +60,7 @@ export const MatchReview = ({ matches, change, serviceName, onBack }: Props) => 
 					`${missing.length} not found`
 				)}
 			/>
-			<FlashList
+			<LongList
 				data={[...doubtful, ...sure, ...missing]}
 				extraData={workIds}
 				keyExtractor={({ line }) => line}

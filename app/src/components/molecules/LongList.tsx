@@ -1,0 +1,27 @@
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import { createContext, use, useLayoutEffect, useRef, type Ref } from 'react'
+import { View, type ViewProps } from 'react-native'
+
+export type LongListRef<Item> = FlashListRef<Item>
+
+const RowCount = createContext({ current: 0 })
+
+// FlashList throws if a row reports its size after the list has shrunk past it.
+// https://github.com/Shopify/flash-list/issues/2291
+const Cell = ({ index, onLayout, ...view }: ViewProps & { index: number }) => {
+	const rowCount = use(RowCount)
+	return <View {...view} onLayout={event => index < rowCount.current && onLayout?.(event)} />
+}
+
+/** FlashList, safe to shorten at any moment. */
+export const LongList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<LongListRef<Item>> }) => {
+	const rowCount = useRef(0)
+	useLayoutEffect(() => {
+		rowCount.current = props.data?.length ?? 0
+	})
+	return (
+		<RowCount value={rowCount}>
+			<FlashList {...props} CellRendererComponent={Cell} />
+		</RowCount>
+	)
+}
