@@ -64,7 +64,12 @@ test.each(ENGINES)(
 		let people = 1
 		for (const round of ROUNDS) {
 			people += (await addCrowd(site, model, 120)).length
-			await killAfter(site, ['worker'], /^insert into "bulletinEntries"/, 1 + ((round * 23) % 100))
+			await killAfter(
+				site,
+				['worker'],
+				/^update "users" set "bulletinDate"/,
+				1 + ((round * 23) % 100)
+			)
 			const bulletins = await storedBulletins(site)
 			expect(bulletins.length).toBeLessThan(people)
 			expect(bulletins.filter(media => media !== 'book film series')).toEqual([])
