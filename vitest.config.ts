@@ -5,12 +5,19 @@ export default defineConfig({
 	resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
 	test: {
 		execArgv: ['--import', new URL('dev/typescript.js', import.meta.url).href],
+		// Loading the server anew for each file would take as long as the tests do.
+		isolate: false,
 		testTimeout: 120_000,
 		hookTimeout: 180_000,
 		projects: [
 			{
 				extends: true,
 				test: { name: 'node', include: ['test/{contract,dev,server,unit}/**/*.test.ts'] }
+			},
+			// These mock the app's device modules.
+			{
+				extends: true,
+				test: { name: 'store', include: ['test/store/**/*.test.ts'], isolate: true }
 			},
 			{
 				extends: true,

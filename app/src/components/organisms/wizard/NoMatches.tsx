@@ -17,9 +17,10 @@ export const NoMatches = ({ relaxations, onRevise }: Props) => {
 	const { reset } = useFormContext<WizardForm>()
 	const gentlest = relaxations.find(({ adds }) => adds >= WIZARD_RESULTS) ?? relaxations[0]
 	const relax = () => {
-		if (!gentlest) return onRevise('genres')
-		reset(fromRequest(gentlest.request))
-		showSnackbar({ text: `Relaxed: ${relaxationInWords(gentlest)}` })
+		if (gentlest) {
+			reset(fromRequest(gentlest.request))
+			showSnackbar({ text: `Relaxed: ${relaxationInWords(gentlest)}` })
+		} else onRevise('genres')
 	}
 
 	return (

@@ -11,7 +11,7 @@ export const Estimate = ({ placement, workId }: { placement: Placement; workId: 
 	const query = editorialApi.useEstimateReachQuery({ body: { ...placement, workId } })
 	const estimate = query.currentData
 
-	if (query.isError && !query.isFetching) {
+	if (query.isError) {
 		const retry = { label: 'Try again', onPress: () => void query.refetch() }
 		return <Banner text='Its reach could not be estimated.' action={retry} />
 	}
