@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet'
 import multipart from '@fastify/multipart'
 import swagger from '@fastify/swagger'
 import swaggerUi from '@fastify/swagger-ui'
@@ -9,12 +8,24 @@ import {
 	jsonSchemaTransformObject,
 	validatorCompiler
 } from 'fastify-type-provider-zod'
+import helmet from 'helmet'
 import { z } from 'zod'
 import { VERSION } from '../../installation.ts'
 import { MINUTE } from '../clock.ts'
 import type { Platform } from '../platform.ts'
 import { serveBrowserApp } from './browserApp.ts'
 import { sendProblem } from './problems.ts'
+
+// Fastify's plugin for it would work these out again on every request.
+const setSecurityHeaders = helmet({
+	contentSecurityPolicy: {
+		directives: {
+			imgSrc: ["'self'", 'data:', 'https:'],
+			// It would break the app on a home network, where there is no TLS.
+			upgradeInsecureRequests: null
+		}
+	}
+})
 
 const describeApi = async (http: FastifyInstance) => {
 	await http.register(swagger, {
@@ -67,15 +78,9 @@ export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 
 		done()
 	})
 
-	await http.register(helmet, {
-		contentSecurityPolicy: {
-			directives: {
-				imgSrc: ["'self'", 'data:', 'https:'],
-				// It would break the app on a home network, where there is no TLS.
-				upgradeInsecureRequests: null
-			}
-		}
-	})
+	http.addHook('onRequest', (request, reply, done) =>
+		setSecurityHeaders(request.raw, reply.raw, () => done())
+	)
 	await http.register(multipart)
 	await describeApi(http)
 	await serveBrowserApp(http)
