@@ -11,10 +11,11 @@ export const toneMask = maskOver(TONE_IDS)
 
 export const lowestBit = (mask: number) => 31 - Math.clz32(mask & -mask)
 
+/** Adds the bits up in twos, fours and eights, which takes as long for a full word as an empty one. */
 export const countBits = (mask: number) => {
-	let count = 0
-	for (let rest = mask; rest !== 0; rest &= rest - 1) count++
-	return count
+	const twos = mask - ((mask >>> 1) & 0x55555555)
+	const fours = (twos & 0x33333333) + ((twos >>> 2) & 0x33333333)
+	return Math.imul((fours + (fours >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24
 }
 
 /** A number for each genre or each tone. */

@@ -29,8 +29,17 @@ export const keepBetween = (set: RowSet, start: number, end: number) => {
 	for (let row = end; row & 31; row++) removeRow(set, row)
 }
 
+export const countShared = (set: RowSet, others: RowSet) => {
+	let count = 0
+	for (let word = 0; word < set.length; word++)
+		count += countBits((set[word] ?? 0) & (others[word] ?? 0))
+	return count
+}
+
+export const countRows = (set: RowSet) => countShared(set, set)
+
 export const rowsIn = (set: RowSet) => {
-	const rows = new Int32Array(set.reduce((count, word) => count + countBits(word), 0))
+	const rows = new Int32Array(countRows(set))
 	let count = 0
 	for (let word = 0; word < set.length; word++) {
 		for (let rest = set[word] ?? 0; rest !== 0; rest &= rest - 1) {

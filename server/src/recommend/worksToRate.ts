@@ -1,6 +1,6 @@
-import type { Medium } from '@tercet/contract'
+import { type Medium, perMedium } from '@tercet/contract'
 import { findCandidates } from './candidates.ts'
-import { rank } from './rank.ts'
+import { rank, type Ranked } from './rank.ts'
 import type { Taste } from './taste.ts'
 
 const HAND: Medium[] = ['film', 'series', 'book', 'film', 'book']
@@ -13,13 +13,19 @@ const BEST_KNOWN = 200
  * if those before it had just been picked, which spreads them over genres, makers and franchises.
  */
 export const worksToRate = (taste: Taste): string[] => {
-	const chosen: string[] = []
+	const person = { ...taste.person, serviceFilter: null, boosts: new Map() }
+	const shortlists = perMedium(medium =>
+		findCandidates({ ...taste, person }, medium).subarray(0, BEST_KNOWN + HANDS * HAND.length)
+	)
+	const chosen: Ranked[] = []
 	for (const medium of Array.from({ length: HANDS }, () => HAND).flat()) {
-		const recentPicks = chosen.map(workId => ({ workId, daysAgo: 0 }))
-		const person = { ...taste.person, recentPicks, serviceFilter: null, boosts: new Map() }
-		const anywhere = { ...taste, person }
-		const known = findCandidates(anywhere, medium, chosen).subarray(0, BEST_KNOWN)
-		chosen.push(...rank(anywhere, medium, known, { limit: 1 }).map(best => best.workId))
+		const recentPicks = chosen.map(({ workId }) => ({ workId, daysAgo: 0 }))
+		const known = shortlists[medium]
+			.filter(row => !chosen.some(pick => pick.row === row))
+			.subarray(0, BEST_KNOWN)
+		chosen.push(
+			...rank({ ...taste, person: { ...person, recentPicks } }, medium, known, { limit: 1 })
+		)
 	}
-	return chosen
+	return chosen.map(({ workId }) => workId)
 }

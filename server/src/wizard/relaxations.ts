@@ -7,8 +7,9 @@ import {
 } from '@tercet/contract'
 import { rowsIn, type RowSet } from '../recommend/rowSet.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
-import { conditionsOf, type Bound } from './conditions.ts'
+import { conditionsOf } from './conditions.ts'
 import { countMatches } from './counts.ts'
+import { boundsOf, type Bound } from './lengths.ts'
 
 interface Shortfall {
 	index: WorkIndex
@@ -45,12 +46,12 @@ const stretchedTo = (request: WizardAnswers, bounds: Bound[], rows: number[]) =>
 
 /** The least stretch that adds a work, the least that makes five, and no limit at all. */
 const longerLengths = ({ index, request, total, candidates }: Shortfall) => {
-	const { bounds, hasGenre, hasSubcategory, hasLength } = conditionsOf(index, request)
+	const bounds = boundsOf(index, request.medium, request)
 	const nearest = [
-		...rowsIn(candidates).filter(row => hasGenre(row) && hasSubcategory(row) && !hasLength(row))
+		...rowsIn(conditionsOf(index, request).meeting(candidates, 'genre', 'subcategory'))
 	]
 		.map(row => ({ row, stretch: stretchFor(bounds, row) }))
-		.filter(({ stretch }) => stretch < Infinity)
+		.filter(({ stretch }) => stretch > 1 && stretch < Infinity)
 		.sort((a, b) => a.stretch - b.stretch)
 		.slice(0, WIZARD_RESULTS - total)
 		.map(({ row }) => row)
