@@ -25,6 +25,7 @@ import { createDna } from './taste/dna/dna.ts'
 import { createInteractions } from './taste/interactions.ts'
 import { createRecommender } from './taste/recommender.ts'
 import { createSavedLists } from './taste/savedLists.ts'
+import { createTasteReader } from './taste/tasteReader.ts'
 import { createArrivals } from './transfer/arrivals.ts'
 import { createTransfers } from './transfer/transfers.ts'
 import { createWizard } from './wizard/wizard.ts'
@@ -37,10 +38,11 @@ export const openFeatures = async (platform: Platform) => {
 	const rateLimits = createRateLimits(platform)
 	const codes = createCodes(platform, rateLimits)
 	const signIns = createSignIns(platform, codes)
-	const interactions = createInteractions(platform)
+	const tastes = createTasteReader(platform.db)
+	const interactions = createInteractions(platform, tastes)
 	const learning = await openLearning(platform)
 	const schedule = createSchedule(platform, catalogue)
-	const recommender = createRecommender(platform, catalogue, learning, schedule)
+	const recommender = createRecommender(tastes, catalogue, learning, schedule)
 	const bulletins = createBulletins(platform, catalogue, recommender, schedule)
 	const dna = createDna(platform, catalogue, recommender)
 	const games = createGames(platform, catalogue, recommender)

@@ -32,3 +32,12 @@ test('private replies are not cached', async () => {
 	const { headers } = await (await server.signIn()).send('GET', '/v1/me')
 	expect(headers.get('cache-control')).toBe('no-store')
 })
+
+test.each(['/health', '/v1/me', '/v1/nothing', '/docs'])(
+	'%s has the security headers',
+	async path => {
+		const { headers } = await server.stranger.send('GET', path)
+		expect(headers.get('content-security-policy')).toContain("default-src 'self'")
+		expect(headers.get('x-content-type-options')).toBe('nosniff')
+	}
+)

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { SUBCATEGORY_IDS } from '@tercet/contract'
 import { createInteractions } from '@tercet/server/taste/interactions.ts'
+import { createTasteReader } from '@tercet/server/taste/tasteReader.ts'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { startTestServer } from '../support/server.ts'
 import { checkWizardByBruteForce } from '../support/wizardOracle.ts'
@@ -72,7 +73,7 @@ test('a reason says how a work fits only when that is true, and no two say it al
 
 test('what is said through one server shapes the very next ranking on another', async () => {
 	const person = await server.signIn()
-	const elsewhere = createInteractions(server)
+	const elsewhere = createInteractions(server, createTasteReader(server.db))
 	const best = async () =>
 		(await person.post('/v1/wizard', { medium: 'film', genres: ['crime'] })).results[0].work.id
 	const workId = await best()

@@ -9,11 +9,15 @@ export type InteractionRow = Omit<TasteTables['interactions'], 'since'> & {
 	since?: number | null
 }
 
-/** Stores each row unless the same switch was set later. Of two at one instant, the last given wins. */
+/**
+ * Stores each row unless the same switch was set later. Of two at one instant, the last given wins.
+ * Returns each person's new revision.
+ */
 export const saveInteractions = async (db: Database, rows: InteractionRow[]) => {
 	const inTimeOrder = rows.toSorted((a, b) => a.createdAt - b.createdAt)
 	const latest = new Map(inTimeOrder.map(row => [`${row.userId} ${row.workId} ${row.kind}`, row]))
-	if (latest.size === 0) return
+	const revisions = new Map<string, number>()
+	if (latest.size === 0) return revisions
 	await db
 		.insertInto('interactions')
 		.values(
@@ -32,7 +36,8 @@ export const saveInteractions = async (db: Database, rows: InteractionRow[]) => 
 		)
 		.execute()
 	const latestByUser = new Map(inTimeOrder.map(row => [row.userId, row.createdAt]))
-	for (const [userId, at] of latestByUser) await markDnaStale(db, userId, at)
+	for (const [userId, at] of latestByUser) revisions.set(userId, await markDnaStale(db, userId, at))
+	return revisions
 }
 
 export const INTERACTED_AT = sql<number>`coalesce(since, "createdAt")`

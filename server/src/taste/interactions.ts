@@ -22,6 +22,7 @@ import {
 	saveInteractions,
 	type InteractionRow
 } from './interactionRows.ts'
+import type { TasteReader } from './tasteReader.ts'
 
 const PAGE_SIZE = 1000
 const REMEMBER_CHANGES_FOR = 90 * DAY
@@ -63,7 +64,7 @@ const dropReplays = async (
 
 export type Interactions = ReturnType<typeof createInteractions>
 
-export const createInteractions = ({ db, now }: Platform) => ({
+export const createInteractions = ({ db, now }: Platform, tastes: TasteReader) => ({
 	async change(userId: string, changes: InteractionChange[]) {
 		const works = await readWorks(
 			db,
@@ -81,14 +82,17 @@ export const createInteractions = ({ db, now }: Platform) => ({
 		}
 
 		if (accepted.length > 0) {
-			await withAccount(db, userId, async transaction => {
+			const revisions = await withAccount(db, userId, async transaction => {
 				const time = now()
 				const fresh = await dropReplays(transaction, userId, accepted, time)
-				await saveInteractions(
+				return saveInteractions(
 					transaction,
 					fresh.flatMap(change => toRows(userId, change, time))
 				)
 			})
+			const revision = revisions.get(userId)
+			const workIds = accepted.map(({ workId }) => workId)
+			if (revision) tastes.noteChange(userId, revision, workIds)
 		}
 		return { refused }
 	},

@@ -3,7 +3,6 @@ import { serviceFilterState } from '../accounts/serviceFilter.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
 import type { Schedule } from '../editorial/schedule.ts'
 import type { Learning } from '../learning/learning.ts'
-import type { Platform } from '../platform/platform.ts'
 import { explain, type Explained } from '../recommend/explain.ts'
 import { writeReasons, type NoteSubject } from '../recommend/notes/index.ts'
 import type { Person, ServiceFilter } from '../recommend/person.ts'
@@ -11,19 +10,17 @@ import type { Ranked } from '../recommend/rank.ts'
 import { similarWorks } from '../recommend/similarWorks.ts'
 import type { Taste } from '../recommend/taste.ts'
 import { worksToRate } from '../recommend/worksToRate.ts'
-import { createTasteReader } from './tasteReader.ts'
+import type { TasteReader } from './tasteReader.ts'
 
 export type Recommender = ReturnType<typeof createRecommender>
 
 /** Feeds the pure pipeline from the database, and turns what it picks back into works. */
 export const createRecommender = (
-	{ db }: Platform,
+	tastes: TasteReader,
 	catalogue: Catalogue,
 	learning: Learning,
 	schedule: Schedule
 ) => {
-	const readTaste = createTasteReader(db)
-
 	const serviceFilterFor = async (account: Account): Promise<ServiceFilter | null> => {
 		if (serviceFilterState(account, catalogue.snapshot().directory) !== 'on') return null
 		const dropped = await catalogue.attachWorks(account.droppedOffers, account)
@@ -46,7 +43,7 @@ export const createRecommender = (
 			...known
 		}
 		const snapshot = catalogue.snapshot()
-		return readTaste(account.id, person, snapshot, learning.affinitiesFor(snapshot.index))
+		return tastes.read(account.id, person, snapshot, learning.affinitiesFor(snapshot.index))
 	}
 
 	const subjectOf = async (pick: Explained): Promise<NoteSubject> => {

@@ -6,7 +6,7 @@ const DEBOUNCE = 30 * SECOND
 /** Puts the recomputation off until 30 seconds after this, the person's latest interaction. */
 export const markDnaStale = async (db: Database, userId: string, interactedAt: number) => {
 	const dueAt = interactedAt + DEBOUNCE
-	await db
+	const { revision } = await db
 		.insertInto('dnaSnapshots')
 		.values({ userId, revision: 1, dueAt })
 		.onConflict(conflict =>
@@ -14,5 +14,7 @@ export const markDnaStale = async (db: Database, userId: string, interactedAt: n
 				.column('userId')
 				.doUpdateSet(row => ({ dueAt, revision: row('dnaSnapshots.revision', '+', 1) }))
 		)
-		.execute()
+		.returning('revision')
+		.executeTakeFirstOrThrow()
+	return revision
 }
