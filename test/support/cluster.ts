@@ -4,7 +4,7 @@ import { chown, mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
-import { freePort } from '@tercet/dev/ports.ts'
+import { steadyPort } from './site.ts'
 
 // Debian keeps these programs off the PATH.
 const DEBIAN = '/usr/lib/postgresql'
@@ -21,8 +21,7 @@ export const startCluster = async () => {
 	const run = (program, ...words) =>
 		promisify(execFile)(join(BIN, program), ['-D', 'data', ...words], { cwd: folder, ...owner })
 
-	// Below the ports that the system hands out, so that nothing takes it during a stop.
-	const port = await freePort(20_000 + (process.pid % 10_000))
+	const port = await steadyPort()
 	const options = `-h 127.0.0.1 -p ${port} -k '' -c fsync=off`
 	const start = () => run('pg_ctl', '-l', 'log', '-o', options, 'start')
 	const stop = (mode: 'fast' | 'immediate') => run('pg_ctl', '-m', mode, 'stop')

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
+import { freePort } from '@tercet/dev/ports.ts'
 import { importCatalogue } from '@tercet/server/catalogue/import/importCatalogue.ts'
 import { connect } from '@tercet/server/platform/database/connect.ts'
 import { migrate } from '@tercet/server/platform/database/migrate.ts'
@@ -12,9 +13,15 @@ import { killEveryTercet, runTercet, spawnTercet, startServer } from './tercet.t
 
 export const ENGINES = ['sqlite', 'postgres']
 
+/** `npm run soak` repeats kills and generated input ten times as often. */
+export const EFFORT = Number(process.env.TERCET_TEST_EFFORT ?? 1)
+
 // Real processes read the real clock, so their people live where no day is about to turn.
 const hoursBehind = new Date().getUTCHours() - 12
 export const NOON_ZONE = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`
+
+/** A port below those that the system hands out, so that nothing takes it while it is unused. */
+export const steadyPort = () => freePort(20_000 + (process.pid % 10_000))
 
 const closers = []
 

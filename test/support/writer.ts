@@ -18,6 +18,7 @@ const createWriter = (person, workIds: string[]) => {
 	const writer = {
 		person,
 		acknowledged: 0,
+		changesUpTo: (step: number) => Math.max(2 * step - 1, 0) * WORKS_PER_STEP,
 
 		async write(server) {
 			const step = writer.acknowledged + 1

@@ -2,12 +2,19 @@ import { MINUTE } from '@tercet/server/platform/clock.ts'
 import { afterEach, expect, test, vi } from 'vitest'
 import { csv, listedFilm } from '../support/catalogue.ts'
 import { readEveryRow } from '../support/everyRow.ts'
-import { addCrowd, closeSites, ENGINES, openSite, storedBulletins } from '../support/site.ts'
+import {
+	addCrowd,
+	closeSites,
+	EFFORT,
+	ENGINES,
+	openSite,
+	storedBulletins
+} from '../support/site.ts'
 import { BUILT_TERCET, spawnTercet, startWorker } from '../support/tercet.ts'
 import { inventWorks } from '../support/works.ts'
 import { expectNothingLost, keepWriting, signInWriters } from '../support/writer.ts'
 
-const KILLS = import.meta.env.MODE === 'soak' ? 50 : 5
+const KILLS = 5 * EFFORT
 const ROUNDS = [...Array(KILLS).keys()]
 vi.setConfig({ testTimeout: KILLS * MINUTE })
 afterEach(closeSites)
