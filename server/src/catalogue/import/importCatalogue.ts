@@ -6,7 +6,7 @@ import { mergeStaleWorks } from '../merge/mergeStale.ts'
 import { importFile, type ImportRun } from './importFile.ts'
 import { STAGES } from './layout.ts'
 import { tercetLayout } from './layouts/tercet.ts'
-import { linkSequels } from './linkSequels.ts'
+import { linkWorks } from './linkWorks.ts'
 import { readManifest, type SourceFile } from './manifest.ts'
 import { withDataFile } from './readFile.ts'
 import { createFileReport, describeError, type FileReport, type ImportReport } from './report.ts'
@@ -74,7 +74,7 @@ export const importCatalogue = async (
 	)
 	// Even with nothing changed, since the import before may have been killed just here.
 	if (files.some(({ layout, error }) => layout !== tercetLayout.name && !error)) {
-		await linkSequels(db)
+		await linkWorks(db)
 		await mergeStaleWorks(db)
 	}
 	await recordOutcomes(run, queue.flatMap(toOutcome))

@@ -55,7 +55,9 @@ export const findFranchises = (films: FilmPart[]) => {
 		const before = (others: FilmPart[] = []) =>
 			others.filter(other => other.year > 0 && other.year < year).sort((a, b) => b.year - a.year)
 		const named = follows ? before(byTitle.get(normaliseTitle(follows))) : []
-		const alike = numbered ? before(byStem.get(normaliseTitle(numbered.stem))) : []
+		// A title with a comma in it is cut short in `follows`, but its stem is whole.
+		const stem = numbered?.stem ?? (follows?.includes(': ') && withoutSubtitle(follows))
+		const alike = stem ? before(byStem.get(normaliseTitle(stem))) : []
 		return (
 			[...named, ...alike].find(other => sharePeople(film, other)) ??
 			named[0] ??
