@@ -31,6 +31,19 @@ export const testMonthOfPicks = library => {
 		expect(one.filter(id => other.includes(id)).length).toBeLessThanOrEqual(90 / 4)
 	})
 
+	test('someone with two distinct tastes gets both in every week', () => {
+		const { idsOf, live } = library()
+		const likes = idsOf('film', 'Hereditary', 'The Shining', 'Notting Hill', 'Pretty Woman')
+		const films = live({ interactions: marks('like', ...likes) }, 28).filter(
+			({ work }) => work.medium === 'film'
+		)
+		for (const week of groupBy(films, ({ day }) => Math.ceil(day / 7)).values()) {
+			expect(week.flatMap(({ work }) => work.genres)).toEqual(
+				expect.arrayContaining(['horror', 'romance'])
+			)
+		}
+	})
+
 	test('no two-word opening starts more than a quarter of a month’s notes', () => {
 		for (const month of months()) {
 			const openings = groupBy(month, ({ note }) => note.split(' ', 2).join(' '))

@@ -1,3 +1,4 @@
+import type { Genre } from '@tercet/contract'
 import { stemmer } from 'stemmer'
 import { normalisePerson, normaliseTitle } from '../catalogue/names.ts'
 import type { CatalogueWork } from '../catalogue/work.ts'
@@ -9,8 +10,16 @@ const PRODUCTION_TAG =
 
 export const themeKey = (keyword: string) => stemmer(keyword.toLowerCase().replaceAll('-', ' '))
 
-export const themesOf = (work: CatalogueWork) =>
-	[...work.subcategories, ...work.keywords].filter(theme => !PRODUCTION_TAG.test(theme))
+/** No film has these genres, so as themes they can reach the books' adaptations. */
+const BOOKISH: readonly Genre[] = ['classics', 'young-adult']
+
+export const themesOf = ({ genres, subcategories, keywords }: CatalogueWork) => [
+	...genres.slice(0, 1).filter(genre => BOOKISH.includes(genre)),
+	...subcategories,
+	...keywords.filter(keyword => !PRODUCTION_TAG.test(keyword))
+]
+
+export const FACTUAL: readonly Genre[] = ['nonfiction', 'documentary', 'reality']
 
 export const nameKey = normaliseTitle
 
@@ -22,21 +31,6 @@ export const mainCreators = ({ medium, creators }: CatalogueWork) =>
 export const leadingCast = ({ genres, cast }: CatalogueWork) =>
 	genres.includes('animation') || genres.includes('documentary') ? [] : cast.slice(0, 3)
 
-const NAME = String.raw`\p{Lu}[\p{L}.-]*(?:(?<!\p{Ll}\.) (?:(?:le|du|de|van) )?\p{Lu}[\p{L}.-]*)+`
-const BOOK = '(?:novel|novella|book|memoir)'
-const CREDITED_AUTHOR = new RegExp(
-	`${BOOK}[^.]{0,60}? by (${NAME})|(${NAME})['’]s? [^.]{0,30}${BOOK}`,
-	'u'
-)
-
-/** Imports name no source, but a summary may credit the author of a book of the same title. */
-const creditedSource = (work: CatalogueWork): CatalogueWork['adapts'] => {
-	if (work.medium === 'book') return null
-	const credit = /(based on|adapt).{0,160}/i.exec([work.summary, ...work.otherSummaries].join(' '))
-	const [, after, before] = CREDITED_AUTHOR.exec(credit?.[0] ?? '') ?? []
-	return { medium: 'book', title: work.title, creator: after ?? before ?? null }
-}
-
 const storyKey = (story: CatalogueWork['adapts']) =>
 	story?.creator
 		? `${story.medium} ${normaliseTitle(story.title)} ${normalisePerson(story.creator)}`
@@ -45,4 +39,4 @@ const storyKey = (story: CatalogueWork['adapts']) =>
 export const ownStory = ({ medium, title, creators }: CatalogueWork) =>
 	storyKey({ medium, title, creator: creators[0] ?? null })
 
-export const adaptedStory = (work: CatalogueWork) => storyKey(work.adapts ?? creditedSource(work))
+export const adaptedStory = (work: CatalogueWork) => storyKey(work.adapts)

@@ -1,11 +1,18 @@
 import { MEDIA, type Medium, perMedium } from '@tercet/contract'
 import { findCandidates } from './candidates.ts'
-import { rank } from './rank.ts'
+import { addTraits, amountHeld } from './indexing/traits.ts'
+import { FACTUAL } from './kinship.ts'
+import { genreMask } from './masks.ts'
+import { rank, type Ranked } from './rank.ts'
 import { type Taste, tasteOf } from './taste.ts'
 import { mediumOf } from './workIndex.ts'
 
 const PER_MEDIUM = 4
-const SHORTLIST = 12
+const SHORTLIST = 16
+
+const FACT = genreMask(FACTUAL)
+/** Fact is no answer to fiction, nor a cartoon to a film for adults, unless a tie joins the two. */
+const DIVIDES = [FACT, genreMask(['animation', 'family'])]
 
 /**
  * The ids of up to twelve works like this one, the three media taking turns: of the best picks for
@@ -27,13 +34,20 @@ export const similarWorks = (viewer: Taste, workId: string): string[] => {
 		},
 		affinities
 	)
+	const genres = index.genres[row] ?? 0
+	const wanted = genres & FACT ? FACT | genreMask(['biography']) : genres
+	const ownTies = addTraits(new Map(), index.ties, row, 1)
+	const isAcross = (other: number) =>
+		DIVIDES.some(divide => !((index.genres[other] ?? 0) & divide) !== !(genres & divide))
+	const closeness = ({ row: other, terms }: Ranked) =>
+		terms.similarity / (isAcross(other) && amountHeld(index.ties, other, ownTies) === 0 ? 2 : 1)
 	const shelfOf = (medium: Medium) => {
 		const rows = findCandidates(admirer, medium).filter(
-			other => (index.genres[other] ?? 0) & (index.genres[row] ?? 0)
+			other => (index.genres[other] ?? 0) & wanted
 		)
 		return rank(admirer, medium, rows, { limit: SHORTLIST, onePerFranchise: true })
 			.filter(ranked => verdicts.get(ranked.row) !== 'disliked')
-			.sort((a, b) => b.terms.similarity - a.terms.similarity)
+			.sort((a, b) => closeness(b) - closeness(a))
 			.slice(0, PER_MEDIUM)
 	}
 	const shelves = [...new Set([mediumOf(index, row), ...MEDIA])].map(shelfOf)

@@ -1,3 +1,4 @@
+import { chooseSummary } from '@tercet/server/catalogue/merge/summaries.ts'
 import { writeReasons } from '@tercet/server/recommend/notes/index.ts'
 import { premiseOf } from '@tercet/server/recommend/notes/premise.ts'
 import { describe, expect, test } from 'vitest'
@@ -8,7 +9,7 @@ const FILM = { genres: ['crime'], year: 1985, rating: 8, ratingCount: 90_000 }
 
 const entryFor = async ({ liked = {}, pick = {}, person = {}, day = 0 }) => {
 	const library = await openLibrary([
-		bareWork('Salt', { ...FILM, ...liked }),
+		bareWork('Salt', { ...FILM, pitch: 'a tale', ...liked }),
 		bareWork('Pick', { ...FILM, pitch: PITCH, ...pick })
 	])
 	return library.entryFor({ interactions: marks('like', 'Salt'), ...person }, 'film', day)
@@ -18,14 +19,27 @@ const both = shared => ({ liked: shared, pick: shared })
 const part = position => ({ franchise: { name: 'Salt', position } })
 
 test.each([
-	[both({ creators: ['Ada Marsh'] }), 'Ada Marsh also directed Salt, which you liked.'],
+	[
+		both({ creators: ['Ada Marsh'] }),
+		'It is the work of Ada Marsh, who also directed Salt, which you liked.'
+	],
 	[both({ cast: ['Ivo Penn'] }), 'It stars Ivo Penn, as did Salt, which you liked.'],
 	[
 		both({ subcategories: ['heist'], keywords: ['greed'] }),
 		'You liked Salt, and this is another heist story about greed.'
 	],
-	[both({ tones: ['witty', 'tense'] }), 'You liked Salt, and this too is witty and tense.'],
-	[{ liked: part(1), pick: part(2) }, 'You liked Salt, and this is the next in the series.'],
+	[both({ tones: ['witty', 'tense'] }), 'You liked Salt, and this is another witty crime story.'],
+	[
+		{ liked: { genres: ['war'], tones: ['witty', 'tense'] }, pick: { tones: ['witty', 'tense'] } },
+		'You liked Salt, and this too is witty and tense.'
+	],
+	[both({ genres: ['crime', 'thriller'] }), 'You liked Salt, and this is another crime thriller.'],
+	[both({ keywords: ['chess'] }), 'You liked Salt, and this too deals with chess.'],
+	[
+		{ liked: { title: 'Pick', year: 1950 } },
+		'You liked the 1950 Pick, and this is another crime story.'
+	],
+	[{ liked: part(1), pick: part(2) }, 'You liked Salt, and this is what came next.'],
 	[
 		{
 			liked: { medium: 'book', creators: ['Ada Marsh'] },
@@ -35,7 +49,7 @@ test.each([
 	],
 	[
 		{ person: { interactions: marks('watched', 'Salt'), favouriteGenres: fanOf('crime') } },
-		'It is here because you count crime stories among your favourites.'
+		'It is here because you count crime among your favourites.'
 	]
 ])('a note gives the pitch and the reason: %j', async (setting, reason) => {
 	expect((await entryFor(setting)).note).toBe(`A theft planned entirely by post. ${reason}`)
@@ -46,6 +60,24 @@ test('a shared keyword that could give away the ending is never named', async ()
 	expect(note).not.toMatch(/twist|killer/)
 })
 
+test.each([
+	[
+		'the guessed tones of an import',
+		{ liked: { pitch: null, tones: ['witty'] }, pick: { tones: ['witty'] } },
+		/witty/
+	],
+	[
+		'a broad tag that an import’s summary does not bear out',
+		{ liked: { pitch: null, keywords: ['friendship'] }, pick: { keywords: ['friendship'] } },
+		/friendship/
+	],
+	['a genre far down its list', { pick: { genres: ['comedy', 'war', 'crime'] } }, /Salt/],
+	['a children’s story and one for adults', { liked: { genres: ['family', 'crime'] } }, /Salt/],
+	['fact and fiction', { liked: { genres: ['documentary', 'crime'] } }, /Salt/]
+])('no likeness is claimed from %s', async (_, setting, claim) => {
+	expect((await entryFor(setting)).note).not.toMatch(claim)
+})
+
 test('the same reason is worded differently five days running', async () => {
 	const days = [0, 1, 2, 3, 4].map(day => entryFor({ ...both({ subcategories: ['heist'] }), day }))
 	expect(new Set((await Promise.all(days)).map(entry => entry.note)).size).toBe(5)
@@ -54,7 +86,7 @@ test('the same reason is worded differently five days running', async () => {
 test('a work with no pitch or summary is described from its facts', async () => {
 	const pick = { pitch: null, creators: ['Ada Marsh'], cast: ['Ivo Penn', 'Una Voss'] }
 	expect((await entryFor({ pick })).note).toBe(
-		'Ada Marsh directs Ivo Penn and Una Voss in this 1985 film. You liked Salt, and this is another crime story.'
+		'A widely admired 1985 film with Ivo Penn and Una Voss. You liked Salt, and this is another crime story.'
 	)
 })
 
@@ -64,13 +96,20 @@ test('a poorly rated work is not praised for being the best there is', async () 
 })
 
 test('the rows of a list do not all give the same reason', async () => {
+	const entry = await entryFor(both({ subcategories: ['heist'], creators: ['Ada Marsh'] }))
+	expect(writeReasons(Array(3).fill(entry)).map(row => row.reason)).toEqual([
+		'More from Ada Marsh, since you liked Salt',
+		'Another heist story, since you liked Salt',
+		'A theft planned entirely by post'
+	])
+})
+
+test('a row with no like behind it says what the work is, whatever the person’s usual genres', async () => {
 	const entry = await entryFor({
-		...both({ subcategories: ['heist'], creators: ['Ada Marsh'] }),
-		person: { favouriteGenres: fanOf('crime') }
+		pick: { pitch: null, subcategories: ['heist'], creators: ['Ada Marsh'] },
+		person: { interactions: marks('dislike', 'Salt'), favouriteGenres: fanOf('war') }
 	})
-	const reasons = writeReasons(Array(4).fill(entry)).map(row => row.reason)
-	expect(reasons[0]).toBe('By Ada Marsh, whose Salt you liked')
-	expect(new Set(reasons).size).toBe(4)
+	expect(writeReasons([entry])[0].reason).toBe('A heist story from Ada Marsh')
 })
 
 describe('the premise of an imported work', () => {
@@ -92,7 +131,30 @@ describe('the premise of an imported work', () => {
 		expect(premise(`When Voss ${SET_UP}. She stays.`, { otherSummaries })).toBe(otherSummaries[0])
 	})
 
+	test('passes over a blurb’s slogan', () => {
+		expect(premise(`Light is everything. A widow ${SET_UP}.`, { medium: 'book' })).toBe(
+			`A widow ${SET_UP}.`
+		)
+	})
+
+	test('takes in the turn that follows, if there is room', () => {
+		expect(premise(`A widow ${SET_UP}. But a boat comes.`)).toBe(
+			`A widow ${SET_UP}, but a boat comes.`
+		)
+		expect(premise(`A widow ${SET_UP}. But the ${'many, '.repeat(30)}boats come.`)).toBe(
+			`A widow ${SET_UP}.`
+		)
+	})
+
+	test('never comes from the rest of a long summary, which may tell the end', () => {
+		const summary = `${'The light goes round. '.repeat(29)}A widow who ${SET_UP} drowns.`
+		const split = chooseSummary([{ origin: 'goodreads', summary }])
+		expect(split.otherSummaries).toEqual([`A widow who ${SET_UP} drowns.`])
+		expect(premise(split.summary, split)).toBeUndefined()
+	})
+
 	test.each([
+		`A widow ${SET_UP}, and eventually drowns.`,
 		`But she ${SET_UP}.`,
 		`The bestselling tale of a widow who ${SET_UP}.`,
 		`Salt is a 1985 American film about a widow who ${SET_UP}.`,

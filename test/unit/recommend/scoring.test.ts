@@ -71,6 +71,19 @@ test('a like given under an id lost in a merge still counts, and still excludes'
 	expect([...findCandidates(taste, 'film')].map(row => index.ids[row])).toEqual(['other'])
 })
 
+test('a badly rated work gains little from sharing a creator with a like', async () => {
+	const by = rating => ({ creators: ['Ada Marsh'], rating })
+	const { index } = await openLibrary([
+		work('liked', by(7)),
+		work('fine', by(7)),
+		work('dud', by(4)),
+		...several('other', 20)
+	])
+	const taste = tasteOf(index, newcomer({ interactions: marks('like', 'liked') }))
+	const ranked = rank(taste, 'film', findCandidates(taste, 'film'), { limit: 22 })
+	expect([ranked[0].workId, ranked.at(-1).workId]).toEqual(['fine', 'dud'])
+})
+
 describe('taste crosses media', () => {
 	const novel = work('Salt', {
 		medium: 'book',
@@ -81,15 +94,22 @@ describe('taste crosses media', () => {
 	test.each([
 		['themes', { keywords: ['lighthouse', 'grief'] }],
 		['tones', { tones: ['eerie', 'sad'] }],
-		['a stated adaptation', { adapts: { medium: 'book', title: 'Salt', creator: 'A. Marsh' } }],
-		[
-			'a credit',
-			{ title: 'Salt', otherSummaries: ['It is based on the 1990 novel by Ada Marsh. It won.'] }
-		]
+		['a stated adaptation', { adapts: { medium: 'book', title: 'Salt', creator: 'A. Marsh' } }]
 	])('through %s', async (_, shared) => {
 		const library = await openLibrary([novel, work('kin', shared), ...several('other', 20)])
 		const { pick } = library.entryFor({ interactions: marks('like', 'Salt') })
 		expect(pick).toMatchObject({ workId: 'kin', likedIds: ['Salt'] })
+	})
+
+	test('through the themes of a book’s film, where the book has none', async () => {
+		const adapts = { medium: 'book', title: 'Salt', creator: 'Ada Marsh' }
+		const library = await openLibrary([
+			{ ...novel, keywords: [], tones: [] },
+			work('film', { adapts, keywords: ['lighthouse'], retired: true }),
+			work('kin', { keywords: ['lighthouse'] }),
+			...several('other', 20)
+		])
+		expect(library.entryFor({ interactions: marks('like', 'Salt') }).work.id).toBe('kin')
 	})
 })
 

@@ -1,6 +1,6 @@
 import { unique } from '../../platform/lists.ts'
 import { sentencesOf } from '../import/clean/text.ts'
-import { isCurated, type Statement } from './record.ts'
+import { isCurated, type Facts, type Statement } from './record.ts'
 
 const SHORTEST_PLOT = 40
 const SHORTEST_FULL_PLOT = 90
@@ -24,6 +24,10 @@ const splitLong = (text: string) => {
 	}
 	return [shown, text.slice(shown.length + 1)]
 }
+
+/** Whether the first of the other summaries may be the rest of the shown one, and so tell the end. */
+export const mayContinue = ({ summary, otherSummaries: [next = ''] }: Facts) =>
+	summary.length > LONGEST_SHOWN / 3 && summary.length + next.length >= LONGEST_SHOWN
 
 /** Shows the most trusted summary that reads well, and keeps every other for search. */
 export const chooseSummary = (statements: Statement[]) => {

@@ -1,35 +1,42 @@
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { leadingCast, mainCreators } from '../kinship.ts'
-import { genreNoun, mainGenre } from './genreWords.ts'
+import { kindOf, plainNounOf } from './genreWords.ts'
 import { listOf, withArticle } from './prose.ts'
-import { fewTopics, formsOf, topicsOf } from './themeWords.ts'
+import type { NoteSubject } from './reason.ts'
+import { fewTopics, formsOf, sureTopicsOf } from './themeWords.ts'
 
-const seasonsOf = ({ seasons }: CatalogueWork) => {
-	if (!seasons) return ''
-	return seasons === 1 ? ', told in a single season' : `, which runs to ${seasons} seasons`
+/** As much praise as the figures bear out: nothing, or a few words to go before a noun. */
+export const praiseOf = ({ pick, work }: NoteSubject) => {
+	const isKnown = pick.popularity >= 0.6 && (work.ratingCount ?? 0) >= 10_000
+	const isAdmired = pick.acclaim >= 0.5 && (work.rating ?? 0) >= 7.5
+	if (isAdmired) return isKnown ? 'widely admired' : 'highly rated'
+	if (!isKnown) return ''
+	return work.medium === 'book' ? 'widely read' : 'widely seen'
 }
 
-/** A sentence of plain facts, for a work with no pitch and no usable summary. */
-export const describeFromFacts = (work: CatalogueWork, alreadySaid: string) => {
-	const unsaid = (name: string) => !alreadySaid.includes(name)
-	const makers = mainCreators(work).filter(unsaid)
-	const stars = leadingCast(work)
-		.filter(name => unsaid(name) && !makers.includes(name))
-		.slice(0, 2)
-	const nouns = [genreNoun(mainGenre(work.genres), work.medium), ...formsOf(work)]
-	const noun = nouns.find(unsaid) ?? work.medium
-	const topics = listOf(fewTopics(topicsOf(work).filter(unsaid)))
-	// A book's year may be that of an edition, so its length is given instead.
-	const measure = work.medium === 'book' ? work.pages && `${work.pages}-page` : work.year
-	const kind = measure ? `${measure} ${noun}` : noun
-	const by = makers.length > 0 ? ` by ${listOf(makers)}` : ''
+/** "by Ada Marsh" or "with Ivo Penn and Una Voss". */
+export const billingOf = (work: CatalogueWork, alreadySaid = '') => {
+	const isNew = (name: string) => !alreadySaid.includes(name)
+	const stars = listOf(leadingCast(work).slice(0, 2).filter(isNew))
+	const makers = listOf(mainCreators(work).filter(isNew))
+	if (stars) return `with ${stars}`
+	return makers && `${work.medium === 'book' ? 'by' : 'from'} ${makers}`
+}
 
-	if (stars.length === 0)
-		return `${withArticle(kind)}${by}${topics ? `, taking in ${topics}` : seasonsOf(work)}`
-	if (work.medium === 'film' && makers.length > 0) {
-		const direct = makers.length > 1 ? 'direct' : 'directs'
-		return `${listOf(makers)} ${direct} ${listOf(stars)} in this ${kind}`
-	}
-	const star = stars.length > 1 ? 'star' : 'stars'
-	return `${listOf(stars)} ${star} in this ${kind}${by}${seasonsOf(work)}`
+/** A book's year may be that of an edition, so its length is given instead. */
+const measureOf = ({ medium, pages, year }: CatalogueWork) =>
+	medium === 'book' ? pages && `${pages.toLocaleString('en')}-page` : year
+
+/** A noun phrase of plain facts, for a work with no pitch and no usable summary. */
+export const describeFromFacts = (subject: NoteSubject, alreadySaid: string) => {
+	const { work } = subject
+	const unsaid = (words: string) => !alreadySaid.includes(words)
+	const noun = [...formsOf(work), kindOf(work)].find(unsaid) ?? plainNounOf(work)
+	const topics = listOf(fewTopics(sureTopicsOf(work).filter(unsaid)))
+	const praise = [praiseOf(subject)].find(unsaid)
+	const billing = billingOf(work, alreadySaid)
+	const kind = [praise, measureOf(work), noun, topics && `about ${topics}`]
+		.filter(Boolean)
+		.join(' ')
+	return withArticle(billing ? `${kind}${topics ? ',' : ''} ${billing}` : kind)
 }

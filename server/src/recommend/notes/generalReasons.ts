@@ -1,124 +1,116 @@
-import { mainCreators } from '../kinship.ts'
-import { genreName, genreNoun, mainGenre } from './genreWords.ts'
+import type { Genre } from '@tercet/contract'
+import { billingOf, praiseOf } from './facts.ts'
+import { genreName, kindOf, mainGenre } from './genreWords.ts'
+import { premiseOf } from './premise.ts'
 import { listOf, withArticle } from './prose.ts'
-import type { NoteSubject, Reason } from './reason.ts'
-import { qualified, tellingTone } from './themeWords.ts'
+import type { NoteSubject, Wordings } from './reason.ts'
+import { fewTopics, formsOf, sureTopicsOf, tellingTones } from './themeWords.ts'
 
 // Reasons that need no liked work.
 
-/** "widely read and highly rated", as far as the figures bear it out; otherwise empty. */
-export const reputationOf = ({ pick, work }: NoteSubject) => {
-	const isKnown = pick.popularity >= 0.6 && (work.ratingCount ?? 0) >= 10_000
-	const isAdmired = pick.acclaim >= 0.5 && (work.rating ?? 0) >= 7.5
-	return listOf([
-		...(isKnown ? [work.medium === 'book' ? 'widely read' : 'widely seen'] : []),
-		...(isAdmired ? ['highly rated'] : [])
-	])
+/** In the work's own order, which has the genre that describes it best first. */
+const inOwnOrder = ({ work }: NoteSubject, genres: readonly Genre[]) =>
+	work.genres.filter(genre => genres.includes(genre))
+
+/** What can be said of a work that its pitch or premise has not said. */
+const extrasOf = (subject: NoteSubject) => {
+	const { work } = subject
+	const said = work.pitch ?? premiseOf(work) ?? ''
+	const unsaid = (words: string) => !said.includes(words)
+	return {
+		unsaid,
+		tones: tellingTones(work).filter(unsaid).slice(0, 2),
+		topics: listOf(fewTopics(sureTopicsOf(work).filter(unsaid))),
+		praise: praiseOf(subject),
+		billing: billingOf(work, said)
+	}
 }
 
-/** Lines on the work's own merits, for a row whose reasons have all been given. Some may be empty. */
-export const meritsOf = (subject: NoteSubject) => {
-	const { genres, tones, medium } = subject.work
-	const noun = genreNoun(mainGenre(genres), medium)
-	const reputation = reputationOf(subject)
-	const makers = listOf(mainCreators(subject.work))
-	const tone = tellingTone(tones)
-	return [
-		reputation && withArticle(`${reputation} ${noun}`),
-		makers && withArticle(`${qualified(noun, tone)} from ${makers}`)
-	]
-}
+const thoseThatApply = (...wordings: (string | undefined)[]) =>
+	wordings.filter((wording): wording is string => Boolean(wording))
 
-export const favouriteGenre = (subject: NoteSubject): Reason | null => {
+export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 	const { pick, work } = subject
-	const [name, second] = pick.favouriteGenres.map(genre => genreName(genre, work.medium))
+	const genres = inOwnOrder(subject, pick.favouriteGenres)
+	const [name, second] = genres.map(genre => genreName(genre, work.medium))
 	if (!name) return null
-	const both = second ? `${name} and ${second}` : name
-	const tone = tellingTone(work.tones)
-	const reputation = reputationOf(subject)
+	const { unsaid, tones, topics, praise, billing } = extrasOf(subject)
+	const form = formsOf(work, genres[0]).find(unsaid)
 	return {
-		line: tone ? `${tone}, and suits your taste for ${both}` : `Suits your taste for ${both}`,
-		sentences: [
+		closers: thoseThatApply(
 			second
-				? `It falls where two of your favourite genres meet: ${both}`
+				? `It brings together two of your favourite genres, ${name} and ${second}`
 				: `It is here because you count ${name} among your favourites`,
-			tone
-				? `You asked for ${name}, and this is the ${tone} kind`
-				: `This one answers your taste for ${name}`,
-			reputation
-				? `${reputation}, it suits your taste for ${both}`
-				: `Your taste for ${both} helped it to the top today`,
-			`One for the side of you that chose ${name}`
-		],
-		leadIns: [
-			`For your taste in ${both}:`,
-			tone ? `Something ${tone} for a fan of ${name}:` : `One for a fan of ${name}:`,
-			`Since you asked for ${name}, try`
-		]
+			tones[0] && `You asked for ${name}, and this is the ${tones.join(', ')} kind`,
+			praise && `It is ${praise}, and squarely within your taste for ${name}`,
+			topics && `It answers your taste for ${name}, with ${topics} among its themes`,
+			`This one is for the part of you that likes ${name}`
+		),
+		openers: thoseThatApply(
+			form && `You asked for ${name}, so here is ${withArticle(form)}`,
+			second
+				? `You like ${name} and ${second}, and this has both`
+				: `Since you like ${name}, try this`,
+			billing && `For your taste in ${name}, try this one ${billing}`
+		)
 	}
 }
 
-export const habitualGenre = ({ pick, work }: NoteSubject): Reason | null => {
-	const [genre] = pick.habitualGenres
-	if (!genre) return null
-	const name = genreName(genre, work.medium)
+export const habitualGenre = (subject: NoteSubject): Wordings | null => {
+	const [genre] = inOwnOrder(subject, subject.pick.habitualGenres)
+	const name = genre && genreName(genre, subject.work.medium)
+	if (!name) return null
 	return {
-		line: `You have made time for ${name} before`,
-		sentences: [
+		closers: [
 			`It is here because you have made time for ${name} before`,
-			`What you have marked so far points towards ${name}`
+			`What you have watched and read suggests a taste for ${name}`
 		],
-		leadIns: [`You have made time for ${name} before, so try`]
+		openers: [`You have made time for ${name} before, so try this`]
 	}
 }
 
-export const editorsChoice = ({ pick }: NoteSubject): Reason | null => {
+export const editorsChoice = ({ pick }: NoteSubject): Wordings | null => {
 	if (pick.boost === 0) return null
 	return {
-		line: 'Featured on Tercet this week',
-		sentences: ['It is one of this week’s featured works'],
-		leadIns: ['Featured on Tercet this week:']
+		closers: ['It is one of this week’s featured works'],
+		openers: ['Here is one of this week’s featured works']
 	}
 }
 
-export const changeOfGenre = (subject: NoteSubject): Reason | null => {
+export const changeOfGenre = (subject: NoteSubject): Wordings | null => {
 	if (!subject.pick.known.genres) return null
-	const reputation = reputationOf(subject)
-	const outside = 'outside your usual genres'
+	const praise = praiseOf(subject)
 	return {
-		line: reputation ? `${reputation}, though ${outside}` : `A step ${outside}`,
-		sentences: [
-			reputation ? `It lies ${outside}, but it is ${reputation}` : `This one lies ${outside}`,
-			'Take it as a change from your usual genres',
-			`Today’s pick ventures ${outside}`
-		],
-		leadIns: [`From ${outside}:`, 'For a change from your usual genres, try']
+		closers: thoseThatApply(
+			praise && `It lies outside your usual genres, but it is ${praise}`,
+			'Take it as a change from your usual genres'
+		),
+		openers: [
+			'Today’s pick ventures outside your usual genres',
+			'For a change from your usual genres, try this'
+		]
 	}
 }
 
 /** For someone of whom nothing is known, genres take turns and reputation decides within them. */
-export const firstGuess = (subject: NoteSubject): Reason => {
-	const { genres, tones, medium } = subject.work
-	const genre = mainGenre(genres)
-	const name = genre ? genreName(genre, medium) : 'something new'
-	const tone = tellingTone(tones)
-	const reputation = reputationOf(subject)
-	const praise = reputation.split(' and ').at(-1)
-	const kind = withArticle([praise, genreNoun(genre, medium)].join(' ').trim())
+export const firstGuess = (subject: NoteSubject): Wordings => {
+	const { work } = subject
+	const genre = mainGenre(work.genres)
+	const name = genre ? genreName(genre, work.medium) : 'something new'
+	const { tones, topics, praise, billing } = extrasOf(subject)
+	const kind = withArticle(`${praise} ${kindOf(work)}`.trim())
 	return {
-		line: reputation || `${kind} to start from`,
-		sentences: [
-			reputation
-				? `It is ${reputation}, which makes it a fair guess until you have liked something`
-				: 'It is a guess until you have liked something',
+		closers: thoseThatApply(
+			praise ? `It is ${praise}, and a good way into ${name}` : `Take it as a way into ${name}`,
+			tones[0] && `Start here if you like things ${listOf(tones)}`,
 			`Consider it a test of your appetite for ${name}`,
-			`Genres take turns until you choose some, and today it is ${name}`,
-			`It is ${kind} to go on with; rate it either way and tomorrow’s pick will be closer`
-		],
-		leadIns: [
-			`${kind} to start from:`,
-			`To find out how you feel about ${name}, try`,
-			`Something ${tone ?? 'to try'}, while your taste is still a blank page:`
-		]
+			praise === 'widely admired' ? 'It is so widely admired that the odds are in its favour' : '',
+			topics && `Try it for what it makes of ${topics}`
+		),
+		openers: thoseThatApply(
+			billing ? `Today brings ${kind} ${billing}` : `Today brings ${kind}`,
+			`To find out how you feel about ${name}, try this`,
+			praise && `This ${kindOf(work)} is here on the strength of its reputation`
+		)
 	}
 }

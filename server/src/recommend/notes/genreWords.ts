@@ -1,4 +1,6 @@
 import type { Genre, Medium } from '@tercet/contract'
+import type { CatalogueWork } from '../../catalogue/work.ts'
+import { FACTUAL } from '../kinship.ts'
 
 /** The genre's name in a sentence, and the word for one work, with `#` for its medium's noun. */
 type Words = readonly [name: string, one: string]
@@ -20,7 +22,7 @@ const WORDS: Record<Genre, Words> = {
 	comedy: ['comedy', 'comedy'],
 	thriller: ['thrillers', 'thriller'],
 	mystery: ['mysteries', 'mystery'],
-	crime: ['crime stories', 'crime story'],
+	crime: ['crime', 'crime story'],
 	romance: ['romance', 'romance'],
 	history: ['history', 'historical #'],
 	family: ['family viewing', 'family #'],
@@ -49,14 +51,97 @@ const TELLING_ORDER = Object.keys(WORDS) as Genre[]
 export const mostTelling = (genres: readonly Genre[]) =>
 	TELLING_ORDER.find(genre => genres.includes(genre))
 
-/** "thriller", "animated series". For works of two media, `called` is a word that suits both. */
-export const genreNoun = (genre: Genre | undefined, medium: Medium, called: string = medium) => {
-	if (!genre) return called
-	return (called === medium ? wordsFor(genre, medium) : WORDS[genre])[1].replace('#', called)
+/** "thriller", "animated series". */
+export const genreNoun = (genre: Genre | undefined, medium: Medium, called: string = medium) =>
+	genre ? wordsFor(genre, medium)[1].replace('#', called) : called
+
+/** Sources list the main genres first, but call almost anything a drama. */
+const leadingGenres = (genres: readonly Genre[]) =>
+	genres.filter(genre => genre !== 'drama').slice(0, 2)
+
+export const mainGenre = (genres: readonly Genre[]) =>
+	genres.includes('nonfiction') ? 'nonfiction' : (mostTelling(genres.slice(0, 2)) ?? genres[0])
+
+/** The words that can stand before each noun: a "crime thriller", but no "comic horror". */
+const PAIRS: [Genre, Partial<Record<Genre, string>>][] = [
+	['documentary', { crime: 'crime', war: 'war', history: 'historical', music: 'music' }],
+	[
+		'comedy',
+		{ animation: 'animated', horror: 'horror', crime: 'crime', action: 'action', family: 'family' }
+	],
+	[
+		'thriller',
+		{ 'science-fiction': 'science fiction', crime: 'crime', action: 'action', mystery: 'mystery' }
+	],
+	[
+		'adventure',
+		{
+			animation: 'animated',
+			'science-fiction': 'science fiction',
+			fantasy: 'fantasy',
+			family: 'family'
+		}
+	],
+	['fantasy', { animation: 'animated', family: 'children’s', 'young-adult': 'young adult' }],
+	['romance', { history: 'historical', classics: 'classic', 'young-adult': 'young adult' }],
+	['mystery', { history: 'historical', classics: 'classic' }],
+	['drama', { war: 'war', crime: 'crime', history: 'historical', romance: 'romantic' }]
+]
+
+const NOT_A_NOVEL: Genre[] = [...FACTUAL, 'biography', 'poetry', 'comics', 'family']
+
+export const plainNounOf = ({ medium, genres, subcategories }: CatalogueWork) =>
+	medium === 'book' &&
+	!genres.some(genre => NOT_A_NOVEL.includes(genre)) &&
+	!subcategories.includes('anthology')
+		? 'novel'
+		: medium
+
+const nounFor = (
+	work: CatalogueWork,
+	genres: readonly Genre[],
+	main: Genre | undefined,
+	called?: string
+) => {
+	for (const [head, modifiers] of PAIRS) {
+		if (!genres.includes(head) || (head === 'drama' && work.medium === 'book')) continue
+		const partner = main === head ? genres.find(genre => modifiers[genre]) : main
+		const modifier = partner && modifiers[partner]
+		if (modifier) return `${modifier} ${head}`
+	}
+	return genreNoun(main, work.medium, called ?? plainNounOf(work))
 }
 
-/** Sources list the main genre first, but call almost anything a drama. */
-export const mainGenre = (genres: readonly Genre[]) =>
-	genres.includes('nonfiction')
-		? 'nonfiction'
-		: (genres.find(genre => genre !== 'drama') ?? genres[0])
+/** "crime thriller", "horror novel". */
+export const kindOf = (work: CatalogueWork) => nounFor(work, work.genres, mainGenre(work.genres))
+
+const ACROSS_MEDIA: Partial<Record<Genre, string>> = {
+	animation: 'work of animation',
+	biography: 'life story',
+	drama: 'drama',
+	family: 'story for all ages',
+	history: 'story set in the past',
+	music: 'story with music in it'
+}
+
+export const isFactual = ({ genres }: CatalogueWork) =>
+	genres.some(genre => FACTUAL.includes(genre))
+
+/** What two works can both be called, if a leading genre of one leads the other too. */
+export const sharedKind = (
+	work: CatalogueWork,
+	other: CatalogueWork,
+	{ orDrama }: { orDrama: boolean }
+) => {
+	// A documentary about a climb is not an action film, whatever it is listed under.
+	if (isFactual(work) !== isFactual(other)) return undefined
+	const shared = work.genres.filter(genre => other.genres.includes(genre))
+	const leading = leadingGenres(work.genres).filter(genre =>
+		leadingGenres(other.genres).includes(genre)
+	)
+	const main = mostTelling(leading) ?? (orDrama && shared.includes('drama') ? 'drama' : undefined)
+	if (!main || (isFactual(work) && !FACTUAL.includes(main))) return undefined
+	if (work.medium === other.medium) return nounFor(work, shared, main)
+	const noun = nounFor(work, shared, main, 'story')
+	return noun === genreNoun(main, work.medium, 'story') ? (ACROSS_MEDIA[main] ?? noun) : noun
+}

@@ -1,104 +1,125 @@
+import type { Genre } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
-import { genreNoun, mostTelling } from './genreWords.ts'
+import { billingOf } from './facts.ts'
+import { sharedKind } from './genreWords.ts'
+import { premiseOf } from './premise.ts'
 import { listOf, withArticle } from './prose.ts'
-import type { LikeReason, Reason } from './reason.ts'
-import { fewTopics, formsOf, qualified, tellingTone, topicsOf } from './themeWords.ts'
+import { citing, type LikeReason, type Reason } from './reason.ts'
+import { fewTopics, formsOf, isBroad, qualified, sureTopicsOf, tellingTones } from './themeWords.ts'
 
 // Reasons from a resemblance between the pick and a liked work.
 
-const inBoth = <Item>(items: readonly Item[], others: readonly Item[]) =>
-	items.filter(item => others.includes(item))
+const inBoth = <Item>(
+	read: (work: CatalogueWork) => Item[],
+	...[one, other]: [CatalogueWork, CatalogueWork]
+) => {
+	const others = read(other)
+	return others.length > 0 ? read(one).filter(item => others.includes(item)) : []
+}
 
-/** An import's tones are guessed from its genres, and would call any romantic comedy light. */
-const sharedTone = (work: CatalogueWork, liked: CatalogueWork) =>
-	work.pitch ? tellingTone(inBoth(work.tones, liked.tones)) : undefined
+const FOR_THE_YOUNG: Genre[] = ['family', 'young-adult', 'animation']
 
-const another = (form: string, inFull: string, title: string, named: string): Reason => ({
-	line: `Another ${form}, since you liked ${title}`,
-	sentences: [
-		`You liked ${title}, and this is another ${inFull}`,
-		`It is ${withArticle(inFull)}, as was ${named}`,
-		`Since you liked ${title}, here is another ${inFull}`
-	],
-	leadIns: [
-		`Another ${form}, since you liked ${title}:`,
-		`${withArticle(form)} to set beside ${named}:`
-	]
-})
+/** Matilda and A Game of Thrones both have magic in them, but nobody would liken the two. */
+const outgrows = (work: CatalogueWork, liked: CatalogueWork) =>
+	liked.genres.includes('family') && !work.genres.some(genre => FOR_THE_YOUNG.includes(genre))
 
-const asLiked = (title: string, medium: string, pickMedium: string) =>
-	`${title}, ${medium === pickMedium ? 'which' : `a ${medium}`} you liked`
+const SHORT_PREMISE = 150
 
-export const sameSubject: LikeReason = ({ work }, liked) => {
-	const { title } = liked
-	const named = asLiked(title, liked.medium, work.medium)
-	const notInPitch = (words: string) =>
-		!work.pitch?.replaceAll('-', ' ').includes(words.replace(' story', '').replaceAll('-', ' '))
-	const form = inBoth(formsOf(work), formsOf(liked)).find(notInPitch)
-	const topics = listOf(fewTopics(inBoth(topicsOf(work), topicsOf(liked))))
-	if (form) {
-		const kind = qualified(form, sharedTone(work, liked))
-		const inFull = topics && !form.includes(' of ') ? `${form} about ${topics}` : kind
-		return another(kind, inFull, title, named)
-	}
-	if (!topics) return null
+/** A short premise leaves room to say who is behind the work. */
+const billingAfter = (work: CatalogueWork, liked: CatalogueWork) => {
+	const premise = work.pitch ? undefined : premiseOf(work)
+	if (!premise || premise.length > SHORT_PREMISE) return ''
+	const billing = billingOf(work, [premise, ...liked.cast, ...liked.creators].join())
+	return billing && `, this one ${billing}`
+}
+
+const another = (work: CatalogueWork, liked: CatalogueWork, noun: string, topics = ''): Reason => {
+	const { title, named } = citing(work, liked)
+	const tones = inBoth(tellingTones, work, liked)
+	const kind =
+		topics && !/ (of|from|for|in) /.test(noun) ? `${noun} about ${topics}` : qualified(noun, tones)
+	const thisOne = billingAfter(work, liked)
 	return {
-		line: `More on ${topics}, since you liked ${title}`,
-		sentences: [
-			`It has to do with ${topics}, as did ${named}`,
-			`You liked ${title}, and both touch on ${topics}`,
-			`The thread that ties this to ${named}, is ${topics}`
+		line: `Another ${kind}, since you liked ${title}`,
+		closers: [
+			`You liked ${title}, and this is another ${kind}${thisOne}`,
+			`It is ${withArticle(kind)} to set beside ${named}`,
+			`It is here because you liked ${title}, another ${kind}`,
+			`Try it if ${title} left you wanting another ${kind}`
 		],
-		leadIns: [
-			`More on ${topics}, since you liked ${title}:`,
-			`You liked ${title}, so for another angle on ${topics}, try`
+		openers: [
+			`Since you liked ${title}, here is another ${kind}${thisOne}`,
+			`For another ${kind} after ${named}, try this`,
+			`After ${title}, you may be ready for another ${kind}${thisOne}`
 		]
 	}
+}
+
+const moreOn = (work: CatalogueWork, liked: CatalogueWork, topics: string): Reason => {
+	const { title, named } = citing(work, liked)
+	return {
+		line: `More on ${topics}, since you liked ${title}`,
+		closers: [
+			`You liked ${title}, and this too deals with ${topics}`,
+			`It shares an interest in ${topics} with ${named}`,
+			`It is here because you liked ${title}, which also touches on ${topics}`
+		],
+		openers: [
+			`Because you liked ${title}, here is another take on ${topics}`,
+			`You liked ${title}, so for another angle on ${topics}, try this`
+		]
+	}
+}
+
+const plain = (words: string) => words.replace(' story', '').replaceAll('-', ' ')
+
+export const sameSubject: LikeReason = ({ work }, liked) => {
+	if (outgrows(work, liked)) return null
+	const shared = fewTopics(inBoth(sureTopicsOf, work, liked))
+	const topics = listOf(shared)
+	const isNews = (form: string) => !plain(work.pitch ?? premiseOf(work) ?? '').includes(plain(form))
+	const form = inBoth(formsOf, work, liked).find(isNews)
+	if (form) return another(work, liked, form, topics)
+	if (shared.length > 1 || (topics && !isBroad(topics))) return moreOn(work, liked, topics)
+	// That two works both have a friendship in them says little, unless they are of a kind too.
+	const kind = topics && sharedKind(work, liked, { orDrama: true })
+	return kind ? another(work, liked, kind, topics) : null
 }
 
 export const sameTones: LikeReason = ({ work }, liked) => {
-	const shared = inBoth(work.tones, liked.tones)
+	const shared = inBoth(tellingTones, work, liked).slice(0, 2)
+	if (shared.length === 0 || outgrows(work, liked)) return null
+	const kind = sharedKind(work, liked, { orDrama: true })
+	if (kind) return another(work, liked, kind)
 	if (shared.length < 2) return null
-	const tones = listOf(shared.slice(0, 2))
-	const adjectives = shared.slice(0, 2).join(', ')
-	const { title } = liked
-	const named = asLiked(title, liked.medium, work.medium)
+	const tones = listOf(shared)
+	const { title, named } = citing(work, liked)
 	return {
 		line: `${tones}, as is ${named}`,
-		sentences: [
+		closers: [
 			`You liked ${title}, and this too is ${tones}`,
-			`It shares ${withArticle(adjectives)} streak with ${named}`,
+			`It shares ${withArticle(shared.join(', '))} streak with ${named}`,
 			`If you liked ${title} for being ${tones}, this is both`
 		],
-		leadIns: [
-			`Something else ${tones}, since you liked ${title}:`,
-			`In the ${adjectives} vein of ${named}:`
-		]
+		openers: [`With ${title} among your likes, here is something else ${tones}`]
 	}
 }
 
-export const pairedByPeople: LikeReason = ({ pick }, { id, title }) => {
-	if (!pick.pairedIds.includes(id)) return null
+export const pairedByPeople: LikeReason = ({ pick, work }, liked) => {
+	if (!pick.pairedIds.includes(liked.id)) return null
+	const { title, named } = citing(work, liked)
 	return {
-		line: `Others here pair it with ${title}, which you liked`,
-		sentences: [
+		line: `Others here pair it with ${named}`,
+		closers: [
 			`You liked ${title}, and others on Tercet who chose it chose this too`,
-			`In other people’s histories it keeps company with ${title}, which you liked`,
-			`Others here have paired it with ${title}, which you liked`
+			`On other people’s shelves it keeps company with ${named}`,
+			`Others here have paired it with ${named}`
 		],
-		leadIns: [
-			`You liked ${title}, and others who chose it also found their way to`,
-			`From people who, like you, made time for ${title}:`
-		]
+		openers: [`You liked ${title}, and others who chose it also found their way to this`]
 	}
 }
 
 export const sameGenre: LikeReason = ({ work }, liked) => {
-	const genre = mostTelling(inBoth(work.genres, liked.genres))
-	const tone = sharedTone(work, liked)
-	// Half of everything is a drama, so sharing only that says nothing.
-	if (!genre || (genre === 'drama' && !tone)) return null
-	const noun = genreNoun(genre, work.medium, liked.medium === work.medium ? work.medium : 'story')
-	const kind = qualified(noun, tone)
-	return another(kind, kind, liked.title, asLiked(liked.title, liked.medium, work.medium))
+	const kind = outgrows(work, liked) ? undefined : sharedKind(work, liked, { orDrama: false })
+	return kind ? another(work, liked, kind) : null
 }

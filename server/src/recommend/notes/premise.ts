@@ -1,69 +1,64 @@
+import { sentencesOf } from '../../catalogue/import/clean/text.ts'
+import { mayContinue } from '../../catalogue/merge/summaries.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { capitalised } from './prose.ts'
+import { appealOf, standsAlone } from './quotable.ts'
 
-const LENGTH = { min: 55, max: 220 }
-const CHARACTERS_READ = 900
+const LENGTH = { min: 50, usual: 190, max: 225 }
+/** Only the start of a summary is read, since the rest may spoil the story. */
+const SENTENCES_READ = { film: 2, series: 2, book: 4 }
+const CHARACTERS_READ = 700
 
-const BETWEEN_SENTENCES =
-	/ (?<=[.!?] )(?<!\b(?:\p{L}|Mrs?|Ms|Dr|St|Jr|Sr|Lt|Sgt|Capt|Col|Gen|Prof|Rev|Det|Mt|No|vs|Inc|Co)\. )/u
+const ASIDE = / \([^()]*\)/g
+const PREFACE = /^(In the film|In this [^,]+|Based on [^,]+), (?=an? |the |\p{Lu})/u
+/** The turn that a set-up leads to is often a sentence of its own. */
+const TURN = /\.(?<=\p{Ll}{2}\.) (?:But|Yet),? /u
+const VERB_WITH_NO_SUBJECT =
+	/^(Follow|Explore|(?:Tell|Chronicle|Present|Portray|Depict|Recount|Relate|Retell|Describe|Examine|Trace|Offer|Center|Focuse|Revolve)(?=s))s?\b/
+const DASH = / ?(?:[—―]|--) ?| [–-] /g
+/** Where a long sentence can stop and still be one. A dash that closes an aside is no such place. */
+const AFTERTHOUGHT =
+	/(?<!—.*) — (?!.*—)|; | ?(?:\.\.\.|…) ?(?=\p{L})|(?<!not only.*), but (?=(?:s?he|they|it|his|her|an?|the|when|after|as|then|soon|now|just)\b|\p{Lu})|, (?:only to|all while) /gu
+const SHORTEST_CUT = 70
 
-const anyOf = (words: string) => `(?:${words.trim().split(/\s+/).join('|')})`
-const anyWord = (words: string) => new RegExp(`\\b${anyOf(words)}\\b`, 'i')
-
-const SELLING = anyWord(`best-?sell\\w+ awards? prize winning acclaimed edition isbn published
-	masterpiece masterwork unforgettable riveting stunning directed starring sequel season episodes?`)
-const CREDITS =
-	/\bis an? \d{4}\b|\bstars \p{Lu}|\b(supporting (roles|actors)|cast includes|based on the)\b/u
-const ABOUT_THE_BOOK = anyWord('novels? authors? books? series readers? classic beloved volume')
-
-const CONTINUING = new RegExp(
-	`^${anyOf(`And But Yet So Then Now Finally Soon However Instead Meanwhile Together Here There That
-		These He She It They His Her Their Be Meet Join Welcome`)}\\b`
-)
-const STARTS_AFRESH =
-	/^(In \d{4}|Set in|When \p{Lu}|The film (follows|tells)|\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+ is an? )/u
-const NARRATING = anyWord('you your we our my')
-const UNTIDY = /(?<!War )\bI\b|\p{Lu}{5}|["“”*[\]<>|\n]|--| [-.]|\.\.|…/u
-
-/** Blurbs often open in mid-scene, so a book's premise must bring someone in before any pronoun. */
-const INTRODUCES_SOMEONE = /\b[Aa]n? |\p{Lu}\p{Ll}+ \p{Lu}\p{Ll}+ (is|has|was)\b/u
-const PRONOUN = anyWord('he she they his her')
-
-const ACTOR_IN_BRACKETS = / \(\p{Lu}[^()]*\)/gu
-const VERB_WITH_NO_SUBJECT = new RegExp(
-	`^${anyOf(`Follows Tells Chronicles Presents Explores Depicts Recounts Describes Examines Traces
-		Offers Centers Focuses Revolves`)}\\b`
-)
-
-/** The first sentence that tells the story, and none after it, since those may spoil it. */
-const openingOf = (summary: string, isBook: boolean) => {
-	const text = summary.slice(0, CHARACTERS_READ).replace(ACTOR_IN_BRACKETS, '')
-	const isPreamble = (sentence: string) =>
-		SELLING.test(sentence) || CREDITS.test(sentence) || (isBook && ABOUT_THE_BOOK.test(sentence))
-	const opens = (sentence: string, place: number) =>
-		!isPreamble(sentence) && (place === 0 || STARTS_AFRESH.test(sentence))
-	const sentence = text.split(BETWEEN_SENTENCES, 3).find(opens) ?? ''
-	return {
-		sentence: capitalised(sentence.replace(/^In the film, /, '')),
-		isWhole: sentence === text
-	}
+const shortened = (sentence: string) => {
+	if (sentence.length <= LENGTH.usual) return sentence
+	const cut = Array.from(sentence.matchAll(AFTERTHOUGHT), ({ index }) => index).findLast(
+		index => index >= SHORTEST_CUT && index < LENGTH.max
+	)
+	return cut ? `${sentence.slice(0, cut).replace(/,$/, '')}.` : sentence
 }
 
-const standsAlone = (sentence: string, isBook: boolean) =>
-	sentence.length >= LENGTH.min &&
-	sentence.length <= LENGTH.max &&
-	/^\p{Lu}.*\.$/u.test(sentence) &&
-	![CONTINUING, NARRATING, UNTIDY].some(flaw => flaw.test(sentence)) &&
-	(!isBook || INTRODUCES_SOMEONE.test(sentence.split(PRONOUN, 1).join()))
+const openingsOf = (summary: string, work: CatalogueWork) => {
+	const text = summary.slice(0, CHARACTERS_READ).replace(ASIDE, '').replace(DASH, ' — ')
+	const sentences = sentencesOf(text.replace(TURN, ', but '))
+	// A summary of one sentence was written to stand alone.
+	const bonus = sentences.length === 1 ? 2 : 0
+	return sentences.slice(0, SENTENCES_READ[work.medium]).flatMap((whole, place) => {
+		const sentence = capitalised(shortened(whole.replace(PREFACE, '')))
+		const fits = sentence.length >= LENGTH.min && sentence.length <= LENGTH.max
+		if (!fits || !standsAlone(sentence, place, work)) return []
+		const isLong = sentence.length > LENGTH.usual
+		return { sentence, appeal: appealOf(sentence) + bonus - place - Number(isLong) }
+	})
+}
 
-/** A sentence that sets up the story. A summary of one sentence is best: it was written for that. */
-export const premiseOf = ({ summary, otherSummaries, medium }: CatalogueWork) => {
-	const openings = [summary, ...otherSummaries]
-		.map(text => openingOf(text, medium === 'book'))
-		.filter(({ sentence }) => standsAlone(sentence, medium === 'book'))
-	const best = openings.find(opening => opening.isWhole) ?? openings[0]
-	return best?.sentence.replace(
+const findPremise = (work: CatalogueWork) => {
+	const { summary, otherSummaries, medium } = work
+	const [best] = [summary, ...otherSummaries.slice(mayContinue(work) ? 1 : 0)]
+		.flatMap(text => openingsOf(text, work))
+		.sort((a, b) => b.appeal - a.appeal)
+	if (!best || best.appeal < 0) return undefined
+	return best.sentence.replace(
 		VERB_WITH_NO_SUBJECT,
-		verb => `This ${medium} ${verb.toLowerCase()}`
+		(_, verb: string) => `This ${medium} ${verb.toLowerCase()}s`
 	)
+}
+
+const found = new WeakMap<CatalogueWork, string | undefined>()
+
+/** The sentence, from the start of one of its summaries, that best sets up the story. */
+export const premiseOf = (work: CatalogueWork) => {
+	if (!found.has(work)) found.set(work, findPremise(work))
+	return found.get(work)
 }

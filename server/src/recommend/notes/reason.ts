@@ -9,13 +9,25 @@ export interface NoteSubject {
 }
 
 /** One true reason for a pick, in each of the ways that it can be said. None has a full stop. */
-export interface Reason {
+export interface Wordings {
+	/** Sentences that follow one about the work. */
+	closers: string[]
+	/** Sentences that lead up to it. */
+	openers: string[]
+}
+
+export interface Reason extends Wordings {
 	/** For a result row. */
 	line: string
-	/** Whole sentences, which read well before or after one about the work. */
-	sentences: string[]
-	/** Openings that a noun phrase for the work completes. */
-	leadIns: string[]
 }
 
 export type LikeReason = (subject: NoteSubject, liked: CatalogueWork) => Reason | null
+
+/** A liked work's title, told apart from the pick's, and the same with the reminder that they liked it. */
+export const citing = (work: CatalogueWork, liked: CatalogueWork) => {
+	const version = liked.medium === work.medium && liked.year ? liked.year : liked.medium
+	const inFull = `the ${version} ${liked.title}`
+	const title = liked.title === work.title ? inFull : liked.title
+	const isPlain = liked.medium === work.medium || title === inFull
+	return { title, named: `${title}, ${isPlain ? 'which' : `a ${liked.medium}`} you liked` }
+}

@@ -1,6 +1,6 @@
 import { genreLabel, type Score } from '@tercet/contract'
 import { EDITOR_BOOSTS } from '../person.ts'
-import { reputationOf } from './generalReasons.ts'
+import { praiseOf } from './facts.ts'
 import { asSentence, listOf } from './prose.ts'
 import type { NoteSubject } from './reason.ts'
 
@@ -29,9 +29,9 @@ const similarityText = ({ pick, liked }: NoteSubject) => {
 const editorText = (subject: NoteSubject) => {
 	if (subject.pick.boost >= EDITOR_BOOSTS.note) return 'An editor chose it for today'
 	if (subject.pick.boost > 0) return 'It is on one of this week’s lists'
-	const reputation = reputationOf(subject)
+	const praise = praiseOf(subject)
 	const standIn = 'No editor has chosen it, so its reputation stands in'
-	return reputation ? `${standIn}: it is ${reputation}` : standIn
+	return praise ? `${standIn}: it is ${praise}` : standIn
 }
 
 export const scoreInWords = (subject: NoteSubject): Score => {

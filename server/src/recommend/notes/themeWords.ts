@@ -1,18 +1,19 @@
-import type { Subcategory, Tone } from '@tercet/contract'
+import { type Genre, SUBCATEGORIES, type Subcategory, type Tone } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
+import { isFactual } from './genreWords.ts'
 
 /** Subcategories that say what a work is: "another whodunit". */
 const FORMS: Partial<Record<Subcategory, string>> = {
 	'adult-animation': 'animation for adults',
-	aliens: 'alien story',
+	aliens: 'tale of aliens',
 	'alternate-history': 'alternate history',
 	anime: 'anime',
 	buddy: 'buddy story',
 	'coming-of-age': 'coming-of-age story',
 	competition: 'contest',
 	'cosy-mystery': 'cosy mystery',
-	courtroom: 'legal story',
-	cyberpunk: 'piece of cyberpunk',
+	courtroom: 'legal drama',
+	cyberpunk: 'cyberpunk story',
 	'dark-comedy': 'dark comedy',
 	detective: 'detective story',
 	disaster: 'disaster story',
@@ -21,7 +22,7 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	espionage: 'spy story',
 	'fairy-tale': 'fairy tale',
 	'family-saga': 'family saga',
-	'folk-horror': 'piece of folk horror',
+	'folk-horror': 'folk horror story',
 	gangster: 'gangster story',
 	'ghost-story': 'ghost story',
 	gothic: 'Gothic tale',
@@ -40,7 +41,7 @@ const FORMS: Partial<Record<Subcategory, string>> = {
 	'picture-book': 'picture book',
 	'police-procedural': 'police procedural',
 	'post-apocalyptic': 'post-apocalyptic story',
-	'psychological-horror': 'piece of psychological horror',
+	'psychological-horror': 'psychological horror story',
 	'psychological-thriller': 'psychological thriller',
 	quest: 'quest',
 	'road-trip': 'road story',
@@ -122,7 +123,11 @@ const TOPICS = new Map([
 	...Object.entries(REWORDED)
 ])
 
-export const formsOf = (work: CatalogueWork) => work.subcategories.flatMap(id => FORMS[id] ?? [])
+/** Given a genre, only the forms that are chiefly of it. */
+export const formsOf = ({ subcategories }: CatalogueWork, genre?: Genre) =>
+	subcategories
+		.filter(id => !genre || SUBCATEGORIES[id].genres[0] === genre)
+		.flatMap(id => FORMS[id] ?? [])
 
 /** What a work is about, in words that can follow "about". */
 export const topicsOf = ({ subcategories, keywords }: CatalogueWork) => {
@@ -134,10 +139,31 @@ export const topicsOf = ({ subcategories, keywords }: CatalogueWork) => {
 	return [...topics]
 }
 
+/** Found in almost any story, if one looks. */
+const BROAD = new Set(
+	`ambition belonging childhood class community courage faith fate freedom friendship grief guilt
+	identity justice kindness loneliness loyalty marriage memory money nature philosophy politics power
+	psychology redemption religion science travel trauma`.split(/\s+/)
+)
+
+export const isBroad = (topic: string) => BROAD.has(topic)
+
+/** An imported story's tags are loose, so its summary must bear out the broad ones. Those come last. */
+export const sureTopicsOf = (work: CatalogueWork) => {
+	const isTrusted = work.pitch !== null || isFactual(work)
+	return topicsOf(work)
+		.filter(
+			topic => isTrusted || !isBroad(topic) || work.summary.includes(topic.replace('ship', ''))
+		)
+		.sort((a, b) => Number(isBroad(a)) - Number(isBroad(b)))
+}
+
 /** One or two topics, and never two that would put "and" twice in a row. */
 export const fewTopics = (topics: readonly string[]) => {
-	const two = topics.slice(0, 2)
-	return two.some(topic => topic.includes(' and ')) ? two.slice(0, 1) : two
+	const [first = '', second = ''] = topics
+	const clash =
+		`${first}${second}`.includes(' and ') || first.includes(second) || second.includes(first)
+	return topics.slice(0, clash ? 1 : 2)
 }
 
 const UNTELLING: readonly Tone[] = ['exciting', 'funny', 'romantic', 'scary', 'sad', 'violent']
@@ -145,6 +171,12 @@ const UNTELLING: readonly Tone[] = ['exciting', 'funny', 'romantic', 'scary', 's
 /** The first tone that suits a genre's name: nobody recommends "a funny comedy" or "a sad war film". */
 export const tellingTone = (tones: readonly Tone[]) => tones.find(tone => !UNTELLING.includes(tone))
 
-/** "witty whodunit", but neither "dark dark comedy" nor "eerie piece of folk horror". */
-export const qualified = (noun: string, tone: Tone | undefined) =>
-	tone && !noun.includes(tone) && !noun.includes(' of ') ? `${tone} ${noun}` : noun
+/** An import's tones are guessed from its genres, and would call any horror spoof dark, so it has none. */
+export const tellingTones = ({ pitch, tones }: CatalogueWork) =>
+	pitch ? tones.filter(tone => tellingTone([tone])) : []
+
+/** "witty whodunit" or "dark, tense thriller", but not "dark dark comedy", nor five words in a row. */
+export const qualified = (noun: string, tones: readonly Tone[]) => {
+	const adjectives = tones.filter(tone => !noun.includes(tone)).slice(0, noun.includes(' ') ? 1 : 2)
+	return `${adjectives.join(', ')} ${noun}`.trim()
+}

@@ -19,8 +19,9 @@ const UNLIKE = { weight: 0.1, half: 0.3, traits: 0.6, genres: 0.1, tones: 0.3 }
 
 const ROUNDING = 1e-9
 
-/** A work that hardly anyone has rated is a poor bet, however well its tags happen to match. */
-const credence = (popularity: number) => Math.min(0.2 + 3 * popularity, 1)
+/** A work that few have rated, or that they rated badly, is a poor bet however well its tags match. */
+const credence = (popularity: number, acclaim: number) =>
+	Math.min(0.2 + 3 * popularity, 0.1 + 2.6 * acclaim, 1)
 
 const weigh = (genre: number, similarity: number, editor: number) =>
 	SCORE_WEIGHTS.genre * genre +
@@ -38,7 +39,7 @@ export const createScorer = (outlook: Outlook) => {
 	for (const row of boosts.keys()) addRow(boosted, row)
 	const isTrained = affinities.favour.length > 0
 
-	const standing = (popularity = 0, acclaim = 0) =>
+	const standing = (popularity: number, acclaim: number) =>
 		regard * (constants.popularity * popularity + constants.acclaim * acclaim)
 
 	const sharing = (theme = 0, tie = 0) =>
@@ -59,27 +60,30 @@ export const createScorer = (outlook: Outlook) => {
 	/** No row in this block of 32 has a higher total. */
 	const ceilingOf = (block: number) => {
 		const popularity = index.peaks.popularity[block] ?? 0
+		const acclaim = index.peaks.acclaim[block] ?? 0
 		const content = sharing(themes.peaks[block], ties.peaks[block]) + bestResemblance
 		const crowd = isTrained ? following(learned.peaks[block], affinities.favourPeaks[block]) : 0
-		const editor = boosted[block] ? 1 : standing(popularity, index.peaks.acclaim[block])
-		return weigh(bestGenre, credence(popularity) * content + crowd + bestUnlike, editor)
+		const editor = boosted[block] ? 1 : standing(popularity, acclaim)
+		return weigh(bestGenre, credence(popularity, acclaim) * content + crowd + bestUnlike, editor)
 	}
 
 	/** Null as soon as it is clear that the total is below `floor`. */
 	const termsOf = (row: number, floor: number): Terms | null => {
 		const popularity = index.popularity[row] ?? 0
-		const unboosted = standing(popularity, index.acclaim[row])
+		const acclaim = index.acclaim[row] ?? 0
+		const belief = credence(popularity, acclaim)
+		const unboosted = standing(popularity, acclaim)
 		const editor = unboosted + (hasRow(boosted, row) ? (boosts.get(row) ?? 0) * (1 - unboosted) : 0)
 		const shared = sharing(amountAt(themes, row), amountAt(ties, row))
 		const crowd = isTrained ? following(amountAt(learned, row), affinities.favour[row]) : 0
-		const atBest = credence(popularity) * (shared + bestResemblance) + crowd + bestUnlike
+		const atBest = belief * (shared + bestResemblance) + crowd + bestUnlike
 		if (weigh(bestGenre, atBest, editor) < floor) return null
 
 		const genres = index.genres[row] ?? 0
 		const tones = index.tones[row] ?? 0
 		const era = nearnessInYears(likedEra, index.year[row] ?? 0)
 		const resemblance = resembling(overlap(likedGenres, genres), overlap(likedTones, tones), era)
-		const likeness = credence(popularity) * (shared + resemblance) + crowd
+		const likeness = belief * (shared + resemblance) + crowd
 		if (weigh(bestGenre, likeness + bestUnlike, editor) < floor) return null
 
 		const match = genreMatch(leaning, constants, genres)

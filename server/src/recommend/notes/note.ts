@@ -1,0 +1,67 @@
+import { MEDIA, type Medium, type Score } from '@tercet/contract'
+import { describeFromFacts } from './facts.ts'
+import {
+	changeOfGenre,
+	editorsChoice,
+	favouriteGenre,
+	firstGuess,
+	habitualGenre
+} from './generalReasons.ts'
+import { premiseOf } from './premise.ts'
+import { asSentence, inTurn } from './prose.ts'
+import type { NoteSubject, Wordings } from './reason.ts'
+import { scoreInWords } from './scoreInWords.ts'
+import { reasonsOf, TIERS } from './tiers.ts'
+
+/** Where several likes counted, they take turns to be named. */
+const bestReason = (subject: NoteSubject): Wordings => {
+	for (const tier of TIERS) {
+		const reasons: Wordings[] = reasonsOf(tier, subject)
+		// A genre shared with a like is no better a reason than a favourite one.
+		const favourite = tier === TIERS.at(-1) && favouriteGenre(subject)
+		const reason = inTurn(favourite ? [...reasons, favourite] : reasons, subject.pick.row)
+		if (reason) return reason
+	}
+	return (
+		habitualGenre(subject) ??
+		editorsChoice(subject) ??
+		changeOfGenre(subject) ??
+		firstGuess(subject)
+	)
+}
+
+/** Closers and openers take turns, so that neighbouring days differ in shape too. */
+const wordingFor = ({ closers, openers }: Wordings, turn: number) => {
+	const count = Math.max(closers.length, openers.length)
+	const alternating = Array.from({ length: count }, (_, place) => [closers[place], openers[place]])
+	const text = inTurn(alternating.flat().filter(Boolean), turn) ?? ''
+	return { text, opens: openers.includes(text) }
+}
+
+type Wording = ReturnType<typeof wordingFor>
+
+const withPhrase = (phrase: string, { text, opens }: Wording) => {
+	if (!opens) return [phrase, text]
+	return `${text}${phrase}`.includes(': ') ? [text, phrase] : [`${text}: ${phrase}`]
+}
+
+const withPremise = (premise: string, { text, opens }: Wording, medium: Medium) => {
+	if (opens) return [text, premise]
+	if (/\b[Tt]h(is|e) (film|series|book)\b/.test(premise)) return [premise, text]
+	// After a sentence from the story, "it" could mean anything in it.
+	return [premise, text.replace(/^It (?=is an? )/, 'This ').replace(/^It /, `This ${medium} `)]
+}
+
+const sentencesFor = (subject: NoteSubject, wording: Wording) => {
+	const { work } = subject
+	const premise = work.pitch ? undefined : premiseOf(work)
+	if (premise) return withPremise(premise, wording, work.medium)
+	return withPhrase(work.pitch ?? describeFromFacts(subject, wording.text), wording)
+}
+
+/** `day` varies the wording: pass the bulletin date as a count of days. */
+export const writeNote = (subject: NoteSubject, day: number): { note: string; score: Score } => {
+	const turn = day + MEDIA.indexOf(subject.work.medium)
+	const sentences = sentencesFor(subject, wordingFor(bestReason(subject), turn))
+	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }
+}

@@ -1,0 +1,29 @@
+import { billingOf, praiseOf } from './facts.ts'
+import { capitalised, listOf, withArticle } from './prose.ts'
+import type { NoteSubject } from './reason.ts'
+import { fewTopics, formsOf, sureTopicsOf } from './themeWords.ts'
+import { reasonsOf, TIERS } from './tiers.ts'
+
+/** What sets a work apart from the others in a list. It names no genre, since the list has one. */
+const meritOf = (subject: NoteSubject) => {
+	const { work } = subject
+	if (work.pitch) return work.pitch
+	const [form] = formsOf(work)
+	const topics = listOf(fewTopics(sureTopicsOf(work)))
+	const noun = form ?? `${praiseOf(subject)} ${work.medium}`.trim()
+	return withArticle(
+		`${noun} ${topics ? `about ${topics}` : billingOf(work) || 'that fits your request'}`
+	)
+}
+
+/** One true line for each row of a list, avoiding the kinds of reason and likes used above it. */
+export const writeReasons = (subjects: readonly NoteSubject[]) => {
+	const used: unknown[] = []
+	const isFresh = ({ restsOn }: { restsOn: unknown[] }) =>
+		used.filter(each => restsOn.includes(each)).length < restsOn.length
+	return subjects.map(subject => {
+		const fromLike = reasonsOf(TIERS.flat(), subject).find(isFresh)
+		used.push(...(fromLike?.restsOn ?? []))
+		return { work: subject.work, reason: capitalised(fromLike?.line ?? meritOf(subject)) }
+	})
+}
