@@ -40,6 +40,7 @@ export default defineConfig({
 				extends: true,
 				test: {
 					name: 'system',
+					isolate: true,
 					include: ['test/system/**/*.test.ts'],
 					expect: { poll: { timeout: 90_000, interval: 200 } }
 				}
