@@ -25,7 +25,7 @@ export const billingOf = (work: CatalogueWork, alreadySaid = '') => {
 
 /** A book's year may be that of an edition, so its length is given instead. */
 const measureOf = ({ medium, pages, year }: CatalogueWork) =>
-	medium === 'book' ? pages && `${pages.toLocaleString('en')}-page` : year
+	medium === 'book' ? pages && `${pages}-page` : year
 
 /** A noun phrase of plain facts, for a work with no pitch and no usable summary. */
 export const describeFromFacts = (subject: NoteSubject, alreadySaid: string) => {

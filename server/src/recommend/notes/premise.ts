@@ -1,6 +1,7 @@
 import { sentencesOf } from '../../catalogue/import/clean/text.ts'
 import { mayContinue } from '../../catalogue/merge/summaries.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
+import { oncePerWork } from './oncePerWork.ts'
 import { capitalised } from './prose.ts'
 import { appealOf, standsAlone } from './quotable.ts'
 
@@ -43,7 +44,8 @@ const openingsOf = (summary: string, work: CatalogueWork) => {
 	})
 }
 
-const findPremise = (work: CatalogueWork) => {
+/** The sentence, from the start of one of its summaries, that best sets up the story. */
+export const premiseOf = oncePerWork(work => {
 	const { summary, otherSummaries, medium } = work
 	const [best] = [summary, ...otherSummaries.slice(mayContinue(work) ? 1 : 0)]
 		.flatMap(text => openingsOf(text, work))
@@ -53,12 +55,4 @@ const findPremise = (work: CatalogueWork) => {
 		VERB_WITH_NO_SUBJECT,
 		(_, verb: string) => `This ${medium} ${verb.toLowerCase()}s`
 	)
-}
-
-const found = new WeakMap<CatalogueWork, string | undefined>()
-
-/** The sentence, from the start of one of its summaries, that best sets up the story. */
-export const premiseOf = (work: CatalogueWork) => {
-	if (!found.has(work)) found.set(work, findPremise(work))
-	return found.get(work)
-}
+})

@@ -1,6 +1,7 @@
 import { type Genre, SUBCATEGORIES, type Subcategory, type Tone } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { isFactual } from './genreWords.ts'
+import { oncePerWork } from './oncePerWork.ts'
 
 /** Subcategories that say what a work is: "another whodunit". */
 const FORMS: Partial<Record<Subcategory, string>> = {
@@ -149,14 +150,14 @@ const BROAD = new Set(
 export const isBroad = (topic: string) => BROAD.has(topic)
 
 /** An imported story's tags are loose, so its summary must bear out the broad ones. Those come last. */
-export const sureTopicsOf = (work: CatalogueWork) => {
+export const sureTopicsOf = oncePerWork(work => {
 	const isTrusted = work.pitch !== null || isFactual(work)
 	return topicsOf(work)
 		.filter(
 			topic => isTrusted || !isBroad(topic) || work.summary.includes(topic.replace('ship', ''))
 		)
 		.sort((a, b) => Number(isBroad(a)) - Number(isBroad(b)))
-}
+})
 
 /** One or two topics, and never two that would put "and" twice in a row. */
 export const fewTopics = (topics: readonly string[]) => {

@@ -1,22 +1,33 @@
+import type { CatalogueWork } from '../../catalogue/work.ts'
 import { adaptedStory, leadingCast, mainCreators, nameKey, ownStory } from '../kinship.ts'
+import { oncePerWork } from './oncePerWork.ts'
 import { listOf } from './prose.ts'
 import { citing, type LikeReason } from './reason.ts'
 
 // Reasons from a hard fact that the pick shares with a liked work.
 
-const sharedNames = (names: string[], others: string[]) => {
-	const keys = names.length > 0 ? others.map(nameKey) : []
-	return keys.length > 0 ? listOf(names.filter(name => keys.includes(nameKey(name)))) : ''
+const tiesOf = oncePerWork(work => ({
+	story: ownStory(work),
+	source: adaptedStory(work),
+	creators: new Map(mainCreators(work).map(name => [nameKey(name), name])),
+	stars: new Map(leadingCast(work).map(name => [nameKey(name), name]))
+}))
+
+const sharedNames = (role: 'creators' | 'stars', work: CatalogueWork, liked: CatalogueWork) => {
+	const others = tiesOf(liked)[role]
+	return listOf([...tiesOf(work)[role]].filter(([key]) => others.has(key)).map(([, name]) => name))
 }
 
 export const sameStory: LikeReason = ({ work }, liked) => {
-	const [source, likedSource] = [adaptedStory(work), adaptedStory(liked)]
+	if (!work.adapts && !liked.adapts) return null
+	const { story, source } = tiesOf(work)
+	const { story: likedStory, source: likedSource } = tiesOf(liked)
 	const { medium } = work
 	const { title, named } = citing(work, liked)
 	const asTheyMetIt = `${liked.title} ${liked.medium === 'book' ? 'on the page' : 'on screen'}`
 	const crossesToScreen = (liked.medium === 'book') !== (medium === 'book')
 	const enjoyed = `You liked ${crossesToScreen ? asTheyMetIt : title}`
-	if (source && source === ownStory(liked)) {
+	if (source && source === likedStory) {
 		return {
 			line: `Adapted from ${named}`,
 			closers: [
@@ -26,7 +37,7 @@ export const sameStory: LikeReason = ({ work }, liked) => {
 			openers: [`${enjoyed}, so here is the ${medium} it became`]
 		}
 	}
-	if (likedSource && likedSource === ownStory(work)) {
+	if (likedSource && likedSource === story) {
 		return {
 			line: `The ${medium} behind ${named}`,
 			closers: [
@@ -70,7 +81,7 @@ export const sameFranchise: LikeReason = ({ work }, liked) => {
 const MADE = { film: 'directed', series: 'made', book: 'wrote' }
 
 export const sameCreator: LikeReason = ({ work }, liked) => {
-	const names = sharedNames(mainCreators(work), mainCreators(liked))
+	const names = sharedNames('creators', work, liked)
 	if (!names) return null
 	const { title, named } = citing(work, liked)
 	return {
@@ -87,7 +98,7 @@ export const sameCreator: LikeReason = ({ work }, liked) => {
 }
 
 export const sameStar: LikeReason = ({ work }, liked) => {
-	const names = sharedNames(leadingCast(work), leadingCast(liked))
+	const names = sharedNames('stars', work, liked)
 	if (!names) return null
 	const { title, named } = citing(work, liked)
 	return {
