@@ -12,6 +12,7 @@ const SOURCE = [
 	thriller('Staying', 'netflix'),
 	thriller('Going', 'netflix'),
 	thriller('Coming', 'hulu'),
+	inventWork('film', 'Ivy', { year: 1947, ratingCount: 900 }),
 	...[
 		'film 1995 Heat',
 		'film 1984 Dune',
@@ -31,6 +32,7 @@ const SOURCE = [
 		const [medium, year, ...title] = line.split(' ')
 		return inventWork(medium, title.join(' '), {
 			year: Number(year),
+			ratingCount: 100_000,
 			externalId: `test:${medium}${year}`
 		})
 	})
@@ -127,6 +129,8 @@ test.each([
 	['Fargo: Seasons 1-3', 'series 2014'],
 	['Fargo (film)', 'film 1996'],
 	['Dark (Season 3) – Netflix Original', 'series 2017'],
+	['Ivy (1947)', 'film 1947'],
+	['Ivy', 'film 1947?'],
 	['Dune', 'film 1984, film 2021?'],
 	['Fargo', 'film 1996, series 2014?'],
 	['Heat (1986)', 'film 1995?'],

@@ -1,6 +1,6 @@
 import { MOST_PASTED_TITLES } from '@tercet/contract'
 import { findByTitles } from '../../catalogue/lookup.ts'
-import { fold } from '../../catalogue/names.ts'
+import { bestKnownFirst, isCalled, isEasilyMistaken } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { readWorks } from '../../catalogue/works.ts'
 import type { Database } from '../../platform/database/connect.ts'
@@ -12,13 +12,8 @@ import { looksLikeDate, readingsOf, type Reading } from './readings.ts'
 const LONGEST_LINE = 200
 const MOST_OFFERED = 5
 
-const articleOf = (title: string) => /^\W*(the|an?)\s/.exec(fold(title))?.[1]
-
-/** Lookups ignore articles and know other titles, but "Batman" is not "The Batman". */
-const fitsExactly = (work: CatalogueWork, { title, year }: Reading) => {
-	const sameYear = year === undefined || Math.abs((work.year ?? 0) - year) <= 1
-	return sameYear && articleOf(work.title) === articleOf(title)
-}
+const fitsExactly = (work: CatalogueWork, { title, year }: Reading) =>
+	isCalled(work, title) && (year === undefined || Math.abs((work.year ?? 0) - year) <= 1)
 
 const linesOf = (text: string) => {
 	const lines = unique(text.split(/[\r\n]+/).map(line => line.replace(/\s+/g, ' ').trim()))
@@ -44,14 +39,14 @@ export const matchTitles = async (db: Database, text: string) => {
 		(ids.get(title) ?? [])
 			.flatMap(id => works.get(id) ?? [])
 			.filter(work => (medium ? work.medium === medium : work.medium !== 'book'))
-			.sort((a, b) => (b.ratingCount ?? 0) - (a.ratingCount ?? 0))
 
 	return lines.flatMap(({ line, readings }) => {
 		const reading = readings.find(each => namesakesOf(each).length > 0)
 		if (!reading) return looksLikeDate(line) ? [] : { line, works: [], certain: false }
-		const namesakes = namesakesOf(reading)
+		const namesakes = bestKnownFirst(namesakesOf(reading))
 		const exact = namesakes.filter(work => fitsExactly(work, reading))
-		const certain = exact.length === 1 && !looksLikeDate(line)
+		const needsYear = reading.year === undefined && exact.some(isEasilyMistaken)
+		const certain = exact.length === 1 && !needsYear && !looksLikeDate(line)
 		const offered = certain ? exact : unique([...exact, ...namesakes]).slice(0, MOST_OFFERED)
 		return { line, works: offered, certain }
 	})

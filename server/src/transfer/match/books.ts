@@ -5,10 +5,11 @@ import {
 	splitSeriesSuffix,
 	withoutSubtitle
 } from '../../catalogue/names.ts'
+import { namesOf } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { unique } from '../../platform/lists.ts'
 import { compareCreators } from './screen.ts'
-import { ask, namesOf, soleOf, yearsApart, type Rules } from './verdict.ts'
+import { ask, soleOf, yearsApart, type Rules } from './verdict.ts'
 
 /** A subtitle that makes another book of it, and not another edition. */
 const ANOTHER_BOOK =

@@ -1,25 +1,16 @@
 import type { Clue, Medium } from '@tercet/contract'
+import { isCalled, isEasilyMistaken } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { groupBy, unique } from '../../platform/lists.ts'
 import { readEpisode, readTag } from './netflixTitles.ts'
-import { isCalled } from './screen.ts'
 import { ask, soleOf, yearsApart, type Rules, type Shelves } from './verdict.ts'
 
 const FILM_WORD = /\b(movie|film)\b/i
 /** Under one name, this many different rows are episodes and not a few films of a franchise. */
 const ROWS_OF_A_SERIES = 4
 
-const FAMOUS_FROM_RATINGS = 10_000
-const WORDS_OF_A_RARE_TITLE = 4
-
 const isOnNetflix = ({ offers }: CatalogueWork) =>
 	offers.some(({ serviceId }) => serviceId === 'netflix')
-
-/** Netflix has many titles that the catalogue lacks, and its "Ivy" is hardly the "Ivy" of 1947. */
-const mayBeNamesake = (work: CatalogueWork) =>
-	!isOnNetflix(work) &&
-	(work.ratingCount ?? 0) < FAMOUS_FROM_RATINGS &&
-	work.title.replace(/^(the|an?) /i, '').split(' ').length < WORDS_OF_A_RARE_TITLE
 
 const versionFrom = (country: string, works: CatalogueWork[]) => {
 	const known = works.filter(({ countries }) => countries.includes(country))
@@ -89,7 +80,8 @@ export const createNetflixRules = (clues: Clue[], hasListing: boolean): Rules =>
 
 		judge(clue, shelves) {
 			const { work, ...verdict } = judgeText(clue, shelves)
-			return { ...verdict, ...(work && hasListing && mayBeNamesake(work) ? ask([work]) : { work }) }
+			const isUnlikely = work && hasListing && !isOnNetflix(work) && isEasilyMistaken(work)
+			return { ...verdict, ...(isUnlikely ? ask([work]) : { work }) }
 		}
 	}
 }

@@ -1,18 +1,16 @@
 import type { Clue } from '@tercet/contract'
 import { present } from '../../catalogue/import/cells.ts'
-import { isSameTitle, normalisePerson, schemeOf } from '../../catalogue/names.ts'
+import { normalisePerson, schemeOf } from '../../catalogue/names.ts'
+import { isCalled } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { unique } from '../../platform/lists.ts'
-import { ask, namesOf, soleOf, yearsApart, type Rules } from './verdict.ts'
+import { ask, soleOf, yearsApart, type Rules } from './verdict.ts'
 
 export const compareCreators = ({ creators = [] }: Clue, work: CatalogueWork) => {
 	if (creators.length === 0 || work.creators.length === 0) return 'unknown'
 	const theirs = work.creators.map(normalisePerson)
 	return creators.some(name => theirs.includes(normalisePerson(name))) ? 'shared' : 'different'
 }
-
-export const isCalled = (work: CatalogueWork, title: string) =>
-	namesOf(work).some(name => isSameTitle(name, title))
 
 const titlesOf = ({ title, originalTitle }: Clue) => present(title, originalTitle)
 

@@ -1,4 +1,5 @@
 import type { Clue } from '@tercet/contract'
+import { bestKnownFirst } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 
 /** A sure match, or else the works worth asking about. A wrong match is worse than none. */
@@ -24,9 +25,7 @@ export interface Rules {
 const MOST_CHOICES = 5
 
 export const ask = (works: CatalogueWork[]): Verdict => ({
-	choices: works
-		.toSorted((a, b) => (b.ratingCount ?? 0) - (a.ratingCount ?? 0))
-		.slice(0, MOST_CHOICES)
+	choices: bestKnownFirst(works).slice(0, MOST_CHOICES)
 })
 
 /** Sure only if the best tier that has any work has just one. */
@@ -37,5 +36,3 @@ export const soleOf = (...tiers: CatalogueWork[][]): Verdict | undefined => {
 
 export const yearsApart = ({ year }: Pick<Clue, 'year'>, work: CatalogueWork) =>
 	year && work.year ? Math.abs(year - work.year) : undefined
-
-export const namesOf = (work: CatalogueWork) => [work.title, ...work.alternativeTitles]
