@@ -5,6 +5,7 @@ import { correctionEndpoints } from './corrections.ts'
 import { EditorList, editorListEndpoints } from './editorLists.ts'
 import { EditorNote, editorNoteEndpoints } from './editorNotes.ts'
 import { ProblemReport, ReportState } from './reports.ts'
+import { Work } from './works.ts'
 
 export const Fortnight = z.object({
 	days: z.array(z.object({ date: Day, notes: z.int() })),
@@ -22,7 +23,8 @@ export type Fortnight = z.infer<typeof Fortnight>
 
 /** Only the operator sees a reporter's address. */
 export const EditorReport = ProblemReport.extend({
-	reporter: ProblemReport.shape.reporter.omit({ email: true })
+	reporter: ProblemReport.shape.reporter.omit({ email: true }),
+	work: Work.nullable()
 })
 export type EditorReport = z.infer<typeof EditorReport>
 

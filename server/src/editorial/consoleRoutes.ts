@@ -29,7 +29,7 @@ export const consoleRoutes = (route: Route, { editorConsole }: Features) => {
 		lists.delete(user, params.id, query.version)
 	)
 
-	route(endpoints.getReports, ({ query }) => reports.page(query))
+	route(endpoints.getReports, ({ user, query }) => reports.page(user, query))
 	route(endpoints.moveReport, ({ params, body }) => reports.move(params.id, body.state))
 
 	route(endpoints.getEditableWork, ({ user, params }) => corrections.read(user, params.id))

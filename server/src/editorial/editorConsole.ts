@@ -1,13 +1,12 @@
-import type { ReportState } from '@tercet/contract'
 import type { Catalogue } from '../catalogue/catalogue.ts'
 import type { Platform } from '../platform/platform.ts'
-import { listReports, setReportState } from '../reports/triage.ts'
 import type { Recommender } from '../taste/recommender.ts'
 import { createCorrectionDesk } from './corrections/correctionDesk.ts'
 import { createFortnight } from './fortnight.ts'
 import { createListDesk } from './lists/listDesk.ts'
 import { createForecasts } from './notes/forecasts.ts'
 import { createNoteDesk } from './notes/noteDesk.ts'
+import { createReportDesk } from './reportDesk.ts'
 import type { Schedule } from './schedule.ts'
 
 /** All that an editor can do. The contract's `access: 'editor'` guards each route to it. */
@@ -25,9 +24,6 @@ export const createEditorConsole = (
 		fortnight: createFortnight(platform, notes, lists),
 		forecasts: createForecasts(platform, catalogue, recommender, schedule),
 		corrections: createCorrectionDesk(platform, catalogue),
-		reports: {
-			page: (query: { state?: ReportState; cursor?: string }) => listReports(platform.db, query),
-			move: (id: string, state: ReportState) => setReportState(platform.db, id, state)
-		}
+		reports: createReportDesk(platform, catalogue)
 	}
 }

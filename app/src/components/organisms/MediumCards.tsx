@@ -4,7 +4,7 @@ import Film from '@material-symbols/svg-400/outlined/movie.svg'
 import { MEDIA, MEDIUM_NAMES, type Medium } from '@tercet/contract'
 import { ArtCard, Question, type ArtCardProps } from '../molecules'
 
-const CARDS: Record<Medium, Pick<ArtCardProps, 'pitch' | 'icon' | 'art'>> = {
+export const MEDIUM_CARDS: Record<Medium, Pick<ArtCardProps, 'pitch' | 'icon' | 'art'>> = {
 	film: {
 		pitch: 'A whole story in one evening',
 		icon: Film,
@@ -34,7 +34,7 @@ export const MediumCards = ({ hint, onChoose }: Props) => (
 			<ArtCard
 				key={medium}
 				title={MEDIUM_NAMES[medium].label}
-				{...CARDS[medium]}
+				{...MEDIUM_CARDS[medium]}
 				onPress={() => onChoose(medium)}
 			/>
 		))}

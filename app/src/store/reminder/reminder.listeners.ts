@@ -20,20 +20,20 @@ export const listenToReminder = (listen: Listen) => {
 	// Restoring preferences sets it again at each start, which is how it follows a new time zone.
 	listen({
 		predicate: whenChanged(({ preferences }) => preferences.remind && preferences.remindAt),
-		effect: async (_, { dispatch, getState }) => {
-			const { remind, remindAt } = getState().preferences
+		effect: async (_, store) => {
+			const { remind, remindAt } = store.getState().preferences
 			try {
 				await (remind ? reminders?.repeatDaily(nextTime(remindAt), WORDS) : reminders?.cancel())
 			} catch {
-				dispatch(preferencesChanged({ remind: false }))
+				store.dispatch(preferencesChanged({ remind: false }))
 				showSnackbar({ text: 'This phone could not change the reminder.' })
 			}
 		}
 	})
 	listen({
 		actionCreator: signedOut,
-		effect: (_, { dispatch, getState }) => {
-			if (getState().preferences.remind) dispatch(preferencesChanged({ remind: false }))
+		effect: (_, store) => {
+			if (store.getState().preferences.remind) store.dispatch(preferencesChanged({ remind: false }))
 		}
 	})
 }

@@ -8,10 +8,12 @@ import {
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Badge, Text, Wrap } from '@/components/atoms'
+import { useOpenWork } from '@/hooks'
 import { editorialApi, showFailure } from '@/store'
 import { SPACE } from '@/theme'
 import { dotted, formatDate } from '@/utils'
 import { ButtonRow } from './ButtonRow'
+import { CompactWork } from './CompactWork'
 
 const CLOSE = { label: 'Close', state: 'closed' } as const
 
@@ -24,6 +26,7 @@ const MOVES: Record<ReportState, { label: string; state: ReportState }[]> = {
 export const ReportCard = ({ report }: { report: EditorReport }) => {
 	const { id, category, work, reporter } = report
 	const navigation = useNavigation()
+	const openWork = useOpenWork()
 	const [send, { isLoading, originalArgs }] = editorialApi.useMoveReportMutation()
 	const move = async (state: ReportState) => {
 		const { error } = await send({ params: { id }, body: { state } })
@@ -45,7 +48,7 @@ export const ReportCard = ({ report }: { report: EditorReport }) => {
 					{formatDate(report.createdAt, 'd MMM, HH:mm')}
 				</Text>
 			</Wrap>
-			{work && <Text variant='rowTitle'>{work.title}</Text>}
+			{work && <CompactWork work={work} onPress={() => openWork(work)} />}
 			<Text variant='prose' selectable>
 				{report.text}
 			</Text>

@@ -1,13 +1,10 @@
 import UploadFile from '@material-symbols/svg-400/outlined/upload_file.svg'
-import { HISTORY_SOURCES } from '@tercet/contract'
-import { View } from 'react-native'
-import { StyleSheet } from 'react-native-unistyles'
 import { Button, Text } from '@/components/atoms'
-import { Banner, Monogram, Question } from '@/components/molecules'
+import { Banner, Question } from '@/components/molecules'
 import { useIsOnline } from '@/hooks'
-import { RADIUS, SPACE } from '@/theme'
 import { Screen } from '../Screen'
 import { EarlierImports } from './EarlierImports'
+import { Sources } from './Sources'
 import type { UploadState } from './useUpload'
 
 export const ChooseFile = ({ upload: { sending, problem, pick } }: { upload: UploadState }) => {
@@ -32,19 +29,7 @@ export const ChooseFile = ({ upload: { sending, problem, pick } }: { upload: Upl
 				title='Bring your history'
 				hint='Download it from any of these sites, then choose the file just as it came.'
 			/>
-			<View tabIndex={0} style={styles.sources}>
-				{Object.values(HISTORY_SOURCES).map(({ name, where }) => (
-					<View key={name} accessible style={styles.source}>
-						<Monogram name={name} size={36} />
-						<View style={styles.words}>
-							<Text variant='row'>{name}</Text>
-							<Text variant='meta' colour='muted'>
-								{where}
-							</Text>
-						</View>
-					</View>
-				))}
-			</View>
+			<Sources />
 			<Text variant='reason' colour='muted'>
 				You see what we found before anything changes, and the file itself is never kept.
 			</Text>
@@ -52,14 +37,3 @@ export const ChooseFile = ({ upload: { sending, problem, pick } }: { upload: Upl
 		</Screen>
 	)
 }
-
-const styles = StyleSheet.create(theme => ({
-	sources: {
-		gap: SPACE.inset,
-		padding: SPACE.inset,
-		borderRadius: RADIUS.panel,
-		backgroundColor: theme.colours.surface
-	},
-	source: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-	words: { flex: 1 }
-}))

@@ -45,7 +45,11 @@ export const Imported = ({ preview, applied, onStartAgain }: Props) => {
 				works={preview.matched.map(({ work }) => work)}
 				posterWidth={POSTER_WIDTH}
 				title={added > 0 ? `${counted(added, 'title')} added` : 'Imported'}
-				hint='Your picks now follow this history, and leave out what you already know.'
+				hint={
+					added > 0
+						? 'Your picks now follow this history, and leave out what you already know.'
+						: 'There was no new title to add for now.'
+				}
 			/>
 			{waiting > 0 && (
 				<Banner

@@ -10,7 +10,7 @@ import { counted, dotted } from '@/utils'
 import { Screen } from '../Screen'
 import { Outcome } from './Outcome'
 import { PartTabs } from './PartTabs'
-import { partsOf } from './previewParts'
+import { actionOf, partsOf } from './previewParts'
 import { PreviewRow, type Choices } from './PreviewRow'
 import type { UploadState } from './useUpload'
 import { sourceNames } from './words'
@@ -35,8 +35,7 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 
 	const parts = partsOf(preview)
 	const { items = [], count = 0, hint } = parts[open] ?? {}
-	const fresh = counts.matched - counts.known + Object.keys(choices).length
-	const hasEffect = fresh + counts.missing > 0 || restoresProfile
+	const action = actionOf(preview, Object.keys(choices).length)
 	const problem = error ? failureOf(error).detail : upload.problem
 
 	const apply = async () => {
@@ -76,7 +75,7 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 					/>
 				</>
 			)}
-			<PartTabs parts={parts} open={open} onOpen={setOpen} />
+			{parts.length > 1 && <PartTabs parts={parts} open={open} onOpen={setOpen} />}
 			<Text variant='reason' colour='muted'>
 				{hint}
 			</Text>
@@ -92,8 +91,11 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 				<>
 					{problem ? <Banner isError text={problem} /> : null}
 					<Button
-						label={fresh > 0 ? `Import ${counted(fresh, 'title')}` : 'Import'}
-						disabled={!hasEffect}
+						label={
+							action ??
+							(counts.ambiguous > 0 ? 'Tick a title to import it' : 'Nothing new to import')
+						}
+						disabled={!action}
 						busy={isLoading || Boolean(upload.sending)}
 						onPress={() => void apply()}
 					/>

@@ -28,6 +28,8 @@ interface Props<Item> {
 
 const kindWords = ({ kinds }: MatchedTitle | UnmatchedTitle) => kinds.map(kind => KIND_WORDS[kind])
 
+const asTheFileHasIt = (item: UnmatchedTitle) => dotted(item.year, item.creator, ...kindWords(item))
+
 const Named = ({ work }: { work: Work }) => (
 	<>
 		<Poster work={work} width={POSTER_WIDTH.compact} />
@@ -46,7 +48,12 @@ const Ambiguous = ({ item, choices, onChoose }: Props<UnmatchedTitle>) => {
 	const { [item.key]: chosenId, ...others } = choices
 	return (
 		<View role='radiogroup' aria-label={item.title} style={styles.question}>
-			<Text variant='heading'>{dotted(item.title, item.year, item.creator)}</Text>
+			<View>
+				<Text variant='rowTitle'>{item.title}</Text>
+				<Text variant='meta' colour='muted'>
+					{asTheFileHasIt(item)}
+				</Text>
+			</View>
 			{item.choices.map(work => {
 				const isChosen = work.id === chosenId
 				return (
@@ -90,9 +97,7 @@ export const PreviewRow = ({ item, ...choosing }: Props<PreviewItem>) => {
 		)
 	}
 	if (item.reason === 'ambiguous') return <Ambiguous item={item} {...choosing} />
-	return (
-		<PreferenceRow label={item.title} hint={dotted(item.year, item.creator, ...kindWords(item))} />
-	)
+	return <PreferenceRow label={item.title} hint={asTheFileHasIt(item)} />
 }
 
 const styles = StyleSheet.create(theme => ({

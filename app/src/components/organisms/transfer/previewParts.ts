@@ -1,4 +1,5 @@
 import type { ImportPreview, UnmatchedTitle } from '@tercet/contract'
+import { counted } from '@/utils'
 import type { PreviewItem } from './PreviewRow'
 
 interface Part {
@@ -22,7 +23,7 @@ export const partsOf = ({ counts, matched, unmatched, skipped }: ImportPreview):
 		},
 		{
 			label: 'Matched',
-			hint: 'Each keeps its date. A newer choice that you made here stands.',
+			hint: 'Each keeps its date. Your newer choices here stand.',
 			count: counts.matched,
 			items: matched
 		},
@@ -39,4 +40,12 @@ export const partsOf = ({ counts, matched, unmatched, skipped }: ImportPreview):
 			items: skipped
 		}
 	].filter(({ count }) => count > 0)
+}
+
+/** What applying would do, in the words of its button. Nothing if it would do nothing. */
+export const actionOf = ({ counts, restoresProfile }: ImportPreview, answered: number) => {
+	const fresh = counts.matched - counts.known + answered
+	if (fresh > 0) return `Import ${counted(fresh, 'title')}`
+	if (restoresProfile) return 'Import'
+	return counts.missing > 0 ? `Keep ${counted(counts.missing, 'title')} for later` : undefined
 }

@@ -5,7 +5,7 @@ import type { Fortnight } from '@tercet/contract'
 import { Text } from '@/components/atoms'
 import { PreferenceRow, Section } from '@/components/molecules'
 import { counted } from '@/utils'
-import { Columns } from '../Columns'
+import { Columns, useColumnWidth } from '../Columns'
 import { DayGrid } from '../DayGrid'
 import { NoteRow } from '../notes/NoteRow'
 import { CatalogueLinks } from './CatalogueLinks'
@@ -22,6 +22,7 @@ const coverage = (days: Fortnight['days']) => {
 
 export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 	const navigation = useNavigation()
+	const { isSplit } = useColumnWidth()
 	const linkTo = (screen: 'AllLists' | 'AllNotes', label: string) => ({
 		label,
 		icon: Onwards,
@@ -39,14 +40,11 @@ export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 			/>
 			<Columns
 				aside={
-					<>
-						<Section title='Weekly lists' action={linkTo('AllLists', 'All lists')}>
-							{weeks.map(week => (
-								<WeekPlan key={week.weekStart} {...week} />
-							))}
-						</Section>
-						<CatalogueLinks />
-					</>
+					<Section title='Weekly lists' action={linkTo('AllLists', 'All lists')}>
+						{weeks.map(week => (
+							<WeekPlan key={week.weekStart} {...week} />
+						))}
+					</Section>
 				}>
 				<Section title='Bulletin notes' action={linkTo('AllNotes', 'All notes')}>
 					<DayGrid
@@ -65,7 +63,9 @@ export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 						<NoteRow key={note.id} note={note} />
 					))}
 				</Section>
+				{isSplit && <CatalogueLinks />}
 			</Columns>
+			{!isSplit && <CatalogueLinks />}
 		</>
 	)
 }

@@ -27,7 +27,9 @@ export const WeekPlan = ({ weekStart, lists, standIn }: Fortnight['weeks'][numbe
 						{week}
 					</Text>
 					{standIn ? (
-						<Text variant='meta' colour='muted'>{`Tercet’s “${standIn}” stands in`}</Text>
+						<Text
+							variant='meta'
+							colour='muted'>{`Until you publish one, viewers get Tercet’s “${standIn}”.`}</Text>
 					) : null}
 				</View>
 				<Button
