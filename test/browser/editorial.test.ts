@@ -22,10 +22,13 @@ test('an editor publishes a list and writes a note, and each viewer gets theirs 
 	const inLosAngeles = await server.signIn({ country: 'US', timeZone: 'America/Los_Angeles' })
 
 	await app.tap('Editor Console')
+	await app.see('14 days have no note yet')
+	await inspect(app, 'editor-console-empty')
 	await app.tap('New list: Next week')
 	expect(await app.find('button', 'Add a title, a theme and 5 works to publish').isDisabled()).toBe(
 		true
 	)
+	await inspect(app, 'editor-list-empty')
 	await app.find('textbox', 'Title').fill('Rain on the windscreen')
 	await app
 		.find('textbox', 'Theme')
@@ -42,6 +45,7 @@ test('an editor publishes a list and writes a note, and each viewer gets theirs 
 	await inspect(app, 'editor-list')
 	await app.tap('Preview')
 	await app.see(`2. ${moved}`)
+	await inspect(app, 'editor-list-preview')
 	await app.tap('Close')
 	await app.tap('Publish')
 	await app.see('Published · 5 works')
@@ -129,6 +133,8 @@ test('at a desk, an editor whose draft was changed meanwhile keeps their text', 
 	await inspect(app, 'editor-console-desk')
 
 	await app.tap('All lists')
+	await app.see(/^Draft · Week of 18 January/)
+	await inspect(app, 'editor-all-lists')
 	await app.tap(/Mine\./)
 	await app.tap('Delete')
 	await app.tap('Delete the list')
@@ -154,6 +160,9 @@ test('at a desk, an editor writes two notes in a row, edits one and withdraws it
 	await app.find('button', 'Wed 20 Jan: 2 notes').waitFor()
 
 	await app.tap('All notes')
+	await app.find('heading', 'All notes').waitFor()
+	await app.see('A house with tides.')
+	await inspect(app, 'editor-all-notes')
 	await app.tap(/A house with tides/)
 	await app
 		.find('textbox', 'Your note')
@@ -195,6 +204,7 @@ test('on a small phone, an editor answers a report, pastes arrivals and adds a w
 	await app.tap('Save 2 corrections')
 	await app.tap('Close')
 	await app.see('Nothing is waiting')
+	await inspect(app, 'editor-reports-empty')
 	await expect
 		.poll(() => viewer.get(`/v1/works/${heat.id}`))
 		.toMatchObject({

@@ -46,7 +46,7 @@ test('an import is previewed and applied, changes the DNA, and is undone', async
 	await choose(app, 'letterboxd.zip', LETTERBOXD)
 	await review(app, '5 titles found', 'import-preview')
 	await app.tap(/Missing/, 'tab')
-	await app.see('The Lighthouse Keeper’s Niece')
+	await review(app, 'The Lighthouse Keeper’s Niece', 'import-missing')
 	expect((await person.get('/v1/interactions')).items).toEqual([])
 
 	await app.tap('Import 5 titles')
@@ -58,6 +58,7 @@ test('an import is previewed and applied, changes the DNA, and is undone', async
 	await app.tap(/^Import your history/)
 	await review(app, 'Earlier imports', 'import-earlier')
 	await app.tap('Undo the import from Letterboxd')
+	await review(app, 'Undo this import?', 'import-undo')
 	await app.tap('Undo the import')
 	await app.see('The import was undone.')
 	await app.tap('Back')
@@ -80,6 +81,8 @@ test('a household’s file asks for the profile, then about a title with two mea
 	await app.tap('Ada')
 	await app.tap(/The Office.*2005/, 'radio')
 	await review(app, 'Import 2 titles', 'import-choice')
+	await app.tap(/Skipped/, 'tab')
+	await review(app, 'Trailers and clips', 'import-skipped')
 	await app.tap('Import 2 titles')
 	await app.see('2 titles added')
 
@@ -88,6 +91,31 @@ test('a household’s file asks for the profile, then about a title with two mea
 		'The Office 2005',
 		'The Crown 2016'
 	])
+})
+
+test('dates that read either way are the person’s to settle, and a second try adds nothing', async () => {
+	const person = await server.signIn({ country: 'US' })
+	const app = await openApp(server, { person, path: '/import' })
+	const history = lines(HEADERS.netflix, 'The Crown: Season 2: Lisbon,3/4/26')
+	await choose(app, 'NetflixViewingHistory.csv', history)
+	await review(app, 'can be read either way', 'import-dates')
+	const reread = app.page.waitForResponse('**/v1/me/imports')
+	await app.tap('3/4 is 3 April', 'radio')
+	await reread
+
+	await app.page.route('**/apply', route => route.abort(), { times: 1 })
+	await app.tap('Import 1 title')
+	await app.find('alert').first().waitFor()
+	await app.screenshot('import-failed')
+	await app.tap('Import 1 title')
+	await app.tap('Import another file')
+	expect((await person.get('/v1/interactions')).items[0].createdAt).toMatch(/^2026-04-03/)
+
+	await choose(app, 'NetflixViewingHistory.csv', history)
+	await review(app, 'Nothing new to import', 'import-nothing-new')
+	await app.tap('Back')
+	await choose(app, 'NetflixViewingHistory.csv', lines(HEADERS.netflix, 'No Such Picture,1/31/26'))
+	await review(app, 'Keep 1 title for later', 'import-no-match')
 })
 
 test('export, delete the account, sign up again and import: nothing is lost', async () => {
@@ -144,7 +172,10 @@ test('Home shows a saved title once when a new subscription brings it', async ()
 	await person.mark((await server.findWork('The Crown')).id, 'watchlist')
 	await person.put('/v1/me/services', { serviceIds: ['netflix'] })
 	const app = await openApp(server, { person })
-	await app.find('button', /^The Crown/).first().scrollIntoViewIfNeeded()
+	await app
+		.find('button', /^The Crown/)
+		.first()
+		.scrollIntoViewIfNeeded()
 	await review(app, 'Now on your services', 'arrivals')
 	await expect.poll(() => person.get('/v1/me/arrivals')).toEqual({ works: [] })
 })
