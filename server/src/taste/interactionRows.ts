@@ -9,20 +9,11 @@ export type InteractionRow = Omit<TasteTables['interactions'], 'since'> & {
 	since?: number | null
 }
 
-/**
- * Stores each row unless the same switch was set later. Of two at one instant, the last given wins.
- * Returns each person's new revision.
- */
-export const saveInteractions = async (db: Database, rows: InteractionRow[]) => {
-	const inTimeOrder = rows.toSorted((a, b) => a.createdAt - b.createdAt)
-	const latest = new Map(inTimeOrder.map(row => [`${row.userId} ${row.workId} ${row.kind}`, row]))
-	const revisions = new Map<string, number>()
-	if (latest.size === 0) return revisions
-	await db
+/** For rows of distinct switches. Whoever runs it must mark the DNA stale. */
+export const upsertInteractions = (db: Database, rows: InteractionRow[]) =>
+	db
 		.insertInto('interactions')
-		.values(
-			Array.from(latest.values(), row => ({ since: row.isOn ? row.createdAt : null, ...row }))
-		)
+		.values(rows.map(row => ({ since: row.isOn ? row.createdAt : null, ...row })))
 		.onConflict(conflict =>
 			conflict
 				.columns(['userId', 'workId', 'kind'])
@@ -34,7 +25,17 @@ export const saveInteractions = async (db: Database, rows: InteractionRow[]) => 
 				}))
 				.whereRef('interactions.createdAt', '<=', 'excluded.createdAt')
 		)
-		.execute()
+
+/**
+ * Stores each row unless the same switch was set later. Of two at one instant, the last given wins.
+ * Returns each person's new revision.
+ */
+export const saveInteractions = async (db: Database, rows: InteractionRow[]) => {
+	const inTimeOrder = rows.toSorted((a, b) => a.createdAt - b.createdAt)
+	const latest = new Map(inTimeOrder.map(row => [`${row.userId} ${row.workId} ${row.kind}`, row]))
+	const revisions = new Map<string, number>()
+	if (latest.size === 0) return revisions
+	await upsertInteractions(db, [...latest.values()]).execute()
 	const latestByUser = new Map(inTimeOrder.map(row => [row.userId, row.createdAt]))
 	for (const [userId, at] of latestByUser) revisions.set(userId, await markDnaStale(db, userId, at))
 	return revisions

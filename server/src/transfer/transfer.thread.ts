@@ -1,4 +1,4 @@
-import { connect } from '../platform/database/connect.ts'
+import { connect, type Database } from '../platform/database/connect.ts'
 import { asOutage } from '../platform/outages.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { Settings } from '../platform/settings.ts'
@@ -8,13 +8,14 @@ interface Request {
 	settings: Settings
 	now: number
 	task: keyof Tasks
-	input: never
+	input: unknown
 }
 
 const runTask = async ({ settings, now, task, input }: Request): Promise<Outcome<unknown>> => {
 	const db = connect(settings)
 	try {
-		return { result: await TASKS[task](db, now, input) }
+		const run = TASKS[task] as (db: Database, now: number, input: unknown) => Promise<unknown>
+		return { result: await run(db, now, input) }
 	} catch (error) {
 		const refusal = error instanceof Refusal ? error : asOutage(error)
 		if (!refusal) throw error

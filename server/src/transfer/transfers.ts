@@ -79,7 +79,7 @@ export const createTransfers = ({ db, now, settings }: Platform, arrivals: Arriv
 		},
 
 		async apply(account: Account, id: string, decisions?: ImportDecisions | null) {
-			const applied = await run('apply', { ...decisions, userId: account.id, id })
+			const applied = await run('apply', { ...decisions, account, id })
 			await arrivals.review(await readAccountByEmail(db, account.email))
 			return applied
 		},

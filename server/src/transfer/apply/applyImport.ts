@@ -1,5 +1,7 @@
 import type { ImportDecisions } from '@tercet/contract'
+import type { Account } from '../../accounts/account.ts'
 import { withAccount } from '../../accounts/users.ts'
+import { catalogueVersion } from '../../catalogue/works.ts'
 import { fromJson, toJson } from '../../platform/database/columns.ts'
 import type { Database } from '../../platform/database/connect.ts'
 import { Refusal } from '../../platform/refusal.ts'
@@ -14,15 +16,16 @@ import {
 import type { ImportPlan } from '../plan.ts'
 import { MOST_ROWS } from '../read/readHistory.ts'
 import { restoreBelongings } from './belongings.ts'
-import { writeChanges } from './changes.ts'
+import { prepareChanges, type Importing } from './changes.ts'
 
-const takePlan = async (transaction: Database, userId: string, id: string, now: number) => {
-	const preview = await transaction
-		.deleteFrom('importPreviews')
-		.where(row => row.and({ id, userId }))
+const readPlan = async (db: Database, { id, account, now }: Importing) => {
+	const preview = await db
+		.selectFrom('importPreviews')
+		.select('plan')
+		.where(row => row.and({ id, userId: account.id }))
 		.where('createdAt', '>', now - PREVIEW_LIFETIME)
-		.returning('plan')
-		.executeTakeFirstOrThrow(unknownImport)
+		.executeTakeFirst()
+	if (!preview) return undefined
 	const plan = fromJson(preview.plan)
 	if (plan.awaitsProfile) {
 		const detail = 'The file holds several profiles. Send it again, naming one as the profile.'
@@ -47,8 +50,8 @@ const signsOf = ({ clue, marks }: Entry) => {
 }
 
 /** Leaves out what an earlier import is already waiting for. */
-const notYetWaiting = async (transaction: Database, userId: string, entries: Entry[]) => {
-	const imports = await importsOf(transaction, userId).select('waitingEntries').execute()
+const notYetWaiting = async (db: Database, userId: string, entries: Entry[]) => {
+	const imports = await importsOf(db, userId).select('waitingEntries').execute()
 	const waiting = imports.flatMap(({ waitingEntries }) => fromJson(waitingEntries))
 	const signs = new Set(waiting.flatMap(signsOf))
 	const fresh = entries.filter(entry => signsOf(entry).some(sign => !signs.has(sign)))
@@ -60,24 +63,55 @@ const notYetWaiting = async (transaction: Database, userId: string, entries: Ent
 	return fresh
 }
 
-export const applyImport = (
+/** Changes with all that an import is worked out from. */
+const readStamp = async (db: Database, userId: string) =>
+	JSON.stringify([
+		await catalogueVersion(db),
+		await db.selectFrom('dnaSnapshots').select('revision').where('userId', '=', userId).execute(),
+		await importsOf(db, userId).select(['id', 'catalogueVersion']).execute()
+	])
+
+export const applyImport = async (
 	db: Database,
 	now: number,
-	{ userId, id, choices, keepProfile }: ImportDecisions & { userId: string; id: string }
-) =>
-	withAccount(db, userId, async (transaction, account) => {
-		const summary = importsOf(transaction, userId).select(SUMMARY).where('id', '=', id)
-		const earlier = await summary.executeTakeFirst()
-		if (earlier) return presentImport(earlier)
+	{ account, id, choices, keepProfile }: ImportDecisions & { account: Account; id: string }
+) => {
+	const userId = account.id
+	const readApplied = async (reader: Database) => {
+		const summary = importsOf(reader, userId).select(SUMMARY).where('id', '=', id)
+		return presentImport(await summary.executeTakeFirstOrThrow(unknownImport))
+	}
 
-		const plan = await takePlan(transaction, userId, id, now)
-		const { chosen, left } = decide(plan, choices)
-		const waiting = await notYetWaiting(transaction, userId, left)
-		const importing = { id, account, now }
-		const changes = await writeChanges(transaction, importing, [...plan.matched, ...chosen])
+	const plan = await readPlan(db, { id, account, now })
+	if (!plan) return readApplied(db)
+	const { chosen, left } = decide(plan, choices)
+	const workOut = async (reader: Database) => ({
+		stamp: await readStamp(reader, userId),
+		waiting: await notYetWaiting(reader, userId, left),
+		changes: await prepareChanges(reader, { id, account, now }, [...plan.matched, ...chosen])
+	})
+	// On SQLite everyone's writes wait for a transaction, so the slow part comes before it.
+	const early = await workOut(db)
+
+	return withAccount(db, userId, async (transaction, locked) => {
+		const taken = await transaction
+			.deleteFrom('importPreviews')
+			.where('id', '=', id)
+			.returning('id')
+			.executeTakeFirst()
+		if (!taken) return readApplied(transaction)
+
+		const isCurrent = early.stamp === (await readStamp(transaction, userId))
+		const { waiting, changes } = isCurrent ? early : await workOut(transaction)
+		await changes.write(transaction)
 		const restoration =
 			plan.belongings &&
-			(await restoreBelongings(transaction, importing, plan.belongings, keepProfile))
+			(await restoreBelongings(
+				transaction,
+				{ id, account: locked, now },
+				plan.belongings,
+				keepProfile
+			))
 
 		await transaction
 			.insertInto('imports')
@@ -94,5 +128,6 @@ export const applyImport = (
 				waitingEntries: toJson(waiting)
 			})
 			.execute()
-		return presentImport(await summary.executeTakeFirstOrThrow())
+		return readApplied(transaction)
 	})
+}

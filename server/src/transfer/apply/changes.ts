@@ -4,7 +4,8 @@ import type { Account } from '../../accounts/account.ts'
 import { readAliases } from '../../catalogue/works.ts'
 import type { Database } from '../../platform/database/connect.ts'
 import { batchesOf, groupBy } from '../../platform/lists.ts'
-import { saveInteractions } from '../../taste/interactionRows.ts'
+import { markDnaStale } from '../../taste/dna/staleness.ts'
+import { upsertInteractions } from '../../taste/interactionRows.ts'
 import { mergeByWork, type Mark, type MarkedWork } from '../entry.ts'
 import type { StoredInteraction } from '../tables.ts'
 
@@ -21,9 +22,12 @@ export interface Importing {
 	now: number
 }
 
-export const saveInBatches = async (db: Database, rows: StoredInteraction[]) => {
-	for (const batch of batchesOf(rows, ROWS_PER_STATEMENT)) await saveInteractions(db, batch)
-}
+/** In the order of the table's indexes, so that each page is written once. */
+export const statementsFor = (db: Database, rows: StoredInteraction[]) =>
+	batchesOf(
+		rows.toSorted((a, b) => (a.workId < b.workId ? -1 : Number(a.workId > b.workId))),
+		ROWS_PER_STATEMENT
+	).map(batch => upsertInteractions(db, batch).compile())
 
 /** The rows that marks would write, given what the person has said already. */
 export const planChanges = async (
@@ -88,13 +92,16 @@ const withdrawKnownPicks = async (db: Database, account: Account, rows: StoredIn
 	}
 }
 
-export const writeChanges = async (
-	transaction: Database,
-	importing: Importing,
-	marked: MarkedWork[]
-) => {
-	const { rows, ...outcome } = await planChanges(transaction, importing, marked)
-	await saveInBatches(transaction, rows)
-	await withdrawKnownPicks(transaction, importing.account, rows)
-	return outcome
+/** Does all the slow work, and leaves `write` only to run its statements. */
+export const prepareChanges = async (db: Database, importing: Importing, marked: MarkedWork[]) => {
+	const { account, now } = importing
+	const { rows, ...outcome } = await planChanges(db, importing, marked)
+	const statements = statementsFor(db, rows)
+	const write = async (transaction: Database) => {
+		if (rows.length === 0) return
+		for (const statement of statements) await transaction.executeQuery(statement)
+		await markDnaStale(transaction, account.id, now)
+		await withdrawKnownPicks(transaction, account, rows)
+	}
+	return { ...outcome, write }
 }

@@ -5,7 +5,7 @@ import type { Database } from '../../platform/database/connect.ts'
 import { marksFor, type Entry, type MarkedWork } from '../entry.ts'
 import { importsBehind } from '../importRows.ts'
 import { matchEntries } from '../match/matchEntries.ts'
-import { writeChanges } from './changes.ts'
+import { prepareChanges } from './changes.ts'
 
 const settle = async (db: Database, id: string, version: string) => {
 	const read = (reader: Database) =>
@@ -24,7 +24,8 @@ const settle = async (db: Database, id: string, version: string) => {
 		const [account] = await lockAccounts(transaction, [before.userId])
 		const row = await read(transaction)
 		if (!account || row?.catalogueVersion !== before.catalogueVersion) return
-		const changes = await writeChanges(transaction, { id, account, now: row.appliedAt }, found)
+		const changes = await prepareChanges(transaction, { id, account, now: row.appliedAt }, found)
+		await changes.write(transaction)
 		await transaction
 			.updateTable('imports')
 			.set({

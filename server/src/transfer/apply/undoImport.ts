@@ -6,7 +6,7 @@ import { markDnaStale } from '../../taste/dna/staleness.ts'
 import { importsOf, unknownImport } from '../importRows.ts'
 import type { StoredInteraction } from '../tables.ts'
 import { returnBelongings } from './belongings.ts'
-import { OPPOSITE, saveInBatches } from './changes.ts'
+import { OPPOSITE, statementsFor } from './changes.ts'
 
 /** Removes the rows that still carry the import's id, and puts back those that they replaced. */
 export const undoImport = (
@@ -41,7 +41,8 @@ export const undoImport = (
 		const restored = [...earlier.values()].filter(({ workId, kind }) =>
 			[kind, OPPOSITE[kind] ?? kind].every(each => freed.has(switchOf({ workId, kind: each })))
 		)
-		await saveInBatches(transaction, restored)
+		for (const statement of statementsFor(transaction, restored))
+			await transaction.executeQuery(statement)
 		await markDnaStale(transaction, userId, now)
 
 		// A later import that overwrote this one's rows must not bring them back when it is undone.

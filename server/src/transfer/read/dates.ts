@@ -1,7 +1,7 @@
 import type { DateOrder } from '@tercet/contract'
 import { DateTime } from 'luxon'
 import { TypedDay } from '../../catalogue/import/typedValues.ts'
-import { DAY, toDay } from '../../platform/clock.ts'
+import { DAY, MINUTE, toDay } from '../../platform/clock.ts'
 import { readSerialDate, SPREADSHEET_EPOCH } from '../../platform/files/serialDate.ts'
 
 const YEAR_FIRST = /^(\d{4})(?:[-/.] ?(\d\d?)(?:[-/.] ?(\d\d?)\.?)?)?$/
@@ -61,11 +61,13 @@ const readInstant = (day: string, [, hour, minute, second = '', half, offset = '
 
 /** A time is in UTC. A bare day is the person's noon, which is the same day nearly everywhere. */
 export const createTimeReader = (order: DateOrder, zone: string, now: number) => {
-	const noons = new Map<string, number>()
+	// Looking up an offset is slow, and an hour either side of noon is the same day.
+	const offsets = new Map<string, number>()
 	const noonOf = (day: string) => {
-		const noon = noons.get(day) ?? DateTime.fromISO(`${day}T12:00`, { zone }).toMillis()
-		noons.set(day, noon)
-		return noon
+		const month = day.slice(0, 'YYYY-MM'.length)
+		const offset = offsets.get(month) ?? DateTime.fromISO(`${month}-15`, { zone }).offset
+		offsets.set(month, offset)
+		return Date.parse(`${day}T12:00Z`) - Math.round(offset * MINUTE)
 	}
 
 	const timeOn = (day: string, text: string) => {
