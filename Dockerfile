@@ -15,6 +15,7 @@ ENV PATH=/opt/tercet/node_modules/.bin:$PATH \
 	TERCET_DATA_DIR=/data \
 	TERCET_CACHE_DIR=/data/models
 USER node
+WORKDIR /data
 VOLUME /data
 EXPOSE 4000
 ENTRYPOINT ["tercet"]

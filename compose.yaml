@@ -1,10 +1,13 @@
 # Reads its values from a .env file beside it. See docs/operations.md.
 x-tercet: &tercet
   build: .
+  init: true
   restart: unless-stopped
+  stop_grace_period: 30s
   depends_on:
     postgres:
       condition: service_healthy
+  env_file: .env
   environment:
     DATABASE_URL: postgres://tercet@postgres/tercet
     PGPASSWORD: ${POSTGRES_PASSWORD:?}

@@ -16,3 +16,9 @@ test('PostgreSQL needs a secret that its servers share', () => {
 		'TERCET_SECRET'
 	)
 })
+
+test('a proxy is trusted by its address, never wholesale', () => {
+	const read = TERCET_TRUSTED_PROXIES => readSettings({ TERCET_TRUSTED_PROXIES })
+	expect(read('loopback, 10.0.0.0/8').TERCET_TRUSTED_PROXIES).toEqual(['loopback', '10.0.0.0/8'])
+	for (const anyone of ['true', '1', '*']) expect(() => read(anyone)).toThrow('expected an address')
+})
