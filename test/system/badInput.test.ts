@@ -37,7 +37,9 @@ const watchedCalls = (person, db) => {
 	let before
 	return async (...call) => {
 		before ??= await readWritten(db)
-		const { status, body } = await person.send(...call)
+		const { status, body } = await person.send(...call).catch(cause => {
+			throw new Error(describeCall(call), { cause })
+		})
 		expect.soft(status, describeCall(call)).toBeLessThan(500)
 		const after = await readWritten(db)
 		if (status >= 400) expect.soft(after, describeCall(call)).toBe(before)

@@ -12,7 +12,7 @@ const LARGEST_MANIFEST_BYTES = 1_000_000
 
 const SourceFile = z
 	.object({
-		file: z.string().min(1),
+		file: StorableText.min(1),
 		source: StorableText.min(1).max(100).optional(),
 		asOf: TypedDay.optional(),
 		service: inAnyCase(ServiceId).optional(),

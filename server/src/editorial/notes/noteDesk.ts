@@ -88,7 +88,7 @@ export const createNoteDesk = ({ db, now }: Platform, catalogue: Catalogue) => {
 			await changeSchedule(db, editor, transaction =>
 				transaction
 					.updateTable('editorNotes')
-					.set({ ...columns, version: version + 1 })
+					.set(row => ({ ...columns, version: row('version', '+', 1) }))
 					.where(stored => stored.and({ id, version }))
 					.returning('id')
 					.executeTakeFirstOrThrow(() => staleEdit('note'))
