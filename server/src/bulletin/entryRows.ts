@@ -2,8 +2,10 @@ import { LIMITS } from '@tercet/contract'
 import { lockAccounts } from '../accounts/users.ts'
 import { addDays, daysBetween } from '../platform/clock.ts'
 import { queryInBatches } from '../platform/database/batches.ts'
+import { fromJson } from '../platform/database/columns.ts'
 import { compiledOnce, type Given } from '../platform/database/compiledOnce.ts'
 import type { Database } from '../platform/database/connect.ts'
+import { gathered } from '../platform/database/gathered.ts'
 import { nextBulletinAt } from './dates.ts'
 import type { EntryRow } from './tables.ts'
 
@@ -38,13 +40,28 @@ export type PastPick = Pick<EntryRow, 'workId' | 'date'>
 
 const readPicksBetween = compiledOnce((db, userId: Given, from: Given, before: Given) =>
 	entriesOf(db, userId)
-		.select(['workId', 'date'])
+		.select(row => [
+			gathered(db, row.ref('workId')).as('workIds'),
+			gathered(db, row.ref('date')).as('dates')
+		])
 		.where('date', '>=', from)
 		.where('date', '<', before)
 )
 
-export const readPicksBefore = (db: Database, userId: string, date: string): Promise<PastPick[]> =>
-	readPicksBetween(db, userId, addDays(date, -LIMITS.daysWithoutRepeats), date)
+export const readPicksBefore = async (db: Database, userId: string, date: string) => {
+	const [picks] = await readPicksBetween(
+		db,
+		userId,
+		addDays(date, -LIMITS.daysWithoutRepeats),
+		date
+	)
+	if (!picks) return []
+	const dates = fromJson(picks.dates)
+	return fromJson(picks.workIds).map((workId, at): PastPick => ({
+		workId,
+		date: dates[at] ?? date
+	}))
+}
 
 export const recentAmong = (picks: PastPick[], date: string) =>
 	picks

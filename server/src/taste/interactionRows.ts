@@ -1,6 +1,8 @@
 import { sql } from 'kysely'
+import { fromJson } from '../platform/database/columns.ts'
 import { compiledOnce, type Given } from '../platform/database/compiledOnce.ts'
 import type { Database } from '../platform/database/connect.ts'
+import { gathered } from '../platform/database/gathered.ts'
 import { markDnaStale } from './dna/staleness.ts'
 import type { TasteTables } from './tables.ts'
 
@@ -50,7 +52,26 @@ export const interactionsOf = (db: Database, userId: string | Given) =>
 		.where('userId', '=', userId)
 		.where('isOn', '=', 1)
 
-export const readInteractions = compiledOnce((db, userId: Given) => interactionsOf(db, userId))
+const gatherInteractions = compiledOnce((db, userId: Given) =>
+	db
+		.selectFrom(interactionsOf(db, userId).as('history'))
+		.select(row => [
+			gathered(db, row.ref('workId')).as('workIds'),
+			gathered(db, row.ref('kind')).as('kinds'),
+			gathered(db, row.ref('at')).as('times')
+		])
+)
+
+export const readInteractions = async (db: Database, userId: string) => {
+	const [history] = await gatherInteractions(db, userId)
+	if (!history) return []
+	const [workIds, times] = [fromJson(history.workIds), fromJson(history.times)]
+	return fromJson(history.kinds).map((kind, row) => ({
+		workId: workIds[row] ?? '',
+		kind,
+		at: times[row] ?? 0
+	}))
+}
 
 /** For a handful of works, and at least one. */
 export const readInteractionsWith = compiledOnce((db, userId: Given, ...workIds: Given[]) =>
