@@ -52,7 +52,7 @@ export const openFeatures = async (platform: Platform) => {
 
 	const jobs: Job[] = [
 		catalogue.watch,
-		bulletinJob(platform, bulletins),
+		bulletinJob(platform, catalogue, bulletins),
 		// A process with no folder must not take this job's turn from one that has it.
 		...(platform.settings.TERCET_CATALOGUE_DIR ? [refreshJob(platform)] : []),
 		dna.job,

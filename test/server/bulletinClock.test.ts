@@ -1,3 +1,5 @@
+import { readAccountByEmail } from '@tercet/server/accounts/users.ts'
+import { bulletinJob } from '@tercet/server/bulletin/job.ts'
 import { openFeatures } from '@tercet/server/features.ts'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { startTestServer } from '../support/server.ts'
@@ -84,5 +86,31 @@ test('two workers and Home racing leave each person exactly one bulletin', async
 		expect(stored).toHaveLength(3)
 		expect(shown[position].entries.map(({ work }) => work.id).sort()).toEqual(stored)
 		expect(shown[position + people.length]).toEqual(shown[position])
+	}
+})
+
+test('threads give a crowd the very bulletins that Home would have made', async () => {
+	server.clock.set('2028-01-10T12:00Z')
+	const { bulletins, catalogue } = server.features
+	const expected = new Map()
+	for (const workId of catalogue.snapshot().index.ids.slice(0, 3)) {
+		const person = await server.signIn()
+		await person.mark(workId, 'like')
+		const [{ entries }] = await bulletins.preview(
+			await readAccountByEmail(server.db, person.email),
+			1
+		)
+		expected.set(person, entries.map(({ work, note }) => ['2028-01-10', work.id, note.text]).sort())
+	}
+
+	const notOnThisThread = {}
+	await bulletinJob(server, catalogue, notOnThisThread, expected.size).run(
+		new AbortController().signal
+	)
+	for (const [person, picks] of expected) {
+		const rows = await rowsOf(person)
+		expect(rows.map(({ date, workId, editorNote }) => [date, workId, editorNote]).sort()).toEqual(
+			picks
+		)
 	}
 })

@@ -1,59 +1,57 @@
-import { setImmediate as letRequestsRun } from 'node:timers/promises'
-import { toAccount } from '../accounts/users.ts'
-import { MINUTE, SECOND } from '../platform/clock.ts'
-import { isPostgres, type Database } from '../platform/database/connect.ts'
+import { availableParallelism } from 'node:os'
+import type { Catalogue } from '../catalogue/catalogue.ts'
+import { SECOND } from '../platform/clock.ts'
 import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
+import { runInThread, threadFile } from '../platform/threads.ts'
 import type { Bulletins } from './bulletins.ts'
-import { storePlans, type Plan } from './entryRows.ts'
+import { makeDueBulletins, peopleDue } from './due.ts'
 
-const BATCH_SIZE = 50
-const LEASE = MINUTE
-
-// Moving the due time is the lease: if this worker dies, the batch falls due again.
-const claimDueAccounts = async (db: Database, time: number) => {
-	const rows = await db
-		.with(
-			name => name('due').materialized(),
-			query =>
-				query
-					.selectFrom('users')
-					.select('id')
-					.where('onboardingDone', '=', 1)
-					.where('bulletinDueAt', '<=', time)
-					.orderBy('bulletinDueAt')
-					.limit(BATCH_SIZE)
-					.$if(isPostgres(db), due => due.forUpdate().skipLocked())
-		)
-		.updateTable('users')
-		.set({ bulletinDueAt: time + LEASE })
-		.where('id', 'in', query => query.selectFrom('due').select('id'))
-		.returningAll()
-		.execute()
-	return rows.map(toAccount)
-}
+/** Fewer people than this are served sooner than threads could start and warm up. */
+const CROWD = 2000
+const THREADS = Math.min(availableParallelism(), 2)
 
 /** Makes each person's bulletin once their 04:00 has passed. Any number of workers can share it. */
-export const bulletinJob = ({ db, now, log }: Platform, bulletins: Bulletins): Job => ({
-	name: 'bulletins',
-	every: 15 * SECOND,
-	everywhere: true,
-	async run(signal) {
-		let people = 0
-		while (!signal.aborted) {
-			const accounts = await claimDueAccounts(db, now())
-			if (accounts.length === 0) break
-			const plans: Plan[] = []
-			for (const account of accounts) {
-				await bulletins.planToday(account).then(
-					plan => plans.push(plan),
-					(err: unknown) => log.error({ err }, 'bulletin not made')
-				)
-				await letRequestsRun()
-			}
-			if (plans.length > 0) await storePlans(db, plans)
-			people += plans.length
-		}
-		if (people > 0) log.info({ people }, 'bulletins made')
+export const bulletinJob = (
+	platform: Platform,
+	catalogue: Catalogue,
+	bulletins: Bulletins,
+	crowd = CROWD
+): Job => {
+	const { db, now, log, settings } = platform
+
+	const isCrowded = async () =>
+		Boolean(
+			await peopleDue(db, now())
+				.select('bulletinDueAt')
+				.limit(1)
+				.offset(crowd - 1)
+				.executeTakeFirst()
+		)
+
+	const makeInThreads = async (signal: AbortSignal) => {
+		// They then find the snapshot on disk, and do not each build it.
+		await catalogue.refresh()
+		const order = { settings, clockAhead: now() - Date.now() }
+		const threads = Array.from({ length: THREADS }, () =>
+			runInThread<number>(threadFile('crowd', import.meta.url), order, signal)
+		)
+		await Promise.allSettled(threads)
+		return (await Promise.all(threads)).reduce((sum, people) => sum + people)
 	}
-})
+
+	return {
+		name: 'bulletins',
+		every: 15 * SECOND,
+		everywhere: true,
+		async run(signal) {
+			let people = await makeDueBulletins(
+				platform,
+				bulletins,
+				async () => !signal.aborted && !(await isCrowded())
+			)
+			if (await isCrowded()) people += await makeInThreads(signal)
+			if (people > 0) log.info({ people }, 'bulletins made')
+		}
+	}
+}

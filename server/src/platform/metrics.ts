@@ -1,5 +1,6 @@
 import fastify, { type FastifyInstance } from 'fastify'
 import { collectDefaultMetrics, Counter, Gauge, Histogram, Registry } from 'prom-client'
+import { peopleDue } from '../bulletin/due.ts'
 import { SECOND } from './clock.ts'
 import type { Job } from './jobs.ts'
 import type { Platform } from './platform.ts'
@@ -28,11 +29,8 @@ export const serveMetrics = async ({ db, now, settings }: Platform) => {
 		help: 'People whose 04:00 has passed and whose bulletin is not yet made',
 		registers,
 		async collect() {
-			const due = await db
-				.selectFrom('users')
+			const due = await peopleDue(db, now())
 				.select(({ fn }) => fn.countAll<number>().as('people'))
-				.where('onboardingDone', '=', 1)
-				.where('bulletinDueAt', '<=', now())
 				.executeTakeFirst()
 				// The other metrics matter most when the database is down.
 				.catch(() => undefined)
