@@ -13,7 +13,7 @@ export interface Snapshot {
 	directory: ServiceDirectory
 }
 
-export const loadSnapshot = (platform: Platform, version: string, signal: AbortSignal) =>
+export const loadSnapshot = (platform: Platform, version: string, signal?: AbortSignal) =>
 	keptOnDisk(platform, { name: 'snapshot', version }, () =>
 		runInThread<Snapshot>(
 			threadFile('snapshot', import.meta.url),

@@ -1,11 +1,15 @@
 import { Presets, SingleBar } from 'cli-progress'
 import type { Command } from 'commander'
+import { sql } from 'kysely'
 import { addService } from '../availability/addService.ts'
 import { refreshAvailability } from '../availability/refresh.ts'
 import { readCatalogueStatus } from '../availability/status.ts'
 import { exportCatalogue } from '../catalogue/exportCatalogue.ts'
 import { importCatalogue, type ImportOptions } from '../catalogue/import/importCatalogue.ts'
 import type { ImportReport } from '../catalogue/import/report.ts'
+import { loadSnapshot } from '../catalogue/snapshot.ts'
+import { catalogueVersion } from '../catalogue/works.ts'
+import { isPostgres } from '../platform/database/connect.ts'
 import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
 import { describeFailures, describeImport, describeStatus, shortPath } from './catalogueOutput.ts'
@@ -17,11 +21,16 @@ const ACCEPT_SHRINK = [
 	'let a service lose more than half of its titles'
 ] as const
 
+/** An import returns again and again to more pages than SQLite keeps by default. */
+const KEEP_MORE_PAGES = sql`pragma cache_size = -160000`
+
 const runImport = (
 	{ acceptShrink }: ImportOptions,
 	task: (platform: Platform, options: ImportOptions) => Promise<ImportReport>
 ) =>
 	withPlatform(async platform => {
+		const { db } = platform
+		if (!isPostgres(db)) await KEEP_MORE_PAGES.execute(db)
 		const format = '{bar} {percentage}% {step}'
 		const bar = new SingleBar(
 			{ format, clearOnComplete: true, linewrap: true },
@@ -33,6 +42,9 @@ const runImport = (
 			onProgress: (fraction, step) => bar.update(fraction, { step: shortPath(step).slice(-32) })
 		}).finally(() => bar.stop())
 		for (const line of describeImport(report)) print(line)
+		// Left on disk, so that the next start answers at once.
+		if (report.works.added + report.works.changed > 0)
+			await loadSnapshot(platform, await catalogueVersion(db))
 		const failures = describeFailures(report)
 		if (failures.length > 0) throw new Refusal(400, 'import_failed', failures.join('\n'))
 	})
