@@ -69,7 +69,10 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 	const prepare = async () => {
 		if (versionOnDisk === catalogue.snapshot().version) return
 		versionOnDisk = (await catchUp()).version
-		if (!isWanted) held = undefined
+		if (isWanted) return
+		held = undefined
+		// The promise would hold the library too.
+		lastLoad = Promise.resolve()
 	}
 
 	const follow = async (signal: AbortSignal) => {

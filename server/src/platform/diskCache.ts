@@ -1,9 +1,23 @@
 import { readFile, rename, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
-import { deserialize, serialize } from 'node:v8'
+import { Deserializer, Serializer } from 'node:v8'
 import { codeStamp } from '../installation.ts'
 import { withDraft } from './drafts.ts'
 import type { Platform } from './platform.ts'
+
+// Node's own `deserialize` copies most typed arrays, yet keeps the whole file in memory for the rest.
+const serialize = (value: unknown) => {
+	const writer = new Serializer()
+	writer.writeHeader()
+	writer.writeValue(value)
+	return writer.releaseBuffer()
+}
+
+const deserialize = (bytes: Buffer): unknown => {
+	const reader = new Deserializer(bytes)
+	reader.readHeader()
+	return reader.readValue()
+}
 
 /** Keeps something slow to build for the next start. Losing the file only costs that time. */
 export const keptOnDisk = async <Value>(
