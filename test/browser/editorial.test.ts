@@ -24,6 +24,9 @@ test('an editor publishes a list and writes a note, and each viewer gets theirs 
 	await app.tap('Editor Console')
 	await app.see('14 days have no note yet')
 	await inspect(app, 'editor-console-empty')
+	await app.tap(/until you publish one Come hungry/)
+	await app.see('Next week · Chosen by Tercet')
+	await app.tap('Close')
 	await app.tap('New list: Next week')
 	expect(await app.find('button', 'Add a title, a theme and 5 works to publish').isDisabled()).toBe(
 		true
@@ -176,6 +179,19 @@ test('at a desk, an editor writes two notes in a row, edits one and withdraws it
 	await app.tap('Withdraw the note')
 	await app.see('Note withdrawn')
 	expect(JSON.stringify(await editor.get('/v1/editor/notes'))).not.toContain('An endless house')
+})
+
+test('the console says when it cannot load, and when a note would reach nobody', async () => {
+	const app = await openApp(server, { person: await signInEditor(server), path: '/profile' })
+	await app.page.route('**/fortnight', route => route.fulfill({ status: 503 }), { times: 1 })
+	await app.tap('Editor Console')
+	await app.see('That did not load')
+	await inspect(app, 'editor-console-failed')
+	await app.tap('Try again')
+	await app.tap('Write a note')
+	await app.tap('A genre', 'radio')
+	await app.see('Nobody is in this segment yet')
+	await inspect(app, 'editor-note-nobody')
 })
 
 test('on a small phone, an editor answers a report, pastes arrivals and adds a work', async () => {

@@ -102,6 +102,7 @@ test('dates that read either way are the person’s to settle, and a second try 
 	const reread = app.page.waitForResponse('**/v1/me/imports')
 	await app.tap('3/4 is 3 April', 'radio')
 	await reread
+	await app.page.locator('[aria-busy=true]').waitFor({ state: 'detached' })
 
 	await app.page.route('**/apply', route => route.abort(), { times: 1 })
 	await app.tap('Import 1 title')

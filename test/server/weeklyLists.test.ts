@@ -187,9 +187,9 @@ test('the fortnight shows which weeks have lists, and which of Tercet’s stand 
 	await draft()
 	await publish({ weekStart: NEXT_WEEK })
 	expect((await editor.get('/v1/editor/fortnight')).weeks).toMatchObject([
-		{ weekStart: THIS_WEEK, lists: [{ state: 'draft' }], standIn: shipped[0].title },
+		{ weekStart: THIS_WEEK, lists: [{ state: 'draft' }], standIn: { title: shipped[0].title } },
 		{ weekStart: NEXT_WEEK, lists: [{ state: 'published' }], standIn: null },
-		{ weekStart: '2027-01-18', lists: [], standIn: shipped[2].title }
+		{ weekStart: '2027-01-18', lists: [], standIn: { title: shipped[2].title } }
 	])
 })
 

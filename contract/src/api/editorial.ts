@@ -4,6 +4,7 @@ import { Cursor, Day, Id, pageOf } from '../values.ts'
 import { correctionEndpoints } from './corrections.ts'
 import { EditorList, editorListEndpoints } from './editorLists.ts'
 import { EditorNote, editorNoteEndpoints } from './editorNotes.ts'
+import { CuratedList } from './lists.ts'
 import { ProblemReport, ReportState } from './reports.ts'
 import { Work } from './works.ts'
 
@@ -14,7 +15,7 @@ export const Fortnight = z.object({
 		z.object({
 			weekStart: Day,
 			lists: z.array(EditorList),
-			standIn: z.string().nullable().describe('The title of Tercet’s own list, if it will show')
+			standIn: CuratedList.nullable().describe('Tercet’s own list, if it will show')
 		})
 	),
 	reports: z.object({ new: z.int(), inProgress: z.int() })

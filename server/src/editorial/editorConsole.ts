@@ -21,7 +21,7 @@ export const createEditorConsole = (
 	return {
 		notes,
 		lists,
-		fortnight: createFortnight(platform, notes, lists),
+		fortnight: createFortnight(platform, catalogue, notes, lists),
 		forecasts: createForecasts(platform, catalogue, recommender, schedule),
 		corrections: createCorrectionDesk(platform, catalogue),
 		reports: createReportDesk(platform, catalogue)

@@ -1,9 +1,11 @@
 import type { Fortnight, ReportState } from '@tercet/contract'
 import type { Account } from '../accounts/account.ts'
+import type { Catalogue } from '../catalogue/catalogue.ts'
 import { addDays } from '../platform/clock.ts'
 import { unique } from '../platform/lists.ts'
 import type { Platform } from '../platform/platform.ts'
 import type { ListDesk } from './lists/listDesk.ts'
+import { presentList } from './lists/listedWorks.ts'
 import { readShippedList } from './lists/shippedLists.ts'
 import type { NoteDesk } from './notes/noteDesk.ts'
 import { localDayAt, mondayOf } from './weeks.ts'
@@ -11,7 +13,7 @@ import { localDayAt, mondayOf } from './weeks.ts'
 const DAYS = 14
 
 export const createFortnight =
-	({ db, now }: Platform, noteDesk: NoteDesk, listDesk: ListDesk) =>
+	({ db, now }: Platform, catalogue: Catalogue, noteDesk: NoteDesk, listDesk: ListDesk) =>
 	async (editor: Account): Promise<Fortnight> => {
 		const today = localDayAt(now(), editor)
 		const dates = Array.from({ length: DAYS }, (_, ahead) => addDays(today, ahead))
@@ -27,7 +29,11 @@ export const createFortnight =
 			const lists = allLists.filter(list => list.weekStart === weekStart)
 			const isCovered = lists.some(({ state }) => state === 'published')
 			const standIn = isCovered ? undefined : await readShippedList(db, weekStart)
-			return { weekStart, lists, standIn: standIn?.title ?? null }
+			return {
+				weekStart,
+				lists,
+				standIn: standIn ? await presentList(catalogue, standIn, editor) : null
+			}
 		}
 
 		const inState = (state: ReportState) =>

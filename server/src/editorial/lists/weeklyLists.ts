@@ -5,8 +5,8 @@ import { cutPage, readCursor } from '../../platform/cursor.ts'
 import { unique } from '../../platform/lists.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { addWeeks, localDayAt, mondayOf } from '../weeks.ts'
-import { listedWorks } from './listedWorks.ts'
-import { unknownList, type ListOutline } from './listRows.ts'
+import { presentList } from './listedWorks.ts'
+import { unknownList } from './listRows.ts'
 import { weekOfShippedList } from './shippedLists.ts'
 import { readWeek } from './week.ts'
 
@@ -19,13 +19,8 @@ const SHIPPED_WEEKS_SHOWN = 8
 export const createWeeklyLists = ({ db, now }: Platform, catalogue: Catalogue) => {
 	const thisWeek = (viewer: Account) => mondayOf(localDayAt(now(), viewer))
 
-	const present = async ({ workIds, ...list }: ListOutline, viewer: Account) => ({
-		...list,
-		works: await listedWorks(catalogue, workIds, viewer)
-	})
-
 	const listsOf = async (weekStart: string, viewer: Account): Promise<CuratedList[]> =>
-		Promise.all((await readWeek(db, weekStart)).map(list => present(list, viewer)))
+		Promise.all((await readWeek(db, weekStart)).map(list => presentList(catalogue, list, viewer)))
 
 	const publishedWeeks = () =>
 		db.selectFrom('curatedLists').select('weekStart').distinct().where('state', '=', 'published')
@@ -58,7 +53,7 @@ export const createWeeklyLists = ({ db, now }: Platform, catalogue: Catalogue) =
 			const hasBegun = weekStart !== undefined && weekStart <= thisWeek(viewer)
 			const list = hasBegun && (await readWeek(db, weekStart)).find(each => each.id === id)
 			if (!list) throw unknownList()
-			return present(list, viewer)
+			return presentList(catalogue, list, viewer)
 		}
 	}
 }

@@ -7,12 +7,12 @@ import { SPACE } from '@/theme'
 const GAP = 30
 
 /** A week of days, each wide enough for a thumb. */
-const NARROWEST = 340
+export const WEEK_WIDTH = 340
 
 export const useColumnWidth = () => {
 	const whole = useColumn().width - 2 * SPACE.gutter
 	const half = Math.floor((whole - GAP) / 2)
-	const isSplit = half >= NARROWEST
+	const isSplit = half >= WEEK_WIDTH
 	return { isSplit, width: isSplit ? half : whole }
 }
 

@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native-unistyles'
 import { LOOKS, Text, Touchable } from '@/components/atoms'
 import { SPACE } from '@/theme'
 import { formatDate } from '@/utils'
+import { useColumnWidth, WEEK_WIDTH } from './Columns'
 
 const WEEK = 7
+const GAP = 3
 
 interface Day {
 	date: string
@@ -42,21 +44,26 @@ const Cell = ({ date, filled, caption, meaning, onPress }: Day & Pick<Props, 'on
 	)
 }
 
-/** Fourteen days in two rows. */
-export const DayGrid = ({ days, onPress }: Props) => (
-	<View style={styles.grid}>
-		{[0, WEEK].map(start => (
-			<View key={start} style={styles.week}>
-				{days.slice(start, start + WEEK).map(day => (
-					<Cell key={day.date} {...day} onPress={onPress} />
-				))}
-			</View>
-		))}
-	</View>
-)
+/** A week to a row, unless that would make a day too narrow for a thumb. */
+export const DayGrid = ({ days, onPress }: Props) => {
+	const perRow = useColumnWidth().width < WEEK_WIDTH ? 5 : WEEK
+	return (
+		<View style={styles.grid}>
+			{days.map(day => (
+				<View key={day.date} style={styles.place(perRow)}>
+					<Cell {...day} onPress={onPress} />
+				</View>
+			))}
+		</View>
+	)
+}
 
 const styles = StyleSheet.create({
-	grid: { gap: SPACE.small },
-	week: { flexDirection: 'row', gap: SPACE.small },
-	cell: { flex: 1, minWidth: 0, alignItems: 'center', paddingVertical: SPACE.small }
+	grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+	// Rounded down, or the last of a row could wrap.
+	place: (perRow: number) => ({
+		width: `${Math.floor(9999 / perRow) / 100}%`,
+		padding: GAP / 2
+	}),
+	cell: { alignItems: 'center', paddingVertical: SPACE.small }
 })

@@ -95,6 +95,8 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 							action ??
 							(counts.ambiguous > 0 ? 'Tick a title to import it' : 'Nothing new to import')
 						}
+						look={action ? 'primary' : 'surface'}
+						dimmed={false}
 						disabled={!action}
 						busy={isLoading || Boolean(upload.sending)}
 						onPress={() => void apply()}

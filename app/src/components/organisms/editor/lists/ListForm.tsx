@@ -6,13 +6,12 @@ import { failureOf } from '@/store'
 import { dotted } from '@/utils'
 import { Confirmation } from '../../Confirmation'
 import { FormScreen } from '../../FormScreen'
-import { ListPage } from '../../lists'
-import { Sheet } from '../../Sheet'
 import { ButtonRow } from '../ButtonRow'
 import { Columns } from '../Columns'
 import { FailureBanner } from '../FailureBanner'
 import { FormExit } from '../FormExit'
 import { ListConflict } from './ListConflict'
+import { ListPreview } from './ListPreview'
 import { ListWorks } from './ListWorks'
 import { useListDraft } from './useListDraft'
 import { WeekStepper } from './WeekStepper'
@@ -103,12 +102,11 @@ export const ListForm = ({ opened, onReopen }: Props) => {
 					]}
 				/>
 			</Columns>
-			<Sheet visible={sheet === 'preview'} title='Preview' onClose={closeSheet}>
-				<ListPage
-					list={{ ...draft, title: draft.title || 'Untitled list', credit: opened.credit }}
-					onPressWork={closeSheet}
-				/>
-			</Sheet>
+			<ListPreview
+				list={{ ...draft, title: draft.title || 'Untitled list', credit: opened.credit }}
+				visible={sheet === 'preview'}
+				onClose={closeSheet}
+			/>
 			<Confirmation
 				visible={sheet === 'delete'}
 				title='Delete this list?'

@@ -1,13 +1,30 @@
 import Add from '@material-symbols/svg-400/outlined/add.svg'
 import { useNavigation } from '@react-navigation/native'
-import type { Fortnight } from '@tercet/contract'
+import type { CuratedList, Fortnight } from '@tercet/contract'
+import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Button, Text } from '@/components/atoms'
 import { editorialApi, showFailure } from '@/store'
 import { SPACE } from '@/theme'
 import { weekLabel } from '@/utils'
+import { ListRow } from '../../lists'
 import { EditorListRow } from '../lists/EditorListRow'
+import { ListPreview } from '../lists/ListPreview'
+
+const StandIn = ({ list }: { list: CuratedList }) => {
+	const [isOpen, setIsOpen] = useState(false)
+	return (
+		<>
+			<ListRow
+				list={list}
+				eyebrow='Tercet’s own, until you publish one'
+				onPress={() => setIsOpen(true)}
+			/>
+			<ListPreview list={list} visible={isOpen} onClose={() => setIsOpen(false)} />
+		</>
+	)
+}
 
 export const WeekPlan = ({ weekStart, lists, standIn }: Fortnight['weeks'][number]) => {
 	const navigation = useNavigation()
@@ -22,16 +39,9 @@ export const WeekPlan = ({ weekStart, lists, standIn }: Fortnight['weeks'][numbe
 	return (
 		<View style={styles.week}>
 			<View style={styles.heading}>
-				<View style={styles.words}>
-					<Text role='heading' aria-level={3} variant='row'>
-						{week}
-					</Text>
-					{standIn ? (
-						<Text
-							variant='meta'
-							colour='muted'>{`Until you publish one, viewers get Tercet’s “${standIn}”.`}</Text>
-					) : null}
-				</View>
+				<Text role='heading' aria-level={3} variant='row' style={styles.words}>
+					{week}
+				</Text>
 				<Button
 					look='surface'
 					icon={Add}
@@ -44,6 +54,7 @@ export const WeekPlan = ({ weekStart, lists, standIn }: Fortnight['weeks'][numbe
 			{lists.map(list => (
 				<EditorListRow key={list.id} list={list} />
 			))}
+			{standIn && <StandIn list={standIn} />}
 		</View>
 	)
 }
