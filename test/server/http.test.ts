@@ -28,6 +28,12 @@ test.each([
 	expect(await response.json()).toMatchObject({ status, code, detail: expect.any(String) })
 })
 
+test('an overlong address gets a problem, and word that the connection ends', async () => {
+	const { body, headers } = await server.stranger.send('GET', `/v1/shares/${'a'.repeat(17_000)}`)
+	expect(body).toMatchObject({ status: 431, code: 'too-large' })
+	expect(headers.get('connection')).toBe('close')
+})
+
 test('private replies are not cached', async () => {
 	const { headers } = await (await server.signIn()).send('GET', '/v1/me')
 	expect(headers.get('cache-control')).toBe('no-store')

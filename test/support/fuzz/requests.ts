@@ -4,7 +4,8 @@ import { AWKWARD_DAYS, AWKWARD_NUMBERS, AWKWARD_TEXTS, AWKWARD_VALUES } from './
 
 const PLAIN_TEXT = 'Something gentle about a stranger in a harbour town'
 
-const encode = value => encodeURIComponent(String(value).toWellFormed())
+// Cut short, since the server hangs up on an overlong address while the body is still being sent.
+const encode = value => encodeURIComponent(String(value).slice(0, 300).toWellFormed())
 
 export const operationsOf = ({ paths }) =>
 	Object.entries(paths).flatMap(([path, methods]) =>

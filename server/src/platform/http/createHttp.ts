@@ -14,7 +14,7 @@ import { VERSION } from '../../installation.ts'
 import { MINUTE } from '../clock.ts'
 import type { Platform } from '../platform.ts'
 import { serveBrowserApp } from './browserApp.ts'
-import { sendProblem } from './problems.ts'
+import { refuseUnreadableRequest, sendProblem } from './problems.ts'
 
 // Fastify's plugin for it would work these out again on every request.
 const setSecurityHeaders = helmet({
@@ -67,7 +67,8 @@ export const createHttp = async ({ settings, log }: Pick<Platform, 'settings' | 
 		bodyLimit: LIMITS.bodyBytes,
 		requestTimeout: 2 * MINUTE,
 		trustProxy: settings.TERCET_TRUSTED_PROXIES ?? false,
-		frameworkErrors: sendProblem
+		frameworkErrors: sendProblem,
+		clientErrorHandler: refuseUnreadableRequest
 	})
 	http.setValidatorCompiler(validatorCompiler)
 	http.setSerializerCompiler<z.ZodType>(serialiserFor)

@@ -1,6 +1,7 @@
 import { STATUS_CODES } from 'node:http'
+import type { Socket } from 'node:net'
 import { Problem } from '@tercet/contract'
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify'
+import type { ConnectionError, FastifyError, FastifyReply, FastifyRequest } from 'fastify'
 import { asOutage } from '../outages.ts'
 import { Refusal } from '../refusal.ts'
 
@@ -33,20 +34,37 @@ const explain = (error: FastifyError, request: FastifyRequest) => {
 	)
 }
 
+const toProblem = ({ status, code, message, retryAfterSeconds }: Refusal): Problem => {
+	const title = STATUS_CODES[status] ?? 'Error'
+	return { type: 'about:blank', title, status, code, detail: message, retryAfterSeconds }
+}
+
 export const sendProblem = (
 	error: FastifyError | Refusal,
 	request: FastifyRequest,
 	reply: FastifyReply
 ) => {
-	const { status, code, message, retryAfterSeconds } =
-		error instanceof Refusal ? error : explain(error, request)
+	const problem = toProblem(error instanceof Refusal ? error : explain(error, request))
+	const { status, retryAfterSeconds } = problem
 	if (retryAfterSeconds !== undefined) reply.header('retry-after', retryAfterSeconds)
 	if (status === 401) reply.header('www-authenticate', 'Bearer')
-	const title = STATUS_CODES[status] ?? 'Error'
-	const problem = { type: 'about:blank', title, status, code, detail: message, retryAfterSeconds }
-	reply
-		.status(status)
-		.type(PROBLEM_TYPE)
-		.header('cache-control', 'no-store')
-		.send(problem satisfies Problem)
+	reply.status(status).type(PROBLEM_TYPE).header('cache-control', 'no-store').send(problem)
+}
+
+/** Fastify's own answer does not say that it hangs up, so a proxy's next request would be lost. */
+export const refuseUnreadableRequest = ({ code }: ConnectionError, socket: Socket) => {
+	const problem = toProblem(
+		code === 'HPE_HEADER_OVERFLOW'
+			? new Refusal(431, 'too-large', 'The address or the headers are too long.')
+			: new Refusal(400, 'invalid-request', 'The request did not arrive whole.')
+	)
+	const body = JSON.stringify(problem)
+	const head = [
+		`HTTP/1.1 ${problem.status} ${problem.title}`,
+		'connection: close',
+		`content-type: ${PROBLEM_TYPE}`,
+		`content-length: ${Buffer.byteLength(body)}`
+	]
+	if (socket.writable) socket.write([...head, '', body].join('\r\n'))
+	socket.destroy()
 }
