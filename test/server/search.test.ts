@@ -28,6 +28,14 @@ const server = await startTestServer({
 		}),
 		inventWork('series', 'Little Known', { keywords: ['beekeeping'], ratingCount: 10 }),
 		inventWork('series', 'Much Loved', { keywords: ['beekeeping'], ratingCount: 500_000 }),
+		inventWork('film', 'Gale Part II', { ratingCount: 5 }),
+		inventWork('film', 'Gale', { ratingCount: 900_000 }),
+		inventWork('film', 'Brains for Tea', {
+			keywords: ['zombie'],
+			genres: ['comedy'],
+			ratingCount: 900_000
+		}),
+		inventWork('film', 'Shamblers', { keywords: ['zombie'], genres: ['horror'] }),
 		...Array.from({ length: HEISTS }, (_, number) =>
 			inventWork('film', `Vault no${number}`, { keywords: ['heist'] })
 		)
@@ -59,6 +67,10 @@ test.each([
 	['a decade', 'a 90s film about a lighthouse keeper', 'The Salt Post'],
 	['a year that is nearly right', 'lighthouse keeper and a seal, movie from 2017', 'Far Lantern'],
 	['a medium', 'a book about a lighthouse keeper', 'Skerry'],
+	['a number for a numeral', 'gale 2', 'Gale Part II'],
+	['a genre that it is not', 'zombie film but not a comedy', 'Shamblers'],
+	['nothing but hints', 'a 90s film', 'The Salt Post'],
+	['a request that begins like a medium', 'show me books about a lighthouse', 'Skerry'],
 	['a theme, the better known first', 'beekeeping', 'Much Loved']
 ])('finds a work by %s', async (_, text, title) => {
 	expect((await titles(text))[0]).toBe(title)
@@ -66,7 +78,7 @@ test.each([
 
 test('shows the passage that matched, its matching words and every service', async () => {
 	const results = await search('seals carrying a letter')
-	const { work, snippet, highlights } = results.find(({ work }) => work.year === 1994)!
+	const [{ work, snippet, highlights }] = results.filter(({ work }) => work.year === 1994)
 	expect(snippet).toBe(KEEPER)
 	const words = highlights.map(({ start, end }) => snippet.slice(start, end))
 	expect(words).toEqual(['seal', 'carry', 'letters'])

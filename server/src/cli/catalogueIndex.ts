@@ -25,7 +25,10 @@ const index = async (platform: Platform, processes: number) => {
 	const snapshot = await loadSnapshot(platform, await catalogueVersion(db), signal)
 	const { workCount } = await loadIndex(platform, 'text', snapshot, signal)
 	print(`Works in the text index: ${workCount}.`)
-	if (isModelOff(settings)) return print('TERCET_MODEL is off, so nothing was embedded.')
+	if (isModelOff(settings)) {
+		print('TERCET_MODEL is off, so nothing was embedded.')
+		return
+	}
 
 	await ensureModel(settings, () => print(`Downloading ${settings.TERCET_MODEL}…`))
 	const bar = new SingleBar(

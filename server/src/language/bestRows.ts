@@ -1,7 +1,10 @@
-/** The `count` rows with the highest scores, best first. Equal scores keep their order. */
+/**
+ * The `count` rows with the highest scores, best first. Equal scores keep their order.
+ * `scoreOf` is told the score to beat, so that it can give up early.
+ */
 export const bestRows = (
 	rows: ArrayLike<number>,
-	scoreOf: (row: number) => number,
+	scoreOf: (row: number, toBeat: number) => number,
 	count: number
 ) => {
 	let leaders: { row: number; score: number }[] = []
@@ -12,7 +15,7 @@ export const bestRows = (
 	}
 	for (let at = 0, end = rows.length; at < end; at++) {
 		const row = rows[at] ?? 0
-		const score = scoreOf(row)
+		const score = scoreOf(row, least)
 		if (score > least && leaders.push({ row, score }) > 2 * count) trim()
 	}
 	trim()

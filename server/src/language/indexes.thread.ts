@@ -17,7 +17,9 @@ await answerWith(async ({ name, settings, ids, spans }: IndexOrder) => {
 	const db = connect(settings)
 	try {
 		const works = searchableWorks(db, ids)
-		return await (name === 'text' ? buildTextIndex(works) : indexPassages(works, { ids, spans }))
+		return await (name === 'text'
+			? buildTextIndex(works, ids.length)
+			: indexPassages(works, { ids, spans }))
 	} finally {
 		await db.destroy()
 	}

@@ -6,8 +6,9 @@ import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
 import { loadIndex } from './indexes.ts'
 import { fillMeanings, type Meanings } from './meaning/meanings.ts'
-import { embedPhrases } from './meaning/phrases.ts'
+import { embedPhrases, readVectors } from './meaning/phrases.ts'
 import { emptyVectors, type Vectors } from './meaning/vectors.ts'
+import { vocabularyOf, type Vocabulary } from './meaning/vocabulary.ts'
 import { isModelOff } from './model/folder.ts'
 import { createModelKeeper } from './model/keeper.ts'
 import type { TextIndex } from './text/textIndex.ts'
@@ -16,6 +17,7 @@ import type { TextIndex } from './text/textIndex.ts'
 export interface Library extends Snapshot {
 	text: TextIndex
 	meanings?: Meanings
+	vocabulary?: Vocabulary
 }
 
 export type Language = ReturnType<typeof createLanguage>
@@ -58,7 +60,8 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 		return 1 - held.meanings.missing / (held.meanings.passages.keys.length || 1)
 	}
 
-	const isEmbedded = () => held?.version === catalogue.snapshot().version && embeddedShare() === 1
+	const isEmbedded = () =>
+		held?.version === catalogue.snapshot().version && Boolean(held.vocabulary)
 
 	const mode = (): SearchMode => {
 		if (keeper.isUnavailable()) return 'lexical'
@@ -82,6 +85,13 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases
 			phraseVectors ??= await embedPhrases(platform, model, phrases, signal)
 			library.meanings ??= await loadMeanings(library, model.dimensions)
 			await fillMeanings(db, settings.TERCET_MODEL, library.meanings, library.index)
+			if (library.meanings.missing === 0) {
+				const { usualWords } = library.text
+				library.vocabulary = vocabularyOf(
+					usualWords,
+					await readVectors(platform, model, usualWords)
+				)
+			}
 		}
 		if (mode() !== before) log.info({ search: mode() }, 'search mode changed')
 	}

@@ -8,7 +8,7 @@ export interface Hints {
 const MEDIUM_WORDS: Record<Medium, string> = {
 	book: '(?:book|novel)s?(?: series)?',
 	film: '(?:tv )?(?:film|movie|flick)s?',
-	series: '(?:tv |television |mini-?)?(?:series(?! of)|shows?|programmes?)'
+	series: '(?:tv |television |mini-?)?(?:series(?! of)|shows?(?! me\\b)|programmes?)'
 }
 const ANY_MEDIUM = new RegExp(`\\b(?:${Object.values(MEDIUM_WORDS).join('|')})\\b`, 'i')
 

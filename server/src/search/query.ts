@@ -1,10 +1,16 @@
-import { GENRE_IDS } from '@tercet/contract'
-import { namesOf } from '../language/text/fields.ts'
+import { nationalityIn } from '../language/text/nationalities.ts'
 import { respell } from '../language/text/spelling.ts'
 import { lookUp, type TextIndex } from '../language/text/textIndex.ts'
-import { contentWordsOf, pairOf, phraseOf, termOf, WORD, wordsOf } from '../language/text/words.ts'
+import {
+	contentWordsOf,
+	pairOf,
+	termOf,
+	withDigits,
+	WORD,
+	wordsOf
+} from '../language/text/words.ts'
 import { unique } from '../platform/lists.ts'
-import { genreMask } from '../recommend/masks.ts'
+import { readGenres } from './genreHints.ts'
 import { readHints } from './hints.ts'
 import { matchTitles } from './titles.ts'
 
@@ -12,12 +18,13 @@ export type Query = ReturnType<typeof readQuery>
 
 /** How people ask, which says nothing of what they are asking for. */
 const ASKING =
-	/\b(?:(?:i(?:['’]?m| am)? )?(?:looking for|trying to (?:find|remember))|help me(?: find)?|please|i (?:think|believe|saw|read|watched|remember)|(?:i )?(?:can['’]?t|don['’]?t) remember|(?:a few |some )?years ago|at the end|(?:early|mid|late)(?=[- ]+(?:to|or|$)|[- ]{2})|plot|maybe|possibly|probably|perhaps|(?:sort|kind) of|main character|protagonist|scenes?|involving|starring|directed by|written by)\b/gi
+	/\b(?:(?:i(?:['’]?m| am)? )?(?:looking for|trying to (?:find|remember))|help me(?: find)?|(?:show|find|give) me|please|i (?:think|believe|saw|read|watched|remember)|(?:i )?(?:can['’]?t|don['’]?t) remember|(?:a few |some )?years ago|at the end|(?:early|mid|late)(?=[- ]+(?:to|or|$)|[- ]{2})|plot|maybe|possibly|probably|perhaps|(?:sort|kind) of|main character|protagonist|scenes?|involving|starring|directed by|written by)\b/gi
 
 export const readQuery = (text: TextIndex, typed: string) => {
 	const { rest, ...hints } = readHints(typed)
-	const described = rest.replace(ASKING, '')
-	const subject = (contentWordsOf(described).length > 0 ? described : typed).trim()
+	const { rest: described, ...genreHints } = readGenres(rest.replace(ASKING, ''))
+	const isDescribed = contentWordsOf(described).length > 0
+	const subject = (isDescribed ? described : typed).trim()
 
 	const spelt = subject.replace(WORD, (written, at: number) => {
 		const word = wordsOf(written).join('')
@@ -25,21 +32,25 @@ export const readQuery = (text: TextIndex, typed: string) => {
 		return meant === word ? written : meant
 	})
 	const terms = contentWordsOf(spelt).map(termOf)
-	const phrase = phraseOf(spelt)
 	const indexed = (list: string[]) => unique(list).map(term => lookUp(text, term))
 	const asTyped = indexed(contentWordsOf(subject).map(termOf))
 
 	return {
 		...hints,
-		genres: genreMask(
-			GENRE_IDS.filter(genre => namesOf(genre).some(name => phrase.includes(phraseOf(name))))
-		),
+		...genreHints,
+		nationality: nationalityIn(spelt),
+		/** As "a 90s film" is. */
+		isOnlyHints: !isDescribed && hints.years !== undefined,
 		/** What the model is given to read. */
 		description: spelt,
 		/** The model finds some meaning even in letters typed at random. */
 		isGarbled: 2 * asTyped.filter(({ rows }) => rows.length === 0).length > asTyped.length,
 		terms: indexed(terms),
 		pairs: indexed(terms.slice(1).map((term, at) => pairOf(terms[at], term))),
-		titles: matchTitles(text, [typed, subject, subject.replace(/\W*\b\d{4}\W*$/, '')], asTyped)
+		titles: matchTitles(
+			text,
+			[typed, subject, withDigits(subject), subject.replace(/\W*\b\d{4}\W*$/, '')],
+			asTyped
+		)
 	}
 }

@@ -7,10 +7,17 @@ const MOST_WORDS_OF_A_THEME = 2
 const RUNNER_UP = 0.4
 
 /** The relevance floor. Unless some work is convincing, a search has found nothing. */
-export const createFloor = ({ terms, isGarbled }: Query, coverage: Float32Array) => {
+export const createFloor = (
+	{ terms, isGarbled }: Query,
+	coverage: Float32Array,
+	hasMeaning: boolean
+) => {
 	const isTheme = terms.length <= MOST_WORDS_OF_A_THEME
-	// A theme needs all of its words, and a description of nine needs a third of them.
-	const enoughCoverage = isTheme ? 0.99 : terms.length ** -0.5
+	// A theme needs all of its words, and a description of nine needs a third of them, or two
+	// when words are all there is to go by.
+	const enoughCoverage = isTheme
+		? 0.99
+		: Math.min(terms.length ** -0.5, hasMeaning ? 1 : 2 / terms.length)
 	const evidence = (row: number, alike: number) =>
 		(coverage[row] ?? 0) / enoughCoverage +
 		(isGarbled ? 0 : Math.max(alike - LIKENESS.chance, 0) / (LIKENESS.enough - LIKENESS.chance))

@@ -6,20 +6,29 @@ import { contentWordsOf, termOf, WORD } from '../language/text/words.ts'
 import { uniqueBy } from '../platform/lists.ts'
 import { asSentence } from '../recommend/notes/prose.ts'
 import type { Query } from './query.ts'
+import type { Related } from './relatedWords.ts'
 
 const LONGEST = 150
 /** Characters kept before the first match, when a passage has to lose its beginning. */
 const RUN_UP = 30
 const MOST_LISTED = 5
 /** A sentence says more than a list of the same words does. */
-const LIST_WORTH = 0.8
+const LIST_WORTH = 0.6
+/** A related word is shown as a match only if anyone would see why. */
+const CLOSE_ENOUGH_TO_SHOW = 0.5
 
 type Snippet = Omit<SearchResult, 'work'>
 
 /** Writes, for each result of a query, the passage that matched it best. */
-export const createSnippets = ({ terms }: Query) => {
-	const rarities = new Map(terms.map(({ term, rarity }) => [term, rarity]))
-	const initials = new Set(terms.map(({ term }) => term.slice(0, 2)))
+export const createSnippets = (query: Query, related: Related) => {
+	const terms = query.isOnlyHints ? [] : query.terms
+	const synonyms = terms.flatMap(({ term, rarity }) =>
+		(related.get(term) ?? [])
+			.filter(({ closeness }) => closeness >= CLOSE_ENOUGH_TO_SHOW)
+			.map(other => ({ term: other.term, rarity: (rarity * other.closeness) / 2 }))
+	)
+	const rarities = new Map([...synonyms, ...terms].map(({ term, rarity }) => [term, rarity]))
+	const initials = new Set(Array.from(rarities.keys(), term => term.slice(0, 2)))
 	const termsIn = (text: string) =>
 		contentWordsOf(text)
 			.filter(word => initials.has(word.slice(0, 2)))
@@ -68,7 +77,8 @@ export const createSnippets = ({ terms }: Query) => {
 
 	return (work: CatalogueWork): Snippet => {
 		// When the title says it all, the opening of the summary tells most about the work.
-		const isNamed = new Set(termsIn(work.title)).size === rarities.size
+		const named = termsIn(`${work.title} ${work.year}`)
+		const isNamed = terms.every(({ term }) => named.includes(term))
 		const snippet = shorten((isNamed ? work.summary : bestPassage(work)) || work.title)
 		return { snippet, highlights: highlightsIn(snippet) }
 	}

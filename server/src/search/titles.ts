@@ -1,7 +1,8 @@
 import { normaliseTitle } from '../catalogue/names.ts'
 import { entryAt, mistypedAs, startingWith } from '../language/text/dictionary.ts'
-import type { IndexedTerm, TextIndex } from '../language/text/textIndex.ts'
+import { lookUp, type IndexedTerm, type TextIndex } from '../language/text/textIndex.ts'
 import { unique } from '../platform/lists.ts'
+import { genresCalled } from './genreHints.ts'
 
 const STRENGTH = { exact: 1, withoutHints: 0.6, mistyped: 0.45, begun: 0.15, beginsTheme: 0.02 }
 
@@ -16,8 +17,10 @@ export const matchTitles = (text: TextIndex, forms: string[], terms: IndexedTerm
 		const row = text.titleRows[position] ?? 0
 		strengths.set(row, Math.max(strengths.get(row) ?? 0, strength))
 	}
+	const phrase = terms.map(({ term }) => term).join(' ')
 	const isTheme =
-		terms.length === 1 && terms.every(term => term.timesSubject >= FEWEST_WORKS_OF_A_THEME)
+		lookUp(text, phrase).timesSubject >= FEWEST_WORKS_OF_A_THEME ||
+		genresCalled(` ${phrase} `) !== 0
 	const maySlip = terms.some(({ rows }) => rows.length <= MOST_USES_OF_A_SLIP)
 
 	for (const [order, title] of unique(forms.map(normaliseTitle)).filter(Boolean).entries()) {

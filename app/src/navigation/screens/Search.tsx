@@ -1,12 +1,5 @@
 import Go from '@material-symbols/svg-400/outlined/arrow_forward.svg'
-import {
-	countCharacters,
-	MEDIA,
-	MEDIUM_NAMES,
-	SEARCH_LENGTH,
-	SearchRequest,
-	type Medium
-} from '@tercet/contract'
+import { countCharacters, SEARCH_LENGTH, SearchRequest, type Medium } from '@tercet/contract'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 import { IconButton } from '@/components/atoms'
@@ -63,7 +56,9 @@ export const Search = () => {
 					<IconButton look='primary' icon={Go} label='Search' disabled={!submit} onPress={submit} />
 				}
 			/>
-			{isOnline && <Segments label='Medium' options={MEDIUM_SCOPES} value={scope} onChange={setScope} />}
+			{isOnline && (
+				<Segments label='Medium' options={MEDIUM_SCOPES} value={scope} onChange={setScope} />
+			)}
 			{content()}
 		</Screen>
 	)

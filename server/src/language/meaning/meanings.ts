@@ -13,7 +13,9 @@ export interface Meanings {
 }
 
 /** How much a work's other passages count beside the one that is most alike. */
-const OTHER_PASSAGES = 0.3
+const OTHER_PASSAGES = 0.35
+/** Makes up for that, or a work would lose by having more written about it. */
+const EACH_FURTHER_PASSAGE = 0.025
 
 /** How alike a work is to something, given that for each passage. Undefined until it is embedded. */
 export const likenessOfRow = (
@@ -31,7 +33,8 @@ export const likenessOfRow = (
 		sum += value
 		count++
 	}
-	return count > 0 ? best + OTHER_PASSAGES * (sum / count - best) : undefined
+	if (count === 0) return undefined
+	return best + OTHER_PASSAGES * (sum / count - best) + EACH_FURTHER_PASSAGE * (count - 1)
 }
 
 /**

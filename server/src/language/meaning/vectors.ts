@@ -33,6 +33,16 @@ export const setVector = (vectors: Vectors, position: number, bytes: Uint8Array)
 	scales[position] = squares ** -0.5
 }
 
+/** A stored vector at length 1, if there is one. */
+export const vectorAt = (
+	{ dimensions, values, scales }: Vectors,
+	position: number
+): Float32Array | undefined => {
+	const [scale, start] = [scales[position], position * dimensions]
+	if (!scale) return undefined
+	return Float32Array.from(values.subarray(start, start + dimensions), value => value * scale)
+}
+
 /** The cosine between a stored vector and one of length 1. */
 export const likeness = (vectors: Vectors, position: number, meaning: Float32Array) => {
 	const { dimensions, values, scales } = vectors
@@ -65,13 +75,14 @@ export const roughLikeness = ({ dimensions, signs }: Vectors, meaning: Float32Ar
 	const width = signBytes(dimensions)
 	// A sign keeps √(2/π) of a normally distributed value.
 	const scale = Math.sqrt(Math.PI / 2 / dimensions)
-	const sums = new Float32Array(width * 256).map((_, entry) => {
-		let sum = 0
-		for (let bit = 0; bit < 8; bit++) {
-			sum += (meaning[(entry >> 8) * 8 + bit] ?? 0) * (entry & (1 << bit) ? scale : -scale)
+	const sums = new Float32Array(width * 256)
+	for (let at = 0; at < dimensions; at++) {
+		const [table, known, step] = [(at >> 3) << 8, 1 << (at & 7), scale * (meaning[at] ?? 0)]
+		for (let entry = table; entry < table + known; entry++) {
+			sums[entry + known] = (sums[entry] ?? 0) + step
+			sums[entry] = (sums[entry] ?? 0) - step
 		}
-		return sum
-	})
+	}
 	return (position: number) => {
 		const start = position * width
 		let sum = 0

@@ -22,8 +22,8 @@ let loading: ReturnType<typeof load> | undefined
 const embed = async (text: string): Promise<ModelReply> => {
 	try {
 		const extract = await (loading ??= load())
-		const { data } = await extract(text, { pooling: 'mean', normalize: true })
-		return { vector: data as Float32Array }
+		const meaning = await extract(text, { pooling: 'mean', normalize: true })
+		return { vector: meaning.data as Float32Array }
 	} catch (error) {
 		return { failure: error instanceof Error ? error.message : String(error) }
 	}

@@ -1,15 +1,20 @@
 import { normaliseTitle } from '../../catalogue/names.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
-import { unique } from '../../platform/lists.ts'
+import { unique, uniqueBy } from '../../platform/lists.ts'
 import { addAt } from '../../recommend/lists.ts'
 import { inCodeOrder, packDictionary } from './dictionary.ts'
 import { titlesOf } from './fields.ts'
+import { nationalityIn, nationalityOf } from './nationalities.ts'
 import { FULL_IMPACT, type TextIndex } from './textIndex.ts'
+import { withDigits } from './words.ts'
 import { createWorkReader, type Reading } from './workReader.ts'
 
 /** BM25's constants (Robertson and Zaragoza, 2009). A long record is mostly a well-known work. */
 const SATURATION = 1.2
 const LENGTH_PENALTY = 0.4
+const USUAL = { fewestWorks: 12, fewestTimesSubject: 2 }
+/** A record shorter than this gains nothing by its shortness. */
+const SHORT_RECORD = 30
 
 /** Turns each work's terms into each term's works. */
 const invert = (readings: Map<number, Reading>, positions: Int32Array) => {
@@ -38,14 +43,22 @@ const invert = (readings: Map<number, Reading>, positions: Int32Array) => {
 }
 
 export const buildTextIndex = async (
-	works: AsyncIterable<{ work: CatalogueWork; row: number }>
+	works: AsyncIterable<{ work: CatalogueWork; row: number }>,
+	rowCount: number
 ): Promise<TextIndex> => {
 	const { read, termNumbers, wordNumbers, subjects } = createWorkReader()
 	const readings = new Map<number, Reading>()
 	const titles: { title: string; row: number }[] = []
+	const logLengths = new Float32Array(rowCount)
+	const nationalities = new Uint8Array(rowCount)
 	for await (const { work, row } of works) {
-		readings.set(row, read(work))
-		const spelt = titlesOf(work).map(normaliseTitle)
+		const reading = read(work)
+		readings.set(row, reading)
+		logLengths[row] = Math.log(Math.max(reading.terms.length / SHORT_RECORD, 1))
+		nationalities[row] = nationalityIn(nationalityOf(work).join())
+		const spelt = titlesOf(work)
+			.flatMap(title => [title, withDigits(title)])
+			.map(normaliseTitle)
 		for (const title of unique(spelt)) titles.push({ title, row })
 	}
 	titles.sort((a, b) => inCodeOrder(a.title, b.title))
@@ -56,6 +69,13 @@ export const buildTextIndex = async (
 	const timesSubject = new Uint16Array(terms.length)
 	for (const number of subjects) addAt(timesSubject, positions[number] ?? 0, 1)
 	const { postings, impacts } = invert(readings, positions)
+	const isUsual = (position: number | undefined) =>
+		position !== undefined &&
+		((timesSubject[position] ?? 0) >= USUAL.fewestTimesSubject ||
+			(postings.starts[position + 1] ?? 0) - (postings.starts[position] ?? 0) >= USUAL.fewestWorks)
+	const usual = [...wordNumbers].filter(
+		([word, term]) => isUsual(positions[term]) && !/\d/.test(word)
+	)
 
 	return {
 		workCount: readings.size,
@@ -65,6 +85,9 @@ export const buildTextIndex = async (
 		timesSubject,
 		subjectShare: subjects.length / impacts.length,
 		spellings: packDictionary([...wordNumbers.keys()].sort()),
+		usualWords: uniqueBy(usual, ([, term]) => String(term)).map(([word]) => word),
+		logLengths,
+		nationalities,
 		titles: packDictionary(titles.map(({ title }) => title)),
 		titleRows: Int32Array.from(titles, ({ row }) => row)
 	}

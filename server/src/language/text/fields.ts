@@ -1,6 +1,7 @@
 import { GENRES, genreLabel, SUBCATEGORIES, type Genre } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { unique } from '../../platform/lists.ts'
+import { nationalityOf } from './nationalities.ts'
 
 const OTHER_NAMES: Partial<Record<Genre, string[]>> = {
 	animation: ['cartoon'],
@@ -9,18 +10,10 @@ const OTHER_NAMES: Partial<Record<Genre, string[]>> = {
 	'young-adult': ['YA', 'teen']
 }
 
-// prettier-ignore
-const NATIONALITIES: Partial<Record<string, string>> = {
-	AR: 'Argentinian', AU: 'Australian', BR: 'Brazilian', CA: 'Canadian', CN: 'Chinese', DE: 'German',
-	DK: 'Danish', ES: 'Spanish', FR: 'French', GB: 'British', IE: 'Irish', IN: 'Indian',
-	IR: 'Iranian', IT: 'Italian', JP: 'Japanese', KR: 'Korean', MX: 'Mexican', NG: 'Nigerian',
-	NO: 'Norwegian', PL: 'Polish', RU: 'Russian', SE: 'Swedish', TH: 'Thai', TR: 'Turkish'
-}
-
-export const subjectsOf = ({ keywords, subcategories, countries }: CatalogueWork) => [
-	...keywords,
-	...subcategories.map(id => SUBCATEGORIES[id].label),
-	...countries.slice(0, 1).flatMap(country => NATIONALITIES[country] ?? [])
+export const subjectsOf = (work: CatalogueWork) => [
+	...work.keywords,
+	...work.subcategories.map(id => SUBCATEGORIES[id].label),
+	...nationalityOf(work)
 ]
 
 export const namesOf = (genre: Genre) => [GENRES[genre].label, ...(OTHER_NAMES[genre] ?? [])]

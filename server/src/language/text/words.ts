@@ -29,11 +29,34 @@ const NOT_STEMMED = /^(animal|anime|universe|evening|news)s?$/
 
 /** People speak of a guy or a mum where a summary has a man or a mother. */
 const SAME_AS = new Map(
-	Object.entries({ guy: 'man', guys: 'men', dad: 'father', mom: 'mother', mum: 'mother' })
+	Object.entries({
+		guy: 'man',
+		guys: 'man',
+		children: 'child',
+		dad: 'father',
+		mom: 'mother',
+		mum: 'mother'
+	})
 )
 
 /** What the index holds for a word: "tattoos" and "tattooed" are one term. */
-export const termOf = (word: string) => SAME_AS.get(word) ?? NOT_STEMMED.exec(word)?.[1] ?? stemmer(word)
+export const termOf = (word: string) =>
+	SAME_AS.get(word) ??
+	NOT_STEMMED.exec(word)?.[1] ??
+	stemmer(word.replace(/(?<=^|^wo|.{3})men$/, 'man'))
+
+const DIGITS = new Map(
+	[
+		'two three four five six seven eight nine ten eleven twelve thirteen',
+		'ii iii iv v vi vii viii ix'
+	].flatMap(names => names.split(' ').map((name, place) => [name, String(place + 2)]))
+)
+
+/** A title as people type it: "The Godfather Part II" is "The Godfather 2". */
+export const withDigits = (title: string) =>
+	title
+		.replace(WORD, word => DIGITS.get(word.toLowerCase()) ?? word)
+		.replace(/\b(?:part|vol\.?|chapter) (?=\d)/i, '')
 
 /** Neighbours as one term, so that "time travel" counts for more than its two words apart. */
 export const pairOf = (first = '', second = '') => `${first} ${second}`
