@@ -34,7 +34,7 @@ const firstFive = async (text: string) =>
 /** None shares a telling word with the catalogue's text about its answer. */
 const PARAPHRASES = [
 	['rodent with culinary ambitions', 'Ratatouille'],
-	['ocean liner hits frozen obstacle and goes under', 'Titanic']
+	['prehistoric reptiles escape their enclosures', 'Jurassic Park']
 ]
 
 describe('until the model is on disk', () => {
