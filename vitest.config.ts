@@ -7,6 +7,7 @@ export default defineConfig({
 		execArgv: ['--import', new URL('dev/typescript.js', import.meta.url).href],
 		// Loading the server anew for each file would take as long as the tests do.
 		isolate: false,
+		maxWorkers: '100%',
 		testTimeout: 120_000,
 		hookTimeout: 180_000,
 		projects: [
