@@ -1,10 +1,13 @@
+import { chmodSync, existsSync } from 'node:fs'
 import Sqlite from 'better-sqlite3'
 import { SqliteDialect } from 'kysely'
 import { LRUCache } from 'lru-cache'
 
 const open = (file: string) => {
+	const isNew = !existsSync(file)
 	const sqlite = new Sqlite(file, { timeout: 10_000 })
 	try {
+		if (isNew) chmodSync(file, 0o600)
 		sqlite.pragma('journal_mode = WAL')
 		// A reopened WAL file would otherwise acknowledge commits that a power cut can lose.
 		sqlite.pragma('synchronous = FULL')
