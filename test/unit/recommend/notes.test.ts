@@ -34,6 +34,10 @@ test.each([
 		'You liked Salt, and this too is witty and tense.'
 	],
 	[both({ genres: ['crime', 'thriller'] }), 'You liked Salt, and this is another crime thriller.'],
+	[
+		{ liked: { medium: 'book', title: 'Salt: The True Story of a Very Long Subtitle' } },
+		'You liked Salt, and this is another crime story.'
+	],
 	[both({ keywords: ['chess'] }), 'You liked Salt, and this too deals with chess.'],
 	[
 		{ liked: { title: 'Pick', year: 1950 } },
@@ -49,7 +53,7 @@ test.each([
 	],
 	[
 		{ person: { interactions: marks('watched', 'Salt'), favouriteGenres: fanOf('crime') } },
-		'It is here because you count crime among your favourites.'
+		'It is here because you count crime stories among your favourites.'
 	]
 ])('a note gives the pitch and the reason: %j', async (setting, reason) => {
 	expect((await entryFor(setting)).note).toBe(`A theft planned entirely by post. ${reason}`)
@@ -117,7 +121,9 @@ describe('the premise of an imported work', () => {
 	const premise = (summary, known) => premiseOf(bareWork('Salt', { summary, ...known }))
 
 	test('is its first sentence alone, without the actors’ names', () => {
-		expect(premise(`Dr. Voss (Una Penn) ${SET_UP}. She dies.`)).toBe(`Dr. Voss ${SET_UP}.`)
+		expect(premise(`Dr. Voss (Una Penn) ${SET_UP} near Mt. Skerra. She dies.`)).toBe(
+			`Dr. Voss ${SET_UP} near Mt. Skerra.`
+		)
 	})
 
 	test('gains a subject where it lacks one', () => {

@@ -27,7 +27,8 @@ const splitLong = (text: string) => {
 
 /** Whether the first of the other summaries may be the rest of the shown one, and so tell the end. */
 export const mayContinue = ({ summary, otherSummaries: [next = ''] }: Facts) =>
-	summary.length > LONGEST_SHOWN / 3 && summary.length + next.length >= LONGEST_SHOWN
+	summary.length > LONGEST_SHOWN / 3 &&
+	summary.length + (sentencesOf(next)[0] ?? '').length > LONGEST_SHOWN
 
 /** Shows the most trusted summary that reads well, and keeps every other for search. */
 export const chooseSummary = (statements: Statement[]) => {

@@ -34,7 +34,8 @@ export const describeFromFacts = (subject: NoteSubject, alreadySaid: string) => 
 	const noun = [...formsOf(work), kindOf(work)].find(unsaid) ?? plainNounOf(work)
 	const topics = listOf(fewTopics(sureTopicsOf(work).filter(unsaid)))
 	const praise = [praiseOf(subject)].find(unsaid)
-	const billing = billingOf(work, alreadySaid)
+	const billing =
+		billingOf(work, alreadySaid) || (work.episodeMin && `in ${work.episodeMin}-minute episodes`)
 	const kind = [praise, measureOf(work), noun, topics && `about ${topics}`]
 		.filter(Boolean)
 		.join(' ')

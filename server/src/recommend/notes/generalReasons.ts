@@ -1,7 +1,7 @@
 import type { Genre } from '@tercet/contract'
 import { billingOf, praiseOf } from './facts.ts'
 import { genreName, kindOf, mainGenre } from './genreWords.ts'
-import { premiseOf } from './premise.ts'
+import { isUnsaid, particularOf } from './premise.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject, Wordings } from './reason.ts'
 import { fewTopics, formsOf, sureTopicsOf, tellingTones } from './themeWords.ts'
@@ -15,14 +15,13 @@ const inOwnOrder = ({ work }: NoteSubject, genres: readonly Genre[]) =>
 /** What can be said of a work that its pitch or premise has not said. */
 const extrasOf = (subject: NoteSubject) => {
 	const { work } = subject
-	const said = work.pitch ?? premiseOf(work) ?? ''
-	const unsaid = (words: string) => !said.includes(words)
+	const unsaid = (words: string) => isUnsaid(words, work)
 	return {
 		unsaid,
 		tones: tellingTones(work).filter(unsaid).slice(0, 2),
 		topics: listOf(fewTopics(sureTopicsOf(work).filter(unsaid))),
 		praise: praiseOf(subject),
-		billing: billingOf(work, said)
+		billing: billingOf(work, particularOf(work))
 	}
 }
 
@@ -44,7 +43,9 @@ export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 			tones[0] && `You asked for ${name}, and this is the ${tones.join(', ')} kind`,
 			praise && `It is ${praise}, and squarely within your taste for ${name}`,
 			topics && `It answers your taste for ${name}, with ${topics} among its themes`,
-			`This one is for the part of you that likes ${name}`
+			`This one is for the part of you that likes ${name}`,
+			`Your taste for ${name} put it first today`,
+			praise && `Anyone who likes ${name}, as you do, should know this one`
 		),
 		openers: thoseThatApply(
 			form && `You asked for ${name}, so here is ${withArticle(form)}`,
@@ -69,11 +70,19 @@ export const habitualGenre = (subject: NoteSubject): Wordings | null => {
 	}
 }
 
-export const editorsChoice = ({ pick }: NoteSubject): Wordings | null => {
-	if (pick.boost === 0) return null
+const introduced = (subject: NoteSubject) => {
+	const { praise, billing } = extrasOf(subject)
+	return withArticle(thoseThatApply(praise, kindOf(subject.work), billing).join(' '))
+}
+
+export const editorsChoice = (subject: NoteSubject): Wordings | null => {
+	if (subject.pick.boost === 0) return null
 	return {
-		closers: ['It is one of this week’s featured works'],
-		openers: ['Here is one of this week’s featured works']
+		closers: [
+			'It is one of this week’s featured works',
+			`It is ${introduced(subject)}, featured on Tercet this week`
+		],
+		openers: [`From this week’s featured works comes ${introduced(subject)}`]
 	}
 }
 
@@ -97,18 +106,19 @@ export const firstGuess = (subject: NoteSubject): Wordings => {
 	const { work } = subject
 	const genre = mainGenre(work.genres)
 	const name = genre ? genreName(genre, work.medium) : 'something new'
-	const { tones, topics, praise, billing } = extrasOf(subject)
-	const kind = withArticle(`${praise} ${kindOf(work)}`.trim())
+	const { tones, topics, praise } = extrasOf(subject)
 	return {
 		closers: thoseThatApply(
 			praise ? `It is ${praise}, and a good way into ${name}` : `Take it as a way into ${name}`,
 			tones[0] && `Start here if you like things ${listOf(tones)}`,
 			`Consider it a test of your appetite for ${name}`,
 			praise === 'widely admired' ? 'It is so widely admired that the odds are in its favour' : '',
-			topics && `Try it for what it makes of ${topics}`
+			work.pitch && topics
+				? `Try it for what it makes of ${topics}`
+				: 'Say what you think of it, and tomorrow’s pick will be closer'
 		),
 		openers: thoseThatApply(
-			billing ? `Today brings ${kind} ${billing}` : `Today brings ${kind}`,
+			`Today brings ${introduced(subject)}`,
 			`To find out how you feel about ${name}, try this`,
 			praise && `This ${kindOf(work)} is here on the strength of its reputation`
 		)

@@ -22,7 +22,7 @@ const WORDS: Record<Genre, Words> = {
 	comedy: ['comedy', 'comedy'],
 	thriller: ['thrillers', 'thriller'],
 	mystery: ['mysteries', 'mystery'],
-	crime: ['crime', 'crime story'],
+	crime: ['crime stories', 'crime story'],
 	romance: ['romance', 'romance'],
 	history: ['history', 'historical #'],
 	family: ['family viewing', 'family #'],
@@ -120,7 +120,7 @@ const ACROSS_MEDIA: Partial<Record<Genre, string>> = {
 	biography: 'life story',
 	drama: 'drama',
 	family: 'story for all ages',
-	history: 'story set in the past',
+	history: 'slice of history',
 	music: 'story with music in it'
 }
 

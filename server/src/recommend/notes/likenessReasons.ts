@@ -2,7 +2,7 @@ import type { Genre } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { billingOf } from './facts.ts'
 import { sharedKind } from './genreWords.ts'
-import { premiseOf } from './premise.ts'
+import { isUnsaid, premiseOf } from './premise.ts'
 import { listOf, withArticle } from './prose.ts'
 import { citing, type LikeReason, type Reason } from './reason.ts'
 import { fewTopics, formsOf, isBroad, qualified, sureTopicsOf, tellingTones } from './themeWords.ts'
@@ -38,14 +38,20 @@ const another = (work: CatalogueWork, liked: CatalogueWork, noun: string, topics
 	const tones = inBoth(tellingTones, work, liked)
 	const kind =
 		topics && !/ (of|from|for|in) /.test(noun) ? `${noun} about ${topics}` : qualified(noun, tones)
+	const line = `Another ${kind}, since you liked ${title}`
+	const inPassing = [
+		`It is here because you liked ${title}, another ${kind}`,
+		`Try it if ${title} left you wanting another ${kind}`
+	]
+	// Once the note has called it a heist, it cannot announce that as news.
+	if (!isUnsaid(noun, work)) return { line, closers: inPassing, openers: [] }
 	const thisOne = billingAfter(work, liked)
 	return {
-		line: `Another ${kind}, since you liked ${title}`,
+		line,
 		closers: [
 			`You liked ${title}, and this is another ${kind}${thisOne}`,
 			`It is ${withArticle(kind)} to set beside ${named}`,
-			`It is here because you liked ${title}, another ${kind}`,
-			`Try it if ${title} left you wanting another ${kind}`
+			...inPassing
 		],
 		openers: [
 			`Since you liked ${title}, here is another ${kind}${thisOne}`,
@@ -71,14 +77,12 @@ const moreOn = (work: CatalogueWork, liked: CatalogueWork, topics: string): Reas
 	}
 }
 
-const plain = (words: string) => words.replace(' story', '').replaceAll('-', ' ')
-
 export const sameSubject: LikeReason = ({ work }, liked) => {
 	if (outgrows(work, liked)) return null
 	const shared = fewTopics(inBoth(sureTopicsOf, work, liked))
 	const topics = listOf(shared)
-	const isNews = (form: string) => !plain(work.pitch ?? premiseOf(work) ?? '').includes(plain(form))
-	const form = inBoth(formsOf, work, liked).find(isNews)
+	const forms = inBoth(formsOf, work, liked)
+	const form = forms.find(each => isUnsaid(each, work)) ?? (topics ? undefined : forms[0])
 	if (form) return another(work, liked, form, topics)
 	if (shared.length > 1 || (topics && !isBroad(topics))) return moreOn(work, liked, topics)
 	// That two works both have a friendship in them says little, unless they are of a kind too.

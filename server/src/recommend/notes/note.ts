@@ -40,9 +40,9 @@ const wordingFor = ({ closers, openers }: Wordings, turn: number) => {
 
 type Wording = ReturnType<typeof wordingFor>
 
-const withPhrase = (phrase: string, { text, opens }: Wording) => {
-	if (!opens) return [phrase, text]
-	return `${text}${phrase}`.includes(': ') ? [text, phrase] : [`${text}: ${phrase}`]
+const withPitch = (pitch: string, { text, opens }: Wording) => {
+	if (!opens) return [pitch, text]
+	return `${text}${pitch}`.includes(': ') ? [text, pitch] : [`${text}: ${pitch}`]
 }
 
 const withPremise = (premise: string, { text, opens }: Wording, medium: Medium) => {
@@ -52,16 +52,18 @@ const withPremise = (premise: string, { text, opens }: Wording, medium: Medium) 
 	return [premise, text.replace(/^It (?=is an? )/, 'This ').replace(/^It /, `This ${medium} `)]
 }
 
-const sentencesFor = (subject: NoteSubject, wording: Wording) => {
+const sentencesFor = (subject: NoteSubject, reason: Wordings, turn: number) => {
 	const { work } = subject
-	const premise = work.pitch ? undefined : premiseOf(work)
-	if (premise) return withPremise(premise, wording, work.medium)
-	return withPhrase(work.pitch ?? describeFromFacts(subject, wording.text), wording)
+	if (work.pitch) return withPitch(work.pitch, wordingFor(reason, turn))
+	const premise = premiseOf(work)
+	if (premise) return withPremise(premise, wordingFor(reason, turn), work.medium)
+	const closer = inTurn(reason.closers, turn) ?? ''
+	return [describeFromFacts(subject, closer), closer]
 }
 
 /** `day` varies the wording: pass the bulletin date as a count of days. */
 export const writeNote = (subject: NoteSubject, day: number): { note: string; score: Score } => {
 	const turn = day + MEDIA.indexOf(subject.work.medium)
-	const sentences = sentencesFor(subject, wordingFor(bestReason(subject), turn))
+	const sentences = sentencesFor(subject, bestReason(subject), turn)
 	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }
 }

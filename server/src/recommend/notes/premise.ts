@@ -5,15 +5,15 @@ import { oncePerWork } from './oncePerWork.ts'
 import { capitalised } from './prose.ts'
 import { appealOf, standsAlone } from './quotable.ts'
 
-const LENGTH = { min: 50, usual: 190, max: 225 }
+const LENGTH = { min: 50, usual: 190, max: 245 }
 /** Only the start of a summary is read, since the rest may spoil the story. */
 const SENTENCES_READ = { film: 2, series: 2, book: 4 }
 const CHARACTERS_READ = 700
 
 const ASIDE = / \([^()]*\)/g
-const PREFACE = /^(In the film|In this [^,]+|Based on [^,]+), (?=an? |the |\p{Lu})/u
-/** The turn that a set-up leads to is often a sentence of its own. */
-const TURN = /\.(?<=\p{Ll}{2}\.) (?:But|Yet),? /u
+const PREFACE =
+	/^(?:In the film|In this [^,]+|Based on [^,]+), (?=an? |the |\p{Lu})|^It (?=follows|tells)/u
+const TURN = /^(?:But|Yet),? /
 const VERB_WITH_NO_SUBJECT =
 	/^(Follow|Explore|(?:Tell|Chronicle|Present|Portray|Depict|Recount|Relate|Retell|Describe|Examine|Trace|Offer|Center|Focuse|Revolve)(?=s))s?\b/
 const DASH = / ?(?:[—―]|--) ?| [–-] /g
@@ -30,9 +30,17 @@ const shortened = (sentence: string) => {
 	return cut ? `${sentence.slice(0, cut).replace(/,$/, '')}.` : sentence
 }
 
+/** The turn that a set-up leads to is often a sentence of its own. */
+const withTurn = (sentences: string[]) => {
+	const [first = '', second = '', ...rest] = sentences
+	if (!first.endsWith('.') || !TURN.test(second) || first.length + second.length >= LENGTH.usual)
+		return sentences
+	return [first.slice(0, -1) + second.replace(TURN, ', but '), ...rest]
+}
+
 const openingsOf = (summary: string, work: CatalogueWork) => {
 	const text = summary.slice(0, CHARACTERS_READ).replace(ASIDE, '').replace(DASH, ' — ')
-	const sentences = sentencesOf(text.replace(TURN, ', but '))
+	const sentences = withTurn(sentencesOf(text))
 	// A summary of one sentence was written to stand alone.
 	const bonus = sentences.length === 1 ? 2 : 0
 	return sentences.slice(0, SENTENCES_READ[work.medium]).flatMap((whole, place) => {
@@ -56,3 +64,11 @@ export const premiseOf = oncePerWork(work => {
 		(_, verb: string) => `This ${medium} ${verb.toLowerCase()}s`
 	)
 })
+
+/** What a note says of the work itself, unless it falls back on plain facts. */
+export const particularOf = (work: CatalogueWork) => work.pitch ?? premiseOf(work) ?? ''
+
+const plain = (words: string) => words.replace(/^tale of |( story|s)$/g, '').replaceAll('-', ' ')
+
+export const isUnsaid = (words: string, work: CatalogueWork) =>
+	!plain(particularOf(work)).includes(plain(words))

@@ -6,12 +6,14 @@ const anyOf = (words: string) => `(?:${words.trim().split(/,\s+/).join('|')})`
 const anyWord = (words: string) => new RegExp(`\\b${anyOf(words)}\\b`, 'i')
 const firstWord = (words: string) => new RegExp(`^${anyOf(words)}\\b`)
 
-const SELLING = anyWord(`best-?sell\\w+, awards?, prize, winning, acclaim\\w*, edition, isbn,
+const SELLING =
+	anyWord(`best-?sell\\w+, awards?, prize-winning, pulitzer, booker, nobel, acclaim\\w*, edition, isbn,
 	publi(shed|cation), masterpieces?, masterwork, unforgettable, riveting, stunning, exhilarating,
 	exquisitely, sensation, page-turn\\w+, fans, new york times, tour de force, dazzling`)
-const CREDITS = anyWord(`directed, produced by, created by, written, starring, stars,
+const CREDITS =
+	anyWord(`directed, produced by, created by, written (by|and|for), starring, stars (as|in), (film|series|it|also) stars,
 	(portrayed|played|voiced) by, plays, cast (includes|of), supporting (roles?|actors?|cast),
-	screenplay, sequel, remake, adapt\\w+, based on the, seasons?, episodes?, aired, premiered,
+	screenplay, sequel, remake, adapt\\w+, based on the, (first|second|third|final|new) season, season (\\d|one|two), episodes, aired, premiered,
 	released (in|on|by), grossed, is an? \\d{4}, is an? [^,]{0,60}(film|series|sitcom|soap opera|show)`)
 const ABOUT_THE_BOOK = anyWord(`authors?, books?, series, trilogy, readers?, volumes?, pages, prose,
 	introduction, translat\\w+, illustrat\\w+, writing, literature, fiction, debut, this title`)
@@ -23,14 +25,16 @@ const CONTINUING = firstWord(`And, But, Or, Yet, So, Then, Now, Finally, Soon, H
 	Except, Because, Which, After all, \\w+ \\w+ later, The (first|second|other|two|pair)`)
 const ENDING = anyWord('eventually, ultimately, in the end, culminat\\w+')
 const NARRATING = anyWord('you, your, we, my, me')
-const UNTIDY = /(?<!War )\bI\b|\p{Lu}{5}|\p{Ll}[.,]\p{Lu}|["“”*#?[\]<>|\n]| [-.,]|\.\.|…/u
+const UNTIDY = /(?<!War |\.)\bI\b|\p{Lu}{5}|\p{Ll}[.,]\p{Lu}|["“”*#?[\]<>|\n]| [-.,]|\.\.|…/u
+
+const NICKNAME = /["“]([^"“”]{1,30})["”]/g
 
 const PRONOUN = anyWord('he, she, they, him, them, his, her, their')
 const REFERS_BACK = anyWord('this, these, the two, however, too, also, instead, now')
 const SOMEONE_NEW = /^An? |year[- ]old|(?!^(?:The|When|After|For|In|As) )\b\p{Lu}\p{Ll}+ \p{Lu}/u
 const SOMETHING_NEW = anyWord('an?, two, three, four, five')
 /** "When a boy vanishes." has lost its main clause. */
-const UNFINISHED = /^(When|After|As|While)\b[^,]*(, an? [^,]*, (is|was) [^,]*)?$/
+const UNFINISHED = /^(When|After|As|While)\b[^,—]*(, an? [^,]*, (is|was) [^,]*)?$/
 
 const tellsStory = (sentence: string, { medium, creators, genres }: CatalogueWork) => {
 	if (SELLING.test(sentence) || CREDITS.test(sentence)) return false
@@ -50,7 +54,8 @@ const needsNoContext = (sentence: string, place: number, { medium }: CatalogueWo
 
 export const standsAlone = (sentence: string, place: number, work: CatalogueWork) =>
 	/^[\p{Lu}\d].*\.$/u.test(sentence) &&
-	![CONTINUING, ENDING, NARRATING, UNTIDY, UNFINISHED].some(flaw => flaw.test(sentence)) &&
+	![CONTINUING, ENDING, NARRATING, UNFINISHED].some(flaw => flaw.test(sentence)) &&
+	!UNTIDY.test(sentence.replace(NICKNAME, '$1')) &&
 	tellsStory(sentence, work) &&
 	needsNoContext(sentence, place, work)
 

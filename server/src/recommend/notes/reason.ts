@@ -1,3 +1,4 @@
+import { withoutSubtitle } from '../../catalogue/names.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import type { Explained } from '../explain.ts'
 
@@ -23,11 +24,15 @@ export interface Reason extends Wordings {
 
 export type LikeReason = (subject: NoteSubject, liked: CatalogueWork) => Reason | null
 
+const LONG_TITLE = 40
+
 /** A liked work's title, told apart from the pick's, and the same with the reminder that they liked it. */
 export const citing = (work: CatalogueWork, liked: CatalogueWork) => {
 	const version = liked.medium === work.medium && liked.year ? liked.year : liked.medium
-	const inFull = `the ${version} ${liked.title}`
-	const title = liked.title === work.title ? inFull : liked.title
+	const hasLongSubtitle = liked.medium === 'book' && liked.title.length > LONG_TITLE
+	const short = hasLongSubtitle ? withoutSubtitle(liked.title) : liked.title
+	const inFull = `the ${version} ${short}`
+	const title = short === work.title ? inFull : short
 	const isPlain = liked.medium === work.medium || title === inFull
-	return { title, named: `${title}, ${isPlain ? 'which' : `a ${liked.medium}`} you liked` }
+	return { short, title, named: `${title}, ${isPlain ? 'which' : `a ${liked.medium}`} you liked` }
 }

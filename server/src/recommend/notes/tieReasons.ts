@@ -23,8 +23,8 @@ export const sameStory: LikeReason = ({ work }, liked) => {
 	const { story, source } = tiesOf(work)
 	const { story: likedStory, source: likedSource } = tiesOf(liked)
 	const { medium } = work
-	const { title, named } = citing(work, liked)
-	const asTheyMetIt = `${liked.title} ${liked.medium === 'book' ? 'on the page' : 'on screen'}`
+	const { short, title, named } = citing(work, liked)
+	const asTheyMetIt = `${short} ${liked.medium === 'book' ? 'on the page' : 'on screen'}`
 	const crossesToScreen = (liked.medium === 'book') !== (medium === 'book')
 	const enjoyed = `You liked ${crossesToScreen ? asTheyMetIt : title}`
 	if (source && source === likedStory) {

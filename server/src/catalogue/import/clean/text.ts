@@ -13,7 +13,7 @@ export const plainText = (text: string) =>
 		.trim()
 
 const SENTENCE_BREAK =
-	/ (?<=[.!?]["”’]? )(?<!\b(?:[A-Z]|Mrs?|Ms|Dr|St|Jr|Sr|Bros|Inc|Co|Lt|Col|Gen|Sgt|Capt|Rev|Prof|Vol|No|vs?)\. )(?=["“]?[\p{Lu}\d])/u
+	/ (?<=[.!?]["”’]? )(?<!\b(?:[A-Z]|Mrs?|Ms|Dr|St|Jr|Sr|Bros|Inc|Co|Lt|Col|Gen|Sgt|Capt|Rev|Prof|Det|Maj|Gov|Sen|Mt|Ft|Vol|No|vs?)\. )(?=["“]?[\p{Lu}\d])/u
 
 // Intl.Segmenter would end a sentence at each initial of a name.
 export const sentencesOf = (text: string) => text.split(SENTENCE_BREAK)
