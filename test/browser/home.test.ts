@@ -121,6 +121,17 @@ test('“Why this?” gives the three parts of the score and leads to Favourite 
 		.toEqual(['western', 'war'])
 })
 
+test('a pick’s page has a shelf of works like it, which leads to another medium', async () => {
+	const { app, person, film } = await openHome()
+	const [{ work }] = (await person.get('/v1/bulletin')).entries
+	const { works } = await person.get(`/v1/works/${work.id}/similar`)
+	const book = works.find(({ medium }) => medium === 'book')
+	await film.getByRole('heading').click()
+	await app.see('If you like this')
+	await app.tap(new RegExp(`^${book.title}\\b`))
+	await app.see(book.summary)
+})
+
 test('returning the next day brings the new bulletin, and the old one is in Earlier Picks', async () => {
 	const { app, title } = await openHome()
 	const yesterday = await title()

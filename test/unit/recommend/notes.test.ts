@@ -161,6 +161,7 @@ describe('the premise of an imported work', () => {
 
 	test.each([
 		`A widow ${SET_UP}, and eventually drowns.`,
+		`In a world where a widow ${SET_UP}.`,
 		`But she ${SET_UP}.`,
 		`The bestselling tale of a widow who ${SET_UP}.`,
 		`Salt is a 1985 American film about a widow who ${SET_UP}.`,

@@ -19,7 +19,8 @@ const extrasOf = (subject: NoteSubject) => {
 	return {
 		unsaid,
 		tones: tellingTones(work).filter(unsaid).slice(0, 2),
-		topics: listOf(fewTopics(sureTopicsOf(work).filter(unsaid))),
+		// An import's theme may be a figure of speech in its summary, and here no like bears it out.
+		topics: work.pitch ? listOf(fewTopics(sureTopicsOf(work).filter(unsaid))) : '',
 		praise: praiseOf(subject),
 		billing: billingOf(work, particularOf(work))
 	}
@@ -113,7 +114,7 @@ export const firstGuess = (subject: NoteSubject): Wordings => {
 			tones[0] && `Start here if you like things ${listOf(tones)}`,
 			`Consider it a test of your appetite for ${name}`,
 			praise === 'widely admired' ? 'It is so widely admired that the odds are in its favour' : '',
-			work.pitch && topics
+			topics
 				? `Try it for what it makes of ${topics}`
 				: 'Say what you think of it, and tomorrow’s pick will be closer'
 		),

@@ -34,7 +34,8 @@ const REFERS_BACK = anyWord('this, these, the two, however, too, also, instead, 
 const SOMEONE_NEW = /^An? |year[- ]old|(?!^(?:The|When|After|For|In|As) )\b\p{Lu}\p{Ll}+ \p{Lu}/u
 const SOMETHING_NEW = anyWord('an?, two, three, four, five')
 /** "When a boy vanishes." has lost its main clause. */
-const UNFINISHED = /^(When|After|As|While)\b[^,—]*(, an? [^,]*, (is|was) [^,]*)?$/
+const UNFINISHED =
+	/^(When|After|As|While|In an? [^,]* where)\b[^,—]*(, an? [^,]*, (is|was) [^,]*)?$/
 
 const tellsStory = (sentence: string, { medium, creators, genres }: CatalogueWork) => {
 	if (SELLING.test(sentence) || CREDITS.test(sentence)) return false
