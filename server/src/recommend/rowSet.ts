@@ -38,11 +38,11 @@ export const countShared = (set: RowSet, others: RowSet) => {
 
 export const countRows = (set: RowSet) => countShared(set, set)
 
-export const rowsIn = (set: RowSet) => {
-	const rows = new Int32Array(countRows(set))
+export const rowsIn = (set: RowSet, most = Infinity) => {
+	const rows = new Int32Array(Math.min(countRows(set), most))
 	let count = 0
-	for (let word = 0; word < set.length; word++) {
-		for (let rest = set[word] ?? 0; rest !== 0; rest &= rest - 1) {
+	for (let word = 0; count < rows.length; word++) {
+		for (let rest = set[word] ?? 0; rest !== 0 && count < rows.length; rest &= rest - 1) {
 			rows[count++] = (word << 5) + lowestBit(rest)
 		}
 	}

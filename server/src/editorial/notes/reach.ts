@@ -1,8 +1,9 @@
 import { perMedium, type Medium } from '@tercet/contract'
 import { unique } from '../../platform/lists.ts'
-import { findCandidates } from '../../recommend/candidates.ts'
+import { allowedRows } from '../../recommend/candidates.ts'
 import { EDITOR_BOOSTS } from '../../recommend/person.ts'
-import { rank } from '../../recommend/rank.ts'
+import { rankSet } from '../../recommend/rank.ts'
+import { hasRow, rowsIn } from '../../recommend/rowSet.ts'
 import { outlookOf } from '../../recommend/score/outlook.ts'
 import { createScorer } from '../../recommend/score/terms.ts'
 import type { Taste } from '../../recommend/taste.ts'
@@ -38,13 +39,13 @@ export const prospectOf = (
 	const prospect: Prospect = { winners: new Map(), notesDue: 0 }
 
 	for (const medium of media) {
-		const candidates = findCandidates(taste, medium, recent)
-		const leaders = rank(taste, medium, candidates, { limit: days })
+		const candidates = allowedRows(taste, medium, recent)
+		const leaders = rankSet(taste, medium, candidates, { limit: days })
 		prospect.notesDue += leaders.filter(leader => isNoted(leader.workId)).length
 
 		const rows = workId
-			? candidates.filter(row => index.ids[row] === workId)
-			: unique([...leaders.map(({ row }) => row), ...candidates.subarray(0, WORKS_TRIED)])
+			? [index.rowOf.get(workId) ?? -1].filter(row => hasRow(candidates, row))
+			: unique([...leaders.map(({ row }) => row), ...rowsIn(candidates, WORKS_TRIED)])
 		const tried = Array.from(rows, row => ({ row, id: index.ids[row] ?? '' })).filter(
 			({ id }) => id === workId || !isNoted(id)
 		)

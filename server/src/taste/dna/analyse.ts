@@ -6,6 +6,7 @@ import {
 	type GenreWeights,
 	type InteractionKind
 } from '@tercet/contract'
+import { LRUCache } from 'lru-cache'
 import type { DateTime } from 'luxon'
 import { toInstant } from '../../platform/clock.ts'
 import type { TimedInteraction } from '../../recommend/person.ts'
@@ -32,13 +33,26 @@ const characterOf = (works: MarkedWork[], weights: GenreWeights): readonly [stri
 	return dislikes > 0 ? WITHOUT_WEIGHTS.unimpressed : WITHOUT_WEIGHTS.noGenres
 }
 
-const countByMonth = (interactions: readonly TimedInteraction[], localNow: DateTime) =>
+const monthsUpTo = (localNow: DateTime) =>
 	Array.from({ length: MONTHS }, (_, position) => {
 		const month = localNow.minus({ months: MONTHS - 1 - position })
 		const [from, to] = [month.startOf('month').toMillis(), month.endOf('month').toMillis()]
-		const count = interactions.filter(({ at }) => at >= from && at <= to).length
-		return { month: month.toFormat('yyyy-MM'), count }
+		return { month: month.toFormat('yyyy-MM'), from, to }
 	})
+
+// Working them out in a time zone takes longer than all the rest of a short history's analysis.
+const knownMonths = new LRUCache<string, ReturnType<typeof monthsUpTo>, DateTime>({
+	max: 500,
+	memoMethod: (_key, _stale, { context }) => monthsUpTo(context)
+})
+
+const countByMonth = (interactions: readonly TimedInteraction[], localNow: DateTime) =>
+	knownMonths
+		.memo([localNow.zoneName, localNow.year, localNow.month].join(), { context: localNow })
+		.map(({ month, from, to }) => ({
+			month,
+			count: interactions.filter(({ at }) => at >= from && at <= to).length
+		}))
 
 /** Culture DNA from the interactions that are on. `localNow` is in the person's time zone. */
 export const analyse = (
