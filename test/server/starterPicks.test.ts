@@ -60,6 +60,20 @@ test('on Netflix alone, each main film genre gives the wizard five films of two 
 	expect(genresOfferedFor('film').filter(fallsShort)).toEqual([])
 })
 
+test('one like neither crowds out a favourite genre nor fills a day’s notes', () => {
+	const interactions = marks('like', ...library.idsOf('film', 'Pulp Fiction'))
+	const entries = library.live(
+		{ favouriteGenres: fanOf('comedy', 'romance', 'thriller'), interactions },
+		14
+	)
+	for (const medium of MEDIA) {
+		expect(
+			entries.some(({ work }) => work.medium === medium && work.genres.includes('romance'))
+		).toBe(true)
+	}
+	expect(shareOf(entries, ({ note }) => note.includes('Pulp Fiction'))).toBeLessThan(0.4)
+})
+
 test('five liked novels and no films give films of their kind', () => {
 	const novels = ['Pride and Prejudice', 'Jane Eyre', 'Atonement', 'Emma', 'Rebecca']
 	const films = library

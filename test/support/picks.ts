@@ -76,9 +76,14 @@ export const openLibrary = async (
 		liked: pick.likedIds.map(workOf)
 	})
 
-	const entryFor = (person: Partial<Person>, medium: Medium = 'film', day = 0) => {
+	const entryFor = (
+		person: Partial<Person>,
+		medium: Medium = 'film',
+		day = 0,
+		otherNotes: string[] = []
+	) => {
 		const pick = pickForBulletin(tasteOf(index, newcomer(person)), medium)
-		return pick && { day, ...subjectOf(pick), ...writeNote(subjectOf(pick), day) }
+		return pick && { day, ...subjectOf(pick), ...writeNote(subjectOf(pick), day, otherNotes) }
 	}
 
 	/** The entries of `days` bulletins in a row, marking every `seenEvery`th day's as seen. */
@@ -92,7 +97,11 @@ export const openLibrary = async (
 				recentPicks: entries.map(entry => ({ workId: entry.work.id, daysAgo: day - entry.day })),
 				seed: String(day)
 			}
-			entries.push(...MEDIA.flatMap(medium => entryFor(today, medium, day) ?? []))
+			for (const medium of MEDIA) {
+				const otherNotes = entries.filter(entry => entry.day === day).map(({ note }) => note)
+				const entry = entryFor(today, medium, day, otherNotes)
+				if (entry) entries.push(entry)
+			}
 		}
 		return entries
 	}

@@ -69,7 +69,11 @@ export const createGenerator =
 			}
 
 			const turn = Date.parse(date) / DAY + entries.filter(entry => entry.medium === medium).length
-			const { note, score } = writeNote(await recommender.subjectOf(pick), turn)
+			const { note, score } = writeNote(
+				await recommender.subjectOf(pick),
+				turn,
+				added.map(entry => entry.editorNote)
+			)
 			const written = notes.get(pick.workId)
 			added.push({
 				userId: account.id,

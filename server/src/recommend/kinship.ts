@@ -11,7 +11,7 @@ const PRODUCTION_TAG =
 export const themeKey = (keyword: string) => stemmer(keyword.toLowerCase().replaceAll('-', ' '))
 
 /** No film has these genres, so as themes they can reach the books' adaptations. */
-const BOOKISH: readonly Genre[] = ['classics', 'young-adult']
+export const BOOKISH: readonly Genre[] = ['classics', 'young-adult']
 
 export const themesOf = ({ genres, subcategories, keywords }: CatalogueWork) => [
 	...genres.slice(0, 1).filter(genre => BOOKISH.includes(genre)),

@@ -38,6 +38,13 @@ test.each([
 		{ liked: { medium: 'book', title: 'Salt: The True Story of a Very Long Subtitle' } },
 		'You liked Salt, and this is another crime story.'
 	],
+	[
+		{
+			pick: { genres: ['crime', 'comedy'] },
+			person: { interactions: [], favouriteGenres: fanOf('comedy') }
+		},
+		'It is a crime story first, but has something for your taste in comedy.'
+	],
 	[both({ keywords: ['chess'] }), 'You liked Salt, and this too deals with chess.'],
 	[
 		{ liked: { title: 'Pick', year: 1950 } },
@@ -77,6 +84,8 @@ test.each([
 	],
 	['a genre far down its list', { pick: { genres: ['comedy', 'war', 'crime'] } }, /Salt/],
 	['a children’s story and one for adults', { liked: { genres: ['family', 'crime'] } }, /Salt/],
+	['a like’s second genre', { liked: { genres: ['comedy', 'crime'] } }, /Salt/],
+	['a genre in another mood', { liked: { tones: ['cosy'] }, pick: { tones: ['bleak'] } }, /Salt/],
 	['fact and fiction', { liked: { genres: ['documentary', 'crime'] } }, /Salt/]
 ])('no likeness is claimed from %s', async (_, setting, claim) => {
 	expect((await entryFor(setting)).note).not.toMatch(claim)

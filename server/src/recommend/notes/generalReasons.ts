@@ -1,6 +1,6 @@
 import type { Genre } from '@tercet/contract'
 import { billingOf, praiseOf } from './facts.ts'
-import { genreName, kindOf, mainGenre } from './genreWords.ts'
+import { genreName, genreNoun, kindOf, mainGenre, plainNounOf } from './genreWords.ts'
 import { isUnsaid, particularOf } from './premise.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject, Wordings } from './reason.ts'
@@ -29,6 +29,23 @@ const extrasOf = (subject: NoteSubject) => {
 const thoseThatApply = (...wordings: (string | undefined)[]) =>
 	wordings.filter((wording): wording is string => Boolean(wording))
 
+const DARK_LEADS = new Set<Genre | undefined>(['crime', 'thriller', 'mystery', 'horror', 'war'])
+
+/** Someone who asks for comedy should be told when it comes with a body count. */
+const isOnlySeasoning = (genre?: Genre, lead?: Genre) =>
+	(genre === 'comedy' || genre === 'romance') && DARK_LEADS.has(lead)
+
+const secondaryGenre = ({ work }: NoteSubject, name: string): Wordings => {
+	const kind = withArticle(genreNoun(work.genres[0], work.medium, plainNounOf(work)))
+	return {
+		closers: [
+			`It is ${kind} first, but has something for your taste in ${name}`,
+			`Though mainly ${kind}, it should please the part of you that likes ${name}`
+		],
+		openers: [`Here is ${kind} with something for your taste in ${name}`]
+	}
+}
+
 export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 	const { pick, work } = subject
 	const genres = inOwnOrder(subject, pick.favouriteGenres)
@@ -36,6 +53,7 @@ export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 	if (!name) return null
 	const { unsaid, tones, topics, praise, billing } = extrasOf(subject)
 	const form = formsOf(work, genres[0]).find(unsaid)
+	if (!second && isOnlySeasoning(genres[0], work.genres[0])) return secondaryGenre(subject, name)
 	return {
 		closers: thoseThatApply(
 			second
@@ -62,12 +80,18 @@ export const habitualGenre = (subject: NoteSubject): Wordings | null => {
 	const [genre] = inOwnOrder(subject, subject.pick.habitualGenres)
 	const name = genre && genreName(genre, subject.work.medium)
 	if (!name) return null
+	const { tones, praise, billing } = extrasOf(subject)
 	return {
-		closers: [
+		closers: thoseThatApply(
 			`It is here because you have made time for ${name} before`,
-			`What you have watched and read suggests a taste for ${name}`
-		],
-		openers: [`You have made time for ${name} before, so try this`]
+			tones[0] && `You are no stranger to ${name}, and this is the ${tones.join(', ')} kind`,
+			`What you have watched and read suggests a taste for ${name}`,
+			praise && `It is ${praise}, and you know your way around ${name}`
+		),
+		openers: thoseThatApply(
+			`You have made time for ${name} before, so try this`,
+			billing && `Today it is back to ${name}, and this one ${billing}`
+		)
 	}
 }
 

@@ -1,6 +1,6 @@
 import type { Genre, Medium } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
-import { FACTUAL } from '../kinship.ts'
+import { BOOKISH, FACTUAL } from '../kinship.ts'
 
 /** The genre's name in a sentence, and the word for one work, with `#` for its medium's noun. */
 type Words = readonly [name: string, one: string]
@@ -136,6 +136,9 @@ export const sharedKind = (
 	// A documentary about a climb is not an action film, whatever it is listed under.
 	if (isFactual(work) !== isFactual(other)) return undefined
 	const shared = work.genres.filter(genre => other.genres.includes(genre))
+	// Pulp Fiction is a comedy too, but not one that leads to Jane Austen.
+	const defining = other.genres.find(genre => genre !== 'drama' && !BOOKISH.includes(genre))
+	if (defining && !shared.includes(defining)) return undefined
 	const leading = leadingGenres(work.genres).filter(genre =>
 		leadingGenres(other.genres).includes(genre)
 	)

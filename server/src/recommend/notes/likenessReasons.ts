@@ -23,6 +23,10 @@ const FOR_THE_YOUNG: Genre[] = ['family', 'young-adult', 'animation']
 const outgrows = (work: CatalogueWork, liked: CatalogueWork) =>
 	liked.genres.includes('family') && !work.genres.some(genre => FOR_THE_YOUNG.includes(genre))
 
+const differInTone = (work: CatalogueWork, liked: CatalogueWork) =>
+	[work, liked].every(each => tellingTones(each).length > 0) &&
+	inBoth(tellingTones, work, liked).length === 0
+
 const SHORT_PREMISE = 150
 
 /** A short premise leaves room to say who is behind the work. */
@@ -85,15 +89,15 @@ export const sameSubject: LikeReason = ({ work }, liked) => {
 	const form = forms.find(each => isUnsaid(each, work)) ?? (topics ? undefined : forms[0])
 	if (form) return another(work, liked, form, topics)
 	if (shared.length > 1 || (topics && !isBroad(topics))) return moreOn(work, liked, topics)
-	// That two works both have a friendship in them says little, unless they are of a kind too.
-	const kind = topics && sharedKind(work, liked, { orDrama: true })
+	// That two works both have a friendship in them says little, unless they are alike in other ways.
+	const kind = topics && !differInTone(work, liked) && sharedKind(work, liked, { orDrama: false })
 	return kind ? another(work, liked, kind, topics) : null
 }
 
 export const sameTones: LikeReason = ({ work }, liked) => {
 	const shared = inBoth(tellingTones, work, liked).slice(0, 2)
 	if (shared.length === 0 || outgrows(work, liked)) return null
-	const kind = sharedKind(work, liked, { orDrama: true })
+	const kind = sharedKind(work, liked, { orDrama: shared.length > 1 })
 	if (kind) return another(work, liked, kind)
 	if (shared.length < 2) return null
 	const tones = listOf(shared)
@@ -124,6 +128,7 @@ export const pairedByPeople: LikeReason = ({ pick, work }, liked) => {
 }
 
 export const sameGenre: LikeReason = ({ work }, liked) => {
-	const kind = outgrows(work, liked) ? undefined : sharedKind(work, liked, { orDrama: false })
+	if (outgrows(work, liked) || differInTone(work, liked)) return null
+	const kind = sharedKind(work, liked, { orDrama: false })
 	return kind ? another(work, liked, kind) : null
 }

@@ -9,20 +9,31 @@ import {
 } from './generalReasons.ts'
 import { premiseOf } from './premise.ts'
 import { asSentence, inTurn } from './prose.ts'
-import type { NoteSubject, Wordings } from './reason.ts'
+import { citing, type LikeReason, type NoteSubject, type Wordings } from './reason.ts'
 import { scoreInWords } from './scoreInWords.ts'
-import { reasonsOf, TIERS } from './tiers.ts'
+import { LIKENESSES, reasonsOf, TIES } from './tiers.ts'
 
 /** Where several likes counted, they take turns to be named. */
-const bestReason = (subject: NoteSubject): Wordings => {
-	for (const tier of TIERS) {
+const reasonFromLikes = (subject: NoteSubject, tiers: LikeReason[][]) => {
+	for (const tier of tiers) {
 		const reasons: Wordings[] = reasonsOf(tier, subject)
 		// A genre shared with a like is no better a reason than a favourite one.
-		const favourite = tier === TIERS.at(-1) && favouriteGenre(subject)
+		const favourite = tier === LIKENESSES.at(-1) && favouriteGenre(subject)
 		const reason = inTurn(favourite ? [...reasons, favourite] : reasons, subject.pick.row)
 		if (reason) return reason
 	}
+	return undefined
+}
+
+/** Only a hard tie is worth naming a like that another of the day's notes has named. */
+const bestReason = (subject: NoteSubject, otherNotes: string): Wordings => {
+	const unnamed = subject.liked.filter(
+		liked => !otherNotes.includes(citing(subject.work, liked).short)
+	)
 	return (
+		reasonFromLikes(subject, TIES) ??
+		reasonFromLikes({ ...subject, liked: unnamed }, LIKENESSES) ??
+		reasonFromLikes(subject, LIKENESSES) ??
 		habitualGenre(subject) ??
 		editorsChoice(subject) ??
 		changeOfGenre(subject) ??
@@ -62,8 +73,12 @@ const sentencesFor = (subject: NoteSubject, reason: Wordings, turn: number) => {
 }
 
 /** `day` varies the wording: pass the bulletin date as a count of days. */
-export const writeNote = (subject: NoteSubject, day: number): { note: string; score: Score } => {
+export const writeNote = (
+	subject: NoteSubject,
+	day: number,
+	otherNotes: readonly string[] = []
+): { note: string; score: Score } => {
 	const turn = day + MEDIA.indexOf(subject.work.medium)
-	const sentences = sentencesFor(subject, bestReason(subject), turn)
+	const sentences = sentencesFor(subject, bestReason(subject, otherNotes.join(' ')), turn)
 	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }
 }

@@ -2,7 +2,7 @@ import { billingOf, praiseOf } from './facts.ts'
 import { capitalised, listOf, withArticle } from './prose.ts'
 import type { NoteSubject } from './reason.ts'
 import { fewTopics, formsOf, sureTopicsOf } from './themeWords.ts'
-import { reasonsOf, TIERS } from './tiers.ts'
+import { LIKENESSES, reasonsOf, TIES } from './tiers.ts'
 
 /** What sets a work apart from the others in a list. It names no genre, since the list has one. */
 const meritOf = (subject: NoteSubject) => {
@@ -22,7 +22,7 @@ export const writeReasons = (subjects: readonly NoteSubject[]) => {
 	const isFresh = ({ restsOn }: { restsOn: unknown[] }) =>
 		used.filter(each => restsOn.includes(each)).length < restsOn.length
 	return subjects.map(subject => {
-		const fromLike = reasonsOf(TIERS.flat(), subject).find(isFresh)
+		const fromLike = reasonsOf([...TIES, ...LIKENESSES].flat(), subject).find(isFresh)
 		used.push(...(fromLike?.restsOn ?? []))
 		return { work: subject.work, reason: capitalised(fromLike?.line ?? meritOf(subject)) }
 	})

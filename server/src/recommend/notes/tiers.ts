@@ -2,11 +2,9 @@ import { pairedByPeople, sameGenre, sameSubject, sameTones } from './likenessRea
 import type { LikeReason, NoteSubject } from './reason.ts'
 import { sameCreator, sameFranchise, sameStar, sameStory } from './tieReasons.ts'
 
-/** The most telling first. Within a tier, one reason is as good as another. */
-export const TIERS: LikeReason[][] = [
-	[sameStory],
-	[sameFranchise],
-	[sameCreator],
+// The most telling first. Within a tier, one reason is as good as another.
+export const TIES: LikeReason[][] = [[sameStory], [sameFranchise], [sameCreator]]
+export const LIKENESSES: LikeReason[][] = [
 	[sameSubject, pairedByPeople],
 	[sameStar, sameTones],
 	[sameGenre]

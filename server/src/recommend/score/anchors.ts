@@ -47,10 +47,11 @@ export const likedAnchors = (
 		const rows = histories[from].enjoyed.slice(0, isOwn ? LATEST.own : LATEST.other)
 		for (const [stepsAgo, row] of rows.entries()) {
 			const liking = verdicts.get(row) === 'liked' ? 1 : MERELY_SEEN
-			const turn = 1 / (1 + TURN_TAKING * timesAnswered(index, served, row)) ** 2
-			const weight = liking * turn * (isOwn ? 1 : OTHER_MEDIUM) * (1 + stepsAgo) ** -recency
+			const turn = 1 / (1 + TURN_TAKING * timesAnswered(index, served, row))
+			const weight = liking * turn ** 2 * (isOwn ? 1 : OTHER_MEDIUM) * (1 + stepsAgo) ** -recency
 			anchors.push({ row, weight, stepsAgo })
-			total += liking
+			// With no other like to give way to, one gives way to the favourite genres.
+			total += liking * turn
 		}
 	}
 	return scaledToOne(anchors, total)
