@@ -44,7 +44,9 @@ test('gives what is wished for and nothing that is refused, each with a true rea
 	expect(reply.avoided).toEqual(['Nothing scary'])
 	expect(titlesOf(reply).slice(0, 2).sort()).toEqual(['Marmalade Street', 'Plum Season'])
 	expect(titlesOf(reply)).not.toContain('Hug of the Dead')
-	expect(reply.results[0].reason).toBe('A warm and uplifting comedy')
+	expect(reply.results[0].reason).toBe(
+		`A warm and uplifting comedy from ${reply.results[0].work.creators[0]}`
+	)
 })
 
 test.each([

@@ -112,7 +112,7 @@ export const readMood = async (reader: Reader, index: TextIndex, typed: string) 
 	const text = typed
 		.toLowerCase()
 		.replace(/\p{L}{4,}(?![\p{L}'’])/gu, word => (isKnown(word) ? word : respell(index, word)))
-	const words = contentWordsOf(text)
+	const words = contentWordsOf(typed)
 	const isMostlyWords = words.filter(isKnown).length > words.length / 2
 
 	const clauses = uniqueBy(clausesOf(text), clause => clause.text)

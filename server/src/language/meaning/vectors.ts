@@ -3,17 +3,25 @@ export interface Vectors {
 	dimensions: number
 	values: Int8Array
 	/** The same with a bit for each dimension, set where it is positive. */
-	signs: Uint8Array
+	signs: Int32Array
 	/** One over each vector's length, or 0 while it is missing. */
 	scales: Float32Array
 }
 
-const signBytes = (dimensions: number) => Math.ceil(dimensions / 8)
+const signWords = (dimensions: number) => Math.ceil(dimensions / 32)
+
+const signsOf = (vector: Int8Array | Float32Array) => {
+	const signs = new Int32Array(signWords(vector.length))
+	for (let at = 0; at < vector.length; at++) {
+		signs[at >> 5] = (signs[at >> 5] ?? 0) | (Number((vector[at] ?? 0) > 0) << at)
+	}
+	return signs
+}
 
 export const emptyVectors = (count: number, dimensions: number): Vectors => ({
 	dimensions,
 	values: new Int8Array(count * dimensions),
-	signs: new Uint8Array(count * signBytes(dimensions)),
+	signs: new Int32Array(count * signWords(dimensions)),
 	scales: new Float32Array(count)
 })
 
@@ -21,13 +29,12 @@ export const hasVector = ({ scales }: Vectors, position: number) => scales[posit
 
 export const setVector = (vectors: Vectors, position: number, bytes: Uint8Array) => {
 	const { dimensions, values, signs, scales } = vectors
-	const [start, signStart] = [position * dimensions, position * signBytes(dimensions)]
+	const start = position * dimensions
 	values.set(bytes, start)
+	signs.set(signsOf(values.subarray(start, start + dimensions)), position * signWords(dimensions))
 	let squares = 0
 	for (let at = 0; at < dimensions; at++) {
 		const value = values[start + at] ?? 0
-		const byte = signStart + (at >> 3)
-		signs[byte] = (signs[byte] ?? 0) | (Number(value > 0) << (at & 7))
 		squares += value * value
 	}
 	scales[position] = squares ** -0.5
@@ -70,12 +77,27 @@ export const likenessToMean = (
 	return squares && product / Math.sqrt(squares)
 }
 
+/** `sums` has a table of 256 entries for each byte of a vector's signs. */
+const sumOverSigns = (signs: Int32Array, start: number, width: number, sums: Float32Array) => {
+	let sum = 0
+	for (let at = 0; at < width; at++) {
+		const bits = signs[start + at] ?? 0
+		const table = at << 10
+		sum +=
+			(sums[table | (bits & 255)] ?? 0) +
+			(sums[table | 256 | ((bits >>> 8) & 255)] ?? 0) +
+			(sums[table | 512 | ((bits >>> 16) & 255)] ?? 0) +
+			(sums[table | 768 | (bits >>> 24)] ?? 0)
+	}
+	return sum
+}
+
 /** Estimates `likeness` from the signs alone, eight dimensions at a step, to draw up a shortlist. */
 export const roughLikeness = ({ dimensions, signs }: Vectors, meaning: Float32Array) => {
-	const width = signBytes(dimensions)
+	const width = signWords(dimensions)
 	// A sign keeps √(2/π) of a normally distributed value.
 	const scale = Math.sqrt(Math.PI / 2 / dimensions)
-	const sums = new Float32Array(width * 256)
+	const sums = new Float32Array(width * 4 * 256)
 	for (let at = 0; at < dimensions; at++) {
 		const [table, known, step] = [(at >> 3) << 8, 1 << (at & 7), scale * (meaning[at] ?? 0)]
 		for (let entry = table; entry < table + known; entry++) {
@@ -83,11 +105,23 @@ export const roughLikeness = ({ dimensions, signs }: Vectors, meaning: Float32Ar
 			sums[entry] = (sums[entry] ?? 0) - step
 		}
 	}
-	return (position: number) => {
-		const start = position * width
-		let sum = 0
-		for (let byte = 0; byte < width; byte++)
-			sum += sums[(byte << 8) | (signs[start + byte] ?? 0)] ?? 0
-		return sum
+	return (position: number) => sumOverSigns(signs, position * width, width, sums)
+}
+
+const countSame = (signs: Int32Array, start: number, own: Int32Array) => {
+	let same = 0
+	for (let at = 0; at < own.length; at++) {
+		// Counts the set bits in pairs, then in fours, then in bytes.
+		let bits = ~((signs[start + at] ?? 0) ^ (own[at] ?? 0))
+		bits = (bits - ((bits >>> 1) & 0x55555555)) | 0
+		bits = (bits & 0x33333333) + ((bits >>> 2) & 0x33333333)
+		same += Math.imul((bits + (bits >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24
 	}
+	return same
+}
+
+/** How many signs a stored vector shares with a meaning: rougher still, and quicker. */
+export const sameSigns = ({ signs }: Vectors, meaning: Float32Array) => {
+	const own = signsOf(meaning)
+	return (position: number) => countSame(signs, position * own.length, own)
 }
