@@ -21,7 +21,8 @@ const scratch = await mkdtemp(join(tmpdir(), 'tercet-packaging-'))
 const inScratch = (...names) => join(scratch, ...names)
 
 // The model runtime's script downloads through this proxy, which hangs up on it.
-const deadEnd = createServer(socket => socket.destroy())
+const hangUp = vi.fn(socket => socket.destroy())
+const deadEnd = createServer(hangUp)
 await once(deadEnd.listen(0, '127.0.0.1'), 'listening')
 
 // `npm run` exports this checkout's .npmrc, which someone who installs Tercet does not have.
@@ -76,7 +77,9 @@ test.each([
 	const home = inScratch(`from ${name}`)
 	await mkdir(home)
 	await writeFile(join(home, 'package.json'), '{}')
+	hangUp.mockClear()
 	await run(home, 'npm', 'install', await makeSource())
+	if (process.platform === 'linux' && process.arch === 'x64') expect(hangUp).toHaveBeenCalled()
 
 	const installed = join(home, 'node_modules/tercet')
 	const files = await readdir(installed, { recursive: true })
