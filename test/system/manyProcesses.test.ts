@@ -61,6 +61,10 @@ test('a limit counts what both servers were asked', async () => {
 test('what a person changes on one server shows at once on the other', async () => {
 	const person = await first.signIn()
 	const elsewhere = second.as(person)
+	const upload = uploadOf({ 'history.csv': 'Title,Date\nMemento,1/31/25' })
+	const { id } = await person.post('/v1/me/imports', upload)
+	expect(await elsewhere.post(`/v1/me/imports/${id}/apply`)).toMatchObject({ added: 1 })
+
 	const [{ work }] = (await elsewhere.get('/v1/bulletin')).entries
 	await elsewhere.get('/v1/bulletin')
 
@@ -71,10 +75,6 @@ test('what a person changes on one server shows at once on the other', async () 
 	expect(await elsewhere.get('/v1/bulletin')).toEqual(swapped)
 	const renamed = await person.patch('/v1/me', { displayName: 'Renamed' })
 	expect(await elsewhere.get('/v1/me')).toEqual(renamed)
-
-	const upload = uploadOf({ 'history.csv': 'Title,Date\nMemento,1/31/25' })
-	const { id } = await person.post('/v1/me/imports', upload)
-	expect(await elsewhere.post(`/v1/me/imports/${id}/apply`)).toMatchObject({ added: 1 })
 })
 
 test('a game moves one round a pick, even when both servers get it', async () => {
