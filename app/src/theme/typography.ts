@@ -33,4 +33,13 @@ export const TYPE = {
 	hint: face(FONTS.regular, 12, 16)
 }
 
+/** Every screen is laid out for text of up to twice the size. */
+export const LARGEST_TEXT = 2
+
+export const ROOT_FONT_SIZE = 16
+
+/** Phones scale text by the person's setting. A browser does so only for sizes given in rem. */
+export const scalableInBrowser = (points: number, most: number) =>
+	`min(${points / ROOT_FONT_SIZE}rem, ${points * most}px)`
+
 export type TextVariant = keyof typeof TYPE

@@ -9,7 +9,7 @@ export const Monogram = ({ name, size }: { name: string; size: number }) => {
 	const [initial] = splitGraphemes(name)
 	return (
 		<View aria-hidden style={styles.disc(size)}>
-			<Text colour='onFill' allowFontScaling={false} style={styles.initial(size)}>
+			<Text colour='onFill' maxFontSizeMultiplier={1} style={styles.initial(size)}>
 				{initial?.toUpperCase()}
 			</Text>
 		</View>
@@ -25,5 +25,10 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: RADIUS.round,
 		backgroundColor: theme.colours.primary
 	}),
-	initial: (size: number) => ({ fontFamily: FONTS.serif, fontSize: size / 2, lineHeight: size })
+	initial: (size: number) => ({
+		fontFamily: FONTS.serif,
+		fontSize: size / 2,
+		lineHeight: size,
+		_web: { fontSize: size / 2, lineHeight: `${size}px` }
+	})
 }))
