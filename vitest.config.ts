@@ -1,7 +1,9 @@
 import { fileURLToPath } from 'node:url'
 import { defineConfig } from 'vitest/config'
 
-export default defineConfig({
+const SCREENSHOTS = { env: { TERCET_SCREENSHOTS: 'screenshots' }, testTimeout: 900_000 }
+
+export default defineConfig(({ mode }) => ({
 	resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
 	test: {
 		execArgv: ['--import', new URL('dev/typescript.js', import.meta.url).href],
@@ -34,7 +36,8 @@ export default defineConfig({
 					name: 'browser',
 					include: ['test/browser/**/*.test.ts'],
 					globalSetup: 'test/support/buildApp.ts',
-					expect: { poll: { timeout: 30_000 } }
+					expect: { poll: { timeout: 30_000 } },
+					...(mode === 'screenshots' && SCREENSHOTS)
 				}
 			},
 			{
@@ -56,4 +59,4 @@ export default defineConfig({
 			}
 		]
 	}
-})
+}))

@@ -21,13 +21,13 @@ const open = async (path: string) => {
 			route => route.fulfill({ status: 503, json: { ...REFUSAL, detail: 'Back in a minute.' } }),
 			{ times: 1 }
 		)
-	return { ...app, look, refuseOnce, rows: app.page.getByTestId('work-row') }
+	return { ...app, refuseOnce, rows: app.page.getByTestId('work-row') }
 }
 
 test('Mind Search pages, filters, keeps recent searches and says when it cannot answer', async () => {
 	const app = await open('/search')
 	await app.see('On the tip of your tongue?')
-	await app.look('search')
+	await app.screenshot('search')
 	await app.find('searchbox').fill(' a ')
 	expect(await app.find('button', 'Search').isDisabled()).toBe(true)
 
@@ -42,7 +42,7 @@ test('Mind Search pages, filters, keeps recent searches and says when it cannot 
 	await app.find('searchbox').fill('xqzvw plorgh')
 	await app.find('searchbox').press('Enter')
 	await app.see('Nothing found in books')
-	await app.look('search-nothing-found')
+	await app.screenshot('search-nothing-found')
 
 	await app.refuseOnce()
 	await app.tap('Search everything')
@@ -55,19 +55,19 @@ test('Mind Search pages, filters, keeps recent searches and says when it cannot 
 	await app.page.reload()
 	await app.tap('Forget xqzvw plorgh')
 	expect(await app.find('button', /^Forget/).count()).toBe(1)
-	await app.look('search-recent')
+	await app.screenshot('search-recent')
 
 	await app.page.context().setOffline(true)
 	await app.see('Search needs a connection')
 	expect(await app.find('searchbox').isEditable()).toBe(false)
-	await app.look('search-offline')
+	await app.screenshot('search-offline')
 })
 
 test('Mood shows what it understood, lets a chip go, and keeps the words', async () => {
 	const text = 'Awful day, I need something warm, nothing scary'
 	const app = await open('/mood')
 	await app.see('Or borrow a mood')
-	await app.look('mood')
+	await app.screenshot('mood')
 
 	await app.find('textbox').fill('so tired '.repeat(40))
 	await app.see('Keep it to 300 characters.')
@@ -81,7 +81,7 @@ test('Mood shows what it understood, lets a chip go, and keeps the words', async
 	await app.find('button', 'Remove Nothing scary').waitFor()
 	expect(await app.rows.count()).toBe(10)
 	expect(await app.rows.first().innerText()).toMatch(/A warm/)
-	await app.look('mood-results')
+	await app.screenshot('mood-results')
 
 	const again = app.page.waitForResponse('**/v1/mood')
 	await app.tap('Remove Warm')
@@ -96,10 +96,11 @@ test('Mood shows what it understood, lets a chip go, and keeps the words', async
 	await app.find('textbox').fill('xqzvw plorgh zzkt')
 	await app.tap('Find me a book')
 	await app.see('Nothing found')
-	await app.look('mood-nothing-found')
+	await app.screenshot('mood-nothing-found')
 
 	await app.tap('Try other words')
 	await app.page.context().setOffline(true)
 	await app.see('Mood needs a connection')
+	await app.screenshot('mood-offline')
 	expect(await app.find('button', 'Find me a book').isDisabled()).toBe(true)
 })

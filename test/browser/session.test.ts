@@ -77,6 +77,7 @@ test('a failed mail can be retried, a wrong code is named, and a pasted one is c
 
 	await field.fill(` ${code.slice(0, 4)} ${code.slice(4)}`)
 	await app.see('What shall we call you?')
+	await app.screenshot('your-name')
 })
 
 test('a time zone that differs from the account’s is sent', async () => {

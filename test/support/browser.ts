@@ -1,12 +1,9 @@
-import { existsSync } from 'node:fs'
-import { join } from 'node:path'
-import axe from 'axe-core'
-import { chromium, type Page } from 'playwright-core'
-import { expect, onTestFinished } from 'vitest'
+import type { Browser, Page } from 'playwright-core'
+import { afterAll, expect, onTestFinished } from 'vitest'
+import { launchChromium } from './chromium.ts'
+import { auditWithAxe, settle } from './screenAudit.ts'
+import { reviewScreen } from './screenshots.ts'
 import type { TestServer } from './server.ts'
-
-const DEBIAN_CHROMIUM = '/usr/bin/chromium'
-const SETTLE_MS = 400
 
 type Role = Parameters<Page['getByRole']>[0]
 
@@ -21,12 +18,10 @@ interface Visit {
 	serviceWorkers?: 'allow' | 'block'
 }
 
-const launch = () => {
-	const executablePath = process.env.TERCET_CHROMIUM ?? DEBIAN_CHROMIUM
-	return chromium.launch(existsSync(executablePath) ? { executablePath } : { channel: 'chrome' })
-}
+let browser: Promise<Browser> | undefined
+afterAll(async () => (await browser)?.close())
 
-const collectErrors = (page: Page) => {
+const collectErrors = (page: Page, server: TestServer) => {
 	const errors: string[] = []
 	page.on('pageerror', error => errors.push(error.stack ?? error.message))
 	page.on('console', message => {
@@ -34,12 +29,17 @@ const collectErrors = (page: Page) => {
 		const isRequest = message.text().startsWith('Failed to load resource')
 		if (message.type() === 'error' && !isRequest) errors.push(message.text())
 	})
+	page.context().on('request', request => {
+		const { protocol, origin } = new URL(request.url())
+		if (protocol !== 'data:' && origin !== server.url) errors.push(`Asked ${request.url()}`)
+	})
+	page.on('websocket', socket => errors.push(`Asked ${socket.url()}`))
 	return errors
 }
 
 /**
  * Opens the built app at phone size, at the server's time and in the person's time zone. It closes
- * when the test ends, and fails the test if the page logged an error.
+ * when the test ends, and fails the test if the page logged an error or asked another host.
  */
 export const openApp = async (
 	server: TestServer,
@@ -52,10 +52,11 @@ export const openApp = async (
 		serviceWorkers = 'block'
 	}: Visit = {}
 ) => {
-	const browser = await launch()
-	onTestFinished(() => browser.close())
+	browser ??= launchChromium()
 	const localStorage = person ? [{ name: 'tercet.token', value: person.token }] : []
-	const page = await browser.newPage({
+	const page = await (
+		await browser
+	).newPage({
 		baseURL: server.url,
 		viewport: { width, height },
 		locale,
@@ -63,7 +64,8 @@ export const openApp = async (
 		timezoneId: person ? (await person.get('/v1/me')).timeZone : 'UTC',
 		storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] }
 	})
-	const errors = collectErrors(page)
+	onTestFinished(() => page.context().close())
+	const errors = collectErrors(page, server)
 	onTestFinished(() => expect(errors).toEqual([]))
 	await page.clock.install({ time: server.now() })
 	await page.goto(path)
@@ -79,25 +81,9 @@ export const openApp = async (
 		see: (text: string | RegExp) =>
 			page.getByText(text).filter({ visible: true }).first().waitFor(),
 
-		/** Saves NAME-light.png and NAME-dark.png when TERCET_SCREENSHOTS names a folder. */
-		async screenshot(name: string) {
-			const folder = process.env.TERCET_SCREENSHOTS
-			if (!folder) return
-			// Icons can miss a change of scheme that arrives in the middle of a render.
-			await page.waitForTimeout(SETTLE_MS)
-			for (const colorScheme of ['dark', 'light'] as const) {
-				await page.emulateMedia({ colorScheme })
-				await page.waitForTimeout(SETTLE_MS)
-				await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) })
-			}
-		},
+		/** Fails the test on what axe finds, a small target or overflow, and saves the pictures. */
+		screenshot: (name: string) => reviewScreen(page, name),
 
-		/** What axe finds wrong with the screen. */
-		async violations() {
-			await page.waitForTimeout(SETTLE_MS)
-			await page.evaluate(axe.source)
-			const { violations } = await page.evaluate<axe.AxeResults>('axe.run()')
-			return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))
-		}
+		violations: () => settle(page).then(() => auditWithAxe(page))
 	}
 }
