@@ -2,6 +2,7 @@ import { transformAsync } from '@babel/core'
 import react from '@vitejs/plugin-react'
 import { join } from 'node:path'
 import { defineConfig, loadEnv, normalizePath, type Plugin } from 'vite'
+import { compression } from 'vite-plugin-compression2'
 import { VitePWA } from 'vite-plugin-pwa'
 import svgr from 'vite-plugin-svgr'
 
@@ -39,7 +40,7 @@ const offlineStart = () =>
 		manifest: false,
 		injectRegister: 'script-defer',
 		workbox: {
-			globPatterns: ['**/*.{html,js,css,ttf,png}'],
+			globPatterns: ['**/*.{html,js,css,ttf,woff2,png}'],
 			maximumFileSizeToCacheInBytes: 5_000_000,
 			directoryIndex: null,
 			navigateFallback: null,
@@ -60,7 +61,13 @@ export default defineConfig(({ mode }) => {
 	return {
 		root: join(APP, 'web'),
 		cacheDir: join(APP, 'node_modules/.vite'),
-		plugins: [stylesAndWorklets(), svgr({ include: '**/*.svg' }), react(), offlineStart()],
+		plugins: [
+			stylesAndWorklets(),
+			svgr({ include: '**/*.svg' }),
+			react(),
+			compression({ algorithms: ['gzip'], include: /assets\/.*\.(js|css|ttf)$/ }),
+			offlineStart()
+		],
 		define: { __DEV__: mode === 'development', global: 'globalThis' },
 		resolve: {
 			extensions,

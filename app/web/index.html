@@ -16,6 +16,7 @@
 	</head>
 	<body>
 		<div id="root"></div>
+		<div id="announcements" role="log" aria-live="polite"></div>
 		<script type="module" src="./main.tsx"></script>
 	</body>
 </html>

@@ -1,44 +1,4 @@
-@font-face {
-	font-family: Inter-Regular;
-	font-display: swap;
-	src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
-}
-
-@font-face {
-	font-family: Inter-Medium;
-	font-display: swap;
-	src: url('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
-}
-
-@font-face {
-	font-family: Inter-SemiBold;
-	font-display: swap;
-	src: url('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
-}
-
-@font-face {
-	font-family: Inter-Bold;
-	font-display: swap;
-	src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
-}
-
-@font-face {
-	font-family: Fraunces-SemiBold;
-	font-display: swap;
-	src: url('@expo-google-fonts/fraunces/600SemiBold/Fraunces_600SemiBold.ttf');
-}
-
-@font-face {
-	font-family: Fraunces-Italic;
-	font-display: swap;
-	src: url('@expo-google-fonts/fraunces/400Regular_Italic/Fraunces_400Regular_Italic.ttf');
-}
-
-@font-face {
-	font-family: BebasNeue-Regular;
-	font-display: swap;
-	src: url('@expo-google-fonts/bebas-neue/400Regular/BebasNeue_400Regular.ttf');
-}
+@import './fonts.css';
 
 html,
 body,
@@ -56,4 +16,20 @@ body {
 
 #root {
 	display: flex;
+}
+
+#announcements {
+	position: absolute;
+	top: 0;
+	width: 1px;
+	height: 1px;
+	overflow: hidden;
+	clip-path: inset(50%);
+}
+
+/* Drawn inside, where no scrolling edge clips it, and in two colours, to show on any fill. */
+[role]:not(input, textarea, [role='dialog']):focus-visible {
+	outline: 2px solid #2396ff;
+	outline-offset: -2px;
+	box-shadow: inset 0 0 0 4px #fff;
 }

@@ -79,7 +79,7 @@ export const openApp = async (
 
 		/** Waits for text on the screen in front. Screens behind it stay in the page, hidden. */
 		see: (text: string | RegExp) =>
-			page.getByText(text).filter({ visible: true }).first().waitFor(),
+			page.getByText(text).and(page.locator(':visible:not(#announcements *)')).first().waitFor(),
 
 		/** Fails the test on what axe finds, a small target or overflow, and saves the pictures. */
 		screenshot: (name: string) => reviewScreen(page, name),

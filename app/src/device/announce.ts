@@ -1,6 +1,5 @@
-import { AccessibilityInfo, Platform } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
 
-/** iOS has no live regions, so it is told what Android and browsers read out by themselves. */
-export const announce = (text: string) => {
-	if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(text)
-}
+/** Has a screen reader say the text once it has finished what it is saying. */
+export const announce = (text: string) =>
+	AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true })

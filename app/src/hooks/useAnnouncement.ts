@@ -1,7 +1,7 @@
 import { useEffect } from 'react'
 import { announce } from '@/device/announce'
 
-/** Goes with `aria-live` on the view that shows the same text. */
+/** Has a screen reader say the text whenever it changes. */
 export const useAnnouncement = (text?: string) => {
 	useEffect(() => {
 		if (text) announce(text)

@@ -1,11 +1,16 @@
+import { Platform } from 'react-native'
+
+/** A phone falls back on its own font. A browser has to be told to, or it takes Times. */
+const family = (name: string) => (Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name)
+
 /** PostScript names, which both phones resolve. Never combine them with `fontWeight`. */
 export const FONTS = {
-	regular: 'Inter-Regular',
-	medium: 'Inter-Medium',
-	semiBold: 'Inter-SemiBold',
-	bold: 'Inter-Bold',
-	serif: 'Fraunces-SemiBold',
-	serifItalic: 'Fraunces-Italic'
+	regular: family('Inter-Regular'),
+	medium: family('Inter-Medium'),
+	semiBold: family('Inter-SemiBold'),
+	bold: family('Inter-Bold'),
+	serif: family('Fraunces-SemiBold'),
+	serifItalic: family('Fraunces-Italic')
 } as const
 
 const face = (fontFamily: string, fontSize: number, lineHeight: number) => ({

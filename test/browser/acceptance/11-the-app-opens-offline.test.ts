@@ -28,7 +28,7 @@ test('acceptance check 11: offline, the cached bulletin shows under the banner a
 	expect(serversOwn.fromServiceWorker()).toBe(true)
 	expect(await serversOwn.json()).toMatchObject({ status: 'ok' })
 	for (const path of await app.page.evaluate(KEPT_PATHS))
-		expect(path).toMatch(/\.(html|js|css|ttf|png)$/)
+		expect(path).toMatch(/\.(html|js|css|ttf|woff2|png)$/)
 
 	// Chromium's switch does not always reach a service worker, so the server hangs up as well.
 	const hangUp = socket => socket.destroy()

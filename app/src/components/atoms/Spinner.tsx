@@ -4,5 +4,5 @@ import type { Colour } from '@/theme'
 
 export const Spinner = ({ colour = 'muted' }: { colour?: Colour }) => {
 	const { theme } = useUnistyles()
-	return <ActivityIndicator aria-label='Loading' color={theme.colours[colour]} />
+	return <ActivityIndicator accessible accessibilityLabel='Loading' color={theme.colours[colour]} />
 }

@@ -2,7 +2,16 @@ import { useState, type ReactNode, type Ref } from 'react'
 import { TextInput, View, type TextInputProps } from 'react-native'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 import { useAnnouncement } from '@/hooks'
-import { FONTS, RADIUS, SPACE, TARGET, TYPE, type Colour } from '@/theme'
+import {
+	FONTS,
+	LARGEST_TEXT,
+	RADIUS,
+	scalableInBrowser,
+	SPACE,
+	TARGET,
+	TYPE,
+	type Colour
+} from '@/theme'
 import { Icon, type IconSource } from './Icon'
 import { Text } from './Text'
 
@@ -48,6 +57,8 @@ export const TextField = ({
 				<TextInput
 					aria-label={label}
 					aria-invalid={Boolean(error)}
+					accessibilityHint={error ?? hint}
+					maxFontSizeMultiplier={LARGEST_TEXT}
 					placeholderTextColor={theme.colours.muted}
 					keyboardAppearance={theme.isDark ? 'dark' : 'light'}
 					{...props}
@@ -64,7 +75,7 @@ export const TextField = ({
 				{trailing}
 			</View>
 			{error ? (
-				<Text role='alert' aria-live='polite' variant='meta' colour='dangerText'>
+				<Text role='alert' variant='meta' colour='dangerText'>
 					{error}
 				</Text>
 			) : null}
@@ -96,7 +107,7 @@ const styles = StyleSheet.create(theme => ({
 		fontFamily: FONTS.regular,
 		fontSize: TYPE.prose.fontSize,
 		color: theme.colours.text,
-		_web: { outlineStyle: 'none' }
+		_web: { outlineStyle: 'none', fontSize: scalableInBrowser(TYPE.prose.fontSize, LARGEST_TEXT) }
 	},
 	multiline: { minHeight: 120, textAlignVertical: 'top' }
 }))

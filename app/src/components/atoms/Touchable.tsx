@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
+import {
+	Platform,
+	Pressable,
+	type PressableProps,
+	type StyleProp,
+	type ViewStyle
+} from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { pressWithSpace } from '@/device/keys'
 import { RADIUS, TARGET, type Colour } from '@/theme'
@@ -33,9 +39,16 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 }
 
 /** The base of every control: a role, a target for a thumb, and pressed and disabled looks. */
-export const Touchable = ({ look = 'plain', dimmed = true, style, ...props }: TouchableProps) => (
+export const Touchable = ({
+	look = 'plain',
+	role = 'button',
+	dimmed = true,
+	style,
+	...props
+}: TouchableProps) => (
 	<Pressable
-		role='button'
+		// iOS has no trait for a tab, and would read one as plain text.
+		role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
 		{...pressWithSpace}
 		{...props}
 		style={({ pressed }) => [

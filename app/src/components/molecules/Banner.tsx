@@ -17,7 +17,7 @@ export const Banner = ({ text, isError, action }: Props) => {
 	const look = isError ? 'danger' : 'surface'
 	useAnnouncement(isError ? text : undefined)
 	return (
-		<View role={isError ? 'alert' : undefined} aria-live='polite' style={styles.banner(look)}>
+		<View role={isError ? 'alert' : undefined} style={styles.banner(look)}>
 			<Icon icon={isError ? ErrorMark : Info} size={20} colour={LOOKS[look].label} />
 			<Text colour={LOOKS[look].label} style={styles.text}>
 				{text}

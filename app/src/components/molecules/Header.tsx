@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { useAnnouncement } from '@/hooks'
 import { SPACE, TARGET } from '@/theme'
 import { ProgressBar, Text } from '../atoms'
 import { BackButton, type BackButtonProps } from './BackButton'
@@ -16,6 +17,7 @@ export interface HeaderProps {
 
 export const Header = ({ title, back = {}, trailing, progress }: HeaderProps) => {
 	const position = progress ? `${progress.unit} ${progress.value} of ${progress.max}` : ''
+	useAnnouncement(position)
 	return (
 		<View style={styles.header}>
 			<View style={styles.row}>
@@ -33,7 +35,7 @@ export const Header = ({ title, back = {}, trailing, progress }: HeaderProps) =>
 					{title}
 				</Text>
 				{progress && (
-					<Text variant='meta' colour='muted' aria-live='polite'>
+					<Text variant='meta' colour='muted'>
 						{position}
 					</Text>
 				)}

@@ -42,7 +42,12 @@ export const PreferenceRow = ({
 			{trailing ?? (props.onPress && <Icon icon={ChevronRight} colour='muted' />)}
 		</>
 	)
-	if (!props.onPress) return <View style={style}>{content}</View>
+	if (!props.onPress)
+		return (
+			<View accessible style={style}>
+				{content}
+			</View>
+		)
 	return (
 		<Touchable dimmed={false} {...props} style={style}>
 			{content}

@@ -19,7 +19,7 @@ interface Props {
 export const StateBlock = ({ icon, title, titleRole, hint, action, children }: Props) => {
 	useAnnouncement(title)
 	return (
-		<View aria-live='polite' style={styles.block}>
+		<View style={styles.block}>
 			<View style={styles.disc}>
 				<Icon icon={icon} size={30} colour='muted' />
 			</View>

@@ -34,9 +34,7 @@ export const Stepper = ({ label, stops, value, inWords, onChange }: Props) => {
 				<Text variant='meta' colour='muted'>
 					{label}
 				</Text>
-				<Text variant='section' aria-live='polite'>
-					{inWords(value)}
-				</Text>
+				<Text variant='section'>{inWords(value)}</Text>
 			</View>
 			<IconButton round look='surface' icon={Remove} label={`${label}: less`} {...lower} />
 			<IconButton round look='surface' icon={Add} label={`${label}: more`} {...higher} />

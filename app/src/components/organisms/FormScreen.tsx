@@ -1,11 +1,42 @@
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { useState } from 'react'
+import { View } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { StyleSheet } from 'react-native-unistyles'
+import { SPACE, TARGET } from '@/theme'
 import { Screen, type ScreenProps } from './Screen'
 
-const FILL = { flex: 1 }
+const FILL = { flexGrow: 1 }
 
-/** A screen that ends where the keyboard starts, so its fields and footer stay in reach. */
-export const FormScreen = (props: ScreenProps) => (
-	<KeyboardAvoidingView behavior='padding' style={FILL}>
-		<Screen {...props} />
-	</KeyboardAvoidingView>
-)
+type Props = Omit<ScreenProps, 'scroll' | 'focusable' | 'bleed' | 'corners' | 'refresh'>
+
+/** The footer rides on the keyboard, and the focused field and its hint stay clear of both. */
+export const FormScreen = ({ children, footer, ...header }: Props) => {
+	const { bottom } = useSafeAreaInsets()
+	const [footerHeight, setFooterHeight] = useState(0)
+	return (
+		<Screen {...header} scroll={false}>
+			<View style={styles.form}>
+				<KeyboardAwareScrollView
+					bottomOffset={footerHeight + TARGET}
+					keyboardShouldPersistTaps='handled'
+					contentContainerStyle={FILL}>
+					<View style={styles.content}>{children}</View>
+				</KeyboardAwareScrollView>
+				{footer ? (
+					<KeyboardStickyView
+						offset={{ opened: bottom }}
+						onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+						<View style={styles.footer}>{footer}</View>
+					</KeyboardStickyView>
+				) : null}
+			</View>
+		</Screen>
+	)
+}
+
+const styles = StyleSheet.create(theme => ({
+	form: { flex: 1, marginTop: -SPACE.gutter, marginHorizontal: -SPACE.gutter },
+	content: { flexGrow: 1, gap: SPACE.gutter, padding: SPACE.gutter },
+	footer: { gap: SPACE.gutter, padding: SPACE.gutter, backgroundColor: theme.colours.page }
+}))

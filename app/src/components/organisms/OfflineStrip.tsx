@@ -14,7 +14,7 @@ const Strip = ({ isOnline, bottom }: { isOnline: boolean; bottom: number }) => {
 	const state = isOnline ? 'Back online' : 'You are offline'
 	useAnnouncement(state)
 	return (
-		<View role='alert' aria-live='polite' style={styles.strip(isOnline, bottom)}>
+		<View role='alert' style={styles.strip(isOnline, bottom)}>
 			<Text variant='badge' colour='onFill' centred>
 				{dotted(state, !isOnline && unsent > 0 && `${counted(unsent, 'change')} to send`)}
 			</Text>

@@ -30,7 +30,7 @@ export const Snackbar = () => {
 	}
 
 	return (
-		<View role='status' aria-live='polite' style={styles.position(bottom)}>
+		<View style={styles.position(bottom)}>
 			{message && (
 				<View style={styles.bar}>
 					<Text colour='page' numberOfLines={3} style={styles.text}>

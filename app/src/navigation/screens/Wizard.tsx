@@ -1,8 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod'
+import Close from '@material-symbols/svg-400/outlined/close.svg'
 import CloudOff from '@material-symbols/svg-400/outlined/cloud_off.svg'
 import type { Medium } from '@tercet/contract'
 import { useEffect, useState } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
+import { IconButton } from '@/components/atoms'
 import { StateBlock } from '@/components/molecules'
 import { MediumCards, Screen } from '@/components/organisms'
 import {
@@ -14,12 +16,13 @@ import {
 	WizardForm,
 	type Step
 } from '@/components/organisms/wizard'
-import { useIsOnline, useStepBack, useUser } from '@/hooks'
+import { useBackThroughSteps, useGoToStart, useIsOnline, useUser } from '@/hooks'
 import { keepChoices, noChoices, readLastChoices } from '@/store'
 
 export const Wizard = () => {
 	const user = useUser()
 	const isOnline = useIsOnline()
+	const goToStart = useGoToStart()
 	const form = useForm<WizardForm>({
 		resolver: zodResolver(WizardForm),
 		defaultValues: { ...noChoices('film'), onlyMyServices: user.onlyMyServices }
@@ -37,7 +40,7 @@ export const Wizard = () => {
 		setIsRevising(false)
 	}
 	const stepBack = position > 0 ? () => move(-1) : undefined
-	useStepBack(stepBack)
+	useBackThroughSteps(stepBack)
 
 	const begin = async (medium: Medium) => {
 		form.reset({ ...answers, ...(await readLastChoices(user.id, medium)) })
@@ -51,6 +54,9 @@ export const Wizard = () => {
 	const header = {
 		title: step === 'results' ? 'Your best matches' : 'Wizard',
 		back: { onPress: stepBack },
+		trailing: stepBack && (
+			<IconButton icon={Close} label='Leave the wizard' round onPress={goToStart} />
+		),
 		progress: { unit: 'Step', value: position + 1, max: STEPS.length }
 	}
 	const request = toRequest(answers)

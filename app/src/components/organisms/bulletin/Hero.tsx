@@ -20,6 +20,12 @@ export const Hero = ({ bulletin: { date, entries, empty }, onExplain }: Props) =
 	const animated = !useReducedMotion()
 	const pager = useRef<ScrollView>(null)
 	const [page, setPage] = useState(0)
+	const laidOutAt = useRef(width)
+
+	const keepPage = () => {
+		if (laidOutAt.current !== width) pager.current?.scrollTo({ x: page * width, animated: false })
+		laidOutAt.current = width
+	}
 
 	return (
 		<View style={styles.hero}>
@@ -35,6 +41,8 @@ export const Hero = ({ bulletin: { date, entries, empty }, onExplain }: Props) =
 				bounces={false}
 				showsHorizontalScrollIndicator={false}
 				scrollEventThrottle={32}
+				// Turning a tablet changes the pages' width, and a phone leaves the offset where it was.
+				onContentSizeChange={keepPage}
 				onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}>
 				{MEDIA.map(medium => {
 					const entry = entries.find(other => other.medium === medium)

@@ -18,7 +18,7 @@ const Character = ({ dna }: { dna: CultureDna }) => {
 	const title = characterLabel ?? progress
 	useAnnouncement(useIsFocused() ? title : undefined)
 	return (
-		<View aria-live='polite' style={styles.character}>
+		<View style={styles.character}>
 			<Text variant='character'>{title}</Text>
 			<Text variant='note' colour='muted'>
 				{characterSentence ?? `Rate or save ${missing} to see your chart.`}

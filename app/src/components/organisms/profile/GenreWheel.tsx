@@ -1,8 +1,9 @@
 import { genreLabel, rankGenres, type GenreWeights } from '@tercet/contract'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { Circle, G, Path } from 'react-native-svg'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
 import { Text, Wrap } from '@/components/atoms'
+import { useTextScale } from '@/device/textScale'
 import { useColumn } from '@/hooks'
 import { CHART_COLOURS, RADIUS, SPACE } from '@/theme'
 import { counted } from '@/utils'
@@ -26,7 +27,7 @@ const Caption = ({ name, share }: { name: string; share: string }) => (
 /** The heaviest genres as wedges of equal angle, whose areas are in proportion to their weights. */
 export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 	const { colours, isDark } = useUnistyles().theme
-	const { fontScale } = useWindowDimensions()
+	const fontScale = useTextScale()
 	const room = useColumn().width - 2 * SPACE.gutter
 	const ranked = rankGenres(weights)
 	const heaviest = ranked[0]?.weight

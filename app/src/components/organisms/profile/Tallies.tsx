@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { CultureDna } from '@tercet/contract'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text, Touchable, Wrap } from '@/components/atoms'
+import { useTextScale } from '@/device/textScale'
 
 const TALLIES = [
 	{ kind: 'like', label: 'Liked' },
@@ -12,6 +13,7 @@ const TALLIES = [
 /** Each count opens the works behind it. */
 export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 	const navigation = useNavigation()
+	const textScale = useTextScale()
 	return (
 		<Wrap>
 			{TALLIES.map(({ kind, label }) => (
@@ -21,7 +23,7 @@ export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 					onPress={() =>
 						navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'history', kind } })
 					}
-					style={styles.tally}>
+					style={styles.tally(textScale)}>
 					<Text variant='section'>{counts[kind].toLocaleString('en-GB')}</Text>
 					<Text variant='badge'>{label}</Text>
 				</Touchable>
@@ -30,6 +32,11 @@ export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 	)
 }
 
-const styles = StyleSheet.create((_, { fontScale }) => ({
-	tally: { flexGrow: 1, flexBasis: 80 * fontScale, alignItems: 'center', padding: 8 }
-}))
+const styles = StyleSheet.create({
+	tally: (textScale: number) => ({
+		flexGrow: 1,
+		flexBasis: 80 * textScale,
+		alignItems: 'center',
+		padding: 8
+	})
+})

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import { LIMITS, SignInRequest } from '@tercet/contract'
 import { useForm } from 'react-hook-form'
+import { Platform } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Button, Text } from '@/components/atoms'
 import { Banner, FormField, Question } from '@/components/molecules'
@@ -81,7 +82,8 @@ export const CodeStep = ({ request }: { request: CodeRequest }) => {
 				error={isAboutCode ? failure.detail : formState.errors.code?.message}
 				autoFocus
 				inputMode='numeric'
-				autoComplete='one-time-code'
+				// On Android, 'one-time-code' would wait for a text message.
+				autoComplete={Platform.OS === 'android' ? 'email-otp' : 'one-time-code'}
 				onChangeText={takeDigits}
 				onSubmitEditing={submit}
 				maxFontSizeMultiplier={1.3}
@@ -98,5 +100,11 @@ export const CodeStep = ({ request }: { request: CodeRequest }) => {
 
 const styles = StyleSheet.create({
 	wait: { padding: SPACE.inset },
-	code: { fontFamily: FONTS.semiBold, fontSize: 28, letterSpacing: 8, textAlign: 'center' }
+	code: {
+		fontFamily: FONTS.semiBold,
+		fontSize: 28,
+		letterSpacing: 8,
+		textAlign: 'center',
+		_web: { fontSize: 28 }
+	}
 })

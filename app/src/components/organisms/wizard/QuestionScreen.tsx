@@ -56,11 +56,7 @@ export const QuestionScreen = ({ step, isRevising, onNext, ...header }: Props) =
 							action={{ label: 'Try again', onPress: () => void refetch() }}
 						/>
 					) : (
-						<Text
-							aria-live='polite'
-							variant='meta'
-							colour={counts?.total === 0 ? 'dangerText' : 'muted'}
-							centred>
+						<Text variant='meta' colour={counts?.total === 0 ? 'dangerText' : 'muted'} centred>
 							{tally ?? 'Counting'}
 						</Text>
 					)}

@@ -1,13 +1,14 @@
 import { useState } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text, Touchable } from '@/components/atoms'
+import { useTextScale } from '@/device/textScale'
 import { SPACE, TYPE } from '@/theme'
 
 const FOLDED_LINES = 7
 
 export const Summary = ({ text }: { text: string }) => {
-	const { fontScale } = useWindowDimensions()
+	const fontScale = useTextScale()
 	const [open, setOpen] = useState(false)
 	const [fullHeight, setFullHeight] = useState(0)
 	// Folding away a line or two would save less than its button takes.
