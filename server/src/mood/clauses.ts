@@ -60,6 +60,10 @@ const splitAtNegation = (text: string): Clause[] => {
 	return [plain(text.slice(0, found.index)), { text: text.slice(found.index).trim(), negated }]
 }
 
+/** Somebody's news, unlike a string of nouns or a question, deserves the closest guess. */
+export const isStatement = (text: string) =>
+	/^(?!wh|how ).*\b(?:i|me|we|he|she|they|is|are|was|were|has|have)\b/.test(text)
+
 export const isNegative = (text: string) => NEGATION.test(text.replaceAll('’', "'"))
 
 const partsOf = (mood: string) =>

@@ -3,7 +3,7 @@ import { respell } from '../language/text/spelling.ts'
 import { lookUp, type TextIndex } from '../language/text/textIndex.ts'
 import { contentWordsOf, termOf } from '../language/text/words.ts'
 import { uniqueBy } from '../platform/lists.ts'
-import { clausesOf, isNegative, type Clause } from './clauses.ts'
+import { clausesOf, isNegative, isStatement, type Clause } from './clauses.ts'
 import { closestSenses, isExampleWord, QUOTED, type Match, type Reader } from './closeness.ts'
 import { AVERSIONS } from './examples/aversions.ts'
 import type { Kind, Sense } from './examples/index.ts'
@@ -20,7 +20,8 @@ export interface Reading {
 /** The closeness at which a sense begins to count, and counts in full, by the clause's form. */
 const CLOSENESS = {
 	wish: { least: 0.23, sure: 0.42 },
-	feeling: { least: 0.22, sure: 0.6 },
+	feeling: { least: 0.17, sure: 0.6 },
+	statement: { least: 0.17, sure: 0.8 },
 	unmarked: { least: 0.28, sure: 0.8 }
 }
 const CLOSE_ENOUGH_TO_RULE_OUT = 0.6
@@ -34,8 +35,8 @@ const DISTRESS: (Tone | undefined)[] = ['bleak', 'eerie', 'sad', 'scary', 'tense
 
 const isQuoted = ({ quoted }: { quoted: string[] }) => quoted.length > 0
 
-const weigh = (matches: Match[], form: Clause['form']) => {
-	const { least, sure } = CLOSENESS[form ?? 'unmarked']
+const weigh = (matches: Match[], form: keyof typeof CLOSENESS) => {
+	const { least, sure } = CLOSENESS[form]
 	const closest = matches[0]?.closeness ?? 0
 	const mostForAGuess = matches.some(isQuoted) ? GUESS_BESIDE_QUOTE : 1
 	const sureness = Math.min((closest - least) / (sure - least), mostForAGuess)
@@ -71,7 +72,7 @@ const createClauseReader = (reader: Reader, index: TextIndex) => {
 			(ofKind(kind)[0]?.closeness ?? 0) + (kind === form ? FORM_BONUS : 0)
 		const kind = claim('feeling') > claim('wish') ? 'feeling' : 'wish'
 		const keywords = kind === 'wish' && !negativesOnly ? keywordsIn(index, text) : []
-		const senses = weigh(ofKind(kind), form)
+		const senses = weigh(ofKind(kind), form ?? (isStatement(text) ? 'statement' : 'unmarked'))
 		// "Something with dinosaurs" names a subject, and leaves the tone open. Spaceships imply sci-fi.
 		const isAllSubject =
 			keywords.map(({ words }) => words).join(' ') === contentWordsOf(text).join(' ')
