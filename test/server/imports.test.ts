@@ -1,4 +1,6 @@
+import { readAccountByEmail } from '@tercet/server/accounts/users.ts'
 import { DAY } from '@tercet/server/platform/clock.ts'
+import { applyImport } from '@tercet/server/transfer/apply/applyImport.ts'
 import fc from 'fast-check'
 import { afterAll, expect, test } from 'vitest'
 import { HEADERS, lines, uploadOf } from '../support/histories.ts'
@@ -40,7 +42,10 @@ const historyOf = async person => {
 
 test('a preview changes nothing, applying keeps the dates, and the DNA follows at once', async () => {
 	const person = await server.signIn()
-	const preview = await person.post('/v1/me/imports', ratings(['Tide', 5], ['Gull', 1], ['Buoy', 3]))
+	const preview = await person.post(
+		'/v1/me/imports',
+		ratings(['Tide', 5], ['Gull', 1], ['Buoy', 3])
+	)
 	expect(preview.matched[0]).toMatchObject({ work: { title: 'Tide' }, kinds: ['like', 'watched'] })
 	expect(await historyOf(person)).toEqual([])
 	expect(await rowsHolding(server, 'a-link')).toEqual([])
@@ -62,6 +67,17 @@ test('the same file adds nothing the second time, and can come again after an un
 	expect(await person.get('/v1/me/imports')).toEqual({ imports: [first] })
 	await undo(person, first)
 	expect(await bring(person, file())).toMatchObject({ added: 1, waiting: 1 })
+})
+
+test('of two previews of one file that are applied at once, only one adds anything', async () => {
+	const person = await server.signIn()
+	const account = await readAccountByEmail(server.db, person.email)
+	const preview = () => person.post('/v1/me/imports', ratings(['Tide', 5], ['Never Made', 5]))
+	const previews = [await preview(), await preview()]
+	const applied = await Promise.all(
+		previews.map(({ id }) => applyImport(server.db, server.now(), { account, id }))
+	)
+	expect(applied.map(({ added, waiting }) => added + waiting).sort()).toEqual([0, 2])
 })
 
 test('choices made in the app stand, unless the file is of a later day', async () => {
@@ -144,9 +160,15 @@ test.each(['2025/01/31', ''])('an unseen pick that was read on “%s” is repla
 	const person = await server.signIn()
 	const todaysBook = async () => (await person.get('/v1/bulletin')).entries.at(-1).work
 	const { title, externalId } = await todaysBook()
-	const file = lines('Title,Year,Medium,Creators,Kind,At,External ids', `,,book,,read,${date},${externalId}`)
+	const file = lines(
+		'Title,Year,Medium,Creators,Kind,At,External ids',
+		`,,book,,read,${date},${externalId}`
+	)
 	await bring(person, uploadOf({ file }))
-	expect(await todaysBook()).toMatchObject({ medium: 'book', title: expect.not.stringMatching(title) })
+	expect(await todaysBook()).toMatchObject({
+		medium: 'book',
+		title: expect.not.stringMatching(title)
+	})
 })
 
 test('a preview is its owner’s alone, needs its profile, and expires', async () => {

@@ -18,7 +18,7 @@ export const TASKS = {
 	apply: applyImport,
 	undo: undoImport,
 	settle: settleWaiting,
-	async export(db: Database, now: number, input: { account: Account; format: ExportFormat }) {
+	export: async (db: Database, now: number, input: { account: Account; format: ExportFormat }) => {
 		const file = await exportAccount(db, now, input.account)
 		return encode(input.format === 'csv' ? writeSpreadsheet(file) : JSON.stringify(file))
 	}
