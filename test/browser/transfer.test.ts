@@ -29,7 +29,6 @@ const choose = async (app, name: string, content: string | Uint8Array) => {
 const review = async (app, text: string, name: string) => {
 	await app.see(text)
 	await app.screenshot(name)
-	expect.soft(await app.violations(), name).toEqual([])
 }
 
 test('an import is previewed and applied, changes the DNA, and is undone', async () => {

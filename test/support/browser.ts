@@ -1,7 +1,6 @@
 import type { Browser, Page } from 'playwright-core'
-import { afterAll, expect, onTestFinished } from 'vitest'
+import { expect, onTestFinished } from 'vitest'
 import { launchChromium } from './chromium.ts'
-import { auditWithAxe, settle } from './screenAudit.ts'
 import { reviewScreen } from './screenshots.ts'
 import type { TestServer } from './server.ts'
 
@@ -18,8 +17,8 @@ interface Visit {
 	serviceWorkers?: 'allow' | 'block'
 }
 
+// One for all the files that a worker runs. It ends with the worker.
 let browser: Promise<Browser> | undefined
-afterAll(async () => (await browser)?.close())
 
 const collectErrors = (page: Page, server: TestServer) => {
 	const errors: string[] = []
@@ -82,8 +81,6 @@ export const openApp = async (
 			page.getByText(text).and(page.locator(':visible:not(#announcements *)')).first().waitFor(),
 
 		/** Fails the test on what axe finds, a small target or overflow, and saves the pictures. */
-		screenshot: (name: string) => reviewScreen(page, name),
-
-		violations: () => settle(page).then(() => auditWithAxe(page))
+		screenshot: (name: string) => reviewScreen(page, name)
 	}
 }
