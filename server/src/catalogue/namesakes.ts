@@ -1,8 +1,16 @@
+import { readFileSync } from 'node:fs'
+import { join } from 'node:path'
+import type { Medium } from '@tercet/contract'
+import { SHIPPED_DATA_DIR } from '../installation.ts'
 import { isSameTitle } from './names.ts'
 import type { CatalogueWork } from './work.ts'
 
 const FAMOUS_FROM_RATINGS = 10_000
 const WORDS_OF_A_RARE_TITLE = 4
+
+const SHARED_TITLES = JSON.parse(
+	readFileSync(join(SHIPPED_DATA_DIR, 'namesakes.json'), 'utf8')
+) as Partial<Record<Medium, string[]>>
 
 export const namesOf = (work: CatalogueWork) => [work.title, ...work.alternativeTitles]
 
@@ -16,3 +24,7 @@ export const bestKnownFirst = (works: CatalogueWork[]) =>
 export const isEasilyMistaken = ({ title, ratingCount }: CatalogueWork) =>
 	(ratingCount ?? 0) < FAMOUS_FROM_RATINGS &&
 	title.replace(/^(the|an?) /i, '').split(' ').length < WORDS_OF_A_RARE_TITLE
+
+/** The starter catalogue holds one "Godzilla", and the world several. */
+export const hasNamesake = (work: CatalogueWork, medium: Medium) =>
+	SHARED_TITLES[medium]?.includes(work.title) ?? false

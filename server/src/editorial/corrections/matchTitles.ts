@@ -1,6 +1,11 @@
 import { MOST_PASTED_TITLES } from '@tercet/contract'
 import { findByTitles } from '../../catalogue/lookup.ts'
-import { bestKnownFirst, isCalled, isEasilyMistaken } from '../../catalogue/namesakes.ts'
+import {
+	bestKnownFirst,
+	hasNamesake,
+	isCalled,
+	isEasilyMistaken
+} from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { readWorks } from '../../catalogue/works.ts'
 import type { Database } from '../../platform/database/connect.ts'
@@ -45,7 +50,9 @@ export const matchTitles = async (db: Database, text: string) => {
 		if (!reading) return looksLikeDate(line) ? [] : { line, works: [], certain: false }
 		const namesakes = bestKnownFirst(namesakesOf(reading))
 		const exact = namesakes.filter(work => fitsExactly(work, reading))
-		const needsYear = reading.year === undefined && exact.some(isEasilyMistaken)
+		const needsYear =
+			reading.year === undefined &&
+			exact.some(work => isEasilyMistaken(work) || hasNamesake(work, work.medium))
 		const certain = exact.length === 1 && !needsYear && !looksLikeDate(line)
 		const offered = certain ? exact : unique([...exact, ...namesakes]).slice(0, MOST_OFFERED)
 		return { line, works: offered, certain }

@@ -1,5 +1,5 @@
 import type { Clue, Medium } from '@tercet/contract'
-import { isCalled, isEasilyMistaken } from '../../catalogue/namesakes.ts'
+import { hasNamesake, isCalled, isEasilyMistaken } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { groupBy, unique } from '../../platform/lists.ts'
 import { readEpisode, readTag } from './netflixTitles.ts'
@@ -30,6 +30,8 @@ const judgeName = (name: string, media: Medium[], { titled }: Shelves) => {
 	if (namesakes.length === 0) return undefined
 	const called = (wanted: string) => namesakes.filter(work => isCalled(work, wanted))
 	const tagged = country ? versionFrom(country, called(title)) : called(title)
+	const isShared = (work: CatalogueWork) => media.some(medium => hasNamesake(work, medium))
+	if (title === name && called(name).some(isShared)) return ask(called(name))
 	return soleOf(called(name), tagged) ?? ask(namesakes)
 }
 

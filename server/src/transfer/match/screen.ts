@@ -1,7 +1,7 @@
 import type { Clue } from '@tercet/contract'
 import { present } from '../../catalogue/import/cells.ts'
 import { normalisePerson, schemeOf } from '../../catalogue/names.ts'
-import { isCalled } from '../../catalogue/namesakes.ts'
+import { hasNamesake, isCalled } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { unique } from '../../platform/lists.ts'
 import { ask, soleOf, yearsApart, type Rules } from './verdict.ts'
@@ -21,8 +21,11 @@ const hasOtherId = ({ externalIds = [] }: Clue, work: CatalogueWork) =>
 		.some(scheme => scheme !== 'tercet' && work.externalIds.map(schemeOf).includes(scheme))
 
 /** Letterboxd lists mini-series among its films. IMDb's rarer types could be anything. */
-const isOfLikelyMedium = ({ medium, naming }: Clue, work: CatalogueWork) =>
-	naming === 'letterboxd' ? (work.seasons ?? 1) === 1 : work.medium === medium
+const isOfLikelyMedium = ({ medium, naming, year }: Clue, work: CatalogueWork) => {
+	if (naming !== 'letterboxd') return work.medium === medium
+	const isMiniSeries = (work.seasons ?? 1) === 1 && work.year === year && !hasNamesake(work, 'film')
+	return work.medium === 'film' || isMiniSeries
+}
 
 /** Films and series named by an id, or by title and year. */
 export const createScreenRules = (clues: Clue[]): Rules => {
