@@ -14,5 +14,7 @@ module.exports = withSentryConfig(
 			assetExts: defaults.resolver.assetExts.filter(extension => extension !== 'svg'),
 			sourceExts: [...defaults.resolver.sourceExts, 'svg']
 		}
-	})
+	}),
+	// Both work only in a browser.
+	{ includeWebReplay: false, includeWebFeedback: false }
 )
