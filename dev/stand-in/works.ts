@@ -48,7 +48,7 @@ export const film = invent({
 	availability
 })
 
-export const series = invent({
+const series = invent({
 	id: 'series',
 	medium: 'series',
 	title: 'Lost Property',
@@ -63,7 +63,7 @@ export const series = invent({
 	availability
 })
 
-export const book = invent({
+const book = invent({
 	id: 'book',
 	medium: 'book',
 	title: 'A Map of Salt',

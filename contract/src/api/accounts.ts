@@ -14,7 +14,7 @@ export const Email = z
 	.max(254, 'That address is too long.')
 	.check(z.email('Enter an address like name@example.com.'))
 
-export const SignInCode = z
+const SignInCode = z
 	.string()
 	.trim()
 	.regex(new RegExp(`^\\d{${LIMITS.codeDigits}}$`), `The code has ${LIMITS.codeDigits} digits.`)

@@ -10,8 +10,6 @@ import type { Account } from './account.ts'
 import { serviceFilterState } from './serviceFilter.ts'
 import { deleteUser, updateUser, withAccount } from './users.ts'
 
-export type Profiles = ReturnType<typeof createProfiles>
-
 export const createProfiles = ({ db }: Platform, catalogue: Catalogue) => {
 	const isOffered = (serviceId: string, country: string) =>
 		servicesIn(catalogue.snapshot().directory, country).some(({ id }) => id === serviceId)

@@ -21,8 +21,6 @@ const readSignIn = compiledOnce((db, tokenHash: Given) =>
 		.where('tokenHash', '=', tokenHash)
 )
 
-export type SignIns = ReturnType<typeof createSignIns>
-
 export const createSignIns = ({ db, now }: Platform, codes: Codes) => ({
 	async start({ email, code, country = 'US', timeZone = 'UTC' }: SignInRequest) {
 		await codes.redeem(email, code)

@@ -62,8 +62,6 @@ const dropReplays = async (
 	return changes.filter(({ id }) => freshIds.delete(id))
 }
 
-export type Interactions = ReturnType<typeof createInteractions>
-
 export const createInteractions = ({ db, now }: Platform, tastes: TasteReader) => ({
 	async change(userId: string, changes: InteractionChange[]) {
 		const works = await readWorks(

@@ -20,7 +20,7 @@ export interface MarkedWork {
 }
 
 /** One mark of each kind, and one opinion: the highest in rank, and of those the latest. */
-export const mergeMarks = (marks: Mark[]) => {
+const mergeMarks = (marks: Mark[]) => {
 	const weakestFirst = marks.toSorted(
 		(a, b) => (a.rank ?? 0) - (b.rank ?? 0) || (a.at ?? -Infinity) - (b.at ?? -Infinity) || 0
 	)

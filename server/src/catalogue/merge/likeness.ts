@@ -26,7 +26,7 @@ const knownToDiffer = (a: Identity, b: Identity) =>
 // Long names survive a letter's difference in transliteration: Dostoevsky, Dostoyevsky.
 const samePerson = (a: string, b: string) => a === b || (a.length > 8 && distance(a, b) <= 1)
 
-export const comparePeople = (a: string[], b: string[]) => {
+const comparePeople = (a: string[], b: string[]) => {
 	if (a.length === 0 || b.length === 0) return 'unknown'
 	return a.some(one => b.some(other => samePerson(one, other))) ? 'shared' : 'different'
 }
