@@ -2,8 +2,7 @@ FROM node:22-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm ci && npm pack --pack-destination /tmp
-# Without this setting, the model's runtime downloads GPU libraries that Tercet does not use.
-RUN ONNXRUNTIME_NODE_INSTALL=skip npm install --prefix /opt/tercet /tmp/tercet-*.tgz
+RUN npm install --prefix /opt/tercet /tmp/tercet-*.tgz
 
 FROM node:22-bookworm-slim
 COPY --from=build /opt/tercet /opt/tercet
@@ -12,8 +11,7 @@ ENV PATH=/opt/tercet/node_modules/.bin:$PATH \
 	NODE_ENV=production \
 	HOST=0.0.0.0 \
 	PORT=4000 \
-	TERCET_DATA_DIR=/data \
-	TERCET_CACHE_DIR=/data/models
+	TERCET_DATA_DIR=/data
 USER node
 WORKDIR /data
 VOLUME /data

@@ -5,7 +5,6 @@ import { networkInterfaces } from 'node:os'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
 import { startInbox } from './inbox.ts'
-import { provideModel } from './model.ts'
 import { ensureSampleEditor, SAMPLE_EDITOR } from './sampleEditor.ts'
 
 const BACKENDS: Partial<Record<string, string[]>> = {
@@ -72,10 +71,8 @@ Sign in with any address. Its code appears here and in the inbox.
 Then run \`npm run android\` or \`npm run ios\` in another terminal.
 `)
 	}
-	if (TERCET_BACKEND === 'server') void provideModel(healthUrl)
 }
 
 await exited
 await inbox.stop()
-// A download may still be under way, and is not waited for.
 process.exit(backend.exitCode ?? 0)

@@ -6,7 +6,7 @@ rmSync('dist', { recursive: true, force: true })
 
 // One flat folder, so that a thread's file lies beside its caller as it does in the source.
 await build({
-	entryPoints: ['src/cli/main.ts', 'src/**/*.thread.ts', 'src/**/*.process.ts'],
+	entryPoints: ['src/cli/main.ts', 'src/**/*.thread.ts'],
 	entryNames: '[name]',
 	outdir: 'dist',
 	bundle: true,
@@ -14,5 +14,5 @@ await build({
 	format: 'esm',
 	platform: 'node',
 	target: 'node20',
-	external: Object.keys({ ...root.dependencies, ...root.optionalDependencies })
+	external: Object.keys(root.dependencies)
 })

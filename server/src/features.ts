@@ -11,9 +11,7 @@ import { createWeeklyLists } from './editorial/lists/weeklyLists.ts'
 import { createSchedule } from './editorial/schedule.ts'
 import { createGames } from './game/games.ts'
 import { createLanguage } from './language/language.ts'
-import { embeddingJobs } from './language/meaning/job.ts'
 import { openLearning } from './learning/learning.ts'
-import { SAYINGS } from './mood/examples/index.ts'
 import { createMood } from './mood/mood.ts'
 import type { Job } from './platform/jobs.ts'
 import type { Platform } from './platform/platform.ts'
@@ -46,7 +44,7 @@ export const openFeatures = async (platform: Platform) => {
 	const bulletins = createBulletins(platform, catalogue, recommender, schedule)
 	const dna = createDna(platform, catalogue, recommender)
 	const games = createGames(platform, catalogue, recommender)
-	const language = createLanguage(platform, catalogue, SAYINGS)
+	const language = createLanguage(platform, catalogue)
 	const arrivals = createArrivals(platform, catalogue, recommender)
 	const transfers = createTransfers(platform, arrivals)
 
@@ -56,7 +54,6 @@ export const openFeatures = async (platform: Platform) => {
 		// A process with no folder must not take this job's turn from one that has it.
 		...(platform.settings.TERCET_CATALOGUE_DIR ? [refreshJob(platform)] : []),
 		dna.job,
-		...embeddingJobs(platform, catalogue),
 		games.sweep,
 		interactions.sweep,
 		...learning.jobs,

@@ -12,8 +12,7 @@ export const healthRoute = (route: Route, { catalogue, language }: Features, { d
 			status: 'ok' as const,
 			version: VERSION,
 			works: catalogue.snapshot().index.ids.length,
-			search: language.mode(),
-			embedded: language.embeddedShare()
+			search: language.getMode()
 		}
 	})
 }

@@ -4,7 +4,7 @@ import { startTestServer } from '../support/server.ts'
 
 const server = await startTestServer()
 afterAll(() => server.close())
-await server.features.language.library()
+await server.features.language.getLibrary()
 
 const REFUSAL = { type: 'about:blank', title: 'Unavailable', status: 503, code: 'busy' }
 

@@ -6,7 +6,7 @@ import { startTestServer } from '../support/server.ts'
 const { environment, remove } = await copyRealCatalogue()
 const server = await startTestServer({ environment })
 afterAll(() => server.close().then(remove))
-await server.features.language.library()
+await server.features.language.getLibrary()
 const person = await server.signIn({ country: 'US' })
 
 test('acceptance check 8, on the real catalogue alone and with no model', () =>

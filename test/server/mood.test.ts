@@ -86,6 +86,14 @@ test.each([
 	expect((await ask(text)).avoided).toEqual(avoided)
 })
 
+test('maps cue words to a sense when no example matches', async () => {
+	expect((await ask('heading to the burial tomorrow')).understood.tones[0]).toBe('gentle')
+})
+
+test('defaults to light and warm for a personal statement that matches no sense', async () => {
+	expect((await ask('my submarine, my periscope')).understood.tones).toEqual(['light', 'warm'])
+})
+
 test('never returns a refused genre, a repeat or more than ten', async () => {
 	const genre = fc.constantFrom(...GENRE_IDS)
 	const refusal = fc.constantFrom('no', 'not', 'without any', 'I don’t want', 'I’m sick of')

@@ -5,7 +5,6 @@ import { addService } from '@tercet/server/availability/addService.ts'
 import { backUp } from '@tercet/server/backup/backup.ts'
 import { importCatalogue } from '@tercet/server/catalogue/import/importCatalogue.ts'
 import { VERSION } from '@tercet/server/installation.ts'
-import { storeEmbeddings } from '@tercet/server/language/meaning/embeddingRows.ts'
 import { startJobs } from '@tercet/server/platform/jobs.ts'
 import { sql } from 'kysely'
 import { expect } from 'vitest'
@@ -57,7 +56,6 @@ const fillJobTables = async server => {
 	await server.runJob('train')
 	await startJobs(server, [server.features.signIns.sweep])()
 	await server.stranger.post('/v1/sign-in/code', { email: 'newcomer@tercet.example' })
-	await storeEmbeddings(server.db, 'a/model', [{ textKey: 1, vector: Float32Array.of(0.6, 0.8) }])
 	await server.db.insertInto('staleWorks').values({ id: 'kept' }).execute()
 }
 

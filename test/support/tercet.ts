@@ -10,7 +10,7 @@ export const BUILT_TERCET = [
 ]
 
 // None of the caller's own settings pass, so that no test or benchmark can reach a live database.
-const OWN_SETTING = /^(TERCET_(?!CACHE_DIR)|(DATABASE|PUBLIC|SMTP)_URL$|MAIL_FROM$)/
+const OWN_SETTING = /^(TERCET_|(DATABASE|PUBLIC|SMTP)_URL$|MAIL_FROM$)/
 const inherited = Object.entries(process.env).filter(([name]) => !OWN_SETTING.test(name))
 const DEFAULTS = { HOST: '127.0.0.1', PORT: '0', LOG_LEVEL: 'info', TERCET_MODEL: 'off' }
 

@@ -12,8 +12,7 @@ export const healthEndpoints = {
 			status: z.literal('ok'),
 			version: z.string(),
 			works: z.int(),
-			search: SearchMode,
-			embedded: z.number().describe('How much of the catalogue the model has read, from 0 to 1')
+			search: SearchMode
 		})
 	}
 } as const satisfies Record<string, Endpoint>

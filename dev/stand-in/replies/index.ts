@@ -14,8 +14,7 @@ export const replies: Canned = {
 		status: 'ok',
 		version: 'stand-in',
 		works: works.length,
-		search: 'lexical',
-		embedded: 0
+		search: 'lexical'
 	},
 	getWork: film,
 	listSimilarWorks: { works },

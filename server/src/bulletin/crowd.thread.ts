@@ -1,11 +1,10 @@
-import { getPriority, setPriority } from 'node:os'
 import { sql } from 'kysely'
 import { catalogueVersion } from '../catalogue/works.ts'
 import { openFeatures } from '../features.ts'
 import { isPostgres, type Database } from '../platform/database/connect.ts'
 import { openPlatform } from '../platform/platform.ts'
 import type { Settings } from '../platform/settings.ts'
-import { answerWith } from '../platform/threads.ts'
+import { answerWith, lowerThreadPriority } from '../platform/threads.ts'
 import { makeDueBulletins } from './due.ts'
 
 /** On SQLite, a request that writes must wait for whatever a batch does under the write lock. */
@@ -16,8 +15,7 @@ const keepOutOfTheWay = async (sqlite: Database) => {
 	await sql`pragma wal_autocheckpoint = 300`.execute(sqlite)
 }
 
-// Only on Linux is a priority the thread's own. Elsewhere it would slow the requests too.
-if (process.platform === 'linux') setPriority(Math.min(getPriority() + 5, 19))
+lowerThreadPriority()
 
 await answerWith(async ({ settings, clockAhead }: { settings: Settings; clockAhead: number }) => {
 	const platform = await openPlatform(settings, () => Date.now() + clockAhead)

@@ -56,7 +56,7 @@ const serve = async (platform: Platform) => {
 	await ensureStarterCatalogue(platform)
 	await withFeatures(platform, async features => {
 		const api = await createApi(platform, features)
-		await runUntilStopped(platform, [...features.jobs, features.language.watch], api)
+		await runUntilStopped(platform, [...features.jobs, ...features.language.jobs], api)
 	})
 }
 

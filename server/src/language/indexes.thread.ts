@@ -1,8 +1,9 @@
 import { allWorks } from '../catalogue/works.ts'
 import { connect, type Database } from '../platform/database/connect.ts'
-import { answerWith } from '../platform/threads.ts'
-import type { IndexOrder } from './indexes.ts'
-import { indexPassages } from './meaning/passages.ts'
+import { answerWith, lowerThreadPriority } from '../platform/threads.ts'
+import type { IndexRequest } from './indexes.ts'
+import { buildSemanticIndex } from './semantic/buildSemanticIndex.ts'
+import { getVectorFilePath } from './semantic/vectorFile.ts'
 import { buildTextIndex } from './text/buildTextIndex.ts'
 
 async function* searchableWorks(db: Database, ids: string[]) {
@@ -13,13 +14,13 @@ async function* searchableWorks(db: Database, ids: string[]) {
 	}
 }
 
-await answerWith(async ({ name, settings, ids, spans }: IndexOrder) => {
+await answerWith(async ({ name, settings, ids, spans }: IndexRequest) => {
 	const db = connect(settings)
 	try {
 		const works = searchableWorks(db, ids)
-		return await (name === 'text'
-			? buildTextIndex(works, ids.length)
-			: indexPassages(works, { ids, spans }))
+		if (name === 'text') return await buildTextIndex(works, ids.length)
+		lowerThreadPriority()
+		return await buildSemanticIndex(works, { ids, spans }, getVectorFilePath(settings.TERCET_MODEL))
 	} finally {
 		await db.destroy()
 	}

@@ -1,34 +1,46 @@
 import { hash } from 'node:crypto'
+import { stat } from 'node:fs/promises'
 import type { Snapshot } from '../catalogue/snapshot.ts'
 import { keptOnDisk } from '../platform/diskCache.ts'
 import type { Platform } from '../platform/platform.ts'
 import type { Settings } from '../platform/settings.ts'
 import { runInThread, threadFile } from '../platform/threads.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
-import type { Passages } from './meaning/passages.ts'
+import type { SemanticIndex } from './semantic/buildSemanticIndex.ts'
+import { getVectorFilePath } from './semantic/vectorFile.ts'
 import type { TextIndex } from './text/textIndex.ts'
 
 interface Indexes {
 	text: TextIndex
-	passages: Passages
+	semantic: SemanticIndex
 }
 
-export interface IndexOrder extends Pick<WorkIndex, 'ids' | 'spans'> {
+export interface IndexRequest extends Pick<WorkIndex, 'ids' | 'spans'> {
 	name: keyof Indexes
 	settings: Settings
 }
 
-/** One of the two indexes over a snapshot's rows, from disk or else built in a thread. */
-export const loadIndex = <Name extends keyof Indexes>(
+/** Changes when the operator replaces the vector file, which invalidates the cached index. */
+const getModelVersion = async ({ TERCET_MODEL }: Settings) => {
+	const filePath = getVectorFilePath(TERCET_MODEL)
+	return filePath ? `${filePath} ${(await stat(filePath)).mtimeMs}` : TERCET_MODEL
+}
+
+/** Reads the index called `name` from the disk cache, or else builds it in a worker thread. */
+export const loadIndex = async <Name extends keyof Indexes>(
 	platform: Platform,
 	name: Name,
 	{ version, index: { ids, spans } }: Snapshot,
 	signal: AbortSignal
-) =>
-	keptOnDisk(platform, { name, version: `${version} ${hash('sha256', ids.join())}` }, () =>
+) => {
+	const { settings } = platform
+	const modelVersion = name === 'semantic' ? await getModelVersion(settings) : ''
+	const indexVersion = `${version} ${hash('sha256', ids.join())} ${modelVersion}`
+	return keptOnDisk(platform, { name, version: indexVersion }, () =>
 		runInThread<Indexes[Name]>(
 			threadFile('indexes', import.meta.url),
-			{ name, settings: platform.settings, ids, spans } satisfies IndexOrder,
+			{ name, settings, ids, spans } satisfies IndexRequest,
 			signal
 		)
 	)
+}

@@ -5,131 +5,122 @@ import { SECOND } from '../platform/clock.ts'
 import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
 import { loadIndex } from './indexes.ts'
-import { fillMeanings, type Meanings } from './meaning/meanings.ts'
-import { embedPhrases, readVectors } from './meaning/phrases.ts'
-import { emptyVectors, type Vectors } from './meaning/vectors.ts'
-import { vocabularyOf, type Vocabulary } from './meaning/vocabulary.ts'
-import { isModelOff } from './model/folder.ts'
-import { createModelKeeper } from './model/keeper.ts'
+import type { SemanticIndex } from './semantic/buildSemanticIndex.ts'
+import { selectRows } from './semantic/vectorTable.ts'
 import type { TextIndex } from './text/textIndex.ts'
 
-/** A snapshot of the catalogue, with its words and, if there is a model, their meanings. */
+/** A catalogue snapshot with its text index and, once a model has loaded, its semantic index. */
 export interface Library extends Snapshot {
 	text: TextIndex
-	meanings?: Meanings
-	vocabulary?: Vocabulary
+	semantic?: SemanticIndex
 }
 
 export type Language = ReturnType<typeof createLanguage>
 
-/** Up to this many works, a search waits for a changed catalogue to be indexed again. */
-const QUICK_TO_INDEX = 5000
+/** Up to this work count, a request waits for the text index of a changed catalogue. */
+const MAX_BLOCKING_WORK_COUNT = 5000
 
-/** What search and mood read with. It loads nothing until it is used or `watch` runs. */
-export const createLanguage = (platform: Platform, catalogue: Catalogue, phrases: string[]) => {
-	const { db, settings, log } = platform
-	const closing = new AbortController()
-	const keeper = createModelKeeper(platform)
-	let held: Library | undefined
-	let phraseVectors: Vectors | undefined
-	let isWanted = !isModelOff(settings)
-	let versionOnDisk = ''
+/** Maps the previous vectors to the rows of `snapshot`, for use while the model is retrained. */
+const remapSemanticIndex = (previous: Library | undefined, snapshot: Snapshot) => {
+	if (!previous?.semantic) return undefined
+	const { model, workVectors } = previous.semantic
+	const previousRows = snapshot.index.ids.map(id => previous.index.rowOf.get(id))
+	return { model, workVectors: selectRows(workVectors, previousRows) }
+}
 
-	const loadMeanings = async (snapshot: Snapshot, dimensions: number) => {
-		const passages = await loadIndex(platform, 'passages', snapshot, closing.signal)
-		const missing = passages.keys.length
-		const meanings = { passages, missing, vectors: emptyVectors(missing, dimensions) }
-		await fillMeanings(db, settings.TERCET_MODEL, meanings, snapshot.index)
-		return meanings
-	}
+/** Holds the indexes for search and mood. Nothing loads until a request or one of `jobs` runs. */
+export const createLanguage = (platform: Platform, catalogue: Catalogue) => {
+	const { settings, log } = platform
+	const isModelEnabled = settings.TERCET_MODEL !== 'off'
+	const shutdown = new AbortController()
+	let currentLibrary: Library | undefined
+	let isLibraryInUse = isModelEnabled
+	let cachedTextVersion = ''
+	let semanticVersion = ''
+	let hasModelFailed = false
 
-	const load = async () => {
+	const loadLibrary = async () => {
 		const snapshot = catalogue.snapshot()
-		if (held?.version === snapshot.version) return held
-		const text = await loadIndex(platform, 'text', snapshot, closing.signal)
-		const meanings =
-			held?.meanings && (await loadMeanings(snapshot, held.meanings.vectors.dimensions))
-		return (held = { ...snapshot, text, meanings })
+		if (currentLibrary?.version === snapshot.version) return currentLibrary
+		const text = await loadIndex(platform, 'text', snapshot, shutdown.signal)
+		currentLibrary = { ...snapshot, text, semantic: remapSemanticIndex(currentLibrary, snapshot) }
+		return currentLibrary
 	}
 
 	let lastLoad: Promise<unknown> = Promise.resolve()
-	const catchUp = () => (lastLoad = lastLoad.then(load, load))
-
-	const embeddedShare = () => {
-		if (!held?.meanings) return 0
-		return 1 - held.meanings.missing / (held.meanings.passages.keys.length || 1)
+	const queueLoad = () => {
+		const load = lastLoad.then(loadLibrary, loadLibrary)
+		lastLoad = load
+		return load
 	}
 
-	const isEmbedded = () =>
-		held?.version === catalogue.snapshot().version && Boolean(held.vocabulary)
-
-	const mode = (): SearchMode => {
-		if (keeper.isUnavailable()) return 'lexical'
-		return keeper.current() && isEmbedded() ? 'hybrid' : 'indexing'
+	const getMode = (): SearchMode => {
+		if (!isModelEnabled || hasModelFailed) return 'lexical'
+		return semanticVersion === catalogue.snapshot().version ? 'hybrid' : 'indexing'
 	}
 
-	/** Leaves the text index ready on disk, and takes no memory for it until somebody searches. */
-	const prepare = async () => {
-		if (versionOnDisk === catalogue.snapshot().version) return
-		versionOnDisk = (await catchUp()).version
-		if (isWanted) return
-		held = undefined
-		// The promise would hold the library too.
+	const updateTextIndex = async (signal: AbortSignal) => {
+		if (cachedTextVersion === catalogue.snapshot().version) return
+		const abortLoad = () => shutdown.abort()
+		signal.addEventListener('abort', abortLoad)
+		const library = await queueLoad().finally(() => signal.removeEventListener('abort', abortLoad))
+		cachedTextVersion = library.version
+		if (isLibraryInUse) return
+		// The index is cached on disk now, so it takes no memory until the first search.
+		currentLibrary = undefined
 		lastLoad = Promise.resolve()
 	}
 
-	const follow = async (signal: AbortSignal) => {
-		const before = mode()
-		const [library, model] = await Promise.all([catchUp(), keeper.ensure()])
-		if (model && !isEmbedded()) {
-			phraseVectors ??= await embedPhrases(platform, model, phrases, signal)
-			library.meanings ??= await loadMeanings(library, model.dimensions)
-			await fillMeanings(db, settings.TERCET_MODEL, library.meanings, library.index)
-			if (library.meanings.missing === 0) {
-				const { usualWords } = library.text
-				library.vocabulary = vocabularyOf(
-					usualWords,
-					await readVectors(platform, model, usualWords)
-				)
-			}
+	const updateSemanticIndex = async (signal: AbortSignal) => {
+		const library = currentLibrary
+		if (!library || library.version === semanticVersion) return
+		try {
+			library.semantic = await loadIndex(platform, 'semantic', library, signal)
+		} catch (cause) {
+			hasModelFailed = !library.semantic
+			throw new Error(
+				`The embedding model (TERCET_MODEL=${settings.TERCET_MODEL}) failed to load.`,
+				{
+					cause
+				}
+			)
 		}
-		if (mode() !== before) log.info({ search: mode() }, 'search mode changed')
+		if (currentLibrary && currentLibrary !== library) {
+			currentLibrary.semantic = remapSemanticIndex(library, currentLibrary)
+		}
+		hasModelFailed = false
+		semanticVersion = library.version
+		log.info({ search: getMode() }, 'semantic index loaded')
 	}
 
-	const watch = async (signal: AbortSignal) => {
-		const stop = () => closing.abort()
-		signal.addEventListener('abort', stop)
-		await (isWanted ? follow(signal) : prepare()).finally(() =>
-			signal.removeEventListener('abort', stop)
-		)
+	const jobs: Job[] = [
+		{ name: 'update-text-index', every: SECOND, everywhere: true, run: updateTextIndex }
+	]
+	if (isModelEnabled) {
+		jobs.push({
+			name: 'update-semantic-index',
+			every: SECOND,
+			everywhere: true,
+			run: updateSemanticIndex
+		})
 	}
 
 	return {
-		mode,
-		embeddedShare,
+		getMode,
+		/** Only processes that answer requests run these. */
+		jobs,
 
-		async library() {
-			isWanted = true
-			return held && held.index.ids.length > QUICK_TO_INDEX ? held : catchUp()
+		async getLibrary() {
+			isLibraryInUse = true
+			if (currentLibrary && currentLibrary.index.ids.length > MAX_BLOCKING_WORK_COUNT) {
+				return currentLibrary
+			}
+			return queueLoad()
 		},
 
-		/** Undefined without a working model. A failure is not logged, since it could quote the text. */
-		meaningOf: async (text: string) =>
-			keeper
-				.current()
-				?.embed(text)
-				.catch(() => undefined),
-
-		/** The vectors of `phrases`, in their order, once the model has read them. */
-		phraseVectors: () => phraseVectors,
-
-		/** For processes that answer requests: follows the catalogue, the model and new embeddings. */
-		watch: { name: 'watch-language', every: SECOND, everywhere: true, run: watch } satisfies Job,
-
 		async close() {
-			closing.abort()
+			shutdown.abort()
 			await Promise.allSettled([lastLoad])
-			keeper.stop()
 		}
 	}
 }

@@ -4,8 +4,8 @@ import type { Catalogue } from '../catalogue/catalogue.ts'
 import { bestRows } from '../language/bestRows.ts'
 import type { Language, Library } from '../language/language.ts'
 import { searchLimit } from '../language/limit.ts'
-import { likenessOfRow } from '../language/meaning/meanings.ts'
-import { likeness } from '../language/meaning/vectors.ts'
+import { embedText } from '../language/semantic/model.ts'
+import { computeSimilarity } from '../language/semantic/vectorTable.ts'
 import type { Platform } from '../platform/platform.ts'
 import type { RateLimits } from '../platform/rateLimits.ts'
 import { findCandidates } from '../recommend/candidates.ts'
@@ -22,8 +22,7 @@ import { labelsOf, understand } from './understanding.ts'
 
 /** Labels draw up a long list, meaning cuts it to a short one, and taste orders that. */
 const LISTS = { long: 600, short: 60 }
-const WEIGHTS = { meaning: 1.5, taste: 1 }
-const USUAL_LIKENESS = 0.15
+const WEIGHTS = { similarity: 1, taste: 1 }
 
 interface Parts {
 	catalogue: Catalogue
@@ -45,25 +44,20 @@ const inRowsOf =
 		}
 	}
 
+const createSimilarityScorer = ({ semantic }: Library, description: string): ByRow => {
+	const vector = semantic && embedText(semantic.model, description)
+	return row => (vector ? computeSimilarity(semantic.workVectors, row, vector) : 0)
+}
+
 export const createMood = (
 	{ settings }: Platform,
 	{ catalogue, language, rateLimits, recommender }: Parts
 ) => {
-	const likenessTo = async ({ meanings }: Library, description: string) => {
-		const meaning = meanings && (await language.meaningOf(description))
-		if (!meaning) return () => 0
-		return (row: number) =>
-			likenessOfRow(meanings, row, at => likeness(meanings.vectors, at, meaning)) ?? USUAL_LIKENESS
-	}
-
 	const read = async (library: Library, text: string) => {
 		const { ids, isRefused, rest } = takeNamedWork(library, text)
 		const named = await catalogue.read(isRefused ? [] : ids.slice(0, 1))
 		return {
-			readings: [
-				...(await readMood(language, library.text, rest)),
-				...Array.from(named.values(), wishToRepeat)
-			],
+			readings: [...readMood(library, rest), ...Array.from(named.values(), wishToRepeat)],
 			namedIds: ids
 		}
 	}
@@ -73,9 +67,9 @@ export const createMood = (
 		medium: Medium,
 		except: string[],
 		byLabels: ByRow,
-		alike: ByRow
+		getSimilarity: ByRow
 	) => {
-		const fit = (row: number) => byLabels(row) + WEIGHTS.meaning * alike(row)
+		const fit = (row: number) => byLabels(row) + WEIGHTS.similarity * getSimilarity(row)
 		const longList = bestRows(findCandidates(taste, medium, except), byLabels, LISTS.long)
 		const shortList = bestRows(longList, fit, LISTS.short)
 		const scored = rank(taste, medium, shortList, { limit: LISTS.short })
@@ -89,7 +83,7 @@ export const createMood = (
 
 	return async (account: Account, { text, medium, ignore = [] }: MoodRequest) => {
 		await rateLimits.spend(searchLimit(settings), account.id)
-		const library = await language.library()
+		const library = await language.getLibrary()
 		const { readings, namedIds } = await read(library, text)
 		const mood = understand(readings, medium, ignore)
 		const labels = labelsOf(mood)
@@ -100,13 +94,12 @@ export const createMood = (
 
 		// The person's own words would bring a removed label back in.
 		const words = ignore.length > 0 ? labels.understood.keywords : mood.wishes
-		const [taste, alike] = await Promise.all([
-			recommender.tasteFor(account),
-			likenessTo(library, [`A ${labels.understood.tones.join(' ')} story`, ...words].join(', '))
-		])
+		const description = [...labels.understood.tones, ...words].join(' ')
+		const getSimilarity = createSimilarityScorer(library, description)
+		const taste = await recommender.tasteFor(account)
 		const current = inRowsOf(taste.index, library.index)
 		const byLabels = current(createFit(library.index, mood))
-		const picks = choose(taste, medium, namedIds, byLabels, current(alike))
+		const picks = choose(taste, medium, namedIds, byLabels, current(getSimilarity))
 		const results = picks.map(async pick => {
 			const subject = await recommender.subjectOf(explain(taste, pick))
 			return {

@@ -4,7 +4,7 @@ import { unique, uniqueBy } from '../platform/lists.ts'
 import { AVERSIONS } from './examples/aversions.ts'
 import type { Label, Sense } from './examples/index.ts'
 import type { Keyword } from './keywords.ts'
-import type { Reading } from './reading.ts'
+import { DEFAULT_READING, type Reading } from './reading.ts'
 
 export interface Understanding {
 	/** Strongest first, with weights up to 1. */
@@ -26,14 +26,6 @@ const WISH_OVER_FEELING = 0.8
 
 /** Whoever refuses one of these and asks for nothing is taken to want something easy. */
 const HARD_GOING: Tone[] = ['bleak', 'cerebral', 'scary', 'tense', 'violent']
-const EASE: Reading = {
-	kind: 'feeling',
-	text: '',
-	senses: [
-		{ sense: { tones: ['light', 'warm'], genres: ['comedy'], sayings: [] }, quoted: [], weight: 1 }
-	],
-	keywords: []
-}
 
 const vote = <Id extends Label>(readings: Reading[], labelsOf: (sense: Sense) => Id[]) => {
 	const wishes = readings.filter(({ kind }) => kind === 'wish').flatMap(({ senses }) => senses)
@@ -95,7 +87,7 @@ export const understand = (
 		readings.every(
 			({ kind, senses, keywords }) => kind === 'aversion' || senses.length + keywords.length === 0
 		)
-	const voters = wantsEase ? [EASE] : readings
+	const voters = wantsEase ? [DEFAULT_READING] : readings
 	const genres = vote(voters, sense => sense.genres.filter(suits).filter(isAllowed))
 	const tones = vote(voters, sense => sense.tones.filter(isAllowed))
 

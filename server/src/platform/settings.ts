@@ -1,5 +1,4 @@
 import { resolve } from 'node:path'
-import envPaths from 'env-paths'
 import { z } from 'zod'
 
 const Folder = z.string().transform(path => resolve(path))
@@ -32,12 +31,11 @@ const Settings = z
 		MAIL_FROM: z.string().includes('@').optional(),
 		TERCET_SECRET: z.string().min(16).optional(),
 		TERCET_DATA_DIR: Folder.prefault('.data'),
-		TERCET_CACHE_DIR: Folder.default(envPaths('tercet', { suffix: '' }).cache),
 		TERCET_CATALOGUE_DIR: Folder.optional(),
 		TERCET_APP_ID: z.string().default('app.tercet'),
 		TERCET_APPLE_TEAM_ID: z.string().length(10).optional(),
 		TERCET_ANDROID_FINGERPRINTS: Fingerprints.optional(),
-		TERCET_MODEL: z.string().default('Xenova/all-MiniLM-L6-v2'),
+		TERCET_MODEL: z.string().default('builtin'),
 		TERCET_TRUSTED_PROXIES: List.pipe(z.array(ProxyAddress)).optional(),
 		TERCET_METRICS_HOST: z.string().default('127.0.0.1'),
 		TERCET_METRICS_PORT: Count.max(65535).optional(),

@@ -1,3 +1,4 @@
+import { getPriority, setPriority } from 'node:os'
 import { extname } from 'node:path'
 import { parentPort, Worker, workerData } from 'node:worker_threads'
 
@@ -23,4 +24,9 @@ export const runInThread = <Output>(file: URL, input: unknown, signal?: AbortSig
 /** The other half of `runInThread`, called by the thread's file. */
 export const answerWith = async (task: (input: never) => unknown) => {
 	parentPort?.postMessage(await task(workerData as never))
+}
+
+/** Only Linux has per-thread priorities. Elsewhere, `setPriority` would slow the requests too. */
+export const lowerThreadPriority = () => {
+	if (process.platform === 'linux') setPriority(Math.min(getPriority() + 5, 19))
 }

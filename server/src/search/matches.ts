@@ -1,24 +1,21 @@
 import type { Medium } from '@tercet/contract'
 import { bestRows } from '../language/bestRows.ts'
 import type { Library } from '../language/language.ts'
-import { likenessOfRow } from '../language/meaning/meanings.ts'
-import { likeness, roughLikeness } from '../language/meaning/vectors.ts'
+import { embedTerms } from '../language/semantic/model.ts'
+import { computeSimilarity, hasVector } from '../language/semantic/vectorTable.ts'
 import { hasRow } from '../recommend/rowSet.ts'
 import { createPrior } from './prior.ts'
 import type { Query } from './query.ts'
-import type { Related } from './relatedWords.ts'
+import type { QueryExpansion } from './queryExpansion.ts'
 import { createFloor } from './relevance.ts'
-import { guessLikeness, matchWords } from './score.ts'
+import { estimateSimilarity, matchWords } from './score.ts'
 import { WEIGHTS } from './weights.ts'
 
-/** This many works are compared exactly. Any further matches follow in the order of their words. */
-const SHORTLIST = 600
-/** A work that would need more likeness than this to reach the shortlist is not compared. */
-const HIGH_LIKENESS = 0.5
+/** The best rows by lexical score are reranked by similarity. Further matches keep their order. */
+const RERANK_COUNT = 2000
 
 interface Options {
-	meaning?: Float32Array
-	related: Related
+	expansion: QueryExpansion
 	medium?: Medium
 	count: number
 }
@@ -27,42 +24,37 @@ interface Options {
 export const findMatches = (
 	library: Library,
 	query: Query,
-	{ meaning, related, medium, count }: Options
+	{ expansion, medium, count }: Options
 ) => {
-	const { index, meanings } = library
+	const { index, semantic } = library
 	const { start, end } = medium ? index.spans[medium] : { start: 0, end: index.ids.length }
 	const rows = new Int32Array(end - start).map((_, offset) => start + offset)
-	const priorOf = createPrior(library, query)
-	if (query.isOnlyHints && query.titles.size === 0)
-		return bestRows(
-			rows.filter(row => hasRow(index.pickable, row)),
-			priorOf,
-			count
-		)
-	const { scores, coverage } = matchWords(query, related, index.ids.length)
-
-	const guessed = (row: number) => guessLikeness(coverage[row] ?? 0)
-	const byPassages = (compare?: (position: number) => number) =>
-		meanings && compare
-			? (row: number) => likenessOfRow(meanings, row, compare) ?? guessed(row)
-			: guessed
-	const roughly = byPassages(meanings && meaning && roughLikeness(meanings.vectors, meaning))
-	const exactly = byPassages(meanings && meaning && (at => likeness(meanings.vectors, at, meaning)))
-	const scoreBy = (alike: typeof guessed) => (row: number, toBeat: number) => {
-		const score = (scores[row] ?? 0) + priorOf(row)
-		if (score + WEIGHTS.meaning * HIGH_LIKENESS < toBeat) return -Infinity
-		return score + WEIGHTS.meaning * alike(row)
+	const getPrior = createPrior(library, query)
+	if (query.isOnlyHints && query.titles.size === 0) {
+		const pickableRows = rows.filter(row => hasRow(index.pickable, row))
+		return bestRows(pickableRows, getPrior, count)
 	}
 
-	const { isConvincing, isRelevant } = createFloor(query, coverage, meaning !== undefined)
-	const candidates = meaning ? rows : rows.filter(row => isRelevant(row, guessed(row)))
-	const shortlist = bestRows(candidates, scoreBy(roughly), SHORTLIST)
-	const relevant = shortlist.filter(row => isRelevant(row, exactly(row)))
-	const best = bestRows(relevant, scoreBy(exactly), SHORTLIST)
-	if (best.length < count) {
-		const compared = new Set(shortlist)
-		const others = candidates.filter(row => isRelevant(row, 0) && !compared.has(row))
-		for (const row of bestRows(others, scoreBy(guessed), count - best.length)) best.push(row)
+	const { scores, coverage } = matchWords(query, expansion, index.ids.length)
+	const terms = query.terms.map(({ term }) => term)
+	const queryVector = semantic && embedTerms(semantic.model, terms)
+	const getSimilarity = (row: number) =>
+		queryVector && hasVector(semantic.workVectors, row)
+			? computeSimilarity(semantic.workVectors, row, queryVector)
+			: estimateSimilarity(coverage[row] ?? 0)
+	const getLexicalScore = (row: number) => (scores[row] ?? 0) + getPrior(row)
+	const getHybridScore = (row: number) =>
+		getLexicalScore(row) + WEIGHTS.similarity * getSimilarity(row)
+
+	const { isConvincing, isRelevant } = createFloor(query, coverage)
+	const candidates = rows.filter(row => (coverage[row] ?? 0) > 0)
+	const shortlist = bestRows(candidates, getLexicalScore, RERANK_COUNT)
+	const relevantRows = shortlist.filter(row => isRelevant(row, getSimilarity(row)))
+	let matches = bestRows(relevantRows, getHybridScore, RERANK_COUNT)
+	if (matches.length < count) {
+		const shortlistedRows = new Set(shortlist)
+		const remainingRows = candidates.filter(row => isRelevant(row, 0) && !shortlistedRows.has(row))
+		matches = matches.concat(bestRows(remainingRows, getLexicalScore, count - matches.length))
 	}
-	return best.some(row => isConvincing(row, exactly(row))) ? best.slice(0, count) : []
+	return matches.some(row => isConvincing(row, getSimilarity(row))) ? matches.slice(0, count) : []
 }

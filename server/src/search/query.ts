@@ -1,6 +1,8 @@
+import type { Library } from '../language/language.ts'
+import { isModelWord } from '../language/semantic/model.ts'
 import { nationalityIn } from '../language/text/nationalities.ts'
 import { respell } from '../language/text/spelling.ts'
-import { lookUp, type TextIndex } from '../language/text/textIndex.ts'
+import { lookUp } from '../language/text/textIndex.ts'
 import {
 	contentWordsOf,
 	pairOf,
@@ -20,7 +22,7 @@ export type Query = ReturnType<typeof readQuery>
 const ASKING =
 	/\b(?:(?:i(?:['’]?m| am)? )?(?:looking for|trying to (?:find|remember))|help me(?: find)?|(?:show|find|give) me|please|i (?:think|believe|saw|read|watched|remember)|(?:i )?(?:can['’]?t|don['’]?t) remember|(?:a few |some )?years ago|at the end|(?:early|mid|late)(?=[- ]+(?:to|or|$)|[- ]{2})|plot|maybe|possibly|probably|perhaps|(?:sort|kind) of|main character|protagonist|scenes?|involving|starring|directed by|written by)\b/gi
 
-export const readQuery = (text: TextIndex, typed: string) => {
+export const readQuery = ({ text, semantic }: Library, typed: string) => {
 	const { rest, ...hints } = readHints(typed)
 	const { rest: described, ...genreHints } = readGenres(rest.replace(ASKING, ''))
 	const isDescribed = contentWordsOf(described).length > 0
@@ -28,6 +30,7 @@ export const readQuery = (text: TextIndex, typed: string) => {
 
 	const spelt = subject.replace(WORD, (written, at: number) => {
 		const word = wordsOf(written).join('')
+		if (isModelWord(semantic?.model, word)) return written
 		const meant = word && respell(text, word, at + written.length === subject.length)
 		return meant === word ? written : meant
 	})
@@ -35,16 +38,18 @@ export const readQuery = (text: TextIndex, typed: string) => {
 	const indexed = (list: string[]) => unique(list).map(term => lookUp(text, term))
 	const asTyped = indexed(contentWordsOf(subject).map(termOf))
 
+	const unknownTerms = asTyped.filter(
+		({ term, rows }) => rows.length === 0 && !semantic?.model.termIndexByTerm.has(term)
+	)
+
 	return {
 		...hints,
 		...genreHints,
 		nationality: nationalityIn(spelt),
 		/** As "a 90s film" is. */
 		isOnlyHints: !isDescribed && hints.years !== undefined,
-		/** What the model is given to read. */
-		description: spelt,
-		/** The model finds some meaning even in letters typed at random. */
-		isGarbled: 2 * asTyped.filter(({ rows }) => rows.length === 0).length > asTyped.length,
+		/** Spelling correction can turn random letters into terms that have an embedding. */
+		isGarbled: unknownTerms.length > asTyped.length / 2,
 		terms: indexed(terms),
 		pairs: indexed(terms.slice(1).map((term, at) => pairOf(terms[at], term))),
 		titles: matchTitles(

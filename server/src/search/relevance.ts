@@ -1,29 +1,25 @@
 import type { Query } from './query.ts'
 
-/** Likeness begins to count at `chance`, and is enough by itself at `enough`. */
-const LIKENESS = { chance: 0.3, enough: 0.48 }
+/** Cosine similarity counts as evidence above `min`, and is enough alone at `sufficient`. */
+const SIMILARITY = { min: 0.4, sufficient: 0.68 }
 const MOST_WORDS_OF_A_THEME = 2
 /** Once one work answers a description, others are shown on this much of the evidence. */
 const RUNNER_UP = 0.4
 
 /** The relevance floor. Unless some work is convincing, a search has found nothing. */
-export const createFloor = (
-	{ terms, isGarbled }: Query,
-	coverage: Float32Array,
-	hasMeaning: boolean
-) => {
+export const createFloor = ({ terms, isGarbled }: Query, coverage: Float32Array) => {
 	const isTheme = terms.length <= MOST_WORDS_OF_A_THEME
-	// A theme needs all of its words, and a description of nine needs a third of them, or two
-	// when words are all there is to go by.
-	const enoughCoverage = isTheme
-		? 0.99
-		: Math.min(terms.length ** -0.5, hasMeaning ? 1 : 2 / terms.length)
-	const evidence = (row: number, alike: number) =>
+	// A theme needs all of its terms. A longer description needs about two of them.
+	const enoughCoverage = isTheme ? 0.99 : Math.min(terms.length ** -0.5, 2 / terms.length)
+	const evidence = (row: number, similarity: number) =>
 		(coverage[row] ?? 0) / enoughCoverage +
-		(isGarbled ? 0 : Math.max(alike - LIKENESS.chance, 0) / (LIKENESS.enough - LIKENESS.chance))
+		(isGarbled
+			? 0
+			: Math.max(similarity - SIMILARITY.min, 0) / (SIMILARITY.sufficient - SIMILARITY.min))
 
 	return {
-		isConvincing: (row: number, alike: number) => evidence(row, alike) >= 1,
-		isRelevant: (row: number, alike: number) => evidence(row, alike) >= (isTheme ? 1 : RUNNER_UP)
+		isConvincing: (row: number, similarity: number) => evidence(row, similarity) >= 1,
+		isRelevant: (row: number, similarity: number) =>
+			evidence(row, similarity) >= (isTheme ? 1 : RUNNER_UP)
 	}
 }

@@ -1,17 +1,17 @@
 import { FULL_IMPACT, type IndexedTerm } from '../language/text/textIndex.ts'
 import type { Query } from './query.ts'
-import type { Related } from './relatedWords.ts'
+import { SYNONYM_WEIGHT, type QueryExpansion } from './queryExpansion.ts'
 import { detailOf, weightFor, WEIGHTS } from './weights.ts'
 
 /** In a longer description, neighbouring words match a title or a keyword mostly by chance. */
 const MOST_WORDS_WITH_PAIRS = 4
 
 /** For each row, its score by words, and the share of the query's words that it has, by rarity. */
-export const matchWords = (query: Query, related: Related, rowCount: number) => {
+export const matchWords = (query: Query, expansion: QueryExpansion, rowCount: number) => {
 	const { terms, pairs, titles } = query
 	const scores = new Float32Array(rowCount)
 	const coverage = new Float32Array(rowCount)
-	const credited = new Float32Array(rowCount)
+	const isCredited = new Uint8Array(rowCount)
 	const total = terms.reduce((sum, { rarity }) => sum + rarity, 0)
 	// The longer the description, the less any one of its words can be trusted.
 	const trust = total ** -0.5
@@ -30,17 +30,19 @@ export const matchWords = (query: Query, related: Related, rowCount: number) => 
 		}
 	}
 
-	/** A work that lacks a word is credited with the closest one that it has. */
-	const addRelated = ({ term, rows, rarity }: IndexedTerm) => {
-		credited.fill(0)
-		for (const row of rows) credited[row] = Infinity
-		for (const other of related.get(term) ?? []) {
-			const credit = WEIGHTS.relatedWord * trust * Math.min(rarity, other.rarity) * other.closeness
-			for (const row of other.rows) {
-				const gain = credit - (credited[row] ?? 0)
-				if (gain <= 0) continue
-				scores[row] = (scores[row] ?? 0) + gain
-				credited[row] = credit
+	/** A row that lacks `term` is scored for the highest-weighted substitute that it has. */
+	const addBestSubstitute = ({ term, rows, rarity }: IndexedTerm) => {
+		isCredited.fill(0)
+		for (const row of rows) isCredited[row] = 1
+		for (const substitute of expansion.get(term) ?? []) {
+			const { weight } = substitute
+			const score = WEIGHTS.substituteTerm * trust * Math.min(rarity, substitute.rarity) * weight
+			const share = (rarity / total) * Math.min(weight / SYNONYM_WEIGHT, 1)
+			for (const row of substitute.rows) {
+				if (isCredited[row]) continue
+				isCredited[row] = 1
+				scores[row] = (scores[row] ?? 0) + score
+				coverage[row] = (coverage[row] ?? 0) + share
 			}
 		}
 	}
@@ -49,7 +51,7 @@ export const matchWords = (query: Query, related: Related, rowCount: number) => 
 		const often =
 			weightFor(query, WEIGHTS.frequency) + WEIGHTS.subject * Math.min(term.subjectness, 2)
 		add(term, WEIGHTS.presence * detailOf(query), often, term.rarity / total)
-		if (related.has(term.term)) addRelated(term)
+		if (expansion.has(term.term)) addBestSubstitute(term)
 	}
 	for (const pair of terms.length <= MOST_WORDS_WITH_PAIRS ? pairs : [])
 		add(pair, 0, WEIGHTS.pairs, 0)
@@ -57,5 +59,5 @@ export const matchWords = (query: Query, related: Related, rowCount: number) => 
 	return { scores, coverage }
 }
 
-/** Stands in for the likeness of a work that the model has not read. */
-export const guessLikeness = (coverage: number) => 0.2 + 0.25 * coverage
+/** Replaces the cosine similarity when the query or the work has no vector. */
+export const estimateSimilarity = (coverage: number) => 0.2 + 0.45 * coverage

@@ -9,7 +9,7 @@ import type { Platform } from '../platform/platform.ts'
 import type { RateLimits } from '../platform/rateLimits.ts'
 import { findMatches } from './matches.ts'
 import { readQuery } from './query.ts'
-import { findRelated } from './relatedWords.ts'
+import { expandQuery } from './queryExpansion.ts'
 import { createSnippets } from './snippet.ts'
 
 export const createSearch =
@@ -18,19 +18,16 @@ export const createSearch =
 		const offset = readCursor(cursor, z.int().nonnegative()) ?? 0
 		await rateLimits.spend(searchLimit(settings), account.id)
 
-		const library = await language.library()
-		const query = readQuery(library.text, text)
-		const [meaning, related] = await Promise.all([
-			language.meaningOf(query.description),
-			findRelated(language, library, query)
-		])
+		const library = await language.getLibrary()
+		const query = readQuery(library, text)
+		const expansion = expandQuery(library, query)
 		const end = offset + SEARCH_PAGE
-		const rows = findMatches(library, query, { meaning, related, medium, count: end + 1 })
+		const rows = findMatches(library, query, { expansion, medium, count: end + 1 })
 		const ids = rows.slice(offset).flatMap(row => library.index.ids[row] ?? [])
 		const { page, next } = cutPage(ids, SEARCH_PAGE, () => end)
 
 		const works = await catalogue.read(page)
-		const snippetOf = createSnippets(query, related)
+		const snippetOf = createSnippets(query, expansion)
 		const results = page
 			.flatMap(id => works.get(id) ?? [])
 			.filter(work => !work.retired)

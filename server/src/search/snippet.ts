@@ -6,7 +6,7 @@ import { contentWordsOf, termOf, WORD } from '../language/text/words.ts'
 import { uniqueBy } from '../platform/lists.ts'
 import { asSentence } from '../recommend/notes/prose.ts'
 import type { Query } from './query.ts'
-import type { Related } from './relatedWords.ts'
+import { SYNONYM_WEIGHT, type QueryExpansion } from './queryExpansion.ts'
 
 const LONGEST = 150
 /** Characters kept before the first match, when a passage has to lose its beginning. */
@@ -14,18 +14,16 @@ const RUN_UP = 30
 const MOST_LISTED = 5
 /** A sentence says more than a list of the same words does. */
 const LIST_WORTH = 0.6
-/** A related word is shown as a match only if anyone would see why. */
-const CLOSE_ENOUGH_TO_SHOW = 0.5
 
 type Snippet = Omit<SearchResult, 'work'>
 
 /** Writes, for each result of a query, the passage that matched it best. */
-export const createSnippets = (query: Query, related: Related) => {
+export const createSnippets = (query: Query, expansion: QueryExpansion) => {
 	const terms = query.isOnlyHints ? [] : query.terms
 	const synonyms = terms.flatMap(({ term, rarity }) =>
-		(related.get(term) ?? [])
-			.filter(({ closeness }) => closeness >= CLOSE_ENOUGH_TO_SHOW)
-			.map(other => ({ term: other.term, rarity: (rarity * other.closeness) / 2 }))
+		(expansion.get(term) ?? [])
+			.filter(({ weight }) => weight >= SYNONYM_WEIGHT)
+			.map(other => ({ term: other.term, rarity: (rarity * other.weight) / 2 }))
 	)
 	const rarities = new Map([...synonyms, ...terms].map(({ term, rarity }) => [term, rarity]))
 	const initials = new Set(Array.from(rarities.keys(), term => term.slice(0, 2)))

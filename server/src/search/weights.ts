@@ -6,9 +6,9 @@ export const WEIGHTS = {
 	presence: 1.4,
 	frequency: { theme: 2.5, description: 0.6 },
 	subject: 0.7,
-	relatedWord: 2.5,
+	substituteTerm: 2.5,
 	pairs: 1.5,
-	meaning: 12,
+	similarity: 6,
 	title: 22,
 	/** Of several works with one title, the best known is meant unless a hint says otherwise. */
 	famousTitle: 25,

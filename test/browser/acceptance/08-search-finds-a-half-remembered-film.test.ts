@@ -6,7 +6,7 @@ import { startTestServer } from '../../support/server.ts'
 test('acceptance check 8: a description finds the film, with a service badge', async () => {
 	const server = await startTestServer()
 	onTestFinished(() => server.close())
-	await server.features.language.library()
+	await server.features.language.getLibrary()
 	const app = await openApp(server, { person: await server.signIn({ country: 'US' }) })
 
 	await app.tap('Search', 'tab')

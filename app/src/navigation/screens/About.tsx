@@ -11,7 +11,7 @@ const CREDITS = {
 	'Where to watch':
 		'From public data sets of JustWatch and OctopusTeam, from each service’s own productions, and from the operator’s files. Every title shows the date of its source.',
 	'Mood and Search':
-		'They use the all-MiniLM-L6-v2 model by Sentence Transformers, under the Apache Licence 2.0, unless the operator has chosen otherwise.',
+		'Tercet learns what words mean from its catalogue and from WordNet 3.1, © Princeton University, under the WordNet licence.',
 	'Type, icons and covers':
 		'Inter by Rasmus Andersson, Fraunces by Undercase Type and Bebas Neue by Dharma Type, under the SIL Open Font Licence. Material Symbols by Google, under the Apache Licence 2.0. The app draws its own covers where it has no poster.',
 	Libraries:

@@ -1,6 +1,6 @@
 import { normaliseTitle } from '../../catalogue/names.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
-import { unique, uniqueBy } from '../../platform/lists.ts'
+import { unique } from '../../platform/lists.ts'
 import { addAt } from '../../recommend/lists.ts'
 import { inCodeOrder, packDictionary } from './dictionary.ts'
 import { titlesOf } from './fields.ts'
@@ -12,7 +12,6 @@ import { createWorkReader, type Reading } from './workReader.ts'
 /** BM25's constants (Robertson and Zaragoza, 2009). A long record is mostly a well-known work. */
 const SATURATION = 1.2
 const LENGTH_PENALTY = 0.4
-const USUAL = { fewestWorks: 12, fewestTimesSubject: 2 }
 /** A record shorter than this gains nothing by its shortness. */
 const SHORT_RECORD = 30
 
@@ -69,13 +68,6 @@ export const buildTextIndex = async (
 	const timesSubject = new Uint16Array(terms.length)
 	for (const number of subjects) addAt(timesSubject, positions[number] ?? 0, 1)
 	const { postings, impacts } = invert(readings, positions)
-	const isUsual = (position: number | undefined) =>
-		position !== undefined &&
-		((timesSubject[position] ?? 0) >= USUAL.fewestTimesSubject ||
-			(postings.starts[position + 1] ?? 0) - (postings.starts[position] ?? 0) >= USUAL.fewestWorks)
-	const usual = [...wordNumbers].filter(
-		([word, term]) => isUsual(positions[term]) && !/\d/.test(word)
-	)
 
 	return {
 		workCount: readings.size,
@@ -85,7 +77,6 @@ export const buildTextIndex = async (
 		timesSubject,
 		subjectShare: subjects.length / impacts.length,
 		spellings: packDictionary([...wordNumbers.keys()].sort()),
-		usualWords: uniqueBy(usual, ([, term]) => String(term)).map(([word]) => word),
 		logLengths,
 		nationalities,
 		titles: packDictionary(titles.map(({ title }) => title)),

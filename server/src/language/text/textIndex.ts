@@ -16,8 +16,6 @@ export interface TextIndex {
 	subjectShare: number
 	/** Every word as the catalogue spells it. */
 	spellings: Dictionary
-	/** One spelling of each term that is frequent or names a subject. */
-	usualWords: string[]
 	/** For each row, the logarithm of its length over a short record's. */
 	logLengths: Float32Array
 	/** For each row, as `nationalityIn` numbers them. */

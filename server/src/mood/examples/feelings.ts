@@ -1,79 +1,144 @@
-import { sense } from './sense.ts'
+import { defineSense } from './sense.ts'
 
 /** How people feel or what has happened to them, and what tends to help. No mirror. */
 // prettier-ignore
 export const FEELINGS = [
-	sense(['warm', 'uplifting', 'funny'], ['comedy', 'family'], `I’m sad; feeling down; feeling
+	defineSense(['warm', 'uplifting', 'funny'], ['comedy', 'family'], `I’m sad; feeling down; feeling
 		low and blue; I’m depressed; miserable; I’ve been crying all day; I’m not happy; I’m not okay;
 		everything feels hopeless and grey; I’m really upset; gutted; nothing matters any more; I feel
-		worthless; I can’t see the point of anything`),
-	sense(['warm', 'funny', 'light'], ['comedy'], `an awful day; a terrible week; a rough, bad day
+		worthless; I can’t see the point of anything`,
+		`unhappy sadness blues gloomy glum dejected despair despondent downhearted tearful weepy
+		hurting hurt crushed deflated disappointed wretched moping slump funk rubbish lousy low down
+		joyless pointless fragile shaken devastated heartsick woe`),
+	defineSense(['warm', 'funny', 'light'], ['comedy'], `an awful day; a terrible week; a rough, bad day
 		at work; everything went wrong; nothing went right; the car broke down and I missed my train;
-		I embarrassed myself; rude customers all day; a horrible commute; one disaster after another`),
-	sense(['light', 'funny'], ['comedy', 'animation'], `I’m tired; exhausted; drained; burnt out;
+		I embarrassed myself; rude customers all day; a horrible commute; one disaster after another`,
+		`awful terrible horrible dreadful rotten worst lousy crap crappy shit shitty bad rough tough
+		hellish nightmare disaster mess unlucky spilled dropped cracked smashed leak flooded burst
+		boiler puncture tyre traffic jam delayed cancelled ticket fine towed stolen locked soaked
+		humiliated mortified blunder mistake complaint crashed wallet`),
+	defineSense(['light', 'funny'], ['comedy', 'animation'], `I’m tired; exhausted; drained; burnt out;
 		knackered; I have no energy; a long day of meetings; I worked twelve hours; my head is fried;
 		I can’t concentrate; the baby kept me up all night; worn out after night shifts; jet-lagged;
-		revising all day; running on three hours of sleep; too frazzled to think`),
-	sense(['gentle', 'cosy', 'light'], ['comedy', 'family'], `I’m anxious; stressed; overwhelmed;
+		revising all day; running on three hours of sleep; too frazzled to think`,
+		`tiring exhausting exhaustion fatigue weary sleepy shattered wiped spent beat zonked burnout
+		burned overworked overtime shift double marathon emails spreadsheets calls commute newborn
+		teething sleepless yawning foggy brain mush braincell collapse flop slog grind hours cleaning
+		chores depleted barely eyes battery`),
+	defineSense(['gentle', 'cosy', 'light'], ['comedy', 'family'], `I’m anxious; stressed; overwhelmed;
 		worried; nervous about tomorrow; I’m scared; I had a panic attack; deadlines are piling up;
 		waiting for the hospital to ring; the news is getting to me; I have an interview in the
 		morning; dreading the exam; money worries and bills; my stomach is in knots; my pet is at the
-		vet; I’m moving house and it’s chaos; I have to give a speech`),
-	sense(['gentle', 'warm', 'uplifting'], ['comedy', 'family', 'animation'], `I’m grieving;
+		vet; I’m moving house and it’s chaos; I have to give a speech; I can’t relax`,
+		`anxiety stress stressful nerves jittery uneasy tense edgy restless fretting worry panic
+		panicking overthinking spiralling dread afraid terrified frightened shaking pressure
+		presentation audition test results scan biopsy diagnosis appointment operation dentist flight
+		rent debt mortgage overdraft deadline doomscrolling headlines election layoffs inspection
+		driving`),
+	defineSense(['gentle', 'warm', 'uplifting'], ['comedy', 'family', 'animation'], `I’m grieving;
 		someone I love has died; my grandmother passed away; back from a funeral; we had to put our
 		pet to sleep; my father is seriously ill; I lost my mum last month; the cat is gone and I miss
-		her`),
-	sense(['funny', 'uplifting', 'warm'], ['comedy'], `we broke up; I got dumped; I’m heartbroken;
+		her; he is no longer with us`,
+		`grief grieving mourning bereaved bereavement death died dying dead passed loss burial buried
+		cremation ashes grave memorial wake widow widowed hospice cancer terminal miscarriage
+		euthanised grandma grandpa granny grandad granddad grandfather gran nan nana aunt uncle dog
+		cat puppy goodbye condolences`),
+	defineSense(['funny', 'uplifting', 'warm'], ['comedy'], `we broke up; I got dumped; I’m heartbroken;
 		going through a divorce; my partner cheated on me; I miss my ex; a bad date; he left me and
-		moved out; my relationship is over; I got ghosted`),
-	sense(['warm', 'cosy', 'funny'], ['comedy', 'family'], `I’m lonely; homesick; I don’t know
+		moved out; my relationship is over; I got ghosted; she doesn’t love me any more`,
+		`breakup split dumped jilted ex divorced separated separation single affair cheating
+		unfaithful heartbreak heartache rejected ghosting stood ended wife husband boyfriend
+		girlfriend fiance fiancee marriage left papers unrequited dating`),
+	defineSense(['warm', 'cosy', 'funny'], ['comedy', 'family'], `I’m lonely; homesick; I don’t know
 		anyone in this city; nobody remembered my birthday; the house feels empty; everyone is out
-		without me; on my own again with no one to talk to; far away from everyone I know`),
-	sense(['cosy', 'light', 'gentle'], ['comedy', 'family', 'animation'], `I’m ill in bed; sick
+		without me; on my own again with no one to talk to; far away from everyone I know`,
+		`loneliness lonesome alone isolated friendless nobody company abroad emigrated relocated moved
+		stranger newcomer solitude silent empty nest miss missing uninvited excluded forgotten spoken
+		talked overseas expat dorm flat quiet`),
+	defineSense(['cosy', 'light', 'gentle'], ['comedy', 'family', 'animation'], `I’m ill in bed; sick
 		with flu and a fever; I’m not feeling well; hungover; I drank too much last night; a headache
 		and cramps; recovering from surgery; coughing and sneezing; under the weather; in pain after
-		the dentist`),
-	sense(['exciting'], ['action', 'thriller'], `I’m angry; furious; frustrated; I want to punch a
+		the dentist`,
+		`ill illness sick unwell poorly flu covid virus bug fever temperature cough sniffles sneeze
+		runny nose throat sore migraine nausea queasy vomiting poisoning hangover ache aching injured
+		sprained ankle fracture crutches plaster bedridden stitches tooth teeth antibiotics
+		painkillers tissues chemo hospital quarantine convalescing`),
+	defineSense(['exciting'], ['action', 'thriller'], `I’m angry; furious; frustrated; I want to punch a
 		wall; my boss shouted at me; I was treated unfairly; let off steam; seething with rage; fuming
 		about an injustice; fed up with everyone; I could strangle someone; livid; I’ve been cheated
-		out of my money`),
-	sense(['exciting', 'twisty'], ['adventure', 'action', 'thriller'], `I’m bored; restless; every
+		out of my money; it’s not fair`,
+		`anger rage raging mad cross irate outraged annoyed irritated infuriating pissed boiling
+		scream smash punch kick hit throw yell yelled boss manager landlord coworker colleague credit
+		unfair scammed ripped blamed insulted betrayed resentful vent`),
+	defineSense(['exciting', 'twisty'], ['adventure', 'action', 'thriller'], `I’m bored; restless; every
 		day is the same; nothing ever happens; a dull, tedious day of paperwork; stuck waiting for
-		hours`),
-	sense(['exciting', 'funny'], ['action', 'adventure'], `I’m full of energy; pumped; hyped;
-		buzzing after the gym; too much coffee`),
-	sense(['uplifting', 'funny', 'light'], ['comedy', 'music', 'adventure'], `I’m happy; in a
+		hours`,
+		`boredom boring dull monotonous monotony tedious humdrum routine rut uneventful dragging drags
+		samey repetitive twiddling thumbs waiting queue layover ceiling listless stale`),
+	defineSense(['exciting', 'funny'], ['action', 'adventure'], `I’m full of energy; pumped; hyped;
+		buzzing after the gym; too much coffee`,
+		`energetic energised wired amped stoked psyched fired hyper lively caffeine espresso workout
+		run unstoppable invincible raring`),
+	defineSense(['uplifting', 'funny', 'light'], ['comedy', 'music', 'adventure'], `I’m happy; in a
 		great mood; celebrating; I got the job; I passed my exams; it’s my birthday; wonderful news
 		today; the weekend is finally here; I got promoted; over the moon; I finished a huge project
-		at last; we won; term is over at last; we’re having a baby; I got the keys to my own place`),
-	sense(['romantic', 'warm'], ['romance', 'comedy'], `I’m in love; I have a crush; date night;
+		at last; we won; term is over at last; we’re having a baby; I got the keys to my own place`,
+		`delighted thrilled ecstatic elated overjoyed chuffed proud glad brilliant amazing fantastic
+		wonderful best celebrate celebration champagne party graduated graduation promotion raise
+		bonus payday accepted offer submitted thesis dissertation nailed aced won victory success
+		friday vacation holiday grinning smiling cloud lucky relieved`),
+	defineSense(['romantic', 'warm'], ['romance', 'comedy'], `I’m in love; I have a crush; date night;
 		our anniversary; we got engaged; butterflies after a first kiss; an evening in with my
-		partner; smitten; Valentine’s Day; cuddling with my girlfriend or boyfriend`),
-	sense(['uplifting', 'moving'], ['biography', 'drama', 'comedy'], `I lost my job; I failed; I
+		partner; smitten; Valentine’s Day; cuddling with my girlfriend or boyfriend`,
+		`smitten besotted infatuated crush flirting texted date proposed proposal engagement wedding
+		honeymoon married newlyweds anniversary valentine kissed cuddle snuggle sweetheart darling
+		candlelit roses giddy blushing`),
+	defineSense(['uplifting', 'moving'], ['biography', 'drama', 'comedy'], `I lost my job; I failed; I
 		was rejected; I feel like giving up; I have no motivation; I doubt myself; starting over;
-		training for a big challenge`),
-	sense(['reflective', 'uplifting'], ['drama'], `I feel lost; what am I doing with my life; at a
-		crossroads; getting older; I feel empty and numb; I’m pensive; going nowhere`),
-	sense(['nostalgic', 'warm'], ['family', 'comedy', 'adventure'], `I miss being young; looking
+		training for a big challenge; I didn’t get in`,
+		`fired sacked redundant redundancy laid unemployed jobless failure failed flunked rejection
+		turned application unmotivated demotivated discouraged defeated quit quitting useless loser
+		inadequate impostor confidence procrastinating setback bankrupt sober resolution`),
+	defineSense(['reflective', 'uplifting'], ['drama'], `I feel lost; what am I doing with my life; at a
+		crossroads; getting older; I feel empty and numb; I’m pensive; going nowhere`,
+		`aimless adrift directionless purpose meaning existential midlife forty fifty thirty sixty
+		retired retirement ageing choices decisions regret path career questioning wondering pensive
+		introspective mortality unfulfilled`),
+	defineSense(['nostalgic', 'warm'], ['family', 'comedy', 'adventure'], `I miss being young; looking
 		through old photographs; back in my home town; I met my old school friends; remembering my
-		childhood; thinking back to my teenage years`),
-	sense(['gentle', 'cosy'], ['documentary', 'family', 'comedy'], `I can’t sleep; insomnia; wide
-		awake in the middle of the night; my mind won’t stop racing; nearly bedtime`),
-	sense(['cerebral'], ['documentary', 'nonfiction', 'mystery'], `I’m curious; I feel sharp and
+		childhood; thinking back to my teenage years`,
+		`nostalgia reminiscing memories album photos attic yearbook reunion hometown childhood youth
+		toys diary tapes mixtape grew younger simpler`),
+	defineSense(['gentle', 'cosy'], ['documentary', 'family', 'comedy'], `I can’t sleep; insomnia; wide
+		awake in the middle of the night; my mind won’t stop racing; nearly bedtime`,
+		`sleepless insomniac awake tossing midnight 2am 3am 4am bedtime pillow asleep sleep`),
+	defineSense(['cerebral'], ['documentary', 'nonfiction', 'mystery'], `I’m curious; I feel sharp and
 		alert; my brain needs exercise; just back from a museum; too much scrolling has made me
-		stupid`),
-	sense(['epic', 'exciting'], ['adventure'], `wanderlust; I wish I could travel; cooped up
-		indoors for weeks; itching to get far away; packing for a trip`),
-	sense(['funny', 'exciting'], ['comedy', 'action'], `friends are coming over; pizza and beers
+		stupid`,
+		`curiosity inquisitive interested intrigued lecture podcast exhibition understimulated`),
+	defineSense(['epic', 'exciting'], ['adventure'], `wanderlust; I wish I could travel; cooped up
+		indoors for weeks; itching to get far away; packing for a trip`,
+		`travel travelling passport backpacking abroad suitcase itchy feet cooped cabin walls trapped
+		stuck indoors horizon getaway`),
+	defineSense(['funny', 'exciting'], ['comedy', 'action'], `friends are coming over; pizza and beers
 		with mates; a sleepover; a night in with the girls; a takeaway with my flatmates; a noisy
-		crowd in the living room`),
-	sense(['light', 'warm', 'funny'], ['family', 'animation'], `the children are off school;
+		crowd in the living room`,
+		`friends mates lads buddies pals housemates roommates guests group crowd hosting gathering
+		pizza beer drinks snacks`),
+	defineSense(['light', 'warm', 'funny'], ['family', 'animation'], `the children are off school;
 		babysitting my niece; the kids are bouncing off the walls; grandparents and toddlers on one
-		sofa`),
-	sense(['funny', 'warm'], ['comedy'], `I had an argument with my family; we had a row; I fell
-		out with my best friend`),
-	sense(['cosy', 'warm'], ['comedy', 'romance', 'family'], `it’s pouring outside; snowed in; a
-		slow Sunday in pyjamas; a cold winter evening at home`),
-	sense(['exciting', 'witty'], [], `surprise me; I can’t decide; I have no idea what to pick; I
-		don’t know`)
+		sofa`,
+		`kids child toddler preschooler niece nephew son daughter grandchildren grandkids twins
+		babysitting cousins youngsters`),
+	defineSense(['funny', 'warm'], ['comedy'], `I had an argument with my family; we had a row; I fell
+		out with my best friend`,
+		`argued argument row quarrel fight fought bickering snapped sulking apologise guilty sister
+		brother parents laws`),
+	defineSense(['cosy', 'warm'], ['comedy', 'romance', 'family'], `it’s pouring outside; snowed in; a
+		slow Sunday in pyjamas; a cold winter evening at home`,
+		`rain raining rainy pouring drizzle storm stormy snowing snow sleet freezing chilly cold windy
+		weather sunday pyjamas pajamas duvet sofa couch`),
+	defineSense(['exciting', 'witty'], [], `surprise me; I can’t decide; I have no idea what to pick; I
+		don’t know`,
+		`whatever random undecided unsure dunno`)
 ]

@@ -17,4 +17,4 @@ export const EXAMPLES = [
 	...examplesOf('aversion', Object.values(AVERSIONS))
 ]
 
-export const SAYINGS = EXAMPLES.map(({ saying }) => saying)
+export const SENSES = [...WISHES, ...FEELINGS, ...Object.values(AVERSIONS)]

@@ -7,11 +7,19 @@ export interface Sense {
 	tones: Tone[]
 	genres: Genre[]
 	sayings: string[]
+	/** Single words that are evidence for the sense, but never an exact match. */
+	cueWords?: string[]
 }
 
-/** Takes the sayings as one text, with a semicolon between them. */
-export const sense = (tones: Tone[], genres: Genre[], sayings: string): Sense => ({
+/** `sayings` is separated by semicolons, and `cueWords` by whitespace. */
+export const defineSense = (
+	tones: Tone[],
+	genres: Genre[],
+	sayings: string,
+	cueWords?: string
+): Sense => ({
 	tones,
 	genres,
-	sayings: sayings.replace(/\s+/g, ' ').split('; ')
+	sayings: sayings.replace(/\s+/g, ' ').split('; '),
+	cueWords: cueWords?.split(/\s+/)
 })

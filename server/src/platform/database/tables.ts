@@ -4,7 +4,6 @@ import type { BulletinTables } from '../../bulletin/tables.ts'
 import type { CatalogueTables } from '../../catalogue/tables.ts'
 import type { EditorialTables } from '../../editorial/tables.ts'
 import type { GameTables } from '../../game/tables.ts'
-import type { LanguageTables } from '../../language/tables.ts'
 import type { LearningTables } from '../../learning/tables.ts'
 import type { ReportTables } from '../../reports/tables.ts'
 import type { SharingTables } from '../../sharing/tables.ts'
@@ -19,7 +18,6 @@ export interface Tables
 		CatalogueTables,
 		EditorialTables,
 		GameTables,
-		LanguageTables,
 		LearningTables,
 		ReportTables,
 		SharingTables,

@@ -6,12 +6,11 @@ import * as bulletin from './0004-bulletin.ts'
 import * as catalogue from './0005-catalogue.ts'
 import * as learning from './0006-learning.ts'
 import * as reports from './0007-reports.ts'
-import * as language from './0008-language.ts'
-import * as game from './0009-game.ts'
-import * as dna from './0010-dna.ts'
-import * as sharing from './0011-sharing.ts'
-import * as editorial from './0012-editorial.ts'
-import * as transfer from './0013-transfer.ts'
+import * as game from './0008-game.ts'
+import * as dna from './0009-dna.ts'
+import * as sharing from './0010-sharing.ts'
+import * as editorial from './0011-editorial.ts'
+import * as transfer from './0012-transfer.ts'
 
 export const migrations: Record<string, Migration> = {
 	'0001-platform': platform,
@@ -21,10 +20,9 @@ export const migrations: Record<string, Migration> = {
 	'0005-catalogue': catalogue,
 	'0006-learning': learning,
 	'0007-reports': reports,
-	'0008-language': language,
-	'0009-game': game,
-	'0010-dna': dna,
-	'0011-sharing': sharing,
-	'0012-editorial': editorial,
-	'0013-transfer': transfer
+	'0008-game': game,
+	'0009-dna': dna,
+	'0010-sharing': sharing,
+	'0011-editorial': editorial,
+	'0012-transfer': transfer
 }
