@@ -23,6 +23,7 @@ test('Account shows who is signed in, keeps the theme, and leads to About', asyn
 		app.find('heading', 'Account').evaluate(title => globalThis.getComputedStyle(title).color)
 	await app.tap('Dark', 'radio')
 	await expect.poll(titleColour).toBe('rgb(255, 255, 255)')
+	await app.waitForStorage(/preferences .*dark/)
 	await app.page.reload()
 	await expect.poll(titleColour).toBe('rgb(255, 255, 255)')
 })

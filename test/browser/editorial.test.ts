@@ -97,6 +97,7 @@ test('a viewer reads this week’s list and a past one, offline too, and has no 
 	await app.screenshot('past-lists')
 	await app.tap(/Into the woods/)
 	await app.see('Last week · Chosen by Tercet')
+	await app.waitForStorage('getBulletin', 'getWeeklyLists', /interactions .*watched/)
 
 	await app.page.route('**/v1/**', route => route.abort())
 	await app.page.goto('/')

@@ -71,6 +71,7 @@ test('a call that hangs gives up after 15 seconds and can be retried', async () 
 test('with no server, Home starts from its cache, works open, and changes wait', async () => {
 	const { app, person, film, title } = await openHome()
 	const pick = await title()
+	await app.waitForStorage('getBulletin')
 	await app.page.route(/\/v1\/|\/health/, route => route.abort())
 	await app.page.reload()
 	await app.see('You are offline')
@@ -80,6 +81,7 @@ test('with no server, Home starts from its cache, works open, and changes wait',
 	await app.see('Where to watch')
 	await app.tap('Save', 'checkbox')
 	await app.see('1 change to send')
+	await app.waitForStorage(`queue/${person.id}`)
 	await app.page.reload()
 	await app.see('1 change to send')
 

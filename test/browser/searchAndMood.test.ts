@@ -48,6 +48,7 @@ test('Mind Search pages, filters, keeps recent searches and says when it cannot 
 	await app.tap('Try again')
 	await app.see('Nothing found')
 
+	await app.waitForStorage('xqzvw plorgh')
 	await app.page.reload()
 	await app.tap('Forget xqzvw plorgh')
 	expect(await app.find('button', /^Forget/).count()).toBe(1)

@@ -30,6 +30,7 @@ test('links opened while signed out are saved after sign-in, onboarding and rest
 	await app.screenshot('link-preview')
 	await app.tap('Sign in to save')
 	await app.see('Send me a code')
+	await app.waitForStorage(/waiting-links \[".+",".+"\]/)
 	await app.page.reload()
 
 	server.clock.advance(60_000)
@@ -52,6 +53,7 @@ test('links opened while signed out are saved after sign-in, onboarding and rest
 
 	await app.tap('Back')
 	await app.see('Thursday’s three')
+	await app.waitForStorage('waiting-links []')
 	await app.page.reload()
 	await app.tap('Profile', 'tab')
 	await app.see('Shared With Me')

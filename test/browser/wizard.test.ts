@@ -72,6 +72,7 @@ test('Back keeps every choice, and the next run starts from the last for that me
 	await answerWizard(app, 'Book', ['Poetry'], '200 to 350 pages')
 	await app.see('Only one fits.')
 
+	await app.waitForStorage(/wizard\/film .*heist/)
 	await app.page.reload()
 	await app.tap(/^Film/)
 	await app.see('12 films match so far')

@@ -13,6 +13,7 @@ interface Visit {
 	width?: number
 	height?: number
 	locale?: string
+	reducedMotion?: 'reduce' | 'no-preference'
 	/** Blocked unless allowed, because `page.route` cannot see what a service worker handles. */
 	serviceWorkers?: 'allow' | 'block'
 }
@@ -36,6 +37,20 @@ const collectErrors = (page: Page, server: TestServer) => {
 	return errors
 }
 
+/** Runs in the page. Returns AsyncStorage's IndexedDB entries, one `key value` pair per line. */
+const readStorageEntries = async () => {
+	const getResult = request =>
+		new Promise((resolve, reject) => {
+			request.onsuccess = () => resolve(request.result)
+			request.onerror = () => reject(request.error)
+		})
+	const database = await getResult(globalThis.indexedDB.open('tercet'))
+	const store = database.transaction('entries').objectStore('entries')
+	const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()].map(getResult))
+	database.close()
+	return keys.map((key, index) => `${key} ${values[index]}`).join('\n')
+}
+
 /**
  * Opens the built app at phone size, at the server's time and in the person's time zone. It closes
  * when the test ends, and fails the test if the page logged an error or asked another host.
@@ -48,6 +63,7 @@ export const openApp = async (
 		width = 390,
 		height = 844,
 		locale = 'en-US',
+		reducedMotion = 'no-preference',
 		serviceWorkers = 'block'
 	}: Visit = {}
 ) => {
@@ -59,6 +75,7 @@ export const openApp = async (
 		baseURL: server.url,
 		viewport: { width, height },
 		locale,
+		reducedMotion,
 		serviceWorkers,
 		timezoneId: person ? (await person.get('/v1/me')).timeZone : 'UTC',
 		storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] }
@@ -70,6 +87,7 @@ export const openApp = async (
 	await page.goto(path)
 
 	const find = (role: Role, name?: string | RegExp) => page.getByRole(role, { name, exact: true })
+	const readStorage = () => page.evaluate(readStorageEntries)
 
 	return {
 		page,
@@ -79,6 +97,11 @@ export const openApp = async (
 		/** Waits for text on the screen in front. Screens behind it stay in the page, hidden. */
 		see: (text: string | RegExp) =>
 			page.getByText(text).and(page.locator(':visible:not(#announcements *)')).first().waitFor(),
+
+		/** The app renders before it writes to storage, so call this before a reload that needs a write. */
+		async waitForStorage(...patterns: (string | RegExp)[]) {
+			for (const pattern of patterns) await expect.poll(readStorage).toMatch(pattern)
+		},
 
 		/** Fails the test on what axe finds, a small target or overflow, and saves the pictures. */
 		screenshot: (name: string) => reviewScreen(page, name)

@@ -6,11 +6,12 @@ import { StyleSheet } from 'react-native-unistyles'
 import { Badge, Scrim, Text, Wrap } from '@/components/atoms'
 import { Backdrop, Poster } from '@/components/molecules'
 import { useColumn } from '@/hooks'
-import { POSTER_WIDTH, RADIUS, SPACE } from '@/theme'
+import { POSTER_WIDTH, posterHeight, RADIUS, SPACE } from '@/theme'
 import { genreLabels, workFacts } from '@/utils'
 
 const FRAME = 6
 const POSTER_RISE = 60
+const WIDE_POSTER_COLUMN = POSTER_WIDTH.wide + 2 * FRAME + SPACE.gutter
 const GENRES_SHOWN = 3
 
 interface Props {
@@ -23,7 +24,6 @@ export const WorkPanel = ({ work, children }: Props) => {
 	const { width, isWide } = useColumn()
 	const { top } = useSafeAreaInsets()
 	const artHeight = Math.round(Math.min(width * 0.5, 300) + top)
-	const content = <View style={styles.content}>{children}</View>
 
 	return (
 		<View>
@@ -36,9 +36,9 @@ export const WorkPanel = ({ work, children }: Props) => {
 					]}
 				/>
 			</View>
-			<View style={styles.panel}>
+			<View style={[styles.panel, isWide && styles.widePanel]}>
 				<View style={styles.lead}>
-					<View style={styles.poster}>
+					<View style={[styles.poster, isWide && styles.widePoster]}>
 						<Poster work={work} width={isWide ? POSTER_WIDTH.wide : POSTER_WIDTH.detail} />
 					</View>
 					<View style={styles.words}>
@@ -55,10 +55,9 @@ export const WorkPanel = ({ work, children }: Props) => {
 									<Badge key={label} label={label} />
 								))}
 						</Wrap>
-						{isWide && content}
 					</View>
 				</View>
-				{!isWide && content}
+				<View style={styles.content}>{children}</View>
 			</View>
 		</View>
 	)
@@ -68,7 +67,8 @@ const styles = StyleSheet.create(theme => ({
 	art: (height: number) => ({ height }),
 	panel: {
 		marginTop: -RADIUS.panel,
-		paddingHorizontal: SPACE.gutter,
+		paddingLeft: SPACE.gutter,
+		paddingRight: SPACE.gutter,
 		borderTopLeftRadius: RADIUS.panel,
 		borderTopRightRadius: RADIUS.panel,
 		backgroundColor: theme.colours.page
@@ -80,6 +80,12 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: RADIUS.control + FRAME,
 		backgroundColor: theme.colours.page
 	},
+	// Only styles differ by width, so that rotating the device does not remount `children`.
+	widePanel: {
+		minHeight: posterHeight(POSTER_WIDTH.wide) + 2 * FRAME - POSTER_RISE,
+		paddingLeft: SPACE.gutter + WIDE_POSTER_COLUMN
+	},
+	widePoster: { position: 'absolute', left: -WIDE_POSTER_COLUMN },
 	words: { flex: 1, gap: 2, paddingTop: 12 },
 	genres: { paddingTop: 6 },
 	content: { gap: SPACE.gutter, paddingTop: SPACE.gutter }
