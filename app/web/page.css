@@ -27,9 +27,19 @@ body {
 	clip-path: inset(50%);
 }
 
-/* Drawn inside, where no scrolling edge clips it, and in two colours, to show on any fill. */
-[role]:not(input, textarea, [role='dialog']):focus-visible {
-	outline: 2px solid #2396ff;
-	outline-offset: -2px;
-	box-shadow: inset 0 0 0 4px #fff;
+[role]:not(input, textarea):focus-visible {
+	outline: none;
+}
+
+/* The focus ring is inset so that no scroll container clips it, an overlay so that no child covers
+   it, and in two colours so that it contrasts with any fill. */
+[role]:not([role='dialog']):focus-visible::after {
+	content: '';
+	position: absolute;
+	z-index: 1;
+	inset: 0;
+	border: 2px solid #2396ff;
+	border-radius: inherit;
+	box-shadow: inset 0 0 0 1px #fff;
+	pointer-events: none;
 }

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactNode } from 'react'
 import { RefreshControl, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
+import { useFocusRestoration } from '@/device/focus'
 import { SPACE } from '@/theme'
 import { ArtBar, Header, type Corners, type HeaderProps } from '../molecules'
 
@@ -43,6 +44,7 @@ export const Screen = ({
 	const [pastArt, setPastArt] = useState(false)
 	const scroller = useRef<ScrollView>(null)
 	useScrollToTop(scroller)
+	useFocusRestoration()
 
 	return (
 		<View style={styles.screen(bleed ? 0 : top, isTab ? 0 : bottom)}>

@@ -16,6 +16,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { scheduleOnRN } from 'react-native-worklets'
+import { UNFOCUSABLE_PROPS } from '@/device/focus'
 import { MOTION_MS, RADIUS, SPACE, WIDE_FROM } from '@/theme'
 import { IconButton, Text } from '../atoms'
 
@@ -52,7 +53,7 @@ const Panel = ({ title, onClose, tall, children }: Omit<Props, 'visible'>) => {
 
 	return (
 		<View style={styles.stage(insets.top)}>
-			<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+			<Pressable aria-hidden {...UNFOCUSABLE_PROPS} onPress={onClose} style={styles.backdrop} />
 			<Animated.View style={[styles.position, tall && styles.tall, slide]}>
 				<View onAccessibilityEscape={onClose} style={styles.panel(insets.bottom)}>
 					<GestureDetector gesture={drag}>
@@ -106,14 +107,7 @@ const styles = StyleSheet.create(theme => ({
 		paddingTop: top + SPACE.section,
 		backgroundColor: theme.colours.backdrop
 	}),
-	backdrop: {
-		position: 'absolute',
-		top: 0,
-		right: 0,
-		bottom: 0,
-		left: 0,
-		_web: { outlineStyle: 'none' }
-	},
+	backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 	position: { width: '100%', maxWidth: WIDE_FROM, flexShrink: 1 },
 	tall: { flex: 1 },
 	panel: (bottom: number) => ({
