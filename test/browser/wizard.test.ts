@@ -56,7 +56,7 @@ test('Back keeps every choice, and the next run starts from the last for that me
 	const { app } = await openWizard()
 	const isOn = (role, name) => app.find(role, name).isChecked()
 	await app.tap(/^Film/)
-	await app.find('checkbox', 'Horror none').waitFor()
+	await app.find('checkbox', 'Horror No matches').waitFor()
 	expect(await app.find('button', 'Next: length').isDisabled()).toBe(true)
 	await app.tap('Crime', 'checkbox')
 	await app.tap('Next: length')

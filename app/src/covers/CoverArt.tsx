@@ -7,6 +7,7 @@ interface Props {
 	work: CoverWork
 	width: number
 	height: number
+	subjectTop?: number
 }
 
 /** A cover's picture without its words. */

@@ -1,5 +1,6 @@
 export { Cover } from './Cover'
 export { CoverArt } from './CoverArt'
 export { choosePalette, type Art } from './design'
+export { GENRE_ART } from './genreArt'
 export { Illustration } from './Illustration'
 export type { CoverWork } from './work'

@@ -24,6 +24,7 @@ export const lightColours = {
 	accent: '#697179',
 	track: '#697179',
 	danger: '#CF3636',
+	dangerSurface: '#F6D9D9',
 	dangerText: '#CF3636',
 	success: '#178123',
 	successText: '#178123'
@@ -45,6 +46,7 @@ export const darkColours: Record<Colour, string> = {
 	accent: '#2182FF',
 	track: '#787878',
 	danger: '#BD3939',
+	dangerSurface: '#472626',
 	dangerText: '#DB7C7C',
 	success: '#188524',
 	successText: '#22BB33'
@@ -61,3 +63,17 @@ export const CHART_COLOURS = [
 	'#E2BE3E',
 	'#4FBF9F'
 ]
+
+/** Tile colours by service id, near each service's own hue. White has a contrast of 4.5:1 on all. */
+export const SERVICE_COLOURS: Record<string, string> = {
+	'apple-tv': '#3A3A3C',
+	crunchyroll: '#B8500F',
+	'disney-plus': '#0B6474',
+	'hbo-max': '#5F2FB5',
+	hulu: '#177A45',
+	netflix: '#C21F25',
+	'paramount-plus': '#1C3AA8',
+	'prime-video': '#146EB4'
+}
+
+export const DEFAULT_SERVICE_COLOUR = '#56656F'

@@ -21,7 +21,9 @@ export const Tile = ({ icon, label, look = 'surface', style, ...props }: Props) 
 
 const styles = StyleSheet.create({
 	tile: {
-		flex: 1,
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: 0,
 		alignItems: 'center',
 		justifyContent: 'center',
 		gap: 3,

@@ -7,12 +7,14 @@ interface Props {
 	work: Work
 	width: number
 	height: number
+	/** Keeps the subject of generated art this many points below the top edge. */
+	subjectTop?: number
 }
 
 /** A work's art behind other things. A real poster is blurred when the frame would crop most of it. */
-export const Backdrop = ({ work, width, height }: Props) => (
+export const Backdrop = ({ work, width, height, subjectTop }: Props) => (
 	<View aria-hidden style={styles.frame(width, height)}>
-		<CoverArt work={work} width={width} height={height} />
+		<CoverArt work={work} width={width} height={height} subjectTop={subjectTop} />
 		{work.posterUrl ? (
 			<Image
 				key={work.posterUrl}

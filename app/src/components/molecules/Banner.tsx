@@ -3,8 +3,8 @@ import Info from '@material-symbols/svg-400/outlined/info.svg'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { useAnnouncement } from '@/hooks'
-import { RADIUS, SPACE } from '@/theme'
-import { Button, Icon, LOOKS, Text, type Look } from '../atoms'
+import { RADIUS, SPACE, type Colour } from '@/theme'
+import { Button, Icon, Text } from '../atoms'
 
 interface Props {
 	text: string
@@ -14,26 +14,25 @@ interface Props {
 
 /** A hint or a failure that stays in the page. */
 export const Banner = ({ text, isError, action }: Props) => {
-	const look = isError ? 'danger' : 'surface'
 	useAnnouncement(isError ? text : undefined)
 	return (
-		<View role={isError ? 'alert' : undefined} style={styles.banner(look)}>
-			<Icon icon={isError ? ErrorMark : Info} size={20} colour={LOOKS[look].label} />
-			<Text colour={LOOKS[look].label} style={styles.text}>
-				{text}
-			</Text>
-			{action && <Button {...action} look={look} style={styles.action} />}
+		<View
+			role={isError ? 'alert' : undefined}
+			style={styles.banner(isError ? 'dangerSurface' : 'surface')}>
+			<Icon icon={isError ? ErrorMark : Info} size={20} colour={isError ? 'dangerText' : 'text'} />
+			<Text style={styles.text}>{text}</Text>
+			{action && <Button {...action} look='plain' style={styles.action} />}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create(theme => ({
-	banner: (look: Look) => ({
+	banner: (fill: Colour) => ({
 		flexDirection: 'row',
 		alignItems: 'center',
 		paddingLeft: 12,
 		borderRadius: RADIUS.control,
-		backgroundColor: theme.colours[LOOKS[look].fill]
+		backgroundColor: theme.colours[fill]
 	}),
 	text: { flex: 1, padding: SPACE.gutter },
 	action: { maxWidth: '45%' }

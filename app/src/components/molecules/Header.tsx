@@ -6,6 +6,9 @@ import { SPACE, TARGET } from '@/theme'
 import { ProgressBar, Text } from '../atoms'
 import { BackButton, type BackButtonProps } from './BackButton'
 
+/** The header does not scroll, so larger text would take the room of the content. */
+const MAX_TEXT_SCALE = 1.4
+
 export interface HeaderProps {
 	title: string
 	/** False on a tab, whose title is then large. */
@@ -31,11 +34,12 @@ export const Header = ({ title, back = {}, trailing, progress }: HeaderProps) =>
 					aria-level={1}
 					variant={back || progress ? 'heading' : 'title'}
 					numberOfLines={2}
+					maxFontSizeMultiplier={MAX_TEXT_SCALE}
 					style={styles.title}>
 					{title}
 				</Text>
 				{progress && (
-					<Text variant='meta' colour='muted'>
+					<Text variant='meta' colour='muted' maxFontSizeMultiplier={MAX_TEXT_SCALE}>
 						{position}
 					</Text>
 				)}

@@ -8,6 +8,8 @@ export interface PreferenceRowProps extends TouchableProps {
 	label: string
 	hint?: string
 	icon?: IconSource
+	/** Rendered before the label, instead of `icon`. */
+	leading?: ReactNode
 	value?: string
 	/** Takes the place of the chevron. */
 	trailing?: ReactNode
@@ -18,6 +20,7 @@ export const PreferenceRow = ({
 	label,
 	hint,
 	icon,
+	leading,
 	value,
 	trailing,
 	...props
@@ -25,20 +28,24 @@ export const PreferenceRow = ({
 	const style = [styles.row, props.look ? styles.card : styles.divided]
 	const content = (
 		<>
-			{icon && <Icon icon={icon} colour='muted' />}
+			{leading ?? (icon && <Icon icon={icon} colour='muted' />)}
 			<View style={styles.words}>
-				<Text variant='row'>{label}</Text>
+				<View style={styles.labelAndValue}>
+					<Text variant='row' style={styles.text}>
+						{label}
+					</Text>
+					{value ? (
+						<Text colour='muted' style={styles.text}>
+							{value}
+						</Text>
+					) : null}
+				</View>
 				{hint ? (
 					<Text variant='meta' colour='muted'>
 						{hint}
 					</Text>
 				) : null}
 			</View>
-			{value ? (
-				<Text colour='muted' style={styles.value}>
-					{value}
-				</Text>
-			) : null}
 			{trailing ?? (props.onPress && <Icon icon={ChevronRight} colour='muted' />)}
 		</>
 	)
@@ -60,5 +67,11 @@ const styles = StyleSheet.create(theme => ({
 	card: { paddingHorizontal: 12 },
 	divided: { borderRadius: 0, borderBottomWidth: 1, borderBottomColor: theme.colours.divider },
 	words: { flex: 1 },
-	value: { maxWidth: '60%', textAlign: 'right' }
+	labelAndValue: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		justifyContent: 'space-between',
+		columnGap: 12
+	},
+	text: { flexShrink: 1 }
 }))

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native-unistyles'
-import { RADIUS } from '@/theme'
+import { RADIUS, SPACE } from '@/theme'
 import { Chip, Wrap } from '../atoms'
 
 interface Props<Value> {
@@ -32,5 +32,5 @@ export const Segments = <Value extends string>({
 
 const styles = StyleSheet.create(theme => ({
 	bar: { borderRadius: RADIUS.control, backgroundColor: theme.colours.surface },
-	segment: { flexGrow: 1 }
+	segment: { flexGrow: 1, paddingHorizontal: SPACE.gutter }
 }))

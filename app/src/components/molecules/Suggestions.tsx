@@ -1,10 +1,12 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Illustration, type Art } from '@/covers'
+import { useTextScale } from '@/device/textScale'
 import { RADIUS, SPACE } from '@/theme'
 import { Text, Touchable, Wrap } from '../atoms'
 
 const ART_SIZE = 52
+const MAX_TEXT_SCALE_FOR_PAIRS = 1.3
 
 export interface Suggestion {
 	text: string
@@ -19,24 +21,27 @@ interface Props {
 }
 
 /** Things that a person could type, each a tap away. */
-export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) => (
-	<Wrap>
-		{suggestions.map(({ text, art }) => (
-			<Touchable
-				key={text}
-				look='surface'
-				onPress={() => onChoose(text)}
-				style={styles.suggestion(inPairs)}>
-				<View aria-hidden style={styles.art}>
-					<Illustration art={art} width={ART_SIZE} height={ART_SIZE} />
-				</View>
-				<Text variant={inPairs ? 'row' : 'note'} style={styles.text}>
-					{text}
-				</Text>
-			</Touchable>
-		))}
-	</Wrap>
-)
+export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) => {
+	const fitsPairs = useTextScale() <= MAX_TEXT_SCALE_FOR_PAIRS
+	return (
+		<Wrap>
+			{suggestions.map(({ text, art }) => (
+				<Touchable
+					key={text}
+					look='surface'
+					onPress={() => onChoose(text)}
+					style={styles.suggestion(inPairs && fitsPairs)}>
+					<View aria-hidden style={styles.art}>
+						<Illustration art={art} width={ART_SIZE} height={ART_SIZE} />
+					</View>
+					<Text variant={inPairs ? 'row' : 'note'} style={styles.text}>
+						{text}
+					</Text>
+				</Touchable>
+			))}
+		</Wrap>
+	)
+}
 
 const styles = StyleSheet.create({
 	suggestion: (inPairs: boolean) => ({

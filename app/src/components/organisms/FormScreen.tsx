@@ -3,7 +3,9 @@ import { View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
+import { useScrollOverflow } from '@/hooks'
 import { SPACE, TARGET } from '@/theme'
+import { Footer } from '../molecules'
 import { Screen, type ScreenProps } from './Screen'
 
 const FILL = { flexGrow: 1 }
@@ -14,10 +16,12 @@ type Props = Omit<ScreenProps, 'scroll' | 'focusable' | 'bleed' | 'corners' | 'r
 export const FormScreen = ({ children, footer, ...header }: Props) => {
 	const { bottom } = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
+	const { isOverflowing, scrollViewProps } = useScrollOverflow()
 	return (
 		<Screen {...header} scroll={false}>
 			<View style={styles.form}>
 				<KeyboardAwareScrollView
+					{...scrollViewProps}
 					bottomOffset={footerHeight + TARGET}
 					keyboardShouldPersistTaps='handled'
 					contentContainerStyle={FILL}>
@@ -27,7 +31,7 @@ export const FormScreen = ({ children, footer, ...header }: Props) => {
 					<KeyboardStickyView
 						offset={{ opened: bottom }}
 						onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
-						<View style={styles.footer}>{footer}</View>
+						<Footer hasDivider={isOverflowing}>{footer}</Footer>
 					</KeyboardStickyView>
 				) : null}
 			</View>
@@ -35,8 +39,7 @@ export const FormScreen = ({ children, footer, ...header }: Props) => {
 	)
 }
 
-const styles = StyleSheet.create(theme => ({
+const styles = StyleSheet.create({
 	form: { flex: 1, marginTop: -SPACE.gutter, marginHorizontal: -SPACE.gutter },
-	content: { flexGrow: 1, gap: SPACE.gutter, padding: SPACE.gutter },
-	footer: { gap: SPACE.gutter, padding: SPACE.gutter, backgroundColor: theme.colours.page }
-}))
+	content: { flexGrow: 1, gap: SPACE.gutter, padding: SPACE.gutter }
+})

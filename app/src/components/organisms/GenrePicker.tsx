@@ -1,16 +1,6 @@
-import {
-	genreLabel,
-	genresOfferedFor,
-	MEDIA,
-	MEDIUM_NAMES,
-	type FavouriteGenres,
-	type Medium
-} from '@tercet/contract'
-import { dotted, toggled } from '@/utils'
-import { Chip, Wrap } from '../atoms'
-import { Segments } from '../molecules'
-import { StyleSheet } from 'react-native-unistyles'
-import { SPACE } from '@/theme'
+import { MEDIA, MEDIUM_NAMES, type FavouriteGenres, type Medium } from '@tercet/contract'
+import { dotted } from '@/utils'
+import { GenreGrid, Segments } from '../molecules'
 
 interface Props {
 	medium: Medium
@@ -31,17 +21,11 @@ export const GenrePicker = ({ medium, onMediumChange, genres, onChange }: Props)
 			value={medium}
 			onChange={onMediumChange}
 		/>
-		<Wrap role='group' aria-label={`${MEDIUM_NAMES[medium].label} genres`} style={styles.genres}>
-			{genresOfferedFor(medium).map(genre => (
-				<Chip
-					key={genre}
-					label={genreLabel(genre, medium)}
-					selected={genres[medium].includes(genre)}
-					onPress={() => onChange({ ...genres, [medium]: toggled(genres[medium], genre) })}
-				/>
-			))}
-		</Wrap>
+		<GenreGrid
+			label={`${MEDIUM_NAMES[medium].label} genres`}
+			medium={medium}
+			selectedGenres={genres[medium]}
+			onChange={selectedGenres => onChange({ ...genres, [medium]: selectedGenres })}
+		/>
 	</>
 )
-
-const styles = StyleSheet.create({ genres: { paddingVertical: SPACE.gutter } })

@@ -7,6 +7,7 @@ import { LIMITS, MEDIUM_NAMES, type Work } from '@tercet/contract'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { useTextScale } from '@/device/textScale'
 import { useAppDispatch, useInteractions } from '@/hooks'
 import { setInteraction, useListWorksToRateQuery } from '@/store'
 import { SPACE } from '@/theme'
@@ -22,11 +23,12 @@ const VERDICTS = [
 const Row = ({ work, onSkip }: { work: Work; onSkip: () => void }) => {
 	const dispatch = useAppDispatch()
 	const { kinds } = useInteractions(work)
+	const textScale = useTextScale()
 	return (
 		<View role='group' aria-label={work.title} style={styles.row}>
 			<Poster work={work} width={64} />
 			<Wrap gap={SPACE.small} style={styles.beside}>
-				<View style={styles.words}>
+				<View style={styles.words(textScale)}>
 					<Text variant='row' numberOfLines={3}>
 						{work.title}
 					</Text>
@@ -77,7 +79,7 @@ export const QuickRatings = () => {
 			<StateBlock
 				icon={ThumbUp}
 				title='That is all for now'
-				hint='You can like or dislike any work as you come across it.'
+				hint='You can like or dislike anything as you come across it.'
 			/>
 		)
 	}
@@ -100,5 +102,5 @@ const styles = StyleSheet.create(theme => ({
 		borderBottomColor: theme.colours.divider
 	},
 	beside: { flex: 1 },
-	words: { flexGrow: 1, flexBasis: 110, gap: 2 }
+	words: (textScale: number) => ({ flexGrow: 1, flexBasis: 110 * textScale, gap: 2 })
 }))

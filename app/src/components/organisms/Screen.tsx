@@ -4,8 +4,9 @@ import { RefreshControl, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { useFocusRestoration } from '@/device/focus'
+import { useScrollOverflow } from '@/hooks'
 import { SPACE } from '@/theme'
-import { ArtBar, Header, type Corners, type HeaderProps } from '../molecules'
+import { ArtBar, Footer, Header, type Corners, type HeaderProps } from '../molecules'
 
 const FILL = { flexGrow: 1 }
 
@@ -43,6 +44,7 @@ export const Screen = ({
 	const isTab = useNavigationState(({ type }) => type === 'tab')
 	const [pastArt, setPastArt] = useState(false)
 	const scroller = useRef<ScrollView>(null)
+	const { isOverflowing, scrollViewProps } = useScrollOverflow()
 	useScrollToTop(scroller)
 	useFocusRestoration()
 
@@ -53,6 +55,7 @@ export const Screen = ({
 			{scroll ? (
 				<ScrollView
 					ref={scroller}
+					{...(footer ? scrollViewProps : undefined)}
 					tabIndex={focusable ? 0 : undefined}
 					keyboardShouldPersistTaps='handled'
 					scrollEventThrottle={50}
@@ -70,7 +73,7 @@ export const Screen = ({
 			) : (
 				<View style={[styles.fixed, !bleed && styles.padded]}>{children}</View>
 			)}
-			{footer ? <View style={styles.footer}>{footer}</View> : null}
+			{footer ? <Footer hasDivider={!scroll || isOverflowing}>{footer}</Footer> : null}
 		</View>
 	)
 }
@@ -84,6 +87,5 @@ const styles = StyleSheet.create(theme => ({
 	}),
 	content: { flexGrow: 1, gap: SPACE.gutter, paddingBottom: SPACE.gutter },
 	fixed: { flex: 1, gap: SPACE.gutter },
-	padded: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter },
-	footer: { gap: SPACE.gutter, padding: SPACE.gutter }
+	padded: { paddingHorizontal: SPACE.gutter, paddingTop: SPACE.gutter }
 }))

@@ -3,6 +3,7 @@ import ChevronRight from '@material-symbols/svg-400/outlined/chevron_right.svg'
 import { MEDIUM_NAMES, type Work } from '@tercet/contract'
 import { ScrollView, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { useTextScale } from '@/device/textScale'
 import { useOpenWork } from '@/hooks'
 import { POSTER_WIDTH, posterHeight, SPACE, TARGET } from '@/theme'
 import { dotted } from '@/utils'
@@ -23,9 +24,11 @@ interface Props {
 
 const Cell = ({ work }: { work: Work }) => {
 	const openWork = useOpenWork()
+	// Grows with the text, so that a title does not break inside a word.
+	const width = Math.round(POSTER_WIDTH.shelf * Math.max(1, useTextScale()))
 	return (
-		<Touchable onPress={() => openWork(work)} style={styles.cell}>
-			<Poster work={work} width={POSTER_WIDTH.shelf} />
+		<Touchable onPress={() => openWork(work)} style={styles.cell(width)}>
+			<Poster work={work} width={width} />
 			<View>
 				<Text variant='control' numberOfLines={2}>
 					{work.title}
@@ -107,6 +110,6 @@ const styles = StyleSheet.create({
 		paddingHorizontal: SPACE.gutter
 	},
 	skeletons: { height: POSTER_HEIGHT + 59, overflow: 'hidden' },
-	cell: { width: POSTER_WIDTH.shelf, gap: SPACE.small },
+	cell: (width: number) => ({ width, gap: SPACE.small }),
 	all: { marginTop: (POSTER_HEIGHT - TARGET) / 2, marginHorizontal: SPACE.gutter }
 })

@@ -70,10 +70,11 @@ const styles = StyleSheet.create({
 	row: (gap: number) => ({ flexDirection: 'row', gap }),
 	compact: { minHeight: 52 },
 	inline: {
+		flexBasis: 'auto',
+		maxWidth: 120,
 		minHeight: TARGET,
 		flexDirection: 'row',
-		justifyContent: 'flex-start',
-		gap: SPACE.small
+		justifyContent: 'flex-start'
 	},
 	underWords: { marginLeft: POSTER_WIDTH.row + SPACE.inset, marginVertical: -SPACE.gutter, gap: 0 }
 })

@@ -27,7 +27,7 @@ export const WhyThis = ({ entry: { work, score }, visible, onClose }: Props) => 
 
 	return (
 		<Sheet visible={visible} title={`Why ${work.title}?`} onClose={onClose}>
-			<Text colour='muted'>Every work gets points for three things. This one came top today.</Text>
+			<Text colour='muted'>Every title gets points for three things. This one came top today.</Text>
 			{PARTS.map(({ part, label }) => {
 				const most = SCORE_WEIGHTS[part] * 100
 				return (

@@ -1,4 +1,3 @@
-import History from '@material-symbols/svg-400/outlined/history.svg'
 import { LIMITS, type EarlierBulletin } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
@@ -35,7 +34,7 @@ export const EarlierPicks = () => {
 				renderItem={({ item }) => <Day bulletin={item} />}
 				empty={
 					<StateBlock
-						icon={History}
+						art={{ motif: 'teacup', palette: 'apricot' }}
 						title='No earlier picks yet'
 						hint={`From tomorrow, each day’s three wait here for ${LIMITS.daysWithoutRepeats} days, so a missed morning is not lost.`}
 					/>

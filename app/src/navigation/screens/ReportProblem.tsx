@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod'
-import Sent from '@material-symbols/svg-400/outlined/mark_email_read.svg'
 import type { StaticScreenProps } from '@react-navigation/native'
 import {
 	countCharacters,
@@ -55,9 +54,9 @@ export const ReportProblem = ({ route }: Props) => {
 		return (
 			<Screen title={TITLE} footer={<Button label='Done' onPress={goBack} />}>
 				<StateBlock
-					icon={Sent}
+					art={{ motif: 'paperPlane', palette: 'morning' }}
 					title='Report sent'
-					hint='Thank you. It is with the people who run Tercet.'
+					hint='Thank you. It has reached the people who run Tercet.'
 				/>
 			</Screen>
 		)
@@ -72,11 +71,11 @@ export const ReportProblem = ({ route }: Props) => {
 				</>
 			}>
 			<Question
-				title='What is the matter?'
+				title='What can we fix?'
 				hint={
 					work
 						? `This report is about ${work.title}.`
-						: 'Tell us what went wrong, or what you miss.'
+						: 'Tell us what went wrong, or what is missing.'
 				}
 			/>
 			<Wrap role='radiogroup' aria-label='Category'>

@@ -1,4 +1,3 @@
-import Inbox from '@material-symbols/svg-400/outlined/inbox.svg'
 import type { ReceivedShare } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
@@ -30,7 +29,7 @@ export const SharedWithMe = () => {
 				renderItem={({ item }) => <Row share={item} />}
 				empty={
 					<StateBlock
-						icon={Inbox}
+						art={{ motif: 'letter', palette: 'blush' }}
 						title='Nothing shared with you yet'
 						hint='When you open a Tercet link from a friend, their pick is kept here.'
 					/>

@@ -52,7 +52,7 @@ export const Wizard = () => {
 	}
 
 	const header = {
-		title: step === 'results' ? 'Your best matches' : 'Wizard',
+		title: step === 'results' ? 'Your matches' : 'Wizard',
 		back: { onPress: stepBack },
 		trailing: stepBack && (
 			<IconButton icon={Close} label='Leave the wizard' round onPress={goToStart} />

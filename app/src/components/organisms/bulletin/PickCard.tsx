@@ -15,6 +15,8 @@ const FADE = 60
 
 /** The art ends above the buttons, which lifts its subject clear of the title. */
 const ART_SHARE = 0.84
+/** A narrow card needs more lines for its text, so its art is shorter. */
+const MAX_ART_HEIGHT_TO_WIDTH = 1.22
 
 interface Props {
 	work: Work
@@ -41,23 +43,23 @@ export const PickCard = ({
 	const { width, minHeight, headroom } = size ?? heroSize
 	const [clearArt, setClearArt] = useState(minHeight / 3)
 	const shade = work.posterUrl ? 'black' : choosePalette(work).deep
-	const artHeight = Math.round(minHeight * ART_SHARE)
+	const artHeight = Math.round(Math.min(minHeight * ART_SHARE, width * MAX_ART_HEIGHT_TO_WIDTH))
 	const wordsTop = Math.min(headroom + clearArt, artHeight - FADE)
 	const stop = (depth: number, opacity: number): [number, number] => [depth / artHeight, opacity]
 
 	return (
 		<View style={styles.card(width, minHeight, shade)}>
 			<View style={styles.art(width, artHeight)}>
-				<Backdrop work={work} width={width} height={artHeight} />
+				<Backdrop work={work} width={width} height={artHeight} subjectTop={headroom} />
 				<Scrim
 					colour={shade}
 					stops={[
 						stop(0, 0.82),
 						stop(headroom - FADE, 0.68),
-						stop(headroom, 0.26),
+						stop(headroom, 0.2),
 						stop(headroom + FADE, 0),
 						stop(wordsTop - FADE, 0),
-						stop(wordsTop + SPACE.large, 0.78),
+						stop(wordsTop + SPACE.large, 0.86),
 						stop(artHeight - SPACE.gutter, 1)
 					]}
 				/>

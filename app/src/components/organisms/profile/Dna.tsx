@@ -14,7 +14,7 @@ import { Portrait } from './Portrait'
 const Character = ({ dna }: { dna: CultureDna }) => {
 	const { ready, interactionCount, characterLabel, characterSentence } = dna
 	const progress = `${interactionCount} of ${DNA_INTERACTIONS_NEEDED}`
-	const missing = counted(DNA_INTERACTIONS_NEEDED - interactionCount, 'more work')
+	const missing = counted(DNA_INTERACTIONS_NEEDED - interactionCount, 'more title')
 	const title = characterLabel ?? progress
 	useAnnouncement(useIsFocused() ? title : undefined)
 	return (

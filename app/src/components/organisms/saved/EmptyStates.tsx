@@ -1,6 +1,4 @@
-import Bookmark from '@material-symbols/svg-400/outlined/bookmark.svg'
 import FilterOff from '@material-symbols/svg-400/outlined/filter_list_off.svg'
-import History from '@material-symbols/svg-400/outlined/history.svg'
 import { useNavigation } from '@react-navigation/native'
 import { StateBlock } from '@/components/molecules'
 import type { SavedList } from '@/store'
@@ -10,16 +8,16 @@ const NO_FILTERS = { medium: undefined, kind: undefined, onMyServices: false }
 
 const EMPTY = {
 	watchlist: {
-		icon: Bookmark,
+		art: { motif: 'sofa', palette: 'mint' },
 		title: 'Nothing saved yet',
 		hint: 'Tap Save on any film, series or book, and it waits for you here.'
 	},
 	history: {
-		icon: History,
+		art: { motif: 'hourglass', palette: 'dusk' },
 		title: 'No history yet',
 		hint: 'Whatever you like, dislike, watch or read is listed here.'
 	}
-}
+} as const
 
 export const NothingMatches = ({ view, onChange }: SavedViewProps) => (
 	<StateBlock

@@ -1,10 +1,10 @@
-import { MEDIA, MEDIUM_NAMES } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Chip, Wrap } from '@/components/atoms'
+import { Segments } from '@/components/molecules'
 import { useUser } from '@/hooks'
 import type { SavedView } from '@/store'
-import { canFilterByServices } from '@/utils'
+import { canFilterByServices, MEDIUM_SCOPES } from '@/utils'
 import { ChoiceChip } from './ChoiceChip'
 
 const SORTS = [
@@ -33,18 +33,12 @@ export const SavedFilters = ({ view, onChange }: SavedViewProps) => {
 	const { list, sort, kind, onMyServices = false } = view
 	return (
 		<View style={styles.filters}>
-			<Wrap role='radiogroup' aria-label='Medium'>
-				{[undefined, ...MEDIA].map(medium => (
-					<Chip
-						key={medium ?? 'all'}
-						role='radio'
-						label={medium ? MEDIUM_NAMES[medium].pluralLabel : 'All'}
-						selected={medium === view.medium}
-						onPress={() => onChange({ medium })}
-						style={styles.medium}
-					/>
-				))}
-			</Wrap>
+			<Segments
+				label='Medium'
+				options={MEDIUM_SCOPES}
+				value={view.medium ?? 'all'}
+				onChange={scope => onChange({ medium: scope === 'all' ? undefined : scope })}
+			/>
 			<Wrap style={styles.apart}>
 				<ChoiceChip
 					title='Sort by'
@@ -74,6 +68,5 @@ export const SavedFilters = ({ view, onChange }: SavedViewProps) => {
 
 const styles = StyleSheet.create({
 	filters: { gap: 8 },
-	medium: { flexGrow: 1 },
 	apart: { justifyContent: 'space-between' }
 })

@@ -1,13 +1,14 @@
 import Ticked from '@material-symbols/svg-400/outlined/check_circle-fill.svg'
 import Unticked from '@material-symbols/svg-400/outlined/circle.svg'
 import { countryName, type StreamingService } from '@tercet/contract'
-import { Image, View } from 'react-native'
+import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Icon, Skeleton } from '@/components/atoms'
 import { Banner, PreferenceRow, QueryState } from '@/components/molecules'
 import { useListServicesQuery } from '@/store'
-import { RADIUS, SPACE } from '@/theme'
+import { SPACE } from '@/theme'
 import { counted, dotted, toggled } from '@/utils'
+import { ServiceLogo } from './ServiceLogo'
 
 interface Props {
 	country: string
@@ -49,17 +50,13 @@ export const ServicePicker = ({ country, serviceIds, onChange }: Props) => {
 						label={service.name}
 						hint={holdings(service) || 'No data on what it carries'}
 						onPress={() => onChange(toggled(serviceIds, service.id))}
+						leading={<ServiceLogo service={service} />}
 						trailing={
-							<>
-								{service.logoUrl ? (
-									<Image aria-hidden source={{ uri: service.logoUrl }} style={styles.logo} />
-								) : null}
-								<Icon
-									icon={owned ? Ticked : Unticked}
-									size={28}
-									colour={owned ? 'primaryText' : 'track'}
-								/>
-							</>
+							<Icon
+								icon={owned ? Ticked : Unticked}
+								size={28}
+								colour={owned ? 'primaryText' : 'track'}
+							/>
 						}
 					/>
 				)
@@ -68,7 +65,4 @@ export const ServicePicker = ({ country, serviceIds, onChange }: Props) => {
 	)
 }
 
-const styles = StyleSheet.create({
-	skeletons: { gap: SPACE.gutter },
-	logo: { width: 28, height: 28, borderRadius: RADIUS.control }
-})
+const styles = StyleSheet.create({ skeletons: { gap: SPACE.gutter } })

@@ -13,7 +13,7 @@ const FORMATS = {
 	json: {
 		icon: Box,
 		label: 'Everything, as JSON',
-		hint: 'Profile, history and picks. Any Tercet can import it'
+		hint: 'Profile, history and picks, ready to import again'
 	},
 	csv: {
 		icon: Table,

@@ -37,7 +37,7 @@ export const UndoImport = ({ applied: { id, sources }, onUndone }: Props) => {
 			<Confirmation
 				visible={asking}
 				title='Undo this import?'
-				text='All that it brought is taken back. Whatever you have changed since stays as you left it.'
+				text='Everything it added is removed. Anything you have changed since stays as it is.'
 				confirmLabel='Undo the import'
 				cancelLabel='Keep it'
 				busy={isLoading}

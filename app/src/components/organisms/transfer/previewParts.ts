@@ -23,7 +23,7 @@ export const partsOf = ({ counts, matched, unmatched, skipped }: ImportPreview):
 		},
 		{
 			label: 'Matched',
-			hint: 'Each keeps its date. Your newer choices here stand.',
+			hint: 'Each title keeps its date. Anything newer in Tercet stays as it is.',
 			count: counts.matched,
 			items: matched
 		},

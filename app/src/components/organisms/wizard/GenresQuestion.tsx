@@ -1,15 +1,6 @@
-import {
-	genreLabel,
-	genresOfferedFor,
-	MEDIUM_NAMES,
-	subcategoriesUnder,
-	type Genre,
-	type WizardCounts
-} from '@tercet/contract'
+import { MEDIUM_NAMES, subcategoriesUnder, type Genre, type WizardCounts } from '@tercet/contract'
 import { useController, useFormContext } from 'react-hook-form'
-import { Chip, Wrap } from '@/components/atoms'
-import { Question } from '@/components/molecules'
-import { toggled } from '@/utils'
+import { GenreGrid, Question } from '@/components/molecules'
 import { useAnswers, type WizardForm } from './form'
 
 export const GenresQuestion = ({ counts }: { counts?: WizardCounts }) => {
@@ -30,17 +21,13 @@ export const GenresQuestion = ({ counts }: { counts?: WizardCounts }) => {
 	return (
 		<>
 			<Question title={`What kind of ${MEDIUM_NAMES[medium].one}?`} hint='Choose one or more.' />
-			<Wrap role='group' aria-label='Genres'>
-				{genresOfferedFor(medium).map(genre => (
-					<Chip
-						key={genre}
-						label={genreLabel(genre, medium)}
-						detail={isEmpty(genre) ? 'none' : undefined}
-						selected={field.value.includes(genre)}
-						onPress={() => choose(toggled(field.value, genre))}
-					/>
-				))}
-			</Wrap>
+			<GenreGrid
+				label='Genres'
+				medium={medium}
+				selectedGenres={field.value}
+				getDetail={genre => (isEmpty(genre) ? 'No matches' : undefined)}
+				onChange={choose}
+			/>
 		</>
 	)
 }

@@ -19,7 +19,7 @@ export const NoMatches = ({ relaxations, onRevise }: Props) => {
 	const relax = () => {
 		if (gentlest) {
 			reset(fromRequest(gentlest.request))
-			showSnackbar({ text: `Relaxed: ${relaxationInWords(gentlest)}` })
+			showSnackbar({ text: `Filters relaxed · ${relaxationInWords(gentlest)}` })
 		} else onRevise('genres')
 	}
 
@@ -30,8 +30,8 @@ export const NoMatches = ({ relaxations, onRevise }: Props) => {
 				title='Nothing fits all of that'
 				hint={
 					gentlest
-						? 'Give a little on your answers and there will be something.'
-						: 'There is nothing left that you have not seen in those genres. Try some others.'
+						? 'Loosen your answers a little and there will be something.'
+						: 'We have nothing new for you in those genres. Try some others.'
 				}>
 				<Button label='Relax filters' onPress={relax} />
 			</StateBlock>

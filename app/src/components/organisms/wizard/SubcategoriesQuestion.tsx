@@ -28,9 +28,7 @@ export const SubcategoriesQuestion = ({ counts }: { counts?: WizardCounts }) => 
 					/>
 				)) ?? SKELETON_WIDTHS.map(width => <Skeleton key={width} width={width} height={TARGET} />)}
 			</Wrap>
-			{offered?.length === 0 && (
-				<Text colour='muted'>No subcategory narrows this any further.</Text>
-			)}
+			{offered?.length === 0 && <Text colour='muted'>There is nothing more to narrow down.</Text>}
 		</>
 	)
 }

@@ -12,6 +12,7 @@ import { Summary } from './Summary'
 import { WhereToWatch } from './WhereToWatch'
 import { WorkFacts } from './WorkFacts'
 import { WorkPanel } from './WorkPanel'
+import { WorkSkeleton } from './WorkSkeleton'
 
 /** Everything about one work. `lead` goes above its buttons. */
 export const WorkPage = ({ id, lead }: { id: string; lead?: ReactNode }) => {
@@ -19,11 +20,12 @@ export const WorkPage = ({ id, lead }: { id: string; lead?: ReactNode }) => {
 	const query = useGetWorkQuery({ params: { id } })
 	const similar = useListSimilarWorksQuery({ params: { id } })
 	const work = useAppSelector(state => query.currentData ?? selectHeldWork(state, id))
+	const refetch = () => Promise.all([query.refetch(), similar.refetch()])
 
 	if (!work)
 		return (
 			<Screen title='Details'>
-				<QueryState query={query} />
+				<QueryState query={{ ...query, refetch }} skeleton={<WorkSkeleton />} />
 			</Screen>
 		)
 

@@ -27,7 +27,7 @@ const Ranking = ({ placement, medium, onPick }: Props & { medium?: Medium }) => 
 	return (
 		<>
 			<Text variant='meta' colour='muted'>
-				{`This segment has ${people(audience)}. Works that would reach those whom other notes miss come first.`}
+				{`This segment has ${people(audience)}. Works that reach people with no note yet come first.`}
 			</Text>
 			<View role='group' aria-label='Suggestions'>
 				{suggestions.map(({ work, reach }) => (
