@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native'
+import { screen, waitFor } from '@testing-library/react-native'
 import { endpoints } from '@tercet/contract'
 import { StackNavigator } from '@/navigation/StackNavigator'
 import { TabNavigator } from '@/navigation/TabNavigator'
@@ -44,6 +44,7 @@ const ANSWERING = {
 	getEditorList: list,
 	getEditorNotes: { items: [note], next: null },
 	getEditorNote: note,
+	getEditableWork: { work: film, retired: false, offers: [] },
 	suggestWorksToNote: { audience: 10, suggestions: [{ work: film, reach: 4 }] },
 	estimateReach: { audience: 10, reach: 4 },
 	getReports: { items: [], next: null }
@@ -72,6 +73,7 @@ describe.each([
 			link: `tercet://${path.replace(/:\w+/, film.id)}`,
 			replies: { ...given, getMe, updateMe: getMe }
 		})
+		await waitFor(() => expect(screen.queryAllByLabelText('Loading').length).toBe(0))
 
 		expect(screen.queryByText('Tercet has stopped')).toBeNull()
 		expect([screen.toJSON()].flat().flatMap(strayText)).toEqual([])

@@ -43,3 +43,10 @@ body {
 	box-shadow: inset 0 0 0 1px #fff;
 	pointer-events: none;
 }
+
+/* The navigators hide an inactive screen with `display: none`. FlashList would then measure each
+   row as 0 high and mount all of them, so a screen that contains one keeps its layout. */
+[aria-hidden='true']:has([data-testid='long-list']) {
+	display: flex !important;
+	visibility: hidden;
+}

@@ -1,6 +1,8 @@
+import { SAVED_PAGE } from '@tercet/contract'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { openApp } from '../support/browser.ts'
 import { markAll, worksOf } from '../support/interactions.ts'
+import { settle } from '../support/screenAudit.ts'
 import { startTestServer } from '../support/server.ts'
 
 const MONTH = 30 * 86_400_000
@@ -47,6 +49,19 @@ test('the watchlist pages, undoes, filters, sorts and starts a game', async () =
 	await app.see(`${(await person.get('/v1/me/watchlist?onMyServices=true')).total} works`)
 	await app.tap('Decide with This or That')
 	await app.see('Round 1 of 10')
+})
+
+test('a list stays virtualised while another screen covers it', async () => {
+	const person = await server.signIn()
+	await markAll(server, person, works.slice(0, 100), 'dislike')
+	const app = await openApp(server, { person, path: '/saved?list=history' })
+	await app.see('100 works')
+	const mountedRows = app.page.getByTestId('work-row')
+
+	await mountedRows.first().getByRole('button').first().click()
+	await app.see('If you like this')
+	await settle(app.page)
+	expect(await mountedRows.count()).toBeLessThan(SAVED_PAGE.usual)
 })
 
 test('the watchlist is there offline though never opened, and offline changes show at once', async () => {

@@ -13,7 +13,7 @@ const Cell = ({ index, onLayout, ...view }: ViewProps & { index: number }) => {
 	return <View {...view} onLayout={event => index < rowCount.current && onLayout?.(event)} />
 }
 
-/** FlashList, safe to shorten at any moment. */
+/** FlashList, safe to shorten at any moment. `web/page.css` selects it by its `testID`. */
 export const LongList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<LongListRef<Item>> }) => {
 	const rowCount = useRef(0)
 	useLayoutEffect(() => {
@@ -21,7 +21,7 @@ export const LongList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<LongLi
 	})
 	return (
 		<RowCount value={rowCount}>
-			<FlashList {...props} CellRendererComponent={Cell} />
+			<FlashList {...props} testID='long-list' CellRendererComponent={Cell} />
 		</RowCount>
 	)
 }
