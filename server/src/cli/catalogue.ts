@@ -1,6 +1,5 @@
 import { Presets, SingleBar } from 'cli-progress'
 import type { Command } from 'commander'
-import { sql } from 'kysely'
 import { addService } from '../availability/addService.ts'
 import { refreshAvailability } from '../availability/refresh.ts'
 import { readCatalogueStatus } from '../availability/status.ts'
@@ -9,7 +8,7 @@ import { importCatalogue, type ImportOptions } from '../catalogue/import/importC
 import type { ImportReport } from '../catalogue/import/report.ts'
 import { loadSnapshot } from '../catalogue/snapshot.ts'
 import { catalogueVersion } from '../catalogue/works.ts'
-import { isPostgres } from '../platform/database/connect.ts'
+import { configureForBulkWrites } from '../platform/database/connect.ts'
 import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
 import { describeFailures, describeImport, describeStatus, shortPath } from './catalogueOutput.ts'
@@ -21,16 +20,13 @@ const ACCEPT_SHRINK = [
 	'let a service lose more than half of its titles'
 ] as const
 
-/** An import returns again and again to more pages than SQLite keeps by default. */
-const KEEP_MORE_PAGES = sql`pragma cache_size = -160000`
-
 const runImport = (
 	{ acceptShrink }: ImportOptions,
 	task: (platform: Platform, options: ImportOptions) => Promise<ImportReport>
 ) =>
 	withPlatform(async platform => {
 		const { db } = platform
-		if (!isPostgres(db)) await KEEP_MORE_PAGES.execute(db)
+		await configureForBulkWrites(db)
 		const format = '{bar} {percentage}% {step}'
 		const bar = new SingleBar(
 			{ format, clearOnComplete: true, linewrap: true },

@@ -1,5 +1,5 @@
 import { join } from 'node:path'
-import { Kysely, PostgresAdapter } from 'kysely'
+import { Kysely, PostgresAdapter, sql } from 'kysely'
 import type { Settings } from '../settings.ts'
 import { postgresDialect } from './postgres.ts'
 import { sqliteDialect } from './sqlite.ts'
@@ -16,3 +16,12 @@ export const connect = ({ DATABASE_URL, TERCET_DATA_DIR }: Settings): Database =
 	})
 
 export const isPostgres = (db: Database) => db.getExecutor().adapter instanceof PostgresAdapter
+
+/** Only for a process that answers no requests: each SQLite checkpoint blocks it for longer. */
+export const configureForBulkWrites = async (db: Database) => {
+	if (isPostgres(db)) return
+	// One batch exceeds the default of 1,000 pages, so every commit would also checkpoint.
+	await sql`pragma wal_autocheckpoint = 40000`.execute(db)
+	// 160 MB. An import revisits more pages than the default page cache holds.
+	await sql`pragma cache_size = -160000`.execute(db)
+}

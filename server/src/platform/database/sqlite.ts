@@ -11,6 +11,8 @@ const open = (file: string) => {
 		sqlite.pragma('journal_mode = WAL')
 		// A reopened WAL file would otherwise acknowledge commits that a power cut can lose.
 		sqlite.pragma('synchronous = FULL')
+		// Shrinks the WAL file to 8 MB after a bulk write has grown it.
+		sqlite.pragma('journal_size_limit = 8000000')
 		sqlite.pragma('foreign_keys = ON')
 		return sqlite
 	} catch (error) {
