@@ -40,6 +40,8 @@ export default defineConfig(({ mode }) => ({
 					...(mode === 'screenshots' && SCREENSHOTS)
 				}
 			},
+			// Projects start in name order, so this longest test file overlaps the later projects.
+			{ extends: true, test: { name: 'bundles', include: ['test/bundles/**/*.test.ts'] } },
 			{
 				extends: true,
 				test: {

@@ -1,7 +1,7 @@
-import { join } from 'node:path'
-import { importCatalogue } from '@tercet/server/catalogue/import/importCatalogue.ts'
+import { resolve } from 'node:path'
 import type { TestProject } from 'vitest/node'
-import { openTestPlatform } from './platform.ts'
+import { createStorage } from './storage.ts'
+import { runTercet } from './tercet.ts'
 
 declare module 'vitest' {
 	interface ProvidedContext {
@@ -14,12 +14,10 @@ declare module 'vitest' {
 export default async function importRealCatalogue(project: TestProject) {
 	const realData = process.env.TERCET_REAL_DATA
 	if (!realData) throw new Error('Set TERCET_REAL_DATA to the folder that holds the real data.')
-	const platform = await openTestPlatform()
-	const { files } = await importCatalogue(platform, [join(realData, 'catalogue/manifest.json')])
-	await platform.db.destroy()
-	const failed = files.find(({ error }) => error)
-	if (failed) throw new Error(`${failed.file}: ${failed.error}`)
+	const storage = await createStorage('sqlite')
+	const manifestPath = resolve(realData, 'catalogue/manifest.json')
+	await runTercet(storage.environment, 'catalogue', 'import', manifestPath)
 	project.provide('realData', realData)
-	project.provide('realCatalogue', platform.storage.folder)
-	return platform.storage.remove
+	project.provide('realCatalogue', storage.folder)
+	return storage.remove
 }

@@ -7,7 +7,7 @@ export type LongListRef<Item> = FlashListRef<Item>
 const RowCount = createContext({ current: 0 })
 
 // FlashList throws if a row reports its size after the list has shrunk past it.
-// https://github.com/Shopify/flash-list/issues/2291
+// Upstream issue: Shopify/flash-list#2291.
 const Cell = ({ index, onLayout, ...view }: ViewProps & { index: number }) => {
 	const rowCount = use(RowCount)
 	return <View {...view} onLayout={event => index < rowCount.current && onLayout?.(event)} />
