@@ -40,7 +40,10 @@ export const savedApi = api.injectEndpoints({
 				const query = { ...filters, onMyServices: onMyServices?.toString() }
 				return PAGED[list].query({ queryArg: { query }, pageParam })
 			},
-			providesTags: (_pages, _error, { list }) => ['Availability', { type: 'Saved', id: list }]
+			providesTags: (_pages, _error, { list, kind }) => [
+				'Availability',
+				{ type: 'Saved', id: kind ?? list }
+			]
 		})
 	})
 })

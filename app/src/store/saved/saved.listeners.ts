@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit'
+import { HistoryKind, type InteractionKind } from '@tercet/contract'
 import {
 	batchAnswered,
 	interactionsFetched,
@@ -6,12 +7,19 @@ import {
 } from '../interactions/interactions.slice'
 import type { Listen } from '../reducer'
 import { sessionOpened } from '../session/session.slice'
-import { LIST_KINDS, savedApi, WATCHLIST_COPY, type SavedList } from './saved.api'
+import { LIST_KINDS, savedApi, WATCHLIST_COPY } from './saved.api'
 
-const grew = (list: SavedList, from: KindsByWork, to: KindsByWork) =>
-	Object.entries(to).some(([workId, kinds]) =>
-		kinds.some(kind => LIST_KINDS[list].includes(kind) && !from[workId]?.includes(kind))
-	)
+/** Each `Saved` tag id, with the interaction kinds that put a work in its views. */
+const SAVED_TAGS = [
+	...Object.entries(LIST_KINDS).map(([id, kinds]) => ({ id, kinds })),
+	...HistoryKind.options.map(kind => ({ id: kind, kinds: [kind] }))
+]
+
+const hasAddedWork = (kinds: InteractionKind[], before: KindsByWork, after: KindsByWork) => {
+	const isMember = (kindsByWork: KindsByWork, workId: string) =>
+		kindsByWork[workId]?.some(kind => kinds.includes(kind))
+	return Object.keys(after).some(workId => isMember(after, workId) && !isMember(before, workId))
+}
 
 export const listenToSaved = (listen: Listen) => {
 	// Subscribed for the whole sign-in, so the copy follows changes while the tab stays shut.
@@ -26,12 +34,13 @@ export const listenToSaved = (listen: Listen) => {
 		effect: (action, store) => {
 			const before = store.getOriginalState().interactions.confirmed
 			const after = store.getState().interactions.confirmed
-			const changed = (list: SavedList) => grew(list, before, after) || grew(list, after, before)
-			// A removal made here only hides its row, which spares a long list fetching every page again.
-			const stale = (['watchlist', 'history'] as const).filter(list =>
-				batchAnswered.match(action) ? grew(list, before, after) : changed(list)
-			)
-			const ids = changed('watchlist') ? [...stale, 'copy'] : stale
+			const hasChangedMembers = (kinds: InteractionKind[]) =>
+				hasAddedWork(kinds, before, after) || hasAddedWork(kinds, after, before)
+			// A local removal only hides its row, so that a long list does not refetch every page.
+			const ids = SAVED_TAGS.filter(({ kinds }) =>
+				batchAnswered.match(action) ? hasAddedWork(kinds, before, after) : hasChangedMembers(kinds)
+			).map(({ id }) => id)
+			if (hasChangedMembers(LIST_KINDS.watchlist)) ids.push('copy')
 			store.dispatch(savedApi.util.invalidateTags(ids.map(id => ({ type: 'Saved', id }))))
 		}
 	})
