@@ -3,7 +3,7 @@ import { groupBy, unique } from '../platform/lists.ts'
 import { SENSES, type Sense } from './examples/index.ts'
 
 /** The probability of a sense, given one cue term that no other sense has. */
-const CUE_PROBABILITY = 0.35
+const CUE_PROBABILITY = 0.42
 
 const CUES_BY_TERM = groupBy(
 	SENSES.flatMap(sense => unique(sense.cueWords?.map(termOf) ?? []).map(term => ({ term, sense }))),

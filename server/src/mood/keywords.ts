@@ -4,7 +4,8 @@ import { EXAMPLES } from './examples/index.ts'
 
 export type Keyword = IndexedTerm & { words: string }
 
-const isSubject = ({ timesSubject, subjectness }: IndexedTerm) => timesSubject >= 2 && subjectness >= 1.5
+const isSubject = ({ timesSubject, subjectness }: IndexedTerm) =>
+	timesSubject >= 2 && subjectness >= 1.5
 
 const termFor = (words: string[]) => words.map(termOf).join(' ')
 

@@ -24,9 +24,9 @@ const SCORE_THRESHOLDS = {
 	wish: { minScore: 0.23, fullScore: 0.42 },
 	feeling: { minScore: 0.17, fullScore: 0.6 },
 	statement: { minScore: 0.17, fullScore: 0.8 },
-	unmarked: { minScore: 0.33, fullScore: 0.8 }
+	unmarked: { minScore: 0.4, fullScore: 0.8 }
 }
-const MIN_AVERSION_SCORE = 0.42
+const MIN_AVERSION_SCORE = 0.47
 const MIN_IMPLIED_SENSE_SCORE = 0.58
 const GUESS_BESIDE_QUOTE = 0.35
 /** The softmax temperature: a score lower by this much gives a weight lower by a factor of e. */

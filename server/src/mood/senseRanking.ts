@@ -1,4 +1,4 @@
-import { findNearestTerms, type EmbeddingModel } from '../language/semantic/model.ts'
+import type { EmbeddingModel } from '../language/semantic/model.ts'
 import { contentWordsOf, termOf, wordsOf } from '../language/text/words.ts'
 import { groupBy, unique } from '../platform/lists.ts'
 import { isNegative } from './clauses.ts'
@@ -18,7 +18,6 @@ export interface Match {
 const EXACT_MATCH_SCORE = 0.65
 /** A sense's score is a weighted mean of the scores of its three best examples. */
 const RANK_WEIGHTS = [0.55, 0.3, 0.15]
-const MIN_SYNONYM_SIMILARITY = 0.75
 
 /** These occur in moods of every kind, so they are no evidence for any sense. */
 const GENERIC_TERMS = new Set(
@@ -48,16 +47,6 @@ const KNOWN_TERMS = new Set([...OCCURRENCES_BY_TERM.keys(), ...CUE_TERMS, ...GEN
 
 export const isExampleWord = (word: string) => KNOWN_TERMS.has(termOf(word))
 
-/** Maps each of the `terms` that is not in KNOWN_TERMS to a similar one that is, if there is any. */
-const findKnownSynonyms = (model: EmbeddingModel, terms: string[]) => {
-	const knownIndexes = [...KNOWN_TERMS].flatMap(term => model.termIndexByTerm.get(term) ?? [])
-	return terms
-		.filter(term => !KNOWN_TERMS.has(term))
-		.flatMap(term => findNearestTerms(model, term, knownIndexes, 1))
-		.filter(({ similarity }) => similarity >= MIN_SYNONYM_SIMILARITY)
-		.map(({ term }) => term)
-}
-
 const sumTermWeights = (terms: string[]) =>
 	terms.reduce((sum, term) => sum + (OCCURRENCES_BY_TERM.get(term)?.length ?? 1) ** -0.5, 0)
 
@@ -82,10 +71,9 @@ export const rankSenses = (
 	text: string,
 	{ negativesOnly = false } = {}
 ) => {
-	const typedTerms = getTerms(text)
-	const textTerms = new Set([...typedTerms, ...(model ? findKnownSynonyms(model, typedTerms) : [])])
+	const textTerms = new Set(getTerms(text))
 	const textPhrase = normalizePhrase(text)
-	const scoreEmbedding = model && createEmbeddingScorer(model, typedTerms)
+	const scoreEmbedding = model && createEmbeddingScorer(model, [...textTerms])
 
 	return EXAMPLE_GROUPS.flatMap((group): Match[] => {
 		const examples = negativesOnly ? group.filter(example => example.isNegative) : group

@@ -17,17 +17,11 @@ export const expandQuery = ({ text, semantic }: Library, { terms, isGarbled }: Q
 	const expansion: QueryExpansion = new Map()
 	if (!semantic || isGarbled) return expansion
 
-	const { model } = semantic
 	const rarestTerms = terms
 		.toSorted((a, b) => b.rarity - a.rarity)
 		.slice(0, MAX_EXPANDED_TERM_COUNT)
 	for (const { term } of rarestTerms) {
-		const substitutes = findNearestTerms(
-			model,
-			term,
-			model.catalogueTermIndexes,
-			MAX_SUBSTITUTE_COUNT
-		)
+		const substitutes = findNearestTerms(semantic.model, term, MAX_SUBSTITUTE_COUNT)
 			.filter(({ similarity }) => similarity > MIN_SIMILARITY)
 			.map(neighbor => ({
 				...lookUp(text, neighbor.term),

@@ -46,21 +46,16 @@ export const embedText = (model: EmbeddingModel, text: string) =>
 export const isModelWord = (model: EmbeddingModel | undefined, word: string) =>
 	model?.termIndexByTerm.has(termOf(word)) ?? false
 
-/** Returns the `count` terms of `candidateIndexes` that are most similar to `term`, best first. */
-export const findNearestTerms = (
-	model: EmbeddingModel,
-	term: string,
-	candidateIndexes: ArrayLike<number>,
-	count: number
-) => {
-	const { terms, termIndexByTerm, termVectors } = model
+/** Returns the `count` catalogue terms that are most similar to `term`, best first. */
+export const findNearestTerms = (model: EmbeddingModel, term: string, count: number) => {
+	const { terms, termIndexByTerm, termVectors, catalogueTermIndexes } = model
 	const termIndex = termIndexByTerm.get(term)
 	const vector = embedTerms(model, [term])
 	if (termIndex === undefined || !vector) return []
 
 	const getProximity = (index: number) => -computeHammingDistance(termVectors, termIndex, index)
 	const getSimilarity = (index: number) => computeSimilarity(termVectors, index, vector)
-	const shortlist = bestRows(candidateIndexes, getProximity, NEIGHBOR_SHORTLIST_SIZE)
+	const shortlist = bestRows(catalogueTermIndexes, getProximity, NEIGHBOR_SHORTLIST_SIZE)
 	return bestRows(shortlist, getSimilarity, count).map(index => ({
 		term: terms[index] ?? '',
 		similarity: getSimilarity(index)
