@@ -39,13 +39,19 @@ test.each(samples.map(({ name }) => name))('%s gives its expected result', async
 		expect(new Set(kinds), work.title).toEqual(new Set(meant.flatMap(row => row.kinds)))
 		expect(new Set(stored.map(({ kind }) => kind))).toEqual(new Set(kinds))
 		for (const { kind, createdAt } of stored) {
-			const days = meant.filter(row => row.kinds.includes(kind)).map(row => row.date ?? '2027-01-07')
-			expect(days, work.title).toContain(DateTime.fromISO(createdAt, { zone: timeZone }).toISODate())
+			const days = meant
+				.filter(row => row.kinds.includes(kind))
+				.map(row => row.date ?? '2027-01-07')
+			expect(days, work.title).toContain(
+				DateTime.fromISO(createdAt, { zone: timeZone }).toISODate()
+			)
 		}
 	}
 
 	// A real work may go unmatched only if the catalogue lacks it.
-	const left = rows.filter(row => !row.skip && !preview.matched.some(({ work }) => isMeant(work, row)))
+	const left = rows.filter(
+		row => !row.skip && !preview.matched.some(({ work }) => isMeant(work, row))
+	)
 	expect(preview.unmatched).toMatchObject(left.map(({ title }) => ({ title, choices: [] })))
 	for (const { title, imdbId } of left.filter(row => !row.unmatched)) {
 		expect(imdbId, title).toBeDefined()

@@ -42,7 +42,9 @@ await bring(person, lines(HEADERS.netflix, '@Nowhere: Season 1: Pilot,1/31/25'))
 await person.get('/v1/bulletin')
 await person.post('/v1/reports', { category: 'bug', text: 'It is upside down.', appVersion: '1' })
 const workId = (await here.findWork(FORMULA)).id
-await person.post(`/v1/shares/${(await (await here.signIn()).post('/v1/shares', { workId })).token}/open`)
+await person.post(
+	`/v1/shares/${(await (await here.signIn()).post('/v1/shares', { workId })).token}/open`
+)
 
 const exported = await person.get('/v1/me/export')
 const file = JSON.stringify(exported)

@@ -21,7 +21,11 @@ const readParts = async (request: FastifyRequest, limits: UploadLimits) => {
 	const fields = new Map<string, unknown>()
 	const files = new Map<string, File[]>()
 	const taken = { bytes: 0, files: 0 }
-	const options = { preservePath: true, throwFileSizeLimit: false, limits: { fileSize: mostBytes + 1, fieldSize: 1024 } }
+	const options = {
+		preservePath: true,
+		throwFileSizeLimit: false,
+		limits: { fileSize: mostBytes + 1, fieldSize: 1024 }
+	}
 	for await (const part of request.parts(options)) {
 		if (part.type === 'field') {
 			fields.set(part.fieldname, part.value)

@@ -13,7 +13,13 @@ export const AllLists = () => {
 				query={query}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => <EditorListRow list={item} week={weekLabel(item.weekStart)} />}
-				empty={<StateBlock icon={Lists} title='No lists yet' hint='Start one from the console. Until then, one of Tercet’s own shows each week.' />}
+				empty={
+					<StateBlock
+						icon={Lists}
+						title='No lists yet'
+						hint='Start one from the console. Until then, one of Tercet’s own shows each week.'
+					/>
+				}
 			/>
 		</Screen>
 	)

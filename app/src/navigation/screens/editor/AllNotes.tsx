@@ -13,7 +13,13 @@ export const AllNotes = () => {
 				query={query}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => <NoteRow note={item} />}
-				empty={<StateBlock icon={Pen} title='No notes yet' hint={`Write one from the console. It stays here, with its readers, for ${LIMITS.daysWithoutRepeats} days after it ends.`} />}
+				empty={
+					<StateBlock
+						icon={Pen}
+						title='No notes yet'
+						hint={`Write one from the console. It stays here, with its readers, for ${LIMITS.daysWithoutRepeats} days after it ends.`}
+					/>
+				}
 			/>
 		</Screen>
 	)

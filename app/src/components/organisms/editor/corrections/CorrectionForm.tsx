@@ -79,7 +79,12 @@ export const CorrectionForm = ({
 				on={retiring ?? retired}
 				onChange={on => setRetiring(on === retired ? undefined : on)}
 			/>
-<PreferenceRow icon={AddWork} label='Add a missing work' hint='For a remake or a namesake that is not this one' onPress={() => navigation.navigate('AddWork')} />
+			<PreferenceRow
+				icon={AddWork}
+				label='Add a missing work'
+				hint='For a remake or a namesake that is not this one'
+				onPress={() => navigation.navigate('AddWork')}
+			/>
 			<FormExit unsaved={count > 0} outcome={isSuccess && 'Correction saved'} />
 		</FormScreen>
 	)
