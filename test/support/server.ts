@@ -11,6 +11,7 @@ import { createApi } from '@tercet/server/routes.ts'
 import { createClient, signIn, type Profile } from './client.ts'
 import { startInbox } from './inbox.ts'
 import { openTestPlatform } from './platform.ts'
+import { getStarterFiles } from './starterFiles.ts'
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 
@@ -23,11 +24,16 @@ export const startTestServer = async ({
 	environment
 }: { works?: WorkLine[]; environment?: Record<string, string> } = {}) => {
 	const inbox = await startInbox()
-	const platform = await openTestPlatform({
-		TERCET_CODES_PER_CLIENT_HOUR: '10000',
-		...inbox.environment,
-		...environment
-	})
+	const canCopyStarter =
+		!works && !environment?.TERCET_DATA_DIR && process.env.TERCET_TEST_ENGINE !== 'postgres'
+	const platform = await openTestPlatform(
+		{
+			TERCET_CODES_PER_CLIENT_HOUR: '10000',
+			...inbox.environment,
+			...environment
+		},
+		canCopyStarter ? await getStarterFiles() : {}
+	)
 
 	const store = async (lines: WorkLine[]) => {
 		const file = join(platform.storage.folder, `${randomUUID()}.jsonl`)
