@@ -1,10 +1,7 @@
-/**
- * The `count` rows with the highest scores, best first. Equal scores keep their order.
- * `scoreOf` is told the score to beat, so that it can give up early.
- */
+/** The `count` rows with the highest scores, best first. Equal scores keep their order. */
 export const bestRows = (
 	rows: ArrayLike<number>,
-	scoreOf: (row: number, toBeat: number) => number,
+	getScore: (row: number) => number,
 	count: number
 ) => {
 	let leaders: { row: number; score: number }[] = []
@@ -15,7 +12,7 @@ export const bestRows = (
 	}
 	for (let at = 0, end = rows.length; at < end; at++) {
 		const row = rows[at] ?? 0
-		const score = scoreOf(row, least)
+		const score = getScore(row)
 		if (score > least && leaders.push({ row, score }) > 2 * count) trim()
 	}
 	trim()

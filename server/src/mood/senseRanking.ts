@@ -52,7 +52,7 @@ const sumTermWeights = (terms: string[]) =>
 
 const scoreTermOverlap = (examples: typeof PARSED_EXAMPLES, textTerms: Set<string>) => {
 	const overlaps = examples
-		.filter(({ terms }) => terms.length > 0)
+		.filter(({ terms }) => terms.some(term => textTerms.has(term)))
 		.map(({ terms }) => {
 			const sharedTerms = terms.filter(term => textTerms.has(term))
 			return Math.sqrt(sumTermWeights(sharedTerms) / sumTermWeights(terms))
