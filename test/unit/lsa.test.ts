@@ -17,7 +17,7 @@ const documents = fc.sample(termOffsets, { seed: 6, numRuns: 300 }).map((offsets
 	return createDocument(offsets.map(offset => firstTermIndex + offset))
 })
 const idf = new Float32Array(TOPIC_COUNT * TERMS_PER_TOPIC).fill(1)
-const termVectors = trainTermVectors(documents, idf, DIMENSION_COUNT)
+const termVectors = trainTermVectors(documents, idf, { dimensionCount: DIMENSION_COUNT })
 
 const getTermSimilarity = (termIndexA, termIndexB) => {
 	const unitVector = new Float32Array(DIMENSION_COUNT)
@@ -34,5 +34,5 @@ test('terms of different topics are not similar', () => {
 })
 
 test('training is deterministic', () => {
-	expect(trainTermVectors(documents, idf, DIMENSION_COUNT)).toEqual(termVectors)
+	expect(trainTermVectors(documents, idf, { dimensionCount: DIMENSION_COUNT })).toEqual(termVectors)
 })

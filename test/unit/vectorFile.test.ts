@@ -26,6 +26,10 @@ test.each([
 	expect(await parseVectors(content)).toEqual({ cat: [1, 0.5], dog: [-1, 2] })
 })
 
+test('reads a no-break space as a word', async () => {
+	expect(await parseVectors('cat 1 0.5\n\u00a0 -1 2')).toEqual({ cat: [1, 0.5], '\u00a0': [-1, 2] })
+})
+
 test.each([
 	['no content', '', /contains no word vectors/],
 	['a truncated line', 'cat 1 0.5\ndog -1', /Line 2 .* 2 numbers/],

@@ -1,10 +1,10 @@
 import type { ServiceDirectory } from '../availability/services.ts'
-import { keptOnDisk } from '../platform/diskCache.ts'
+import { withDiskCache } from '../platform/diskCache.ts'
 import type { Platform } from '../platform/platform.ts'
 import { runInThread, threadFile } from '../platform/threads.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 
-/** The catalogue at one version, in the form that ranking reads. It never changes. */
+/** The catalogue at one version, in the form that ranking reads. Its rows never move. */
 export interface Snapshot {
 	version: string
 	index: WorkIndex
@@ -14,7 +14,7 @@ export interface Snapshot {
 }
 
 export const loadSnapshot = (platform: Platform, version: string, signal?: AbortSignal) =>
-	keptOnDisk(platform, { name: 'snapshot', version }, () =>
+	withDiskCache(platform, { name: 'snapshot', version }, () =>
 		runInThread<Snapshot>(
 			threadFile('snapshot', import.meta.url),
 			{ settings: platform.settings, version },

@@ -1,4 +1,3 @@
-import { Presets, SingleBar } from 'cli-progress'
 import type { Command } from 'commander'
 import { addService } from '../availability/addService.ts'
 import { refreshAvailability } from '../availability/refresh.ts'
@@ -13,6 +12,7 @@ import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
 import { describeFailures, describeImport, describeStatus, shortPath } from './catalogueOutput.ts'
 import { print, printJson } from './print.ts'
+import { withProgressBar } from './progressBar.ts'
 import { withPlatform } from './withPlatform.ts'
 
 const ACCEPT_SHRINK = [
@@ -27,16 +27,12 @@ const runImport = (
 	withPlatform(async platform => {
 		const { db } = platform
 		await configureForBulkWrites(db)
-		const format = '{bar} {percentage}% {step}'
-		const bar = new SingleBar(
-			{ format, clearOnComplete: true, linewrap: true },
-			Presets.shades_classic
+		const report = await withProgressBar(updateBar =>
+			task(platform, {
+				acceptShrink,
+				onProgress: (fraction, step) => updateBar(fraction, shortPath(step).slice(-32))
+			})
 		)
-		bar.start(1, 0, { step: '' })
-		const report = await task(platform, {
-			acceptShrink,
-			onProgress: (fraction, step) => bar.update(fraction, { step: shortPath(step).slice(-32) })
-		}).finally(() => bar.stop())
 		for (const line of describeImport(report)) print(line)
 		// Left on disk, so that the next start answers at once.
 		if (report.works.added + report.works.changed > 0)

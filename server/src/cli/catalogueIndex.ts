@@ -5,6 +5,7 @@ import { catalogueVersion } from '../catalogue/works.ts'
 import { loadIndex } from '../language/indexes.ts'
 import type { Platform } from '../platform/platform.ts'
 import { print } from './print.ts'
+import { withProgressBar } from './progressBar.ts'
 import { withPlatform } from './withPlatform.ts'
 
 const buildIndexes = async (platform: Platform) => {
@@ -19,9 +20,11 @@ const buildIndexes = async (platform: Platform) => {
 		return
 	}
 
-	print('Building the model and embedding the works…')
-	const { model } = await loadIndex(platform, 'semantic', snapshot, signal)
+	const { model, changedTextCount } = await withProgressBar(updateBar =>
+		loadIndex(platform, 'semantic', snapshot, signal, updateBar)
+	)
 	print(`Terms in the model: ${model.termIndexByTerm.size}.`)
+	print(`Works embedded since it was trained: ${changedTextCount}.`)
 }
 
 export const addIndexCommand = (catalogue: Command) => {

@@ -1,23 +1,25 @@
 import { hash } from 'node:crypto'
 import { stat } from 'node:fs/promises'
 import type { Snapshot } from '../catalogue/snapshot.ts'
-import { keptOnDisk } from '../platform/diskCache.ts'
+import { withDiskCache } from '../platform/diskCache.ts'
 import type { Platform } from '../platform/platform.ts'
+import type { ProgressListener } from '../platform/progress.ts'
 import type { Settings } from '../platform/settings.ts'
 import { runInThread, threadFile } from '../platform/threads.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
-import type { SemanticIndex } from './semantic/buildSemanticIndex.ts'
+import type { SemanticBuild } from './semantic/buildSemanticIndex.ts'
 import { getVectorFilePath } from './semantic/vectorFile.ts'
 import type { TextIndex } from './text/textIndex.ts'
 
-interface Indexes {
+export interface Indexes {
 	text: TextIndex
-	semantic: SemanticIndex
+	semantic: SemanticBuild & { modelVersion: string }
 }
 
 export interface IndexRequest extends Pick<WorkIndex, 'ids' | 'spans'> {
 	name: keyof Indexes
 	settings: Settings
+	modelVersion: string
 }
 
 /** Changes when the operator replaces the vector file, which invalidates the cached index. */
@@ -31,16 +33,18 @@ export const loadIndex = async <Name extends keyof Indexes>(
 	platform: Platform,
 	name: Name,
 	{ version, index: { ids, spans } }: Snapshot,
-	signal: AbortSignal
+	signal: AbortSignal,
+	onProgress?: ProgressListener
 ) => {
 	const { settings } = platform
 	const modelVersion = name === 'semantic' ? await getModelVersion(settings) : ''
 	const indexVersion = `${version} ${hash('sha256', ids.join())} ${modelVersion}`
-	return keptOnDisk(platform, { name, version: indexVersion }, () =>
+	return withDiskCache(platform, { name, version: indexVersion }, () =>
 		runInThread<Indexes[Name]>(
 			threadFile('indexes', import.meta.url),
-			{ name, settings, ids, spans } satisfies IndexRequest,
-			signal
+			{ name, settings, modelVersion, ids, spans } satisfies IndexRequest,
+			signal,
+			onProgress
 		)
 	)
 }

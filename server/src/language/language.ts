@@ -20,7 +20,7 @@ export type Language = ReturnType<typeof createLanguage>
 /** Up to this work count, a request waits for the text index of a changed catalogue. */
 const MAX_BLOCKING_WORK_COUNT = 5000
 
-/** Maps the previous vectors to the rows of `snapshot`, for use while the model is retrained. */
+/** Maps the previous vectors to the rows of `snapshot`, for use until the index is rebuilt. */
 const remapSemanticIndex = (previous: Library | undefined, snapshot: Snapshot) => {
 	if (!previous?.semantic) return undefined
 	const { model, workVectors } = previous.semantic
@@ -71,11 +71,14 @@ export const createLanguage = (platform: Platform, catalogue: Catalogue) => {
 		lastLoad = Promise.resolve()
 	}
 
+	const logProgress = (fraction: number, step: string) =>
+		log.info({ step, percent: Math.round(100 * fraction) }, 'building the semantic index')
+
 	const updateSemanticIndex = async (signal: AbortSignal) => {
 		const library = currentLibrary
 		if (!library || library.version === semanticVersion) return
 		try {
-			library.semantic = await loadIndex(platform, 'semantic', library, signal)
+			library.semantic = await loadIndex(platform, 'semantic', library, signal, logProgress)
 		} catch (cause) {
 			hasModelFailed = !library.semantic
 			throw new Error(

@@ -4,38 +4,52 @@ import { Deserializer, Serializer } from 'node:v8'
 import { codeStamp } from '../installation.ts'
 import { withDraft } from './drafts.ts'
 import type { Platform } from './platform.ts'
+import type { Settings } from './settings.ts'
+
+interface CacheHeader {
+	codeVersion: string
+	version: string
+}
+
+const getCachePath = (settings: Settings, name: string) =>
+	join(settings.TERCET_DATA_DIR, `${name}.cache`)
 
 // Node's own `deserialize` copies most typed arrays, yet keeps the whole file in memory for the rest.
-const serialize = (value: unknown) => {
-	const writer = new Serializer()
-	writer.writeHeader()
-	writer.writeValue(value)
-	return writer.releaseBuffer()
+const serializeEntry = (version: string, value: unknown) => {
+	const serializer = new Serializer()
+	serializer.writeHeader()
+	serializer.writeValue({ codeVersion: codeStamp(), version } satisfies CacheHeader)
+	serializer.writeValue(value)
+	return serializer.releaseBuffer()
 }
 
-const deserialize = (bytes: Buffer): unknown => {
-	const reader = new Deserializer(bytes)
-	reader.readHeader()
-	return reader.readValue()
+const deserializeEntry = (bytes: Buffer, expectedVersion?: string): unknown => {
+	const deserializer = new Deserializer(bytes)
+	deserializer.readHeader()
+	const { codeVersion, version } = deserializer.readValue() as CacheHeader
+	const isValid = codeVersion === codeStamp() && version === (expectedVersion ?? version)
+	return isValid ? deserializer.readValue() : undefined
 }
 
-/** Keeps something slow to build for the next start. Losing the file only costs that time. */
-export const keptOnDisk = async <Value>(
+/** Returns undefined on a cache miss. Without a `version`, a value of any version is a hit. */
+export const readDiskCache = <Value>(settings: Settings, name: string, version?: string) =>
+	readFile(getCachePath(settings, name))
+		.then(bytes => deserializeEntry(bytes, version) as Value | undefined)
+		.catch(() => undefined)
+
+/** Caches the result of `build` for the next start. Losing the file only costs the build time. */
+export const withDiskCache = async <Value>(
 	{ settings, log }: Pick<Platform, 'settings' | 'log'>,
 	{ name, version }: { name: string; version: string },
 	build: () => Promise<Value>
 ) => {
-	const file = join(settings.TERCET_DATA_DIR, `${name}.cache`)
-	const key = `${codeStamp()} ${version}`
-	const kept = await readFile(file)
-		.then(bytes => deserialize(bytes) as { key: string; value: Value })
-		.catch(() => undefined)
-	if (kept?.key === key) return kept.value
+	const cachedValue = await readDiskCache<Value>(settings, name, version)
+	if (cachedValue) return cachedValue
 
 	const value = await build()
-	await withDraft(settings.TERCET_DATA_DIR, async draft => {
-		await writeFile(draft, serialize({ key, value }), { flush: true })
-		await rename(draft, file)
+	await withDraft(settings.TERCET_DATA_DIR, async temporaryPath => {
+		await writeFile(temporaryPath, serializeEntry(version, value), { flush: true })
+		await rename(temporaryPath, getCachePath(settings, name))
 	}).catch((err: unknown) => log.warn({ err, cache: name }, 'cache not saved'))
 	return value
 }

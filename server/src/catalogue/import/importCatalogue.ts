@@ -1,6 +1,7 @@
 import { basename } from 'node:path'
 import { recordOutcomes } from '../../availability/snapshotErrors.ts'
 import type { Platform } from '../../platform/platform.ts'
+import type { ProgressListener } from '../../platform/progress.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { mergeStaleWorks } from '../merge/mergeStale.ts'
 import { importFile, type ImportRun } from './importFile.ts'
@@ -17,7 +18,7 @@ const READING_SHARE = 0.7
 export interface ImportOptions extends Pick<ImportRun, 'acceptShrink' | 'asStarter'> {
 	/** Chooses among the files that the manifests list. */
 	only?: (source: SourceFile) => boolean
-	onProgress?: (fraction: number, step: string) => void
+	onProgress?: ProgressListener
 }
 
 /** A fault of the file goes in its report. Any other, such as a full disk, stops the import. */

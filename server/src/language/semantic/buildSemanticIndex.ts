@@ -1,18 +1,13 @@
+import { hash } from 'node:crypto'
 import type { CatalogueWork } from '../../catalogue/work.ts'
+import type { ProgressListener } from '../../platform/progress.ts'
 import type { WorkIndex } from '../../recommend/workIndex.ts'
-import { bestRows } from '../bestRows.ts'
-import { fieldsOf } from '../text/fields.ts'
-import {
-	countDocumentFrequencies,
-	createTokenizer,
-	reindexDocument,
-	type TermDocument
-} from './corpus.ts'
-import { trainTermVectors } from './lsa.ts'
+import { createTokenizer, reindexDocument } from './corpus.ts'
 import { embedDocument, type EmbeddingModel } from './model.ts'
-import { readVectorFile, selectTermVectors } from './vectorFile.ts'
-import { createVectorTable, hasVector, setVector, type VectorTable } from './vectorTable.ts'
-import { readWordNetTexts } from './wordnet.ts'
+import { trainModel } from './trainModel.ts'
+import type { VectorFile } from './vectorFile.ts'
+import { createVectorTable, selectRows, setVector, type VectorTable } from './vectorTable.ts'
+import { getWorkText } from './workText.ts'
 
 export interface SemanticIndex {
 	model: EmbeddingModel
@@ -20,95 +15,92 @@ export interface SemanticIndex {
 	workVectors: VectorTable
 }
 
-/** Bounds training time. Rows are sorted by popularity, and every work is still embedded. */
+/** An index with what the next build needs in order to reuse it. */
+export interface SemanticBuild extends SemanticIndex {
+	/** The hash of the text that each row's vector was computed from. */
+	textHashes: BigUint64Array
+	/** How many texts have been embedded since `model` was trained. */
+	changedTextCount: number
+}
+
+interface BuildOptions extends Pick<WorkIndex, 'ids' | 'spans'> {
+	previousBuild?: SemanticBuild
+	vectorFile?: VectorFile
+	onProgress: ProgressListener
+}
+
+/** The model is retrained once this fraction of the works has a text that it was not trained on. */
+const MAX_CHANGED_FRACTION = 0.1
+/** Bounds training time. Every work is still embedded. */
 const MAX_TRAINING_WORKS_PER_MEDIUM = 40_000
-const MIN_DOCUMENT_FREQUENCY = 2
-const MAX_TERM_COUNT = 50_000
-/** Bounds the scan that `findNearestTerms` makes for each query term. */
-const MAX_CATALOGUE_TERM_COUNT = 16_000
-/** Shorter terms are mostly abbreviations, such as "Dr", which are poor substitutes in a query. */
-const MIN_CATALOGUE_TERM_LENGTH = 3
-/** A capitalized word inside a sentence is usually a character's name, which has no topic. */
-const PROPER_NOUN = /(?<=[\p{L},] )\p{Lu}[\p{L}'’-]*/gu
+/** The fraction of a full build that has passed when training ends. */
+const TRAINING_END = 0.9
+const WORKS_PER_PROGRESS_REPORT = 20_000
 
-const getWorkText = (work: CatalogueWork) => {
-	const texts = fieldsOf(work).flatMap(({ kind, texts }) => {
-		if (kind === 'names') return []
-		return kind === 'prose' ? texts.map(text => text.replace(PROPER_NOUN, '')) : texts
-	})
-	return [work.title, ...texts].join(' ')
-}
+const hashText = (text: string) => hash('sha256', text, 'buffer').readBigUInt64LE()
 
-/** Keeps the most frequent terms. `newIndexes` maps their old indexes to indexes in `terms`. */
-const pruneVocabulary = (allTerms: string[], documents: TermDocument[]) => {
-	const frequencies = countDocumentFrequencies(documents, allTerms.length)
-	const getFrequency = (termIndex: number) => frequencies[termIndex] ?? 0
-	const candidates = [...allTerms.keys()].filter(
-		index => getFrequency(index) >= MIN_DOCUMENT_FREQUENCY
-	)
-	const keptIndexes = bestRows(candidates, getFrequency, MAX_TERM_COUNT)
-	const newIndexes = new Int32Array(allTerms.length).fill(-1)
-	for (const [newIndex, oldIndex] of keptIndexes.entries()) newIndexes[oldIndex] = newIndex
-	return {
-		terms: keptIndexes.map(index => allTerms[index] ?? ''),
-		idf: Float32Array.from(keptIndexes, index => Math.log(documents.length / getFrequency(index))),
-		newIndexes
+/** Returns the works' texts, best known first. */
+const readTexts = async (
+	works: AsyncIterable<{ work: CatalogueWork; row: number }>,
+	spans: WorkIndex['spans']
+) => {
+	const texts = []
+	for await (const { work, row } of works) {
+		texts.push({ row, popularityRank: row - spans[work.medium].start, text: getWorkText(work) })
 	}
+	return texts.sort((a, b) => a.popularityRank - b.popularityRank)
 }
 
-const assembleModel = (
-	terms: string[],
-	idf: Float32Array,
-	termVectors: VectorTable,
-	workDocuments: TermDocument[]
-): EmbeddingModel => {
-	const termIndexes = [...terms.keys()].filter(index => hasVector(termVectors, index))
-	const workCounts = countDocumentFrequencies(workDocuments, terms.length)
-	const getWorkCount = (termIndex: number) => workCounts[termIndex] ?? 0
-	const catalogueTermIndexes = termIndexes.filter(
-		index => getWorkCount(index) > 0 && (terms[index] ?? '').length >= MIN_CATALOGUE_TERM_LENGTH
-	)
-	return {
-		terms,
-		termIndexByTerm: new Map(termIndexes.map(index => [terms[index] ?? '', index])),
-		idf,
-		termVectors,
-		catalogueTermIndexes: new Int32Array(
-			bestRows(catalogueTermIndexes, getWorkCount, MAX_CATALOGUE_TERM_COUNT)
-		).sort()
-	}
+/** For each of `textHashes`, returns the row of `previousBuild` that has the same text, if any. */
+const findPreviousRows = (textHashes: BigUint64Array, previousBuild?: SemanticBuild) => {
+	const rowByHash = new Map<bigint, number>()
+	previousBuild?.textHashes.forEach((textHash, row) => rowByHash.set(textHash, row))
+	return Array.from(textHashes, textHash => rowByHash.get(textHash))
 }
 
-/** Reads term vectors from `vectorFilePath`, or else trains them on WordNet and the `works`. */
+/** Embeds only the texts that `previousBuild` lacks, unless they are enough to retrain the model. */
 export const buildSemanticIndex = async (
 	works: AsyncIterable<{ work: CatalogueWork; row: number }>,
-	{ ids, spans }: Pick<WorkIndex, 'ids' | 'spans'>,
-	vectorFilePath?: string
-): Promise<SemanticIndex> => {
-	// Read before the catalogue, so that an invalid file fails fast on each retry.
-	const vectorFile = vectorFilePath ? await readVectorFile(vectorFilePath) : undefined
+	{ ids, spans, previousBuild, vectorFile, onProgress }: BuildOptions
+): Promise<SemanticBuild> => {
+	onProgress(0, 'reading')
+	const texts = await readTexts(works, spans)
+	const textHashes = new BigUint64Array(ids.length)
+	for (const { row, text } of texts) textHashes[row] = hashText(text)
 
-	const { vocabulary, tokenizeText } = createTokenizer()
-	const trainingDocuments = Array.from(readWordNetTexts(), tokenizeText)
-	const documentByRow = new Map<number, TermDocument>()
-	for await (const { work, row } of works) {
-		const document = tokenizeText(getWorkText(work))
-		documentByRow.set(row, document)
-		const popularityRank = row - spans[work.medium].start
-		if (popularityRank < MAX_TRAINING_WORKS_PER_MEDIUM) trainingDocuments.push(document)
+	const previousRows = findPreviousRows(textHashes, previousBuild)
+	const changedTexts = texts.filter(({ row }) => previousRows[row] === undefined)
+	const changedTextCount = (previousBuild?.changedTextCount ?? 0) + changedTexts.length
+	const reusedBuild =
+		changedTextCount <= MAX_CHANGED_FRACTION * texts.length ? previousBuild : undefined
+
+	const tokenizer = createTokenizer()
+	const documents = (reusedBuild ? changedTexts : texts).map(({ row, popularityRank, text }) => ({
+		row,
+		popularityRank,
+		...tokenizer.tokenizeText(text)
+	}))
+	const model =
+		reusedBuild?.model ??
+		trainModel(
+			tokenizer,
+			documents.filter(({ popularityRank }) => popularityRank < MAX_TRAINING_WORKS_PER_MEDIUM),
+			{ vectorFile, onProgress: fraction => onProgress(fraction * TRAINING_END, 'training') }
+		)
+
+	const workVectors = reusedBuild
+		? selectRows(reusedBuild.workVectors, previousRows)
+		: createVectorTable(ids.length, model.termVectors.dimensionCount)
+	const modelTermIndexes = Int32Array.from(
+		tokenizer.vocabulary.keys(),
+		term => model.termIndexByTerm.get(term) ?? -1
+	)
+	for (const [index, document] of documents.entries()) {
+		if (index % WORKS_PER_PROGRESS_REPORT === 0) {
+			onProgress(TRAINING_END + ((1 - TRAINING_END) * index) / documents.length, 'embedding')
+		}
+		const vector = embedDocument(model, reindexDocument(document, modelTermIndexes))
+		setVector(workVectors, document.row, vector)
 	}
-
-	const { terms, idf, newIndexes } = pruneVocabulary([...vocabulary.keys()], trainingDocuments)
-	const pruneDocument = (document: TermDocument) => reindexDocument(document, newIndexes)
-	for (const [row, document] of documentByRow) documentByRow.set(row, pruneDocument(document))
-	const termVectors = vectorFile
-		? selectTermVectors(vectorFile, terms)
-		: trainTermVectors(trainingDocuments.map(pruneDocument), idf)
-	const model = assembleModel(terms, idf, termVectors, [...documentByRow.values()])
-
-	const workVectors = createVectorTable(ids.length, termVectors.dimensionCount)
-	for (const [row, document] of documentByRow) {
-		setVector(workVectors, row, embedDocument(model, document))
-	}
-	return { model, workVectors }
+	return { model, workVectors, textHashes, changedTextCount: reusedBuild ? changedTextCount : 0 }
 }

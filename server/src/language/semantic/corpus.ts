@@ -37,6 +37,8 @@ export const createTokenizer = () => {
 	}
 }
 
+export type Tokenizer = ReturnType<typeof createTokenizer>
+
 export const countDocumentFrequencies = (documents: TermDocument[], termCount: number) => {
 	const frequencies = new Int32Array(termCount)
 	for (const { termIndexes } of documents) {

@@ -14,6 +14,11 @@ import {
 } from './matrix.ts'
 import { createVectorTable, setVector } from './vectorTable.ts'
 
+interface LsaOptions {
+	dimensionCount?: number
+	onProgress?: (fraction: number) => void
+}
+
 const DIMENSION_COUNT = 160
 const POWER_ITERATION_COUNT = 4
 /** A fixed seed makes every server process compute the same model from the same catalogue. */
@@ -60,12 +65,14 @@ const createInitialMatrix = (rowCount: number, columnCount: number): DenseMatrix
 export const trainTermVectors = (
 	documents: TermDocument[],
 	idf: Float32Array,
-	dimensionCount = DIMENSION_COUNT
+	{ dimensionCount = DIMENSION_COUNT, onProgress }: LsaOptions
 ) => {
 	const documentTermMatrix = normalizeColumns(buildTfIdfMatrix(documents, idf), idf.length)
 	let termMatrix = createInitialMatrix(idf.length, dimensionCount + 1)
 	for (let iteration = 0; iteration < POWER_ITERATION_COUNT; iteration++) {
 		termMatrix = multiplyByGramMatrix(documentTermMatrix, termMatrix)
+		// Orthonormalization counts as one more step.
+		onProgress?.((iteration + 1) / (POWER_ITERATION_COUNT + 1))
 	}
 
 	// The first singular vector encodes term frequency, not topic. Cosine similarity is the same in

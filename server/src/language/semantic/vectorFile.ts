@@ -4,7 +4,7 @@ import { addAt } from '../../recommend/lists.ts'
 import { termOf } from '../text/words.ts'
 import { createVectorTable, setVector } from './vectorTable.ts'
 
-interface VectorFile {
+export interface VectorFile {
 	vectorByTerm: Map<string, Float32Array>
 	dimensionCount: number
 }
@@ -26,7 +26,8 @@ export const readVectorFile = async (filePath: string): Promise<VectorFile> => {
 	try {
 		for await (const rawLine of file.readLines()) {
 			lineNumber++
-			const line = rawLine.trim()
+			// Not `trim`: a no-break space is a word in fastText's files.
+			const line = rawLine.replace(/^[\ufeff \t]+/, '').trimEnd()
 			if (!line || WORD2VEC_HEADER.test(line)) continue
 			const [word = '', ...fields] = line.split(/[ \t]+/)
 			const vector = new Float32Array(fields.map(Number))
