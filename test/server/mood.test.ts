@@ -80,6 +80,7 @@ test.each([
 	['Horror? No thanks. Something sweet', ['Nothing scary']],
 	['horror gives me nightmares', ['Nothing scary']],
 	['I get scared easily, something fun', ['Nothing scary']],
+	['take my mind off the war', ['No war']],
 	['something that scares me', []],
 	['less kissing more explosions', ['No romance']]
 ])('hears the refusals in “%s”', async (text, avoided) => {

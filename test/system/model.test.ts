@@ -74,8 +74,16 @@ describe('after training on the starter catalogue', () => {
 		expect((await requestMood(text)).understood.tones).toContain(expectedTone)
 	})
 
-	test('a mood of random letters has no results', async () => {
-		expect((await requestMood('xqzvw plorgh zzkt')).results).toEqual([])
+	test.each([
+		'xqzvw plorgh zzkt',
+		'quarterly VAT return spreadsheet',
+		'stapler carrot tyre algebra'
+	])('the mood "%s" has no results', async text => {
+		expect((await requestMood(text)).results).toEqual([])
+	})
+
+	test('the log reports the progress of training', () => {
+		expect(server.logged.join()).toMatch(/"step":"training","percent":\d+/)
 	})
 
 	test('the log contains no query text', () => {
@@ -83,7 +91,7 @@ describe('after training on the starter catalogue', () => {
 	})
 })
 
-describe('between a catalogue change and retraining', () => {
+describe('between a catalogue change and embedding', () => {
 	const summary = 'A beekeeper nurses her hives through a hard winter and sells the honey.'
 	// A high rating count sorts the work first, which shifts the row of every other work.
 	const newWork = inventWork('film', 'Smoke and Wax', { summary, ratingCount: 10_000_000 })
@@ -99,5 +107,18 @@ describe('between a catalogue change and retraining', () => {
 
 	test.each(PARAPHRASES)('"%s" still finds %s', async (query, expectedTitle) => {
 		expect(await searchTopTitles(query)).toContain(expectedTitle)
+	})
+})
+
+describe('after embedding a catalogue change', () => {
+	beforeAll(runIndexJobs)
+
+	test('health reports hybrid', async () => {
+		expect(await getSearchMode()).toBe('hybrid')
+	})
+
+	test('only the new work was embedded', async () => {
+		const { semantic } = await server.features.language.getLibrary()
+		expect(semantic.changedTextCount).toBe(1)
 	})
 })

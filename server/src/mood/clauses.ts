@@ -1,4 +1,4 @@
-import { contentWordsOf } from '../language/text/words.ts'
+import { contentWordsOf, isStopWord, wordsOf } from '../language/text/words.ts'
 
 export interface Clause {
 	text: string
@@ -22,6 +22,9 @@ const REFUSED_AFTERWARDS = new RegExp(
 	String.raw`(?<=^|[.!?;:,] ?|\b(?:but|though|so) )((?:(?!(?:but|though|so|that|which|to|will|something) )[\w-]+\?? ){1,4}?)(?:${UNWANTED})`,
 	'g'
 )
+/** "Take my mind off the trial" states a worry, and a subject to avoid. */
+const DISTRACTION =
+	/\b(?:stop thinking about|forget about|(?:take|get|keep) my mind off|distract(?:ion| me) from)\b/g
 const FILLER =
 	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
 
@@ -64,6 +67,14 @@ const splitAtNegation = (text: string): Clause[] => {
 export const isStatement = (text: string) =>
 	/^(?!wh|how ).*\b(?:i|me|we|he|she|they|is|are|was|were|has|have)\b/.test(text)
 
+const MIN_WORD_LIST_LENGTH = 4
+
+/** True for several words with no article, preposition or conjunction to join them. */
+export const isWordList = (text: string) => {
+	const words = wordsOf(text)
+	return words.length >= MIN_WORD_LIST_LENGTH && !words.some(isStopWord)
+}
+
 export const isNegative = (text: string) => NEGATION.test(text.replaceAll('’', "'"))
 
 const partsOf = (mood: string) =>
@@ -71,6 +82,7 @@ const partsOf = (mood: string) =>
 		.toLowerCase()
 		.replaceAll('’', "'")
 		.replace(/\b(?:anything|everything) but\b/g, 'no')
+		.replace(DISTRACTION, ", i'm worried, no")
 		.replace(REFUSED_AFTERWARDS, 'no $1')
 		.replace(
 			/\bi(?:'m| am| get)? (?:(?:scared?|frightened) easily|easily (?:scared|frightened))/g,

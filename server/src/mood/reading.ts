@@ -5,7 +5,7 @@ import { respell } from '../language/text/spelling.ts'
 import { lookUp } from '../language/text/textIndex.ts'
 import { contentWordsOf, termOf } from '../language/text/words.ts'
 import { uniqueBy } from '../platform/lists.ts'
-import { clausesOf, isNegative, isStatement, type Clause } from './clauses.ts'
+import { clausesOf, isNegative, isStatement, isWordList, type Clause } from './clauses.ts'
 import { AVERSIONS } from './examples/aversions.ts'
 import type { Kind, Sense } from './examples/index.ts'
 import { keywordsIn, type Keyword } from './keywords.ts'
@@ -64,6 +64,16 @@ const weigh = (matches: Match[], form: keyof typeof SCORE_THRESHOLDS) => {
 		}))
 }
 
+/** In a word list, a single word that matches a sense is taken as a coincidence. */
+const isCoincidence = (match: Match) => match.sharedTermCount === 1 && !isQuoted(match)
+
+const weighClauseMatches = (matches: Match[], { text, form }: Clause) => {
+	if (form) return weigh(matches, form)
+	if (isStatement(text)) return weigh(matches, 'statement')
+	const candidates = isWordList(text) ? matches.filter(match => !isCoincidence(match)) : matches
+	return weigh(candidates, 'unmarked')
+}
+
 const mainLabel = ({ tones, genres }: Sense) => tones[0] ?? genres[0]
 
 /** Any word for a wish can also be refused. */
@@ -77,7 +87,8 @@ const aversionTo = ({ kind, sense }: Match) => {
 }
 
 const createClauseReader = ({ text: index, semantic }: Library) => {
-	const readStatement = ({ text, form, negated }: Clause): Reading => {
+	const readStatement = (clause: Clause): Reading => {
+		const { text, form, negated } = clause
 		// Embeddings ignore negation, so "I'm not happy" is compared with negated examples only.
 		const negativesOnly = negated.length > 0 || (form === 'feeling' && isNegative(text))
 		const matches = rankSenses(semantic?.model, text, { negativesOnly }).filter(
@@ -87,7 +98,7 @@ const createClauseReader = ({ text: index, semantic }: Library) => {
 		const claim = (kind: Kind) => (ofKind(kind)[0]?.score ?? 0) + (kind === form ? FORM_BONUS : 0)
 		const kind = claim('feeling') > claim('wish') ? 'feeling' : 'wish'
 		const keywords = kind === 'wish' && !negativesOnly ? keywordsIn(index, text) : []
-		const senses = weigh(ofKind(kind), form ?? (isStatement(text) ? 'statement' : 'unmarked'))
+		const senses = weighClauseMatches(ofKind(kind), clause)
 		if (form === 'feeling' && senses.length + keywords.length === 0) return DEFAULT_READING
 		// "Something with dinosaurs" names a subject, and leaves the tone open. Spaceships imply sci-fi.
 		const isAllSubject =

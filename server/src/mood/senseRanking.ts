@@ -4,7 +4,7 @@ import { groupBy, unique } from '../platform/lists.ts'
 import { isNegative } from './clauses.ts'
 import { CUE_TERMS, scoreCueTerms } from './cueScore.ts'
 import { createEmbeddingScorer } from './embeddingScore.ts'
-import { EXAMPLES, type Kind, type Sense } from './examples/index.ts'
+import { EXAMPLES, SENSES, type Kind, type Sense } from './examples/index.ts'
 
 export interface Match {
 	kind: Kind
@@ -12,6 +12,8 @@ export interface Match {
 	score: number
 	/** The sense's examples that the text contains verbatim. */
 	quoted: string[]
+	/** How many of the text's terms occur in the sense's examples or cue words. */
+	sharedTermCount: number
 }
 
 /** The minimum score of a sense when the text contains one of its examples verbatim. */
@@ -38,6 +40,12 @@ const PARSED_EXAMPLES = EXAMPLES.map(example => ({
 	isNegative: isNegative(example.saying)
 }))
 const EXAMPLE_GROUPS = [...groupBy(PARSED_EXAMPLES, ({ sense }) => sense).values()]
+const TERMS_BY_SENSE = new Map(
+	SENSES.map(sense => [
+		sense,
+		new Set([...sense.sayings, ...(sense.cueWords ?? [])].flatMap(getTerms))
+	])
+)
 const OCCURRENCES_BY_TERM = groupBy(
 	PARSED_EXAMPLES.flatMap(({ terms }) => terms),
 	term => term
@@ -93,6 +101,7 @@ export const rankSenses = (
 						scoreEmbedding?.(sense) ?? 0
 					]
 		const score = Math.max(combineEvidence(evidence), quoted.length > 0 ? EXACT_MATCH_SCORE : 0)
-		return [{ kind, sense, quoted, score }]
+		const sharedTerms = [...textTerms].filter(term => TERMS_BY_SENSE.get(sense)?.has(term))
+		return [{ kind, sense, quoted, score, sharedTermCount: sharedTerms.length }]
 	}).sort((a, b) => b.score - a.score)
 }
