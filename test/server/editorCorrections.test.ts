@@ -1,3 +1,7 @@
+import { renewCatalogueVersion } from '@tercet/server/catalogue/changes.ts'
+import { applyCorrections } from '@tercet/server/catalogue/corrections.ts'
+import { loadSnapshot } from '@tercet/server/catalogue/snapshot.ts'
+import { catalogueVersion } from '@tercet/server/catalogue/works.ts'
 import { afterAll, expect, test } from 'vitest'
 import { signInEditor } from '../support/editors.ts'
 import { startTestServer } from '../support/server.ts'
@@ -46,8 +50,6 @@ const viewer = await server.signIn({ serviceIds: ['netflix'] })
 const pathOf = async (title: string) => `/v1/editor/works/${(await server.findWork(title)).id}`
 
 const wizardTitles = async (genre = 'thriller') => {
-	// On a slow machine a correction can be acknowledged before it is indexed.
-	await server.runJob('watch-catalogue')
 	const { results } = await viewer.post('/v1/wizard', { medium: 'film', genres: [genre] })
 	return results.map(({ work }) => work.title).sort()
 }
@@ -83,6 +85,7 @@ test('a work is added, corrected, retired and brought back', async () => {
 	})
 	const path = `/v1/editor/works/${work.id}`
 	await editor.patch(path, { facts: { title: 'Unmapped' }, offers: [{ ...NETFLIX, on: true }] })
+	await server.runJob('watch-catalogue')
 	expect(await wizardTitles('western')).toEqual(['Unmapped'])
 
 	expect(await editor.patch(path, { facts: { retired: true } })).toMatchObject({
@@ -93,6 +96,25 @@ test('a work is added, corrected, retired and brought back', async () => {
 	expect(await wizardTitles('western')).toEqual([])
 	await editor.patch(path, { facts: { retired: false } })
 	expect(await wizardTitles('western')).toEqual(['Unmapped'])
+})
+
+test('a corrected genre reaches the wizard before the index is rebuilt', async () => {
+	await editor.patch(await pathOf('Staying'), { facts: { genres: ['horror'] } })
+	expect(await wizardTitles('horror')).toEqual(['Staying'])
+})
+
+test('a correction survives a rebuild that read the work before it', async () => {
+	const { db, features } = server
+	const { id } = await server.findWork('Coming')
+	await renewCatalogueVersion(db)
+	const version = await catalogueVersion(db)
+	await loadSnapshot(server, version)
+	await applyCorrections(server, [{ workId: id, facts: { retired: true } }])
+	// Restoring `version` makes `refresh` load the cached snapshot, which lacks the correction.
+	await db.updateTable('catalogueState').set({ version }).execute()
+
+	await Promise.all([features.catalogue.refresh(), features.catalogue.reloadWorks([id])])
+	expect(await wizardTitles()).not.toContain('Coming')
 })
 
 test('adding a work that is already there erases none of its facts', async () => {

@@ -3,8 +3,10 @@ import { SECOND } from '../platform/clock.ts'
 import type { Job } from '../platform/jobs.ts'
 import type { Platform } from '../platform/platform.ts'
 import { Refusal } from '../platform/refusal.ts'
+import { patchIndex } from '../recommend/patchIndex.ts'
+import { buildWorkIndex, type WorkIndex } from '../recommend/workIndex.ts'
 import { presentWork, type Viewer } from './presentWork.ts'
-import { loadSnapshot } from './snapshot.ts'
+import { loadSnapshot, type Snapshot } from './snapshot.ts'
 import type { CatalogueWork } from './work.ts'
 import { catalogueVersion, readWorks } from './works.ts'
 
@@ -17,21 +19,37 @@ export const openCatalogue = async (platform: Platform) => {
 	const { db, log } = platform
 	const closing = new AbortController()
 
-	const load = async (version: string) => ({
-		snapshot: await loadSnapshot(platform, version, closing.signal),
+	const createState = (snapshot: Snapshot) => ({
+		snapshot,
 		works: new LRUCache<string, CatalogueWork>({ max: WORKS_KEPT_IN_MEMORY })
 	})
-	let current = await load(await catalogueVersion(db))
+	let current = createState(
+		await loadSnapshot(platform, await catalogueVersion(db), closing.signal)
+	)
+	let patchesSinceRebuildStart: WorkIndex[] = []
 
-	const catchUp = async () => {
+	const rebuildIfChanged = async () => {
+		patchesSinceRebuildStart = []
 		const version = await catalogueVersion(db)
 		if (version === current.snapshot.version) return
-		current = await load(version)
-		log.info({ works: current.snapshot.index.ids.length }, 'catalogue changed')
+		const snapshot = await loadSnapshot(platform, version, closing.signal)
+		// The rebuild may have read these works before they changed.
+		for (const patch of patchesSinceRebuildStart) patchIndex(snapshot.index, patch)
+		current = createState(snapshot)
+		log.info({ works: snapshot.index.ids.length }, 'catalogue changed')
+	}
+
+	const reloadWorks = async (ids: readonly string[]) => {
+		const patch = await buildWorkIndex((await readWorks(db, ids)).values())
+		patchesSinceRebuildStart.push(patch)
+		const { snapshot } = current
+		patchIndex(snapshot.index, patch)
+		// A new index object invalidates the caches that are keyed by it.
+		current = createState({ ...snapshot, index: { ...snapshot.index } })
 	}
 
 	let lastRefresh = Promise.resolve()
-	const refresh = () => (lastRefresh = lastRefresh.then(catchUp, catchUp))
+	const refresh = () => (lastRefresh = lastRefresh.then(rebuildIfChanged, rebuildIfChanged))
 
 	const read = async (ids: readonly string[]) => {
 		const { works } = current
@@ -61,6 +79,8 @@ export const openCatalogue = async (platform: Platform) => {
 		snapshot: () => current.snapshot,
 		/** Resolves once the snapshot holds every change committed before the call. */
 		refresh,
+		/** Applies committed changes of these works to reads and filters, ahead of the next `refresh`. */
+		reloadWorks,
 		/** Works by the id asked for, which may be an alias. Unknown ids are left out. */
 		read,
 		readOne,

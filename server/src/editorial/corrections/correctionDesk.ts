@@ -1,4 +1,3 @@
-import { setTimeout as sleep } from 'node:timers/promises'
 import {
 	countryName,
 	type EditableWork,
@@ -11,25 +10,16 @@ import { servicesIn } from '../../availability/services.ts'
 import type { Catalogue } from '../../catalogue/catalogue.ts'
 import { addWork, applyCorrections, type Correction } from '../../catalogue/corrections.ts'
 import { isStated } from '../../catalogue/merge/facts.ts'
-import { readWorks } from '../../catalogue/works.ts'
-import { SECOND } from '../../platform/clock.ts'
 import { unique } from '../../platform/lists.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import { matchTitles } from './matchTitles.ts'
 
-/** A large catalogue can take longer to index than the app waits, and the change is safe by then. */
-const LONGEST_WAIT = 8 * SECOND
-
 export const createCorrectionDesk = (platform: Platform, catalogue: Catalogue) => {
 	const { db } = platform
 
-	const takeEffect = () =>
-		Promise.race([catalogue.refresh(), sleep(LONGEST_WAIT, undefined, { ref: false })])
-
-	// Not from the catalogue's cache, which may still be catching up with the last correction.
 	const read = async (editor: Account, id: string): Promise<EditableWork> => {
-		const work = (await readWorks(db, [id])).get(id) ?? (await catalogue.readOne(id))
+		const work = await catalogue.readOne(id)
 		return { work: catalogue.present(work, editor), retired: work.retired, offers: work.offers }
 	}
 
@@ -45,7 +35,7 @@ export const createCorrectionDesk = (platform: Platform, catalogue: Catalogue) =
 	const apply = async (corrections: Correction[]) => {
 		for (const { workId, offer } of corrections) if (offer) await checkOffer(workId, offer)
 		await applyCorrections(platform, corrections)
-		await takeEffect()
+		await catalogue.reloadWorks(corrections.map(({ workId }) => workId))
 	}
 
 	return {
@@ -60,7 +50,7 @@ export const createCorrectionDesk = (platform: Platform, catalogue: Catalogue) =
 			// The work may be there already, and a blank must not erase what is known of it.
 			const known = Object.fromEntries(Object.entries(facts).filter(([, fact]) => isStated(fact)))
 			const id = await addWork(platform, { ...known, medium, title })
-			await takeEffect()
+			await catalogue.reloadWorks([id])
 			return read(editor, id)
 		},
 
