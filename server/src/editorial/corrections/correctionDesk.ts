@@ -10,6 +10,7 @@ import { servicesIn } from '../../availability/services.ts'
 import type { Catalogue } from '../../catalogue/catalogue.ts'
 import { addWork, applyCorrections, type Correction } from '../../catalogue/corrections.ts'
 import { isStated } from '../../catalogue/merge/facts.ts'
+import { readWorks } from '../../catalogue/works.ts'
 import { unique } from '../../platform/lists.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { Refusal } from '../../platform/refusal.ts'
@@ -18,8 +19,9 @@ import { matchTitles } from './matchTitles.ts'
 export const createCorrectionDesk = (platform: Platform, catalogue: Catalogue) => {
 	const { db } = platform
 
+	// Bypasses the catalogue's cache, which lags behind a correction made on another server.
 	const read = async (editor: Account, id: string): Promise<EditableWork> => {
-		const work = await catalogue.readOne(id)
+		const work = (await readWorks(db, [id])).get(id) ?? (await catalogue.readOne(id))
 		return { work: catalogue.present(work, editor), retired: work.retired, offers: work.offers }
 	}
 
