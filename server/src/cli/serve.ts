@@ -9,7 +9,6 @@ import { requireMailSettings } from '../platform/mail.ts'
 import { asOutage, pauseAfter } from '../platform/outages.ts'
 import type { Platform } from '../platform/platform.ts'
 import { readSettings } from '../platform/settings.ts'
-import { createApi } from '../routes.ts'
 import { withFeatures } from './withFeatures.ts'
 import { withPlatform } from './withPlatform.ts'
 
@@ -54,6 +53,8 @@ const serve = async (platform: Platform) => {
 		log.warn('TERCET_TRUSTED_PROXIES is not set, so all who come through the proxy share one limit')
 	}
 	await ensureStarterCatalogue(platform)
+	// Imported here, so that the other commands start without loading Fastify.
+	const { createApi } = await import('../routes.ts')
 	await withFeatures(platform, async features => {
 		const api = await createApi(platform, features)
 		await runUntilStopped(platform, [...features.jobs, ...features.language.jobs], api)

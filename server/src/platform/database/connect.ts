@@ -1,17 +1,22 @@
 import { join } from 'node:path'
-import { Kysely, PostgresAdapter, sql } from 'kysely'
+import { Kysely, PostgresAdapter, PostgresDialect, sql } from 'kysely'
 import type { Settings } from '../settings.ts'
-import { postgresDialect } from './postgres.ts'
 import { sqliteDialect } from './sqlite.ts'
 import type { Tables } from './tables.ts'
 
 /** A connection or a transaction. Inside a transaction, using the outer one hangs on SQLite. */
 export type Database = Kysely<Tables>
 
+// The driver is imported at the first query, so no process or thread on SQLite loads it.
+const createPostgresDialect = (connectionString: string) =>
+	new PostgresDialect({
+		pool: async () => (await import('./postgresPool.ts')).createPostgresPool(connectionString)
+	})
+
 export const connect = ({ DATABASE_URL, TERCET_DATA_DIR }: Settings): Database =>
 	new Kysely({
 		dialect: DATABASE_URL
-			? postgresDialect(DATABASE_URL)
+			? createPostgresDialect(DATABASE_URL)
 			: sqliteDialect(join(TERCET_DATA_DIR, 'tercet.sqlite'))
 	})
 

@@ -1,4 +1,4 @@
-import { PostgresDialect } from 'kysely'
+import type { PostgresPool } from 'kysely'
 import pg from 'pg'
 import { SECOND } from '../clock.ts'
 
@@ -15,7 +15,7 @@ const failToConnect = (error: NodeJS.ErrnoException) => {
 	throw Object.assign(new Error(`No connection to PostgreSQL: ${reason}`), { code: '08001' })
 }
 
-export const postgresDialect = (connectionString: string) => {
+export const createPostgresPool = (connectionString: string): PostgresPool => {
 	const pool = new pg.Pool({
 		connectionString,
 		connectionTimeoutMillis: 5 * SECOND,
@@ -25,7 +25,5 @@ export const postgresDialect = (connectionString: string) => {
 	})
 	pool.on('error', keepRunning)
 	pool.on('connect', client => client.on('error', keepRunning))
-	return new PostgresDialect({
-		pool: { connect: () => pool.connect().catch(failToConnect), end: () => pool.end() }
-	})
+	return { connect: () => pool.connect().catch(failToConnect), end: () => pool.end() }
 }
