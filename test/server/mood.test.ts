@@ -87,6 +87,16 @@ test.each([
 	expect((await ask(text)).avoided).toEqual(avoided)
 })
 
+test('maps the company of a young child to the family genre', async () => {
+	expect((await ask('on a train with my 7-year-old')).understood.genres[0]).toBe('family')
+})
+
+test('returns only family works for a child, whatever else is asked for', async () => {
+	const { results } = await ask('a scary film for my six year old')
+	expect(results).not.toEqual([])
+	for (const { work } of results) expect(work.genres).toContain('family')
+})
+
 test('maps cue words to a sense when no example matches', async () => {
 	expect((await ask('heading to the burial tomorrow')).understood.tones[0]).toBe('gentle')
 })

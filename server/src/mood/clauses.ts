@@ -25,6 +25,9 @@ const REFUSED_AFTERWARDS = new RegExp(
 /** "Take my mind off the trial" states a worry, and a subject to avoid. */
 const DISTRACTION =
 	/\b(?:stop thinking about|forget about|(?:take|get|keep) my mind off|distract(?:ion| me) from)\b/g
+/** Examples say "child" for every age up to eleven. The lookbehinds exclude "twenty-five". */
+const YOUNG_CHILD =
+	/(?<![\w-])(?<!ty )(?:(?:\d|1[01]|two|three|four|five|six|seven|eight|nine|ten|eleven)[- ]years?[- ]old|toddler)s?\b/g
 const FILLER =
 	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
 
@@ -83,6 +86,7 @@ const partsOf = (mood: string) =>
 		.replaceAll('’', "'")
 		.replace(/\b(?:anything|everything) but\b/g, 'no')
 		.replace(DISTRACTION, ", i'm worried, no")
+		.replace(YOUNG_CHILD, 'child')
 		.replace(REFUSED_AFTERWARDS, 'no $1')
 		.replace(
 			/\bi(?:'m| am| get)? (?:(?:scared?|frightened) easily|easily (?:scared|frightened))/g,

@@ -22,6 +22,7 @@ const WEIGHTS = {
 	acclaim: 0.5
 }
 
+const FAMILY_MASK = genreMask(['family'])
 const LIGHT = {
 	genres: genreMask(['comedy', 'family', 'animation']),
 	tones: toneMask(['cosy', 'funny', 'gentle', 'light', 'uplifting', 'warm', 'whimsical'])
@@ -66,13 +67,14 @@ export const createFit = (index: WorkIndex, mood: Understanding) => {
 	}
 	const [genreShare, toneShare] = [shareOf(mood.genres, genreMask), shareOf(mood.tones, toneMask)]
 	const clash = clashesWith(mood)
-	const forChildren = mood.genres.has('family') ? 0 : genreMask(['family'])
+	const forChildren = mood.genres.has('family') ? 0 : FAMILY_MASK
 	const wantsAnything = mood.genres.size + mood.tones.size + keywords.length === 0
 
 	return (row: number) => {
 		const genres = index.genres[row] ?? 0
 		const tones = index.tones[row] ?? 0
 		if (genres & avoidedGenres || tones & avoidedTones || hasRow(avoidedRows, row)) return -Infinity
+		if (mood.isFamilyOnly && !(genres & FAMILY_MASK)) return -Infinity
 		const match =
 			WEIGHTS.genres * genreShare(genres) +
 			WEIGHTS.tones * toneShare(tones) +

@@ -14,6 +14,8 @@ export interface Understanding {
 	avoided: { names: string[]; genres: Genre[]; tones: Tone[]; keywords: Keyword[] }
 	/** The clauses that ask for something. */
 	wishes: string[]
+	/** The person asked for family viewing, which rules out all other works. */
+	isFamilyOnly: boolean
 }
 
 const MOST = { genres: 3, tones: 3, keywords: 3 }
@@ -53,6 +55,9 @@ const sparingWishes = (refused: Sense, wishes: Reading[]): Sense => {
 	const tones = refused.tones.filter((tone, place) => place === 0 || !named.includes(tone))
 	return { ...refused, tones }
 }
+
+const isFamilyWish = ({ senses }: Reading) =>
+	senses.some(({ sense, quoted }) => quoted.length > 0 && sense.genres[0] === 'family')
 
 const refusalOf = ({ words }: Keyword) => `No ${words}`
 
@@ -112,7 +117,8 @@ export const understand = (
 			tones: refused.flatMap(sense => sense.tones),
 			keywords: refusedKeywords
 		},
-		wishes: ofKind('wish').map(({ text }) => text)
+		wishes: ofKind('wish').map(({ text }) => text),
+		isFamilyOnly: ofKind('wish').some(isFamilyWish) && isKept('family') && isAllowed('family')
 	}
 }
 

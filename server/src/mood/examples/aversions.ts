@@ -26,7 +26,7 @@ export const AVERSIONS = {
 		light`),
 	'Nothing weird': defineSense(['quirky', 'dreamlike'], [], `weird; surreal; quirky; experimental`),
 	'No animation': defineSense([], ['animation'], `cartoons; animation; animated; anime`),
-	'Not for children': defineSense([], ['family'], `childish; family; for kids; for children`),
+	'Not for children': defineSense([], ['family'], `childish; family; kids; children`),
 	'No young adult': defineSense([], ['young-adult'], `young adult; teen`),
 	'No action': defineSense([], ['action'], `action; explosions; fighting`),
 	'No adventure': defineSense([], ['adventure'], `adventure`),

@@ -162,10 +162,11 @@ export const FEELINGS = [
 		`friends mates lads buddies pals housemates roommates guests group crowd hosting gathering
 		pizza beer drinks snacks`),
 	defineSense(['light', 'warm', 'funny'], ['family', 'animation'], `the children are off school;
-		babysitting my niece; the kids are bouncing off the walls; grandparents and toddlers on one
-		sofa; my five year old picks tonight; a birthday party for eight little girls; half term with
-		three small boys; looking after the grandchildren; my daughter is seven and wants to join in`,
-		`kids child toddler preschooler niece nephew son daughter grandchildren grandkids twins
+		babysitting my niece; the kids are bouncing off the walls; grandparents and children on one
+		sofa; my child picks tonight; a birthday party for eight little girls; half term with
+		three small boys; looking after the grandchildren; my daughter is seven and wants to join in;
+		with a child; with my child; with our child`,
+		`kids child preschooler niece nephew son daughter grandchildren grandkids twins
 		babysitting cousins youngsters`),
 	defineSense(['funny', 'warm'], ['comedy'], `I had an argument with my family; we had a row; I fell
 		out with my best friend`,

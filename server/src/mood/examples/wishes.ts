@@ -272,6 +272,7 @@ export const WISHES = [
 		up; coming of age`,
 		`teen teenage adolescence school prom highschool`),
 	defineSense(['light', 'warm'], ['family', 'animation'], `family-friendly; for the kids; suitable for
-		all ages; for the whole family; with my little ones`,
-		`kids child toddler youngsters ages`)
+		all ages; for the whole family; with my little ones; for kids; for my kids; for children; for a
+		child; for my child; for our child`,
+		`kids child youngsters ages`)
 ]
