@@ -1,6 +1,7 @@
 import type { Command } from 'commander'
 import { backUp } from '../backup/backup.ts'
 import { restore } from '../backup/restore.ts'
+import { configureForBulkWrites } from '../platform/database/connect.ts'
 import { print } from './print.ts'
 import { withPlatform } from './withPlatform.ts'
 
@@ -22,8 +23,9 @@ export const addBackupCommands = (program: Command) => {
 		.argument('<file>')
 		.option('--force', 'replace whatever the database holds')
 		.action((file: string, options: { force?: true }) =>
-			withPlatform(async platform =>
+			withPlatform(async platform => {
+				await configureForBulkWrites(platform.db)
 				report(`Restored ${file}`, await restore(platform, file, options))
-			)
+			})
 		)
 }
