@@ -42,7 +42,17 @@ test.each([
 	['countries', "['US', 'Lebanon', 'XX']", ['US']],
 	['summary', '<b>Tom</b> &amp;amp;<br/>Jerry &lt;i&gt;', 'Tom &amp; Jerry <i>'],
 	['summary', '<i>Alternate cover edition here</i><br />A tale.', 'A tale.'],
-	['summary', 'No Marketing Blurb', '']
+	['summary', 'No Marketing Blurb', ''],
+	[
+		'summary',
+		'Men whosefates meet inthe fog.They sail.',
+		'Men whose fates meet in the fog. They sail.'
+	],
+	[
+		'summary',
+		'Theirs is a thatched inn, as theirs was.',
+		'Theirs is a thatched inn, as theirs was.'
+	]
 ])('a %s cell reads %s', (kind, text, value) => {
 	expect(cell[kind].parse(text)).toEqual(value)
 })
@@ -73,6 +83,8 @@ describe('books', () => {
 		['The Tides (Tides, #1-3)', false],
 		["CliffsNotes on Marsh's Tides", false],
 		['The Cambridge Companion to Marsh', false],
+		['Tides (Harbour Readers, Level 5)', false],
+		['The Harbour Study Bible', false],
 		["The Hitchhiker's Guide to the Galaxy", true],
 		['Notes from Underground', true]
 	])('%s is recommendable: %s', (title, recommendable) => {
@@ -122,6 +134,27 @@ describe('derived labels', () => {
 		])
 	})
 
+	test('a shop’s guess does not make a comedy of a book that no reader shelves as one', () => {
+		const book = { medium: 'book', externalIds: [], title: 'A' }
+		const { genres } = mergeFacts([
+			{ ...book, origin: 'goodreads', genres: ['classics'] },
+			{ ...book, origin: 'google-books', genres: ['comedy'] }
+		])
+		expect(genres).toEqual(['classics'])
+	})
+
+	test.each([
+		['The true story of a ferry pilot.', ['true-story']],
+		['A ferry pilot looks for his true story.', []]
+	])('"%s" gives %j', (summary, expected) => {
+		expect(derive(['drama'], { summary }).subcategories).toEqual(expected)
+	})
+
+	test('a biography is no memoir for being on that shelf too', () => {
+		const book = { medium: 'book', keywords: ['italy', 'memoir'] }
+		expect(derive(['nonfiction', 'biography'], book).subcategories).toEqual([])
+	})
+
 	test('noir is classic or new by its year', () => {
 		const noirOf = (year: number) =>
 			derive(['crime'], { year, keywords: ['film noir'] }).subcategories
@@ -143,6 +176,15 @@ describe('derived labels', () => {
 		expect(shelved('travel', 'italy', 'europe', 'essays')).toEqual(['travel'])
 		expect(shelved('italy', 'europe', 'essays', 'travel')).toEqual([])
 	})
+})
+
+test('a series takes its cast from IMDb before JustWatch', () => {
+	const series = { medium: 'series', externalIds: [], title: 'A' }
+	const { cast } = mergeFacts([
+		{ ...series, origin: 'justwatch', cast: ['Bo Finch'] },
+		{ ...series, origin: 'imdb', cast: ['Una Voss'] }
+	])
+	expect(cast).toEqual(['Una Voss'])
 })
 
 test('a film is a sequel only where the part before it is there', () => {

@@ -2,7 +2,7 @@ import { uniqueBy } from '../../platform/lists.ts'
 import { deriveSubcategories } from './derive/subcategories.ts'
 import { deriveTones } from './derive/tones.ts'
 import { voteOnGenres } from './genres.ts'
-import { describesWork, isCurated, type Facts, type Statement } from './record.ts'
+import { describesWork, isCurated, type Facts, type Origin, type Statement } from './record.ts'
 import { chooseSummary } from './summaries.ts'
 
 /** Past this, a source has given the length of the whole run. */
@@ -52,6 +52,16 @@ const chooseFigures = (curated: Statement[], imported: Statement[]) => {
 		episodeMin: firstOf(curated, 'episodeMin') ?? episodeMin ?? null,
 		pages: firstOf(curated, 'pages') ?? stated('pages')[0] ?? null
 	}
+}
+
+/** IMDb bills a series' whole run. JustWatch bills its latest season, and sometimes a namesake's. */
+const SERIES_CAST_ORIGINS: Origin[] = ['imdb', 'tvmaze']
+
+const chooseCast = (curated: Statement[], imported: Statement[]) => {
+	const preferred = SERIES_CAST_ORIGINS.flatMap(origin =>
+		imported.filter(statement => statement.medium === 'series' && statement.origin === origin)
+	)
+	return firstOf([...curated, ...preferred, ...imported], 'cast') ?? []
 }
 
 /** Labels are derived only where no curated record gives any, be it an empty list. */
@@ -104,7 +114,7 @@ export const mergeFacts = (statements: Statement[]): Facts => {
 		...figures,
 		...chooseLabels(statements, figures.year, countries),
 		creators: firstOf(curated, 'creators') ?? credited ?? [],
-		cast: firstOf(statements, 'cast') ?? [],
+		cast: chooseCast(curated, imported),
 		countries,
 		franchise: firstOf(statements, 'franchise') ?? null,
 		adapts: firstOf(statements, 'adapts') ?? null,

@@ -29,6 +29,9 @@ const TELLING: Partial<Record<Genre, number>> = {
 /** A stray one turns a war film into a documentary, so most sources must agree, or half if it leads. */
 const FACTUAL: Genre[] = ['documentary', 'reality']
 
+/** One word of a blurb or a wrong category gives these, so readers' shelves must agree if there are any. */
+const UNRELIABLE_SHOP_GENRES: Genre[] = ['comedy', 'horror', 'mystery', 'nonfiction']
+
 /** The share of the leading genre's votes that the first, second, third and fourth need. */
 const SHARE_NEEDED = [0, 0.25, 0.3, 0.6]
 
@@ -49,6 +52,10 @@ export const voteOnGenres = (statements: Statement[]) => {
 		const backers = voters.filter(({ genres }) => genres?.some(each => FACTUAL.includes(each)))
 		const leads = backers.some(({ genres }) => genres?.[0] === genre)
 		if (backers.length * 2 + Number(leads) <= voters.length) votes.delete(genre)
+	}
+	const shelfGenres = voters.find(({ origin }) => origin === 'goodreads')?.genres
+	for (const genre of UNRELIABLE_SHOP_GENRES) {
+		if (shelfGenres && !shelfGenres.includes(genre)) votes.delete(genre)
 	}
 	const most = Math.max(...votes.values())
 	const chosen: Genre[] = []

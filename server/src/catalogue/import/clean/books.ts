@@ -9,7 +9,7 @@ const BUNDLE_OR_AID = new RegExp(
 		'^[^:]*(?<!New York )\\b(?:trilogy|collection)(?:$| vol|:)',
 		"\\b(?:cliffs?|spark|york|max)'?s? ?(?:notes|complete)|\\b(?:study|reader's|teacher's|literature|strategy|tribute|user|visual) guide\\b",
 		'\\b(?:un)?official\\b.*\\b(?:guide|companion)\\b|\\bcompanion(?: to| &)|\\bmovie companion|\\b(?:colou?ring|sticker|activity|poster) book\\b',
-		'\\b(?:workbook|calendar|for dummies|solutions manual)\\b'
+		'\\b(?:workbook|calendar|for dummies|solutions manual|(?:holy|study) bible|readers,? level)\\b'
 	].join('|'),
 	'i'
 )

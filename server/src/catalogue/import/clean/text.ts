@@ -27,12 +27,22 @@ const CATALOGUER_NOTE =
 const SALES_TALK =
 	/best-?sell|\b(winner of|award-winning|prize-winning|copies (sold|in print)|million copies|major motion picture|this (\w+ ){0,3}edition|(new|an) introduction (and notes )?by|first printing|paperback|hardcover|all rights reserved)\b|^(reprint|reissue|original|from the \w+( \w+)? edition)\b/i
 
-/** A description without its markup or placeholder. */
+/** Where a source dropped a line break. Each case matches only what cannot be one English word. */
+const MISSING_SPACE = new RegExp(
+	[
+		'[a-z]{2}[.!?](?=[A-Z][a-z])',
+		'\\b(?:whose|their|they)(?=[a-z]{3})',
+		'\\b(?:and|by|for|in|of|on|that|to|was|with)(?=the\\b)',
+		'[a-z]{3}(?=(?:that|their|whose)\\b)'
+	].join('|'),
+	'g'
+)
+
+/** A description without its markup or placeholder, and with missing spaces restored. */
 export const cleanSummary = (description: string) => {
-	const text = plainText(description.replace(CATALOGUER_NOTE, '')).replace(
-		/\s?\.{0,3}\s?See full (summary|synopsis).*$/,
-		'…'
-	)
+	const text = plainText(description.replace(CATALOGUER_NOTE, ''))
+		.replace(/\s?\.{0,3}\s?See full (summary|synopsis).*$/, '…')
+		.replace(MISSING_SPACE, '$& ')
 	return NO_SUMMARY.test(text) ? '' : text
 }
 

@@ -17,6 +17,10 @@ const isFiction: Test = work => !isFactual(work)
 const isNoir: Test = ({ keywords }) => keywords.some(keyword => keyword.endsWith('noir'))
 const isClassicEra: Test = ({ year }) => year !== null && year <= LAST_YEAR_OF_CLASSIC_NOIR
 
+/** Some readers shelve any biography as a memoir, so that shelf must lead or the summary agree. */
+const isSelfWritten: Test = ({ keywords, plot }) =>
+	keywords[0] === 'memoir' || /memoir|autobiograph/.test(plot)
+
 /** Subcategories that follow from what a work is, whatever its summary says. */
 const FOLLOWS_FROM: Partial<Record<Subcategory, Test>> = {
 	anime: work => work.countries[0] === 'JP',
@@ -35,9 +39,11 @@ const FOLLOWS_FROM: Partial<Record<Subcategory, Test>> = {
 
 /** A novel that poses as a memoir is not one, nor is a documentary a "true story". */
 const ONLY_IF: Partial<Record<Subcategory, Test>> = {
-	memoir: work => work.medium === 'book' && isFactual(work),
+	'family-saga': work => !isAny(work, 'action'),
+	memoir: work => work.medium === 'book' && isFactual(work) && isSelfWritten(work),
 	musical: isFiction,
 	'period-drama': isFiction,
+	'psychological-thriller': ({ genres }) => genres[0] !== 'comedy' && genres[0] !== 'action',
 	sitcom: work => work.medium === 'series',
 	'slice-of-life': work => !isAny(work, 'crime', 'thriller', 'war'),
 	'stand-up': work => work.medium !== 'book',

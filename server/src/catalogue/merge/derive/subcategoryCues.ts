@@ -100,7 +100,7 @@ export const SUBCATEGORY_CUES: Record<Subcategory, Cues> = {
 	'time-travel': { phrases: 'time[- ](?:travel\\w*|machine|loop)|(?:back|travels?) (?:in|through) time' },
 	travel: { phrases: 'travelogue|travel (?:series|show|writer|documentary)|travels? (?:around )?the (?:world|globe)|globe-?trotting', keywords: ['travel'] },
 	'true-crime': { phrases: 'true[- ]crime' },
-	'true-story': { phrases: 'true (?:story|events)|real[- ]life (?:story|events)|(?:real|actual) events|biopic' },
+	'true-story': { phrases: '(?<!(?:his|her|their|own) )true (?:story|events)|real[- ]life (?:story|events)|(?:real|actual) events|biopic' },
 	'urban-fantasy': { phrases: 'urban fantasy' },
 	vampires: { phrases: 'vampire|dracula' },
 	'vietnam-war': { phrases: 'vietnam|viet ?cong' },
