@@ -1,5 +1,5 @@
 import { chooseSummary } from '@tercet/server/catalogue/merge/summaries.ts'
-import { writeReasons } from '@tercet/server/recommend/notes/index.ts'
+import { writeNote, writeReasons } from '@tercet/server/recommend/notes/index.ts'
 import { premiseOf } from '@tercet/server/recommend/notes/premise.ts'
 import { describe, expect, test } from 'vitest'
 import { bareWork, fanOf, marks, openLibrary } from '../../support/picks.ts'
@@ -12,7 +12,7 @@ const entryFor = async ({ liked = {}, pick = {}, person = {}, day = 0 }) => {
 		bareWork('Salt', { ...FILM, pitch: 'a tale', ...liked }),
 		bareWork('Pick', { ...FILM, pitch: PITCH, ...pick })
 	])
-	return library.entryFor({ interactions: marks('like', 'Salt'), ...person }, 'film', day)
+	return library.entryFor({ interactions: marks('like', 'Salt'), ...person }, pick.medium, day)
 }
 
 const both = shared => ({ liked: shared, pick: shared })
@@ -86,6 +86,21 @@ test.each([
 	['a children’s story and one for adults', { liked: { genres: ['family', 'crime'] } }, /Salt/],
 	['a like’s second genre', { liked: { genres: ['comedy', 'crime'] } }, /Salt/],
 	['a genre in another mood', { liked: { tones: ['cosy'] }, pick: { tones: ['bleak'] } }, /Salt/],
+	['a broad genre alone', both({ genres: ['comedy'] }), /Salt/],
+	[
+		'a period alone, in another mood',
+		{
+			liked: { genres: ['romance'], subcategories: ['period-drama'], tones: ['cosy'] },
+			pick: { subcategories: ['period-drama'], tones: ['bleak'] }
+		},
+		/Salt/
+	],
+	[
+		'an import’s true-story tag that its genres do not support',
+		both({ pitch: null, genres: ['romance'], subcategories: ['true-story'] }),
+		/Salt|true/
+	],
+	['a topic that the form implies', both({ subcategories: ['buddy', 'friendship'] }), /friendship/],
 	['fact and fiction', { liked: { genres: ['documentary', 'crime'] } }, /Salt/]
 ])('no likeness is claimed from %s', async (_, setting, claim) => {
 	expect((await entryFor(setting)).note).not.toMatch(claim)
@@ -101,6 +116,48 @@ test('a work with no pitch or summary is described from its facts', async () => 
 	expect((await entryFor({ pick })).note).toBe(
 		'A widely admired 1985 film with Ivo Penn and Una Voss. You liked Salt, and this is another crime story.'
 	)
+})
+
+test('a common form is worded differently from one pick to the next', async () => {
+	const entry = await entryFor(both({ subcategories: ['period-drama'] }))
+	const notes = [0, 1, 2, 3].map(
+		row => writeNote({ ...entry, pick: { ...entry.pick, row } }, 0).note
+	)
+	expect(new Set(notes).size).toBe(4)
+})
+
+describe('for someone with favourite genres and no likes', () => {
+	const getNote = async (pick, ...genres) => {
+		const person = { interactions: marks('dislike', 'Salt'), favouriteGenres: fanOf(...genres) }
+		return (await entryFor({ pick, person })).note
+	}
+
+	test('a minor genre is named as minor', async () => {
+		expect(await getNote({ genres: ['fantasy', 'adventure', 'comedy'] }, 'comedy')).toContain(
+			'It is a fantasy adventure first, but has something for your taste in comedy.'
+		)
+	})
+
+	test('a description from facts names no genre that contradicts the reason', async () => {
+		const pick = { pitch: null, genres: ['horror', 'science-fiction'] }
+		expect(await getNote(pick, 'science-fiction')).toBe(
+			'A widely admired 1985 film. It is here because you count science fiction among your favourites.'
+		)
+	})
+
+	test('a description from facts does not repeat the reason’s genre', async () => {
+		const pick = { pitch: null, genres: ['comedy'], subcategories: ['romantic-comedy'] }
+		expect((await getNote(pick, 'comedy')).match(/comedy/g)).toHaveLength(1)
+	})
+
+	test.each([
+		[{}, 'A novel by Ada Marsh, rated 8.0 out of 10 by about 90,000 readers.'],
+		[part(1), 'A novel by Ada Marsh, the first in a series.'],
+		[{ ...part(1), pages: 1040 }, 'A 1,040-page novel by Ada Marsh, the first in a series.']
+	])('a book with no premise gets a notable fact: %j', async (fields, expected) => {
+		const book = { medium: 'book', pitch: null, creators: ['Ada Marsh'], pages: 340 }
+		expect(await getNote({ ...book, ...fields }, 'crime')).toContain(expected)
+	})
 })
 
 test('a poorly rated work is not praised for being the best there is', async () => {
@@ -152,6 +209,38 @@ describe('the premise of an imported work', () => {
 		)
 	})
 
+	test.each(['“Keep the light, whatever comes.”', 'ONE LAST LIGHT'])(
+		'omits the blurb’s heading %s',
+		heading => {
+			expect(premise(`${heading} Una Voss ${SET_UP}.`, { medium: 'book' })).toBe(
+				`Una Voss ${SET_UP}.`
+			)
+		}
+	)
+
+	test('joins a short opening to the sentence that depends on it', () => {
+		const summary = 'Una Voss hates fog. A smeared lamp ranks high on her list of sins.'
+		expect(premise(summary, { medium: 'book' })).toBe(
+			'Una Voss hates fog; a smeared lamp ranks high on her list of sins.'
+		)
+	})
+
+	test('never has a pronoun without a referent', () => {
+		const summary = 'Fog again. A smeared lamp ranks very high on her list of unforgivable sins.'
+		expect(premise(summary, { medium: 'book' })).toBeUndefined()
+	})
+
+	test('never comes from what follows a film’s credits, unless that is its plot', () => {
+		const summary =
+			'The film stars Una Penn. In 2013, Salt was the eighth most rented drama in North America.'
+		expect(premise(summary)).toBeUndefined()
+	})
+
+	test('never comes from the blurb of another book', () => {
+		const otherSummaries = [`A boy called Henry Finch leaves Leeds and ${SET_UP}.`]
+		expect(premise('All about Una Voss.', { medium: 'book', otherSummaries })).toBeUndefined()
+	})
+
 	test('takes in the turn that follows, if there is room', () => {
 		expect(premise(`A widow ${SET_UP}. But a boat comes.`)).toBe(
 			`A widow ${SET_UP}, but a boat comes.`
@@ -175,6 +264,9 @@ describe('the premise of an imported work', () => {
 		`The bestselling tale of a widow who ${SET_UP}.`,
 		`Salt is a 1985 American film about a widow who ${SET_UP}.`,
 		`A widow ${SET_UP} until...`,
+		`A gripping, richly told tale of a widow who ${SET_UP}.`,
+		'The eighth highest-grossing drama about a lighthouse since records began.',
+		`A tale of three women: Una Voss ${SET_UP}.`,
 		'Paris, 1942. A widow waits.'
 	])('is never "%s"', summary => {
 		expect(premise(summary)).toBeUndefined()

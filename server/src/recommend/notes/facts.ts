@@ -1,14 +1,19 @@
+import type { Genre } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { leadingCast, mainCreators } from '../kinship.ts'
+import { listForms, omitImpliedTopics } from './formWords.ts'
 import { kindOf, plainNounOf } from './genreWords.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject } from './reason.ts'
-import { fewTopics, formsOf, sureTopicsOf } from './themeWords.ts'
+import { fewTopics, sureTopicsOf } from './themeWords.ts'
+
+const MIN_RATING_TO_PRAISE = 7.5
+const MIN_RATING_COUNT_TO_PRAISE = 10_000
 
 /** As much praise as the figures bear out: nothing, or a few words to go before a noun. */
 export const praiseOf = ({ pick, work }: NoteSubject) => {
-	const isKnown = pick.popularity >= 0.6 && (work.ratingCount ?? 0) >= 10_000
-	const isAdmired = pick.acclaim >= 0.5 && (work.rating ?? 0) >= 7.5
+	const isKnown = pick.popularity >= 0.6 && (work.ratingCount ?? 0) >= MIN_RATING_COUNT_TO_PRAISE
+	const isAdmired = pick.acclaim >= 0.5 && (work.rating ?? 0) >= MIN_RATING_TO_PRAISE
 	if (isAdmired) return isKnown ? 'widely admired' : 'highly rated'
 	if (!isKnown) return ''
 	return work.medium === 'book' ? 'widely read' : 'widely seen'
@@ -23,21 +28,71 @@ export const billingOf = (work: CatalogueWork, alreadySaid = '') => {
 	return makers && `${work.medium === 'book' ? 'by' : 'from'} ${makers}`
 }
 
-/** A book's year may be that of an edition, so its length is given instead. */
-const measureOf = ({ medium, pages, year }: CatalogueWork) =>
-	medium === 'book' ? pages && `${pages}-page` : year
+/** The billing that a note may add to a premise. Sources often give a series the wrong cast. */
+export const getOptionalBilling = (work: CatalogueWork, alreadySaid: string) =>
+	work.medium === 'series' && !work.pitch ? '' : billingOf(work, alreadySaid)
 
-/** A noun phrase of plain facts, for a work with no pitch and no usable summary. */
-export const describeFromFacts = (subject: NoteSubject, alreadySaid: string) => {
+const NOTABLE_PAGE_COUNTS = { short: 180, long: 700 }
+
+/** A book's year may be that of an edition, so its length is given instead, if that is unusual. */
+const describeYearOrLength = ({ medium, pages, year }: CatalogueWork) => {
+	if (medium !== 'book') return year
+	const { short, long } = NOTABLE_PAGE_COUNTS
+	return pages && (pages <= short || pages >= long) ? `${pages.toLocaleString('en-GB')}-page` : null
+}
+
+/** Only a book's figures are quoted, since those of a film may be estimates. */
+const describeRating = ({ medium, rating, ratingCount }: CatalogueWork) => {
+	if (medium !== 'book' || !rating || !ratingCount) return ''
+	if (rating < MIN_RATING_TO_PRAISE || ratingCount < MIN_RATING_COUNT_TO_PRAISE) return ''
+	const readerCount = ratingCount.toLocaleString('en-GB', {
+		maximumSignificantDigits: 2,
+		notation: ratingCount < 1_000_000 ? 'standard' : 'compact',
+		compactDisplay: 'long'
+	})
+	return `rated ${rating.toFixed(1)} out of 10 by about ${readerCount} readers`
+}
+
+/** A fact for a work that has no form or topic to name. */
+const describeExtraFact = (subject: NoteSubject, reason: string) => {
 	const { work } = subject
-	const unsaid = (words: string) => !alreadySaid.includes(words)
-	const noun = [...formsOf(work), kindOf(work)].find(unsaid) ?? plainNounOf(work)
-	const topics = listOf(fewTopics(sureTopicsOf(work).filter(unsaid)))
-	const praise = [praiseOf(subject)].find(unsaid)
+	if (work.medium === 'book' && work.franchise?.position === 1) return 'the first in a series'
+	const praise = praiseOf(subject)
+	return praise && reason.includes(praise) ? '' : describeRating(work)
+}
+
+const GENERIC_NOUNS = ['book', 'film', 'novel', 'series', 'story', 'tale', 'work']
+/** Enough letters to tell words apart, and few enough to match "romance" with "romantic". */
+const STEM_LENGTH = 5
+
+const sharesWord = (noun: string, text: string) =>
+	noun
+		.split(' ')
+		.filter(word => word.length > 2 && !GENERIC_NOUNS.includes(word))
+		.some(word => text.includes(` ${word.slice(0, STEM_LENGTH)}`))
+
+/**
+ * A noun phrase of plain facts, for a work with no pitch and no usable summary. It repeats nothing
+ * from `reason`, and calls the work only what `genres` allow, so that the two cannot disagree.
+ */
+export const describeFromFacts = (
+	subject: NoteSubject,
+	reason: string,
+	genres?: readonly Genre[]
+) => {
+	const { work } = subject
+	const unsaid = (words: string) => !reason.includes(words)
+	const form = listForms(work, genres).find(({ noun }) => !sharesWord(noun, reason))
+	const kind = kindOf(work, genres)
+	const noun = form?.noun ?? (sharesWord(kind, reason) ? plainNounOf(work) : kind)
+	const topics = listOf(fewTopics(omitImpliedTopics(sureTopicsOf(work), form).filter(unsaid)))
+	const extraFact = form || topics ? '' : describeExtraFact(subject, reason)
+	const praise = !extraFact && [praiseOf(subject)].find(unsaid)
 	const billing =
-		billingOf(work, alreadySaid) || (work.episodeMin && `in ${work.episodeMin}-minute episodes`)
-	const kind = [praise, measureOf(work), noun, topics && `about ${topics}`]
+		billingOf(work, reason) || (work.episodeMin && `in ${work.episodeMin}-minute episodes`)
+	const phrase = [praise, describeYearOrLength(work), noun, topics && `about ${topics}`]
 		.filter(Boolean)
 		.join(' ')
-	return withArticle(billing ? `${kind}${topics ? ',' : ''} ${billing}` : kind)
+	const description = withArticle(billing ? `${phrase}${topics ? ',' : ''} ${billing}` : phrase)
+	return extraFact ? `${description}, ${extraFact}` : description
 }

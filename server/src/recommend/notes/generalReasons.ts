@@ -1,60 +1,66 @@
 import type { Genre } from '@tercet/contract'
-import { billingOf, praiseOf } from './facts.ts'
-import { genreName, genreNoun, kindOf, mainGenre, plainNounOf } from './genreWords.ts'
+import { getOptionalBilling, praiseOf } from './facts.ts'
+import { listForms } from './formWords.ts'
+import { genreName, isMinorGenre, kindOf, mainGenre } from './genreWords.ts'
 import { isUnsaid, particularOf } from './premise.ts'
 import { listOf, withArticle } from './prose.ts'
 import type { NoteSubject, Wordings } from './reason.ts'
-import { fewTopics, formsOf, sureTopicsOf, tellingTones } from './themeWords.ts'
+import { fewTopics, sureTopicsOf, tellingTones } from './themeWords.ts'
 
 // Reasons that need no liked work.
 
-/** In the work's own order, which has the genre that describes it best first. */
-const inOwnOrder = ({ work }: NoteSubject, genres: readonly Genre[]) =>
-	work.genres.filter(genre => genres.includes(genre))
+/** Those of `genres` that define the work, in its own order, except that drama says least and is last. */
+const listMajorGenres = ({ work }: NoteSubject, genres: readonly Genre[]) =>
+	work.genres
+		.filter(genre => genres.includes(genre) && !isMinorGenre(genre, work.genres))
+		.sort((a, b) => Number(a === 'drama') - Number(b === 'drama'))
 
 /** What can be said of a work that its pitch or premise has not said. */
 const extrasOf = (subject: NoteSubject) => {
 	const { work } = subject
 	const unsaid = (words: string) => isUnsaid(words, work)
+	const particular = particularOf(work)
 	return {
 		unsaid,
 		tones: tellingTones(work).filter(unsaid).slice(0, 2),
 		// An import's theme may be a figure of speech in its summary, and here no like bears it out.
 		topics: work.pitch ? listOf(fewTopics(sureTopicsOf(work).filter(unsaid))) : '',
 		praise: praiseOf(subject),
-		billing: billingOf(work, particularOf(work))
+		// A description from plain facts has the billing already.
+		billing: particular && getOptionalBilling(work, particular)
 	}
 }
 
-const thoseThatApply = (...wordings: (string | undefined)[]) =>
+const thoseThatApply = (...wordings: (string | false | undefined)[]) =>
 	wordings.filter((wording): wording is string => Boolean(wording))
 
-const DARK_LEADS = new Set<Genre | undefined>(['crime', 'thriller', 'mystery', 'horror', 'war'])
-
-/** Someone who asks for comedy should be told when it comes with a body count. */
-const isOnlySeasoning = (genre?: Genre, lead?: Genre) =>
-	(genre === 'comedy' || genre === 'romance') && DARK_LEADS.has(lead)
-
-const secondaryGenre = ({ work }: NoteSubject, name: string): Wordings => {
-	const kind = withArticle(genreNoun(work.genres[0], work.medium, plainNounOf(work)))
+/** A favourite genre that is a small part of the work is named as such. */
+export const citeMinorGenre = (subject: NoteSubject): Wordings | null => {
+	const { pick, work } = subject
+	const genre = work.genres.find(each => pick.favouriteGenres.includes(each))
+	if (!genre) return null
+	const name = genreName(genre, work.medium)
+	const kind = kindOf(work, work.genres.slice(0, work.genres.indexOf(genre)))
 	return {
+		namedGenres: [],
 		closers: [
-			`It is ${kind} first, but has something for your taste in ${name}`,
-			`Though mainly ${kind}, it should please the part of you that likes ${name}`
+			`It is ${withArticle(kind)} first, but has something for your taste in ${name}`,
+			`Though mainly ${withArticle(kind)}, it should also suit your taste for ${name}`,
+			`You like ${name}, and this ${kind} leans that way too`
 		],
-		openers: [`Here is ${kind} with something for your taste in ${name}`]
+		openers: [`Here is ${withArticle(kind)} with something for your taste in ${name}`]
 	}
 }
 
 export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 	const { pick, work } = subject
-	const genres = inOwnOrder(subject, pick.favouriteGenres)
-	const [name, second] = genres.map(genre => genreName(genre, work.medium))
+	const namedGenres = listMajorGenres(subject, pick.favouriteGenres).slice(0, 2)
+	const [name, second] = namedGenres.map(genre => genreName(genre, work.medium))
 	if (!name) return null
 	const { unsaid, tones, topics, praise, billing } = extrasOf(subject)
-	const form = formsOf(work, genres[0]).find(unsaid)
-	if (!second && isOnlySeasoning(genres[0], work.genres[0])) return secondaryGenre(subject, name)
+	const form = listForms(work, namedGenres.slice(0, 1)).find(({ noun }) => unsaid(noun))
 	return {
+		namedGenres,
 		closers: thoseThatApply(
 			second
 				? `It brings together two of your favourite genres, ${name} and ${second}`
@@ -62,12 +68,12 @@ export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 			tones[0] && `You asked for ${name}, and this is the ${tones.join(', ')} kind`,
 			praise && `It is ${praise}, and squarely within your taste for ${name}`,
 			topics && `It answers your taste for ${name}, with ${topics} among its themes`,
-			`This one is for the part of you that likes ${name}`,
+			billing && `You like ${name}, so today brings this one ${billing}`,
 			`Your taste for ${name} put it first today`,
-			praise && `Anyone who likes ${name}, as you do, should know this one`
+			praise === 'widely admired' && `Anyone who likes ${name}, as you do, should know this one`
 		),
 		openers: thoseThatApply(
-			form && `You asked for ${name}, so here is ${withArticle(form)}`,
+			form && `You asked for ${name}, so here is ${withArticle(form.noun)}`,
 			second
 				? `You like ${name} and ${second}, and this has both`
 				: `Since you like ${name}, try this`,
@@ -77,20 +83,23 @@ export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 }
 
 export const habitualGenre = (subject: NoteSubject): Wordings | null => {
-	const [genre] = inOwnOrder(subject, subject.pick.habitualGenres)
-	const name = genre && genreName(genre, subject.work.medium)
-	if (!name) return null
+	const { habitualGenres } = subject.pick
+	const genre = listMajorGenres(subject, habitualGenres)[0] ?? habitualGenres[0]
+	if (!genre) return null
+	// The habit may come from films alone, so a drama is not called literary fiction here.
+	const name = genreName(genre, genre === 'drama' ? 'film' : subject.work.medium)
 	const { tones, praise, billing } = extrasOf(subject)
 	return {
+		namedGenres: [genre],
 		closers: thoseThatApply(
 			`It is here because you have made time for ${name} before`,
 			tones[0] && `You are no stranger to ${name}, and this is the ${tones.join(', ')} kind`,
-			`What you have watched and read suggests a taste for ${name}`,
-			praise && `It is ${praise}, and you know your way around ${name}`
+			`Your past choices suggest a taste for ${name}`,
+			praise && `It is ${praise}, and you are no stranger to ${name}`
 		),
 		openers: thoseThatApply(
 			`You have made time for ${name} before, so try this`,
-			billing && `Today it is back to ${name}, and this one ${billing}`
+			billing && `For a return to ${name}, try this one ${billing}`
 		)
 	}
 }
@@ -101,8 +110,10 @@ const introduced = (subject: NoteSubject) => {
 }
 
 export const editorsChoice = (subject: NoteSubject): Wordings | null => {
-	if (subject.pick.boost === 0) return null
+	const { pick, work } = subject
+	if (pick.boost === 0) return null
 	return {
+		namedGenres: work.genres,
 		closers: [
 			'It is one of this week’s featured works',
 			`It is ${introduced(subject)}, featured on Tercet this week`
@@ -133,6 +144,7 @@ export const firstGuess = (subject: NoteSubject): Wordings => {
 	const name = genre ? genreName(genre, work.medium) : 'something new'
 	const { tones, topics, praise } = extrasOf(subject)
 	return {
+		namedGenres: genre && [genre],
 		closers: thoseThatApply(
 			praise ? `It is ${praise}, and a good way into ${name}` : `Take it as a way into ${name}`,
 			tones[0] && `Start here if you like things ${listOf(tones)}`,

@@ -59,6 +59,25 @@ export const genreNoun = (genre: Genre | undefined, medium: Medium, called: stri
 const leadingGenres = (genres: readonly Genre[]) =>
 	genres.filter(genre => genre !== 'drama').slice(0, 2)
 
+/** These say whom a work is for or how it is made, and hold wherever they stand in its list. */
+const FORMAT_GENRES: Genre[] = [...BOOKISH, ...FACTUAL, 'animation', 'comics', 'family', 'poetry']
+const DARK_GENRES: Genre[] = ['crime', 'thriller', 'mystery', 'horror', 'war']
+
+/** Someone who asks for comedy should be told when it comes with a body count. */
+const OVERRIDING_GENRES: Partial<Record<Genre, Genre[]>> = {
+	comedy: DARK_GENRES,
+	romance: [...DARK_GENRES, 'action']
+}
+
+/** Whether `genre` is too small a part of a work with these `genres` to say what kind it is. */
+export const isMinorGenre = (genre: Genre, genres: readonly Genre[]) => {
+	if (FORMAT_GENRES.includes(genre)) return false
+	const earlier = genres
+		.slice(0, genres.indexOf(genre))
+		.filter(other => other !== 'drama' && !FORMAT_GENRES.includes(other))
+	return earlier.length > 1 || earlier.some(other => OVERRIDING_GENRES[genre]?.includes(other))
+}
+
 export const mainGenre = (genres: readonly Genre[]) =>
 	genres.includes('nonfiction') ? 'nonfiction' : (mostTelling(genres.slice(0, 2)) ?? genres[0])
 
@@ -112,8 +131,11 @@ const nounFor = (
 	return genreNoun(main, work.medium, called ?? plainNounOf(work))
 }
 
-/** "crime thriller", "horror novel". */
-export const kindOf = (work: CatalogueWork) => nounFor(work, work.genres, mainGenre(work.genres))
+/** "crime thriller", "horror novel". `genres` limits which of the work's own are used. */
+export const kindOf = (work: CatalogueWork, genres: readonly Genre[] = work.genres) => {
+	const kind = nounFor(work, genres, mainGenre(genres))
+	return kind === 'novel' ? plainNounOf(work) : kind
+}
 
 const ACROSS_MEDIA: Partial<Record<Genre, string>> = {
 	animation: 'work of animation',

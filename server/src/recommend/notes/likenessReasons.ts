@@ -1,11 +1,12 @@
 import type { Genre } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
-import { billingOf } from './facts.ts'
+import { getOptionalBilling } from './facts.ts'
+import { type Form, listForms, omitImpliedTopics } from './formWords.ts'
 import { sharedKind } from './genreWords.ts'
 import { isUnsaid, premiseOf } from './premise.ts'
-import { listOf, withArticle } from './prose.ts'
-import { citing, type LikeReason, type Reason } from './reason.ts'
-import { fewTopics, formsOf, isBroad, qualified, sureTopicsOf, tellingTones } from './themeWords.ts'
+import { inTurn, listOf, withArticle } from './prose.ts'
+import { citing, type LikeReason, type NoteSubject, type Reason } from './reason.ts'
+import { fewTopics, isBroad, qualified, sureTopicsOf, tellingTones } from './themeWords.ts'
 
 // Reasons from a resemblance between the pick and a liked work.
 
@@ -27,19 +28,24 @@ const differInTone = (work: CatalogueWork, liked: CatalogueWork) =>
 	[work, liked].every(each => tellingTones(each).length > 0) &&
 	inBoth(tellingTones, work, liked).length === 0
 
+/** Omits a tone in the title, which would give "You liked Dark for being dark". */
+const listSharedTones = (work: CatalogueWork, liked: CatalogueWork) =>
+	inBoth(tellingTones, work, liked).filter(tone => !liked.title.toLowerCase().includes(tone))
+
 const SHORT_PREMISE = 150
 
 /** A short premise leaves room to say who is behind the work. */
 const billingAfter = (work: CatalogueWork, liked: CatalogueWork) => {
 	const premise = work.pitch ? undefined : premiseOf(work)
 	if (!premise || premise.length > SHORT_PREMISE) return ''
-	const billing = billingOf(work, [premise, ...liked.cast, ...liked.creators].join())
+	const billing = getOptionalBilling(work, [premise, ...liked.cast, ...liked.creators].join())
 	return billing && `, this one ${billing}`
 }
 
 const another = (work: CatalogueWork, liked: CatalogueWork, noun: string, topics = ''): Reason => {
 	const { title, named } = citing(work, liked)
-	const tones = inBoth(tellingTones, work, liked)
+	const tones = listSharedTones(work, liked)
+	const namedGenres = inBoth(({ genres }) => genres, work, liked)
 	const kind =
 		topics && !/ (of|from|for|in) /.test(noun) ? `${noun} about ${topics}` : qualified(noun, tones)
 	const line = `Another ${kind}, since you liked ${title}`
@@ -48,18 +54,18 @@ const another = (work: CatalogueWork, liked: CatalogueWork, noun: string, topics
 		`Try it if ${title} left you wanting another ${kind}`
 	]
 	// Once the note has called it a heist, it cannot announce that as news.
-	if (!isUnsaid(noun, work)) return { line, closers: inPassing, openers: [] }
+	if (!isUnsaid(noun, work)) return { line, namedGenres, closers: inPassing, openers: [] }
 	const thisOne = billingAfter(work, liked)
 	return {
 		line,
+		namedGenres,
 		closers: [
 			`You liked ${title}, and this is another ${kind}${thisOne}`,
-			`It is ${withArticle(kind)} to set beside ${named}`,
+			`Like ${named}, this is ${withArticle(kind)}`,
 			...inPassing
 		],
 		openers: [
 			`Since you liked ${title}, here is another ${kind}${thisOne}`,
-			`For another ${kind} after ${named}, try this`,
 			`After ${title}, you may be ready for another ${kind}${thisOne}`
 		]
 	}
@@ -81,21 +87,54 @@ const moreOn = (work: CatalogueWork, liked: CatalogueWork, topics: string): Reas
 	}
 }
 
-export const sameSubject: LikeReason = ({ work }, liked) => {
+const insertAlso = (predicate: string) => predicate.replace(/^(is )?/, '$1also ')
+
+const citePredicate = (work: CatalogueWork, liked: CatalogueWork, predicate: string) => {
+	const { title, named } = citing(work, liked)
+	return {
+		closers: [
+			`You liked ${title}, and this too ${predicate}`,
+			`Like ${named}, this one ${predicate}`,
+			`It is here because you liked ${title}, which ${insertAlso(predicate)}`
+		],
+		openers: [`Since you liked ${title}, here is something else that ${predicate}`]
+	}
+}
+
+/** From one pick to the next, the form's noun and its predicates take turns. */
+const citeForm = ({ pick, work }: NoteSubject, liked: CatalogueWork, form: Form): Reason => {
+	const topics = listOf(fewTopics(omitImpliedTopics(inBoth(sureTopicsOf, work, liked), form)))
+	const reason = another(work, liked, form.noun, topics)
+	const choices = isUnsaid(form.noun, work) ? [...form.predicates, null] : form.predicates
+	const predicate = inTurn(choices, pick.row)
+	if (!predicate) return reason
+	if (topics) return form.isWeak ? moreOn(work, liked, topics) : reason
+	return { ...reason, ...citePredicate(work, liked, predicate) }
+}
+
+const listSharedForms = (work: CatalogueWork, liked: CatalogueWork) => {
+	const likedNouns = listForms(liked).map(({ noun }) => noun)
+	return listForms(work).filter(({ noun }) => likedNouns.includes(noun))
+}
+
+export const sameSubject: LikeReason = (subject, liked) => {
+	const { work } = subject
 	if (outgrows(work, liked)) return null
 	const shared = fewTopics(inBoth(sureTopicsOf, work, liked))
 	const topics = listOf(shared)
-	const forms = inBoth(formsOf, work, liked)
-	const form = forms.find(each => isUnsaid(each, work)) ?? (topics ? undefined : forms[0])
-	if (form) return another(work, liked, form, topics)
-	if (shared.length > 1 || (topics && !isBroad(topics))) return moreOn(work, liked, topics)
+	const isSpecific = shared.length > 1 || (topics !== '' && !isBroad(topics))
+	// A weak form and a broad topic are a reason only together.
+	const forms = listSharedForms(work, liked).filter(form => !form.isWeak || (topics && !isSpecific))
+	const form = forms.find(({ noun }) => isUnsaid(noun, work)) ?? (topics ? undefined : forms[0])
+	if (form) return citeForm(subject, liked, form)
+	if (isSpecific) return moreOn(work, liked, topics)
 	// That two works both have a friendship in them says little, unless they are alike in other ways.
 	const kind = topics && !differInTone(work, liked) && sharedKind(work, liked, { orDrama: false })
 	return kind ? another(work, liked, kind, topics) : null
 }
 
 export const sameTones: LikeReason = ({ work }, liked) => {
-	const shared = inBoth(tellingTones, work, liked).slice(0, 2)
+	const shared = listSharedTones(work, liked).slice(0, 2)
 	if (shared.length === 0 || outgrows(work, liked)) return null
 	const kind = sharedKind(work, liked, { orDrama: shared.length > 1 })
 	if (kind) return another(work, liked, kind)
@@ -127,8 +166,14 @@ export const pairedByPeople: LikeReason = ({ pick, work }, liked) => {
 	}
 }
 
-export const sameGenre: LikeReason = ({ work }, liked) => {
+/** Too many works are of these kinds for one of them to lead to another. */
+const BROAD_KIND = /^(?:comedy|romance|adventure|classic|(?:action|animated) \w+|work of .+)$/
+
+export const sameGenre: LikeReason = (subject, liked) => {
+	const { work } = subject
 	if (outgrows(work, liked) || differInTone(work, liked)) return null
+	const form = listSharedForms(work, liked).find(({ isWeak }) => isWeak)
+	if (form) return citeForm(subject, liked, form)
 	const kind = sharedKind(work, liked, { orDrama: false })
-	return kind ? another(work, liked, kind) : null
+	return kind && !BROAD_KIND.test(kind) ? another(work, liked, kind) : null
 }

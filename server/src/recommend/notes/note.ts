@@ -2,6 +2,7 @@ import { MEDIA, type Medium, type Score } from '@tercet/contract'
 import { describeFromFacts } from './facts.ts'
 import {
 	changeOfGenre,
+	citeMinorGenre,
 	editorsChoice,
 	favouriteGenre,
 	firstGuess,
@@ -33,6 +34,7 @@ const bestReason = (subject: NoteSubject, otherNotes: string): Wordings => {
 	return (
 		reasonFromLikes(subject, TIES) ??
 		reasonFromLikes({ ...subject, liked: unnamed }, LIKENESSES) ??
+		citeMinorGenre(subject) ??
 		reasonFromLikes(subject, LIKENESSES) ??
 		habitualGenre(subject) ??
 		editorsChoice(subject) ??
@@ -41,15 +43,23 @@ const bestReason = (subject: NoteSubject, otherNotes: string): Wordings => {
 	)
 }
 
+/** Each medium starts at a different offset, so that one wording does not recur within a day or two. */
+const chooseForDay = (texts: readonly string[], day: number, medium: Medium) =>
+	inTurn(texts, day + Math.round((MEDIA.indexOf(medium) * texts.length) / MEDIA.length)) ?? ''
+
 /** Closers and openers take turns, so that neighbouring days differ in shape too. */
-const wordingFor = ({ closers, openers }: Wordings, turn: number) => {
+const chooseWording = ({ closers, openers }: Wordings, day: number, medium: Medium) => {
 	const count = Math.max(closers.length, openers.length)
-	const alternating = Array.from({ length: count }, (_, place) => [closers[place], openers[place]])
-	const text = inTurn(alternating.flat().filter(Boolean), turn) ?? ''
+	const alternating = Array.from({ length: count }, (_, index) => [closers[index], openers[index]])
+	const text = chooseForDay(
+		alternating.flat().filter(each => each !== undefined),
+		day,
+		medium
+	)
 	return { text, opens: openers.includes(text) }
 }
 
-type Wording = ReturnType<typeof wordingFor>
+type Wording = ReturnType<typeof chooseWording>
 
 const withPitch = (pitch: string, { text, opens }: Wording) => {
 	if (!opens) return [pitch, text]
@@ -58,18 +68,21 @@ const withPitch = (pitch: string, { text, opens }: Wording) => {
 
 const withPremise = (premise: string, { text, opens }: Wording, medium: Medium) => {
 	if (opens) return [text, premise]
-	if (/\b[Tt]h(is|e) (film|series|book)\b/.test(premise)) return [premise, text]
 	// After a sentence from the story, "it" could mean anything in it.
 	return [premise, text.replace(/^It (?=is an? )/, 'This ').replace(/^It /, `This ${medium} `)]
 }
 
-const sentencesFor = (subject: NoteSubject, reason: Wordings, turn: number) => {
+const NAMES_THE_MEDIUM = /^This |\b[Tt]h(is|e) (film|series|book)\b/
+
+const writeSentences = (subject: NoteSubject, reason: Wordings, day: number) => {
 	const { work } = subject
-	if (work.pitch) return withPitch(work.pitch, wordingFor(reason, turn))
+	if (work.pitch) return withPitch(work.pitch, chooseWording(reason, day, work.medium))
 	const premise = premiseOf(work)
-	if (premise) return withPremise(premise, wordingFor(reason, turn), work.medium)
-	const closer = inTurn(reason.closers, turn) ?? ''
-	return [describeFromFacts(subject, closer), closer]
+	const closer = chooseForDay(reason.closers, day, work.medium)
+	if (!premise) return [describeFromFacts(subject, closer, reason.namedGenres), closer]
+	// An opener would give "try this. This film follows".
+	if (NAMES_THE_MEDIUM.test(premise)) return [premise, closer]
+	return withPremise(premise, chooseWording(reason, day, work.medium), work.medium)
 }
 
 /** `day` varies the wording: pass the bulletin date as a count of days. */
@@ -78,7 +91,6 @@ export const writeNote = (
 	day: number,
 	otherNotes: readonly string[] = []
 ): { note: string; score: Score } => {
-	const turn = day + MEDIA.indexOf(subject.work.medium)
-	const sentences = sentencesFor(subject, bestReason(subject, otherNotes.join(' ')), turn)
+	const sentences = writeSentences(subject, bestReason(subject, otherNotes.join(' ')), day)
 	return { note: sentences.map(asSentence).join(' '), score: scoreInWords(subject) }
 }

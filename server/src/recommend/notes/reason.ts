@@ -15,6 +15,8 @@ export interface Wordings {
 	closers: string[]
 	/** Sentences that lead up to it. */
 	openers: string[]
+	/** Set if the reason says what kind of work this is. A description may add only forms of these genres. */
+	namedGenres?: readonly Genre[]
 }
 
 export interface Reason extends Wordings {

@@ -1,16 +1,17 @@
 import { billingOf, praiseOf } from './facts.ts'
+import { listForms, omitImpliedTopics } from './formWords.ts'
 import { capitalised, listOf, withArticle } from './prose.ts'
 import type { NoteSubject } from './reason.ts'
-import { fewTopics, formsOf, sureTopicsOf } from './themeWords.ts'
+import { fewTopics, sureTopicsOf } from './themeWords.ts'
 import { LIKENESSES, reasonsOf, TIES } from './tiers.ts'
 
 /** What sets a work apart from the others in a list. It names no genre, since the list has one. */
 const meritOf = (subject: NoteSubject) => {
 	const { work } = subject
 	if (work.pitch) return work.pitch
-	const [form] = formsOf(work)
-	const topics = listOf(fewTopics(sureTopicsOf(work)))
-	const noun = form ?? `${praiseOf(subject)} ${work.medium}`.trim()
+	const [form] = listForms(work)
+	const topics = listOf(fewTopics(omitImpliedTopics(sureTopicsOf(work), form)))
+	const noun = form?.noun ?? `${praiseOf(subject)} ${work.medium}`.trim()
 	return withArticle(
 		`${noun} ${topics ? `about ${topics}` : billingOf(work) || 'that fits your request'}`
 	)

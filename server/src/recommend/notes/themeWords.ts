@@ -1,69 +1,7 @@
-import { type Genre, SUBCATEGORIES, type Subcategory, type Tone } from '@tercet/contract'
+import type { Tone } from '@tercet/contract'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { isFactual } from './genreWords.ts'
 import { oncePerWork } from './oncePerWork.ts'
-
-/** Subcategories that say what a work is: "another whodunit". */
-const FORMS: Partial<Record<Subcategory, string>> = {
-	'adult-animation': 'animation for adults',
-	aliens: 'tale of aliens',
-	'alternate-history': 'alternate history',
-	anime: 'anime',
-	buddy: 'buddy story',
-	'coming-of-age': 'coming-of-age story',
-	competition: 'contest',
-	'cosy-mystery': 'cosy mystery',
-	courtroom: 'legal drama',
-	cyberpunk: 'cyberpunk story',
-	'dark-comedy': 'dark comedy',
-	detective: 'detective story',
-	disaster: 'disaster story',
-	dystopia: 'dystopia',
-	'epic-fantasy': 'epic fantasy',
-	espionage: 'spy story',
-	'fairy-tale': 'fairy tale',
-	'family-saga': 'family saga',
-	'folk-horror': 'folk horror story',
-	gangster: 'gangster story',
-	'ghost-story': 'ghost story',
-	gothic: 'Gothic tale',
-	heist: 'heist story',
-	magic: 'tale of magic',
-	'magical-realism': 'work of magical realism',
-	memoir: 'memoir',
-	'mind-bender': 'mind-bender',
-	mockumentary: 'mockumentary',
-	musical: 'musical',
-	'neo-noir': 'modern noir',
-	'neo-western': 'modern western',
-	noir: 'noir',
-	parody: 'parody',
-	'period-drama': 'period piece',
-	'picture-book': 'picture book',
-	'police-procedural': 'police procedural',
-	'post-apocalyptic': 'post-apocalyptic story',
-	'psychological-horror': 'psychological horror story',
-	'psychological-thriller': 'psychological thriller',
-	quest: 'quest',
-	'road-trip': 'road story',
-	'romantic-comedy': 'romantic comedy',
-	satire: 'satire',
-	'serial-killer': 'serial-killer story',
-	sitcom: 'sitcom',
-	slasher: 'slasher',
-	'slice-of-life': 'slice of life',
-	space: 'space story',
-	'space-opera': 'space opera',
-	superhero: 'superhero story',
-	supernatural: 'supernatural tale',
-	'talking-animals': 'animal tale',
-	'true-crime': 'true-crime story',
-	'true-story': 'story drawn from life',
-	'urban-fantasy': 'urban fantasy',
-	vampires: 'vampire story',
-	whodunit: 'whodunit',
-	zombies: 'zombie story'
-}
 
 // Only these themes are ever named. Raw keywords read badly, and some give the ending away.
 const SAID_AS_THEY_ARE = `addiction, adoption, ageing, alienation, ambition, art,
@@ -124,12 +62,6 @@ const TOPICS = new Map([
 	...Object.entries(REWORDED)
 ])
 
-/** Given a genre, only the forms that are chiefly of it. */
-export const formsOf = ({ subcategories }: CatalogueWork, genre?: Genre) =>
-	subcategories
-		.filter(id => !genre || SUBCATEGORIES[id].genres[0] === genre)
-		.flatMap(id => FORMS[id] ?? [])
-
 /** What a work is about, in words that can follow "about". */
 export const topicsOf = ({ subcategories, keywords }: CatalogueWork) => {
 	const topics = new Set<string>()
@@ -142,19 +74,25 @@ export const topicsOf = ({ subcategories, keywords }: CatalogueWork) => {
 
 /** Found in almost any story, if one looks. */
 const BROAD = new Set(
-	`ambition belonging childhood class community courage faith fate freedom friendship grief guilt
-	identity justice kindness loneliness loyalty marriage memory money nature philosophy politics power
+	`ambition belonging childhood class community courage duty faith fate freedom friendship grief guilt
+	honour identity justice kindness loneliness loyalty marriage memory money nature philosophy politics power
 	psychology redemption religion science travel trauma`.split(/\s+/)
 )
 
 export const isBroad = (topic: string) => BROAD.has(topic)
 
-/** An imported story's tags are loose, so its summary must bear out the broad ones. Those come last. */
+/** A book's keywords are readers' shelves, the most used first. The later ones are unreliable. */
+const RELIABLE_SHELF_COUNT = 2
+
+/** An imported story's tags are loose, so its summary must bear out the doubtful ones. Broad ones come last. */
 export const sureTopicsOf = oncePerWork(work => {
 	const isTrusted = work.pitch !== null || isFactual(work)
+	const keywords = work.keywords.slice(0, work.medium === 'book' ? RELIABLE_SHELF_COUNT : undefined)
+	const reliable = topicsOf({ ...work, keywords }).filter(topic => !isBroad(topic))
 	return topicsOf(work)
 		.filter(
-			topic => isTrusted || !isBroad(topic) || work.summary.includes(topic.replace('ship', ''))
+			topic =>
+				isTrusted || reliable.includes(topic) || work.summary.includes(topic.replace('ship', ''))
 		)
 		.sort((a, b) => Number(isBroad(a)) - Number(isBroad(b)))
 })
