@@ -155,6 +155,14 @@ describe('derived labels', () => {
 		expect(derive(['nonfiction', 'biography'], book).subcategories).toEqual([])
 	})
 
+	test.each([
+		['A chief whip plots against his leader.', ['drama']],
+		['Five soldiers hold a bridge.', ['war', 'drama']]
+	])('a series filed under war and politics, "%s", has the genres %j', (summary, expected) => {
+		const series = { origin: 'justwatch', medium: 'series', summary }
+		expect(derive(['war', 'drama'], series).genres).toEqual(expected)
+	})
+
 	test('noir is classic or new by its year', () => {
 		const noirOf = (year: number) =>
 			derive(['crime'], { year, keywords: ['film noir'] }).subcategories

@@ -32,6 +32,13 @@ const FACTUAL: Genre[] = ['documentary', 'reality']
 /** One word of a blurb or a wrong category gives these, so readers' shelves must agree if there are any. */
 const UNRELIABLE_SHOP_GENRES: Genre[] = ['comedy', 'horror', 'mystery', 'nonfiction']
 
+const MENTIONS_WAR = /\b(?:wars?|wartime|ww\w+|soldiers?|army|military|marines|troops|battles?)\b/i
+
+/** For a series, JustWatch's "war" means "war and politics", so another source or a summary must agree. */
+const supportsWar = ({ origin, medium, genres, summary = '' }: Statement) =>
+	MENTIONS_WAR.test(summary) ||
+	(genres?.includes('war') === true && (origin !== 'justwatch' || medium !== 'series'))
+
 /** The share of the leading genre's votes that the first, second, third and fourth need. */
 const SHARE_NEEDED = [0, 0.25, 0.3, 0.6]
 
@@ -57,6 +64,7 @@ export const voteOnGenres = (statements: Statement[]) => {
 	for (const genre of UNRELIABLE_SHOP_GENRES) {
 		if (shelfGenres && !shelfGenres.includes(genre)) votes.delete(genre)
 	}
+	if (votes.has('war') && !statements.some(supportsWar)) votes.delete('war')
 	const most = Math.max(...votes.values())
 	const chosen: Genre[] = []
 	const strength = ([genre, count]: [Genre, number]) => count * (TELLING[genre] ?? 1)
