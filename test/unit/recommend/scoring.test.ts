@@ -51,6 +51,19 @@ describe('likes and dislikes', async () => {
 		expect(entryFor({ interactions }).pick.likedIds).toEqual(['liked-0'])
 	})
 
+	test('likes older than the latest 30 get their turn in later bulletins', async () => {
+		const older = several('older', 20, { tones: ['warm'] })
+		const latest = several('latest', 30, { genres: ['war'] })
+		const { live } = await openLibrary([
+			...older,
+			...latest,
+			...several('new', 7, { tones: ['warm'] })
+		])
+		const interactions = marks('like', ...[...older, ...latest].map(({ id }) => id))
+		const citedIds = live({ interactions }, 7).flatMap(({ pick }) => pick.likedIds)
+		expect(citedIds).toContainEqual(expect.stringMatching(/^older/))
+	})
+
 	test('two tastes within one genre both get their turn in a week', () => {
 		const interactions = marks('like', 'trial-0', 'trial-1', 'heist-0', 'heist-1', 'heist-2')
 		const week = kindsOver(library, { interactions }, 7)
@@ -82,6 +95,28 @@ test('a badly rated work gains little from sharing a creator with a like', async
 	const taste = tasteOf(index, newcomer({ interactions: marks('like', 'liked') }))
 	const ranked = rank(taste, 'film', findCandidates(taste, 'film'), { limit: 22 })
 	expect([ranked[0].workId, ranked.at(-1).workId]).toEqual(['fine', 'dud'])
+})
+
+describe('a famous children’s book', async () => {
+	const library = await openLibrary([
+		work('picture book', { medium: 'book', genres: ['family', 'comedy'], ...FAMOUS }),
+		...several('novel', 20, {
+			medium: 'book',
+			genres: ['comedy'],
+			rating: 8.4,
+			ratingCount: 40_000
+		})
+	])
+	const getPickId = (...genres) =>
+		library.entryFor({ favouriteGenres: fanOf(...genres) }, 'book').work.id
+
+	test('is not picked for an adult who chose its other genre', () => {
+		expect(getPickId('comedy')).toMatch(/^novel/)
+	})
+
+	test('is picked for someone who chose children’s books', () => {
+		expect(getPickId('comedy', 'family')).toBe('picture book')
+	})
 })
 
 describe('taste crosses media', () => {

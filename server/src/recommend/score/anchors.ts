@@ -33,6 +33,21 @@ const timesAnswered = ({ genres, themes }: WorkIndex, served: Served, row: numbe
 	return byGenre + THEME_ANSWER * amountHeld(themes, row, served.themes)
 }
 
+/** How many older likes are recalled for each bulletin, and the recency that they are given. */
+const RECALLED = { count: 3, stepsAgo: 2 }
+
+/** The latest `limit` rows. Once bulletins have begun, older rows take turns to replace the last few. */
+const selectRows = (enjoyed: readonly number[], limit: number, { rowSum }: Served) => {
+	const latest = enjoyed.slice(0, limit).map((row, stepsAgo) => ({ row, stepsAgo }))
+	if (rowSum === 0 || enjoyed.length <= limit) return latest
+	const keptCount = limit - RECALLED.count
+	const start = keptCount + (rowSum % (enjoyed.length - limit + 1))
+	const recalled = enjoyed
+		.slice(start, start + RECALLED.count)
+		.map(row => ({ row, stepsAgo: RECALLED.stepsAgo }))
+	return [...latest.slice(0, keptCount), ...recalled]
+}
+
 /** Their latest likes and viewings: the newer count more, and so do those of this medium. */
 export const likedAnchors = (
 	{ index, histories, verdicts }: Taste,
@@ -44,8 +59,8 @@ export const likedAnchors = (
 	let total = 0
 	for (const from of MEDIA) {
 		const isOwn = from === medium
-		const rows = histories[from].enjoyed.slice(0, isOwn ? LATEST.own : LATEST.other)
-		for (const [stepsAgo, row] of rows.entries()) {
+		const rows = selectRows(histories[from].enjoyed, isOwn ? LATEST.own : LATEST.other, served)
+		for (const { row, stepsAgo } of rows) {
 			const liking = verdicts.get(row) === 'liked' ? 1 : MERELY_SEEN
 			const turn = 1 / (1 + TURN_TAKING * timesAnswered(index, served, row))
 			const weight = liking * turn ** 2 * (isOwn ? 1 : OTHER_MEDIUM) * (1 + stepsAgo) ** -recency

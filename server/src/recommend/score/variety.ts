@@ -13,6 +13,8 @@ export interface Served {
 	franchises: Map<number, number>
 	/** The sum of their popularity. */
 	fame: number
+	/** The sum of their rows: a number that changes with each bulletin. */
+	rowSum: number
 }
 
 const DAYS_TO_FADE = { subject: 8, maker: 14 }
@@ -26,7 +28,8 @@ export const servedLately = ({ index, person }: Taste, medium: Medium): Served =
 		themes: new Map(),
 		ties: new Map(),
 		franchises: new Map(),
-		fame: 0
+		fame: 0,
+		rowSum: 0
 	}
 	for (const { workId, daysAgo } of person.recentPicks) {
 		const row = daysAgo < DAYS_TO_FADE.maker ? index.rowOf.get(workId) : undefined
@@ -41,6 +44,7 @@ export const servedLately = ({ index, person }: Taste, medium: Medium): Served =
 
 		const freshness = fading(DAYS_TO_FADE.subject)
 		if (freshness <= 0 || mediumOf(index, row) !== medium) continue
+		served.rowSum += row
 		served.fame += freshness * (index.popularity[row] ?? 0)
 		addOverBits(served.genres, index.genres[row] ?? 0, freshness)
 		addTraits(served.themes, index.themes, row, freshness)
