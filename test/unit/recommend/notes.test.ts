@@ -50,6 +50,10 @@ test.each([
 		{ liked: { title: 'Pick', year: 1950 } },
 		'You liked the 1950 Pick, and this is another crime story.'
 	],
+	[
+		{ liked: { title: 'The Pick', year: 1950 }, pick: { title: 'The Pick' } },
+		'You liked The Pick (1950), and this is another crime story.'
+	],
 	[{ liked: part(1), pick: part(2) }, 'You liked Salt, and this is what came next.'],
 	[
 		{

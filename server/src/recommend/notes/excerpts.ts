@@ -40,7 +40,7 @@ const shortenSentence = (sentence: string) =>
 
 const CONTRAST = /^(?:But|Yet),? /
 const CONTINUATION =
-	/^(?=.{35})(?:He|She|They|His|Her|Their|(?:An?|One|Then|Now)(?=.*\b(?:s?he|they|him|his|her|their)\b))\b/
+	/^(?=.{35})(?:He|She|His|Her|(?:An?|One|Then|Now)(?=.*\b(?:s?he|they|him|his|her|their)\b))\b/
 
 /** A set-up is joined to the contrast that follows it, and a short one to more about its subject. */
 const joinSentences = (first: string, second: string) => {

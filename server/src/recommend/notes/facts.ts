@@ -53,15 +53,13 @@ const describeRating = ({ medium, rating, ratingCount }: CatalogueWork) => {
 	return `rated ${rating.toFixed(1)} out of 10 by about ${readerCount} readers`
 }
 
-/** A fact for a work that has no form or topic to name. */
-const describeExtraFact = (subject: NoteSubject, reason: string) => {
-	const { work } = subject
-	if (work.medium === 'book' && work.franchise?.position === 1) return 'the first in a series'
-	const praise = praiseOf(subject)
-	return praise && reason.includes(praise) ? '' : describeRating(work)
-}
+/** A fact for a book of which little else can be said. */
+const describeExtraFact = (work: CatalogueWork) =>
+	work.medium === 'book' && work.franchise?.position === 1
+		? 'the first in a series'
+		: describeRating(work)
 
-const GENERIC_NOUNS = ['book', 'film', 'novel', 'series', 'story', 'tale', 'work']
+const GENERIC_NOUNS = ['book', 'film', 'novel', 'series', 'story', 'work']
 /** Enough letters to tell words apart, and few enough to match "romance" with "romantic". */
 const STEM_LENGTH = 5
 
@@ -86,11 +84,16 @@ export const describeFromFacts = (
 	const kind = kindOf(work, genres)
 	const noun = form?.noun ?? (sharesWord(kind, reason) ? plainNounOf(work) : kind)
 	const topics = listOf(fewTopics(omitImpliedTopics(sureTopicsOf(work), form).filter(unsaid)))
-	const extraFact = form || topics ? '' : describeExtraFact(subject, reason)
-	const praise = !extraFact && [praiseOf(subject)].find(unsaid)
+	const praise = [praiseOf(subject)].find(unsaid)
+	const extraFact = topics || (form && praise) ? '' : describeExtraFact(work)
 	const billing =
 		billingOf(work, reason) || (work.episodeMin && `in ${work.episodeMin}-minute episodes`)
-	const phrase = [praise, describeYearOrLength(work), noun, topics && `about ${topics}`]
+	const phrase = [
+		!extraFact && praise,
+		describeYearOrLength(work),
+		noun,
+		topics && `about ${topics}`
+	]
 		.filter(Boolean)
 		.join(' ')
 	const description = withArticle(billing ? `${phrase}${topics ? ',' : ''} ${billing}` : phrase)

@@ -68,7 +68,7 @@ const PREDICATES: Partial<Record<Subcategory, string[]>> = {
 	aliens: ['brings humans and aliens face to face', 'imagines that we are not alone'],
 	buddy: ['throws unlikely companions together', 'runs on a mismatched partnership'],
 	'coming-of-age': ['is about growing up', 'deals with growing pains'],
-	'dark-comedy': ['finds comedy in grim places', 'has a black sense of humour'],
+	'dark-comedy': ['finds comedy in grim places', 'has a mordant sense of humour'],
 	detective: ['puts a detective on the case', 'follows an investigation'],
 	dystopia: ['imagines a society gone wrong'],
 	espionage: ['moves among spies', 'is set in the world of espionage'],
@@ -82,11 +82,16 @@ const PREDICATES: Partial<Record<Subcategory, string[]>> = {
 		'brings an earlier era to life'
 	],
 	'police-procedural': ['follows the police at work', 'sees a case from the police’s side'],
+	'psychological-horror': ['finds its horror in the mind', 'works on the nerves'],
 	'psychological-thriller': ['finds its suspense inside people’s heads'],
 	'romantic-comedy': ['plays love for laughs', 'finds the comedy in falling for someone'],
 	'serial-killer': ['has a serial killer in it', 'involves a string of murders'],
 	space: ['leaves Earth behind'],
-	supernatural: ['crosses into the supernatural', 'has a streak of the uncanny'],
+	supernatural: [
+		'crosses into the supernatural',
+		'has a streak of the uncanny',
+		'stirs up unearthly forces'
+	],
 	'true-story': ['draws on real events', 'has real people behind it', 'is rooted in fact'],
 	whodunit: ['invites you to guess the culprit']
 }

@@ -34,7 +34,7 @@ const extrasOf = (subject: NoteSubject) => {
 const thoseThatApply = (...wordings: (string | false | undefined)[]) =>
 	wordings.filter((wording): wording is string => Boolean(wording))
 
-/** A favourite genre that is a small part of the work is named as such. */
+/** For a work whose only favourite genres are minor ones, so that `favouriteGenre` gives null. */
 export const citeMinorGenre = (subject: NoteSubject): Wordings | null => {
 	const { pick, work } = subject
 	const genre = work.genres.find(each => pick.favouriteGenres.includes(each))
@@ -58,6 +58,7 @@ export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 	const [name, second] = namedGenres.map(genre => genreName(genre, work.medium))
 	if (!name) return null
 	const { unsaid, tones, topics, praise, billing } = extrasOf(subject)
+	const isLeading = namedGenres[0] === work.genres[0]
 	const form = listForms(work, namedGenres.slice(0, 1)).find(({ noun }) => unsaid(noun))
 	return {
 		namedGenres,
@@ -66,11 +67,13 @@ export const favouriteGenre = (subject: NoteSubject): Wordings | null => {
 				? `It brings together two of your favourite genres, ${name} and ${second}`
 				: `It is here because you count ${name} among your favourites`,
 			tones[0] && `You asked for ${name}, and this is the ${tones.join(', ')} kind`,
-			praise && `It is ${praise}, and squarely within your taste for ${name}`,
+			isLeading && praise && `It is ${praise}, and squarely within your taste for ${name}`,
 			topics && `It answers your taste for ${name}, with ${topics} among its themes`,
 			billing && `You like ${name}, so today brings this one ${billing}`,
 			`Your taste for ${name} put it first today`,
-			praise === 'widely admired' && `Anyone who likes ${name}, as you do, should know this one`
+			isLeading &&
+				praise === 'widely admired' &&
+				`Anyone who likes ${name}, as you do, should know this one`
 		),
 		openers: thoseThatApply(
 			form && `You asked for ${name}, so here is ${withArticle(form.noun)}`,
@@ -147,7 +150,7 @@ export const firstGuess = (subject: NoteSubject): Wordings => {
 		namedGenres: genre && [genre],
 		closers: thoseThatApply(
 			praise ? `It is ${praise}, and a good way into ${name}` : `Take it as a way into ${name}`,
-			tones[0] && `Start here if you like things ${listOf(tones)}`,
+			tones[1] && `Start here if you like things ${listOf(tones)}`,
 			`Consider it a test of your appetite for ${name}`,
 			praise === 'widely admired' ? 'It is so widely admired that the odds are in its favour' : '',
 			topics

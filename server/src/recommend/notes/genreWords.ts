@@ -59,8 +59,16 @@ export const genreNoun = (genre: Genre | undefined, medium: Medium, called: stri
 const leadingGenres = (genres: readonly Genre[]) =>
 	genres.filter(genre => genre !== 'drama').slice(0, 2)
 
-/** These say whom a work is for or how it is made, and hold wherever they stand in its list. */
-const FORMAT_GENRES: Genre[] = [...BOOKISH, ...FACTUAL, 'animation', 'comics', 'family', 'poetry']
+/** These give a work's audience, format or seriousness, and hold at any position in its list. */
+const UNRANKED_GENRES: Genre[] = [
+	...BOOKISH,
+	...FACTUAL,
+	'animation',
+	'comics',
+	'drama',
+	'family',
+	'poetry'
+]
 const DARK_GENRES: Genre[] = ['crime', 'thriller', 'mystery', 'horror', 'war']
 
 /** Someone who asks for comedy should be told when it comes with a body count. */
@@ -71,10 +79,10 @@ const OVERRIDING_GENRES: Partial<Record<Genre, Genre[]>> = {
 
 /** Whether `genre` is too small a part of a work with these `genres` to say what kind it is. */
 export const isMinorGenre = (genre: Genre, genres: readonly Genre[]) => {
-	if (FORMAT_GENRES.includes(genre)) return false
+	if (UNRANKED_GENRES.includes(genre)) return false
 	const earlier = genres
 		.slice(0, genres.indexOf(genre))
-		.filter(other => other !== 'drama' && !FORMAT_GENRES.includes(other))
+		.filter(other => !UNRANKED_GENRES.includes(other))
 	return earlier.length > 1 || earlier.some(other => OVERRIDING_GENRES[genre]?.includes(other))
 }
 

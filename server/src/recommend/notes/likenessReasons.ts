@@ -73,6 +73,10 @@ const another = (work: CatalogueWork, liked: CatalogueWork, noun: string, topics
 
 const moreOn = (work: CatalogueWork, liked: CatalogueWork, topics: string): Reason => {
 	const { title, named } = citing(work, liked)
+	const openers = [
+		`Because you liked ${title}, here is another take on ${topics}`,
+		`You liked ${title}, so for another angle on ${topics}, try this`
+	]
 	return {
 		line: `More on ${topics}, since you liked ${title}`,
 		closers: [
@@ -80,10 +84,7 @@ const moreOn = (work: CatalogueWork, liked: CatalogueWork, topics: string): Reas
 			`It shares an interest in ${topics} with ${named}`,
 			`It is here because you liked ${title}, which also touches on ${topics}`
 		],
-		openers: [
-			`Because you liked ${title}, here is another take on ${topics}`,
-			`You liked ${title}, so for another angle on ${topics}, try this`
-		]
+		openers: isUnsaid(topics, work) ? openers : []
 	}
 }
 
@@ -167,7 +168,8 @@ export const pairedByPeople: LikeReason = ({ pick, work }, liked) => {
 }
 
 /** Too many works are of these kinds for one of them to lead to another. */
-const BROAD_KIND = /^(?:comedy|romance|adventure|classic|(?:action|animated) \w+|work of .+)$/
+const BROAD_KIND =
+	/^(?:comedy|romance|adventure|classic|fantasy|thriller|(?:action|animated|music) \w+|work of .+|story with .+)$/
 
 export const sameGenre: LikeReason = (subject, liked) => {
 	const { work } = subject

@@ -57,7 +57,7 @@ const listQuotableSummaries = (work: CatalogueWork) => [
 ]
 
 const VERB_WITH_NO_SUBJECT =
-	/^(Follow|Explore|(?:I(?=s about)|Tell|Chronicle|Present|Portray|Depict|Narrate|Recount|Relate|Retell|Describe|Discusse|Examine|Trace|Offer|Center|Focuse|Revolve)(?=s))s?\b/
+	/^(Follow|Explore|Track(?=s? the)|(?:I(?=s about)|Tell|Chronicle|Present|Portray|Depict|Narrate|Recount|Relate|Retell|Describe|Discusse|Examine|Trace|Offer|Center|Focuse|Revolve)(?=s))s?\b/
 const NOUN_WITH_NO_ARTICLE =
 	/^(?:(?!An? |The |This )\p{Lu}\p{Ll}+ (?:drama|comedy|series|sitcom)|Drama|Comedy|Documentary|Series|Sitcom|Story|Tale)(?= (?:about|of|set|following) )/u
 

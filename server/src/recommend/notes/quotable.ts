@@ -67,7 +67,7 @@ export const isSlogan = (sentence: string) =>
 
 const PRONOUN = matchAnyWord('he, she, they, him, them, his, her, their')
 const REFERS_BACK = matchAnyWord(
-	'this, these, the two, however, too, also, instead, (?<!until )now, though(?=,)'
+	'this, these, the two, however, too, also, instead, there, that of, says, (?<!until )now, though(?=,)'
 )
 /** "Born in a barn, he longs for the sea." never says who he is. */
 const UNNAMED_SUBJECT =

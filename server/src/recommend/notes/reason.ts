@@ -1,3 +1,4 @@
+import type { Genre } from '@tercet/contract'
 import { withoutSubtitle } from '../../catalogue/names.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import type { Explained } from '../explain.ts'
@@ -33,7 +34,9 @@ export const citing = (work: CatalogueWork, liked: CatalogueWork) => {
 	const version = liked.medium === work.medium && liked.year ? liked.year : liked.medium
 	const hasLongSubtitle = liked.medium === 'book' && liked.title.length > LONG_TITLE
 	const short = hasLongSubtitle ? withoutSubtitle(liked.title) : liked.title
-	const inFull = `the ${version} ${short}`
+	const hasArticle = /^(?:The|An?) /.test(short)
+	const inFull =
+		hasArticle && version === liked.year ? `${short} (${version})` : `the ${version} ${short}`
 	const title = short === work.title ? inFull : short
 	const isPlain = liked.medium === work.medium || title === inFull
 	return { short, title, named: `${title}, ${isPlain ? 'which' : `a ${liked.medium}`} you liked` }
