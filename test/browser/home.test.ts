@@ -57,6 +57,22 @@ test('undoing a dislike brings back the like that it replaced', async () => {
 	await expect.poll(async () => (await kinds()).sort()).toEqual(['like', 'watchlist'])
 })
 
+test('on a small phone, the snackbar appears above the control that caused it', async () => {
+	const { app, action } = await openHome()
+	await app.page.setViewportSize({ width: 320, height: 640 })
+	await action('Like').click()
+	const undoBox = await app.find('button', 'Undo').boundingBox()
+	const likeBox = await action('Like').boundingBox()
+	expect(undoBox.y + undoBox.height).toBeLessThanOrEqual(likeBox.y)
+})
+
+test('a tablet shows all three picks at once', async () => {
+	const width = 820
+	const app = await openApp(server, { person: await server.signIn(), width })
+	const lastCardBox = await app.find('group', 'Today’s book').boundingBox()
+	expect(Math.round(lastCardBox.x + lastCardBox.width)).toBe(width)
+})
+
 test('a call that hangs gives up after 15 seconds and can be retried', async () => {
 	const { app } = await openHome()
 	await app.page.route('**/v1/bulletin/earlier', () => undefined, { times: 1 })

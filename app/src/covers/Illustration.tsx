@@ -35,6 +35,10 @@ const frameSubjectBelow = (subjectTop: number, width: number, height: number) =>
 	return { scale, centre: (subjectTop + SUBJECT_RADIUS * scale) / height }
 }
 
+/** The height below `subjectTop` at which the subject is drawn `subjectHeight` points high. */
+export const getSceneHeight = (subjectHeight: number) =>
+	Math.round((subjectHeight * (SUBJECT_RADIUS + STAGE.bottom)) / (2 * SUBJECT_RADIUS))
+
 /** A picture at any shape. A tall one leaves its foot free for text. */
 export const Illustration = memo(({ art, width, height, subjectTop }: Props) => {
 	if (!width || !height) return null

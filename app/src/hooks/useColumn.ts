@@ -1,10 +1,12 @@
-import { useWindowDimensions } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { COLUMN_WIDTH, WIDE_FROM } from '@/theme'
+import { createContext, use } from 'react'
+import { NARROW_WIDTH, SPACE } from '@/theme'
 
-/** The room that a screen has, which on a wide window is less than the window. */
+/** Provided by `AppFrame`, and overridden by each container that narrows its children. */
+export const ContentWidthContext = createContext(0)
+
+/** The width available to the calling component. `width` includes both gutters. */
 export const useColumn = () => {
-	const { left, right } = useSafeAreaInsets()
-	const width = Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH)
-	return { width, isWide: width >= WIDE_FROM }
+	const contentWidth = use(ContentWidthContext)
+	const width = contentWidth + 2 * SPACE.gutter
+	return { width, contentWidth, isWide: width > NARROW_WIDTH }
 }

@@ -1,4 +1,11 @@
-export const SPACE = { small: 5, gutter: 10, inset: 15, large: 20, section: 40 } as const
+export const SPACE = {
+	small: 5,
+	gutter: 10,
+	inset: 15,
+	large: 20,
+	column: 20,
+	section: 40
+} as const
 
 export const RADIUS = { control: 6, panel: 16, sheet: 20, round: 999 } as const
 
@@ -12,7 +19,7 @@ export const TARGET = 44
 /** On wider screens the app sits in a centred column of this width. */
 export const COLUMN_WIDTH = 820
 
-/** From this width a screen may use two columns. */
-export const WIDE_FROM = 576
+/** The maximum width of a form, an article or a sheet. A wider column gets tablet layouts. */
+export const NARROW_WIDTH = 576
 
 export const MOTION_MS = 200

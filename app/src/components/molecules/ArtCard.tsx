@@ -6,7 +6,7 @@ import { useColumn } from '@/hooks'
 import { RADIUS, SPACE } from '@/theme'
 import { Icon, Text, Touchable, type IconSource, type TouchableProps } from '../atoms'
 
-const LEAST_HEIGHT = 160
+const MIN_HEIGHT = { regular: 160, tall: 260 }
 const ART_SHARE = 0.48
 
 export interface ArtCardProps extends TouchableProps {
@@ -14,22 +14,26 @@ export interface ArtCardProps extends TouchableProps {
 	pitch: string
 	icon: IconSource
 	art: Art
+	/** Uses the height of a wide card at any width. */
+	tall?: boolean
 }
 
 /** A large way in: words on the left, a picture on the right. It grows with its text. */
-export const ArtCard = ({ title, pitch, icon, art, ...props }: ArtCardProps) => {
-	const [height, setHeight] = useState(LEAST_HEIGHT)
-	const width = Math.round((useColumn().width - 2 * SPACE.gutter) * ART_SHARE)
+export const ArtCard = ({ title, pitch, icon, art, tall, ...props }: ArtCardProps) => {
+	const { contentWidth, isWide } = useColumn()
+	const minHeight = isWide || tall ? MIN_HEIGHT.tall : MIN_HEIGHT.regular
+	const [height, setHeight] = useState(minHeight)
+	const width = Math.round(contentWidth * ART_SHARE)
 	return (
 		<Touchable
 			look='surface'
 			{...props}
-			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || LEAST_HEIGHT)}
-			style={styles.card(width)}>
+			onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || minHeight)}
+			style={styles.card(width, minHeight)}>
 			<Icon icon={icon} colour='muted' />
 			<View style={styles.words}>
-				<Text variant='section'>{title}</Text>
-				<Text variant='reason' colour='muted'>
+				<Text variant={isWide ? 'title' : 'section'}>{title}</Text>
+				<Text variant={isWide ? 'note' : 'reason'} colour='muted'>
 					{pitch}
 				</Text>
 			</View>
@@ -41,8 +45,8 @@ export const ArtCard = ({ title, pitch, icon, art, ...props }: ArtCardProps) => 
 }
 
 const styles = StyleSheet.create({
-	card: (artWidth: number) => ({
-		minHeight: LEAST_HEIGHT,
+	card: (artWidth: number, minHeight: number) => ({
+		minHeight,
 		justifyContent: 'space-between',
 		gap: SPACE.gutter,
 		padding: SPACE.inset,

@@ -2,9 +2,13 @@ import ErrorMark from '@material-symbols/svg-400/outlined/error.svg'
 import Info from '@material-symbols/svg-400/outlined/info.svg'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { useTextScale } from '@/device/textScale'
 import { useAnnouncement } from '@/hooks'
 import { RADIUS, SPACE, type Colour } from '@/theme'
 import { Button, Icon, Text } from '../atoms'
+
+/** With less width left for the text, the action moves below it. */
+const MIN_TEXT_WIDTH = 150
 
 interface Props {
 	text: string
@@ -15,13 +19,16 @@ interface Props {
 /** A hint or a failure that stays in the page. */
 export const Banner = ({ text, isError, action }: Props) => {
 	useAnnouncement(isError ? text : undefined)
+	const textScale = useTextScale()
 	return (
 		<View
 			role={isError ? 'alert' : undefined}
 			style={styles.banner(isError ? 'dangerSurface' : 'surface')}>
 			<Icon icon={isError ? ErrorMark : Info} size={20} colour={isError ? 'dangerText' : 'text'} />
-			<Text style={styles.text}>{text}</Text>
-			{action && <Button {...action} look='plain' style={styles.action} />}
+			<View style={styles.content}>
+				<Text style={styles.text(textScale)}>{text}</Text>
+				{action && <Button {...action} look='plain' />}
+			</View>
 		</View>
 	)
 }
@@ -34,6 +41,17 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: RADIUS.control,
 		backgroundColor: theme.colours[fill]
 	}),
-	text: { flex: 1, padding: SPACE.gutter },
-	action: { maxWidth: '45%' }
+	content: {
+		flex: 1,
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'center',
+		justifyContent: 'flex-end'
+	},
+	text: (textScale: number) => ({
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: MIN_TEXT_WIDTH * textScale,
+		padding: SPACE.gutter
+	})
 }))

@@ -1,7 +1,11 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { useTextScale } from '@/device/textScale'
 import { SPACE } from '@/theme'
 import { Text } from '../atoms'
+
+const LABEL_WIDTH = 132
+const MIN_VALUE_WIDTH = 120
 
 export interface Fact {
 	label: string
@@ -9,23 +13,29 @@ export interface Fact {
 	strong?: boolean
 }
 
-/** Labelled values in two columns. Those that are not known are left out. */
-export const Facts = ({ facts }: { facts: Fact[] }) =>
-	facts
+/** Labelled values in two columns, or stacked when large text needs it. Omits unknown values. */
+export const Facts = ({ facts }: { facts: Fact[] }) => {
+	const textScale = useTextScale()
+	return facts
 		.filter(({ value }) => value)
 		.map(({ label, value, strong }) => (
 			<View key={label} accessible style={styles.fact}>
-				<Text colour='muted' style={styles.label}>
+				<Text colour='muted' style={styles.label(textScale)}>
 					{label}
 				</Text>
-				<Text variant={strong ? 'button' : 'body'} style={styles.value}>
+				<Text variant={strong ? 'button' : 'body'} style={styles.value(textScale)}>
 					{value}
 				</Text>
 			</View>
 		))
+}
 
 const styles = StyleSheet.create({
-	fact: { flexDirection: 'row', gap: SPACE.gutter },
-	label: { width: 132 },
-	value: { flex: 1 }
+	fact: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.gutter },
+	label: (textScale: number) => ({ width: LABEL_WIDTH * textScale }),
+	value: (textScale: number) => ({
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: MIN_VALUE_WIDTH * textScale
+	})
 })

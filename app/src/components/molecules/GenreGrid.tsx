@@ -9,7 +9,7 @@ import { RADIUS, SPACE } from '@/theme'
 import { toggled } from '@/utils'
 import { Icon, LOOKS, Text, Touchable, Wrap } from '../atoms'
 
-const ART_SIZE = { narrow: 40, wide: 72 }
+const ART_SIZE = { narrow: 40, wide: 96 }
 const TILE_PADDING = 3
 /** Fits "Documentary" and its margins at the default text size. */
 const MIN_LABEL_WIDTH = 104
@@ -26,10 +26,10 @@ interface Props {
 
 /** A checkbox for each genre of `medium`. Tiles have a fixed width, so selecting one moves none. */
 export const GenreGrid = ({ label, medium, selectedGenres, getDetail, onChange }: Props) => {
-	const { width, isWide } = useColumn()
+	const { contentWidth, isWide } = useColumn()
 	const artSize = isWide ? ART_SIZE.wide : ART_SIZE.narrow
 	const minTileWidth = TILE_PADDING + artSize + MIN_LABEL_WIDTH * useTextScale()
-	const rowWidth = width - 2 * SPACE.gutter + SPACE.small
+	const rowWidth = contentWidth + SPACE.small
 	const fittingColumnCount = Math.floor(rowWidth / (minTileWidth + SPACE.small))
 	const columnCount = Math.max(1, Math.min(fittingColumnCount, MAX_COLUMN_COUNT))
 	const tileWidth = Math.floor(rowWidth / columnCount) - SPACE.small

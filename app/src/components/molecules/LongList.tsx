@@ -3,6 +3,7 @@ import { createContext, use, useLayoutEffect, useRef, type Ref } from 'react'
 import { View, type ViewProps } from 'react-native'
 
 export type LongListRef<Item> = FlashListRef<Item>
+export type LongListProps<Item> = FlashListProps<Item> & { ref?: Ref<LongListRef<Item>> }
 
 const RowCount = createContext({ current: 0 })
 
@@ -14,7 +15,7 @@ const Cell = ({ index, onLayout, ...view }: ViewProps & { index: number }) => {
 }
 
 /** FlashList, safe to shorten at any moment. `web/page.css` selects it by its `testID`. */
-export const LongList = <Item,>(props: FlashListProps<Item> & { ref?: Ref<LongListRef<Item>> }) => {
+export const LongList = <Item,>(props: LongListProps<Item>) => {
 	const rowCount = useRef(0)
 	useLayoutEffect(() => {
 		rowCount.current = props.data?.length ?? 0

@@ -1,4 +1,5 @@
 import type { Work } from '@tercet/contract'
+import { StyleSheet } from 'react-native-unistyles'
 import { useAppSelector } from '@/hooks'
 import { selectSignedInUser } from '@/store'
 import { SPACE } from '@/theme'
@@ -36,7 +37,7 @@ export const ServiceBadges = ({ work: { availability }, onArt }: Props) => {
 	)
 
 	return (
-		<Wrap gap={SPACE.small}>
+		<Wrap gap={SPACE.small} style={styles.badges}>
 			{shown.map(({ serviceId, serviceName, logoUrl }) => (
 				<Badge
 					key={serviceId}
@@ -53,3 +54,5 @@ export const ServiceBadges = ({ work: { availability }, onArt }: Props) => {
 		</Wrap>
 	)
 }
+
+const styles = StyleSheet.create({ badges: { maxWidth: '100%' } })

@@ -2,10 +2,11 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Illustration, type Art } from '@/covers'
 import { useTextScale } from '@/device/textScale'
+import { useColumn } from '@/hooks'
 import { RADIUS, SPACE } from '@/theme'
 import { Text, Touchable, Wrap } from '../atoms'
 
-const ART_SIZE = 52
+const ART_SIZE = { narrow: 52, wide: 88 }
 const MAX_TEXT_SCALE_FOR_PAIRS = 1.3
 
 export interface Suggestion {
@@ -23,6 +24,7 @@ interface Props {
 /** Things that a person could type, each a tap away. */
 export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) => {
 	const fitsPairs = useTextScale() <= MAX_TEXT_SCALE_FOR_PAIRS
+	const artSize = useColumn().isWide ? ART_SIZE.wide : ART_SIZE.narrow
 	return (
 		<Wrap>
 			{suggestions.map(({ text, art }) => (
@@ -32,7 +34,7 @@ export const Suggestions = ({ suggestions, inPairs = false, onChoose }: Props) =
 					onPress={() => onChoose(text)}
 					style={styles.suggestion(inPairs && fitsPairs)}>
 					<View aria-hidden style={styles.art}>
-						<Illustration art={art} width={ART_SIZE} height={ART_SIZE} />
+						<Illustration art={art} width={artSize} height={artSize} />
 					</View>
 					<Text variant={inPairs ? 'row' : 'note'} style={styles.text}>
 						{text}

@@ -2,7 +2,7 @@ import type { Work } from '@tercet/contract'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { useOpenWork } from '@/hooks'
+import { useColumn, useOpenWork } from '@/hooks'
 import { POSTER_WIDTH, SPACE } from '@/theme'
 import { workFacts } from '@/utils'
 import { Text, Touchable } from '../atoms'
@@ -34,20 +34,26 @@ export const WorkRow = ({
 	onPress
 }: Props) => {
 	const openWork = useOpenWork()
+	const { isWide } = useColumn()
+	const posterWidth = isWide ? POSTER_WIDTH.detail : POSTER_WIDTH.row
 	return (
 		<View testID='work-row' style={styles.frame}>
 			<View style={styles.row}>
 				<Touchable onPress={onPress ?? (() => openWork(work))} style={styles.work}>
-					<Poster work={work} width={POSTER_WIDTH.row} />
+					<Poster work={work} width={posterWidth} />
 					<View style={styles.words}>
-						<Text variant='rowTitle' numberOfLines={2}>
+						<Text variant={isWide ? 'section' : 'rowTitle'} numberOfLines={3}>
 							{position ? `${position}. ${work.title}` : work.title}
 						</Text>
 						<Text variant='meta' colour='muted'>
 							{workFacts(work)}
 						</Text>
 						<ServiceBadges work={work} />
-						{showSummary && <Text numberOfLines={3}>{work.summary}</Text>}
+						{showSummary && (
+							<Text variant={isWide ? 'prose' : 'body'} numberOfLines={isWide ? 5 : 3}>
+								{work.summary}
+							</Text>
+						)}
 						{children}
 						{reason ? (
 							<Text variant='reason' colour='primaryText'>
@@ -58,19 +64,23 @@ export const WorkRow = ({
 				</Touchable>
 				{trailing}
 			</View>
-			{footer}
+			{footer ? <View style={styles.footer(posterWidth)}>{footer}</View> : null}
 		</View>
 	)
 }
 
 const styles = StyleSheet.create(theme => ({
 	frame: {
-		gap: SPACE.gutter,
+		flexGrow: 1,
 		paddingVertical: 12,
 		borderBottomWidth: 1,
 		borderBottomColor: theme.colours.divider
 	},
 	row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
 	work: { flex: 1, flexDirection: 'row', gap: SPACE.inset },
-	words: { flex: 1, gap: 4 }
+	words: { flex: 1, gap: 4 },
+	footer: (posterWidth: number) => ({
+		marginLeft: posterWidth + SPACE.inset,
+		marginBottom: -SPACE.gutter
+	})
 }))

@@ -1,24 +1,34 @@
-import type { ReactNode } from 'react'
-import { StatusBar, View } from 'react-native'
+import { useRef, type ReactNode } from 'react'
+import { StatusBar, useWindowDimensions, View, type GestureResponderEvent } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet, useUnistyles } from 'react-native-unistyles'
-import { useAppSelector, useColumn } from '@/hooks'
+import { ContentWidthContext, useAppSelector } from '@/hooks'
 import { selectSignedInUser } from '@/store'
+import { COLUMN_WIDTH, SPACE } from '@/theme'
 import { OfflineStrip } from './OfflineStrip'
 import { Snackbar } from './Snackbar'
 
 /** What surrounds every screen: the centred column, the snackbar and the offline strip. */
 export const AppFrame = ({ children }: { children: ReactNode }) => {
 	const { theme } = useUnistyles()
-	const { width } = useColumn()
+	const { left, right } = useSafeAreaInsets()
+	const width = Math.min(useWindowDimensions().width - left - right, COLUMN_WIDTH)
 	const userId = useAppSelector(state => selectSignedInUser(state)?.id)
+	const lastTouchYRef = useRef(0)
+	// Returning false leaves the touch to the control that it landed on.
+	const recordTouch = ({ nativeEvent }: GestureResponderEvent) => {
+		lastTouchYRef.current = nativeEvent.pageY
+		return false
+	}
+
 	return (
-		<View style={styles.page}>
+		<View onStartShouldSetResponderCapture={recordTouch} style={styles.page}>
 			<StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
 			<OfflineStrip>
 				<View role='main' style={styles.column(width)}>
-					{children}
+					<ContentWidthContext value={width - 2 * SPACE.gutter}>{children}</ContentWidthContext>
 					{/* A message, and its retry, must not outlive the sign-in it was for. */}
-					<Snackbar key={userId} />
+					<Snackbar key={userId} lastTouchYRef={lastTouchYRef} />
 				</View>
 			</OfflineStrip>
 		</View>

@@ -12,7 +12,7 @@ interface Props {
 }
 
 export const Article = ({ title, sections, children }: Props) => (
-	<Screen title={title} focusable>
+	<Screen narrow title={title} focusable>
 		{children}
 		{Object.entries(sections).map(([heading, text]) => (
 			<Section key={heading} title={heading}>

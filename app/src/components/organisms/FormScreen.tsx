@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { useScrollOverflow } from '@/hooks'
 import { SPACE, TARGET } from '@/theme'
-import { Footer } from '../molecules'
+import { ContentColumn, Footer } from '../molecules'
 import { Screen, type ScreenProps } from './Screen'
 
 const FILL = { flexGrow: 1 }
@@ -13,7 +13,7 @@ const FILL = { flexGrow: 1 }
 type Props = Omit<ScreenProps, 'scroll' | 'focusable' | 'bleed' | 'corners' | 'refresh'>
 
 /** The footer rides on the keyboard, and the focused field and its hint stay clear of both. */
-export const FormScreen = ({ children, footer, ...header }: Props) => {
+export const FormScreen = ({ children, footer, narrow, ...header }: Props) => {
 	const { bottom } = useSafeAreaInsets()
 	const [footerHeight, setFooterHeight] = useState(0)
 	const { isOverflowing, scrollViewProps } = useScrollOverflow()
@@ -25,7 +25,9 @@ export const FormScreen = ({ children, footer, ...header }: Props) => {
 					bottomOffset={footerHeight + TARGET}
 					keyboardShouldPersistTaps='handled'
 					contentContainerStyle={FILL}>
-					<View style={styles.content}>{children}</View>
+					<ContentColumn narrow={narrow} style={styles.content}>
+						{children}
+					</ContentColumn>
 				</KeyboardAwareScrollView>
 				{footer ? (
 					<KeyboardStickyView

@@ -1,7 +1,7 @@
 import type { FlashListProps } from '@shopify/flash-list'
 import type { ReactNode } from 'react'
 import { usePullToRefresh } from '@/hooks'
-import { LongList, QueryState, WorkRowSkeletons, type QueryStatus } from '../molecules'
+import { LongGrid, QueryState, WorkRowSkeletons, type QueryStatus } from '../molecules'
 
 interface PagedQuery extends QueryStatus {
 	data?: { pages: { items: unknown[] }[] }
@@ -28,7 +28,7 @@ export const PagedList = <Query extends PagedQuery>({ query, empty, ...rows }: P
 	if (!items) return <QueryState query={query} skeleton={<WorkRowSkeletons />} />
 	if (items.length === 0) return empty
 	return (
-		<LongList
+		<LongGrid
 			{...refresh}
 			{...rows}
 			data={items}

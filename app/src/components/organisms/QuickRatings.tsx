@@ -13,7 +13,7 @@ import { setInteraction, useListWorksToRateQuery } from '@/store'
 import { SPACE } from '@/theme'
 import { dotted } from '@/utils'
 import { IconButton, Text, Wrap } from '../atoms'
-import { Poster, QueryState, StateBlock, WorkRowSkeletons } from '../molecules'
+import { Grid, Poster, QueryState, StateBlock, WorkRowSkeletons } from '../molecules'
 
 const VERDICTS = [
 	{ kind: 'like', label: 'Like', off: ThumbUp, on: ThumbUpOn },
@@ -84,16 +84,17 @@ export const QuickRatings = () => {
 		)
 	}
 	return (
-		<View>
+		<Grid>
 			{works.map(work => (
 				<Row key={work.id} work={work} onSkip={() => setSkipped([...skipped, work.id])} />
 			))}
-		</View>
+		</Grid>
 	)
 }
 
 const styles = StyleSheet.create(theme => ({
 	row: {
+		flexGrow: 1,
 		flexDirection: 'row',
 		alignItems: 'center',
 		gap: 12,

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import { useFocusRestoration } from '@/device/focus'
 import { useScrollOverflow } from '@/hooks'
 import { SPACE } from '@/theme'
-import { ArtBar, Footer, Header, type Corners, type HeaderProps } from '../molecules'
+import { ArtBar, ContentColumn, Footer, Header, type Corners, type HeaderProps } from '../molecules'
 
 const FILL = { flexGrow: 1 }
 
@@ -21,6 +21,8 @@ export interface ScreenProps extends Partial<HeaderProps> {
 	scroll?: boolean
 	/** For content with no controls, which a keyboard could not otherwise scroll. */
 	focusable?: boolean
+	/** For a form or prose, which a tablet centres instead of stretching. */
+	narrow?: boolean
 	/** Lets art run to the edges and under the status bar. */
 	bleed?: boolean
 	/** Round buttons that stay in the top corners of a screen that bleeds. */
@@ -35,6 +37,7 @@ export const Screen = ({
 	footer,
 	scroll = true,
 	focusable,
+	narrow,
 	bleed,
 	corners,
 	refresh,
@@ -68,10 +71,14 @@ export const Screen = ({
 						refresh && <RefreshControl {...refresh} progressViewOffset={bleed ? top : 0} />
 					}
 					contentContainerStyle={FILL}>
-					<View style={[styles.content, !bleed && styles.padded]}>{children}</View>
+					<ContentColumn narrow={narrow} style={[styles.content, !bleed && styles.padded]}>
+						{children}
+					</ContentColumn>
 				</ScrollView>
 			) : (
-				<View style={[styles.fixed, !bleed && styles.padded]}>{children}</View>
+				<ContentColumn narrow={narrow} style={[styles.fixed, !bleed && styles.padded]}>
+					{children}
+				</ContentColumn>
 			)}
 			{footer ? <Footer hasDivider={!scroll || isOverflowing}>{footer}</Footer> : null}
 		</View>

@@ -1,6 +1,6 @@
 import Close from '@material-symbols/svg-400/outlined/close.svg'
 import { useEffect, type ReactNode } from 'react'
-import { Modal, Pressable, ScrollView, View } from 'react-native'
+import { Modal, Pressable, ScrollView, useWindowDimensions, View } from 'react-native'
 import {
 	GestureDetector,
 	GestureHandlerRootView,
@@ -17,7 +17,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { scheduleOnRN } from 'react-native-worklets'
 import { UNFOCUSABLE_PROPS } from '@/device/focus'
-import { MOTION_MS, RADIUS, SPACE, WIDE_FROM } from '@/theme'
+import { ContentWidthContext } from '@/hooks'
+import { MOTION_MS, NARROW_WIDTH, RADIUS, SPACE } from '@/theme'
 import { IconButton, Text } from '../atoms'
 
 const DRAG_TO_CLOSE = 150
@@ -34,6 +35,7 @@ interface Props {
 
 const Panel = ({ title, onClose, tall, children }: Omit<Props, 'visible'>) => {
 	const insets = useSafeAreaInsets()
+	const contentWidth = Math.min(useWindowDimensions().width, NARROW_WIDTH) - 2 * SPACE.inset
 	const drop = useSharedValue(DRAG_TO_CLOSE)
 	const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }))
 	useEffect(() => drop.set(withTiming(0, { duration: MOTION_MS })), [drop])
@@ -67,13 +69,15 @@ const Panel = ({ title, onClose, tall, children }: Omit<Props, 'visible'>) => {
 							</View>
 						</View>
 					</GestureDetector>
-					{tall ? (
-						<View style={[styles.content, styles.tall]}>{children}</View>
-					) : (
-						<ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>
-							<View style={styles.content}>{children}</View>
-						</ScrollView>
-					)}
+					<ContentWidthContext value={contentWidth}>
+						{tall ? (
+							<View style={[styles.content, styles.tall]}>{children}</View>
+						) : (
+							<ScrollView keyboardShouldPersistTaps='handled' alwaysBounceVertical={false}>
+								<View style={styles.content}>{children}</View>
+							</ScrollView>
+						)}
+					</ContentWidthContext>
 				</View>
 			</Animated.View>
 		</View>
@@ -108,7 +112,7 @@ const styles = StyleSheet.create(theme => ({
 		backgroundColor: theme.colours.backdrop
 	}),
 	backdrop: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
-	position: { width: '100%', maxWidth: WIDE_FROM, flexShrink: 1 },
+	position: { width: '100%', maxWidth: NARROW_WIDTH, flexShrink: 1 },
 	tall: { flex: 1 },
 	panel: (bottom: number) => ({
 		flexGrow: 1,

@@ -4,13 +4,13 @@ import { MEDIUM_NAMES, type Work } from '@tercet/contract'
 import { ScrollView, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { useTextScale } from '@/device/textScale'
-import { useOpenWork } from '@/hooks'
+import { useColumn, useOpenWork } from '@/hooks'
 import { POSTER_WIDTH, posterHeight, SPACE, TARGET } from '@/theme'
 import { dotted } from '@/utils'
 import { Icon, IconButton, Skeleton, Text, Touchable } from '../atoms'
 import { Poster, QueryState, type QueryStatus } from '../molecules'
 
-const POSTER_HEIGHT = posterHeight(POSTER_WIDTH.shelf)
+const CAPTION_HEIGHT = 59
 
 interface Props {
 	title: string
@@ -22,10 +22,8 @@ interface Props {
 	onOpenAll?: () => void
 }
 
-const Cell = ({ work }: { work: Work }) => {
+const Cell = ({ work, width }: { work: Work; width: number }) => {
 	const openWork = useOpenWork()
-	// Grows with the text, so that a title does not break inside a word.
-	const width = Math.round(POSTER_WIDTH.shelf * Math.max(1, useTextScale()))
 	return (
 		<Touchable onPress={() => openWork(work)} style={styles.cell(width)}>
 			<Poster work={work} width={width} />
@@ -41,16 +39,19 @@ const Cell = ({ work }: { work: Work }) => {
 	)
 }
 
-const Skeletons = () => (
-	<View style={[styles.cells, styles.skeletons]}>
+const Skeletons = ({ width }: { width: number }) => (
+	<View style={[styles.cells, styles.skeletons(width)]}>
 		{Array.from({ length: 8 }, (_, index) => (
-			<Skeleton key={index} width={POSTER_WIDTH.shelf} height={POSTER_HEIGHT} />
+			<Skeleton key={index} width={width} height={posterHeight(width)} />
 		))}
 	</View>
 )
 
 /** A row of posters. It brings its own gutters, so that it can scroll to the screen's edges. */
 export const Shelf = ({ title, eyebrow, works, query, onOpenAll }: Props) => {
+	const baseWidth = useColumn().isWide ? POSTER_WIDTH.detail : POSTER_WIDTH.shelf
+	// Grows with the text, so that a title does not break inside a word.
+	const posterWidth = Math.round(baseWidth * Math.max(1, useTextScale()))
 	if (works?.length === 0) return null
 	const heading = (
 		<View style={styles.words}>
@@ -75,12 +76,12 @@ export const Shelf = ({ title, eyebrow, works, query, onOpenAll }: Props) => {
 			) : (
 				<View style={styles.heading}>{heading}</View>
 			)}
-			{!works && query && <QueryState query={query} skeleton={<Skeletons />} />}
+			{!works && query && <QueryState query={query} skeleton={<Skeletons width={posterWidth} />} />}
 			{works && (
 				<ScrollView horizontal showsHorizontalScrollIndicator={false}>
 					<View style={styles.cells}>
 						{works.map(work => (
-							<Cell key={work.id} work={work} />
+							<Cell key={work.id} work={work} width={posterWidth} />
 						))}
 						{onOpenAll && (
 							<IconButton
@@ -89,7 +90,7 @@ export const Shelf = ({ title, eyebrow, works, query, onOpenAll }: Props) => {
 								look='surface'
 								round
 								onPress={onOpenAll}
-								style={styles.all}
+								style={styles.all(posterWidth)}
 							/>
 						)}
 					</View>
@@ -109,7 +110,13 @@ const styles = StyleSheet.create({
 		gap: SPACE.gutter,
 		paddingHorizontal: SPACE.gutter
 	},
-	skeletons: { height: POSTER_HEIGHT + 59, overflow: 'hidden' },
+	skeletons: (width: number) => ({
+		height: posterHeight(width) + CAPTION_HEIGHT,
+		overflow: 'hidden'
+	}),
 	cell: (width: number) => ({ width, gap: SPACE.small }),
-	all: { marginTop: (POSTER_HEIGHT - TARGET) / 2, marginHorizontal: SPACE.gutter }
+	all: (width: number) => ({
+		marginTop: (posterHeight(width) - TARGET) / 2,
+		marginHorizontal: SPACE.gutter
+	})
 })

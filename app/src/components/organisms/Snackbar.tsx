@@ -1,23 +1,45 @@
-import { useEffect, useState } from 'react'
-import { View } from 'react-native'
+import { useEffect, useState, type RefObject } from 'react'
+import { useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
+import { useTextScale } from '@/device/textScale'
 import { useAnnouncement } from '@/hooks'
 import { watchSnackbar, type SnackbarMessage } from '@/store'
-import { RADIUS, SPACE } from '@/theme'
+import { NARROW_WIDTH, RADIUS, SPACE, TARGET, TYPE } from '@/theme'
 import { Text, Touchable } from '../atoms'
 
 const SHOWN_MS = 6000
 
 /** Clears the tab bar, or a screen's one button. */
 const LIFT = 68
+const MAX_CONTROL_HEIGHT = 52
+const MAX_LINE_COUNT = 3
+const TEXT_MARGIN = 12
+
+/** Returns the distance from the bottom edge at which the bar clears the control at `touchY`. */
+const useBottomOffset = (touchY = 0) => {
+	const defaultOffset = useSafeAreaInsets().bottom + LIFT
+	const touchOffset = useWindowDimensions().height - touchY
+	const maxHeight = MAX_LINE_COUNT * TYPE.body.lineHeight * useTextScale() + 2 * TEXT_MARGIN
+	const coversControl =
+		touchOffset > defaultOffset - SPACE.gutter && touchOffset < defaultOffset + maxHeight + TARGET
+	return coversControl ? touchOffset + MAX_CONTROL_HEIGHT : defaultOffset
+}
+
+interface Props {
+	/** The window coordinate of the most recent touch. */
+	lastTouchYRef: RefObject<number>
+}
 
 /** Draws whatever `showSnackbar` is given. The app has one. */
-export const Snackbar = () => {
-	const { bottom } = useSafeAreaInsets()
-	const [message, setMessage] = useState<SnackbarMessage>()
+export const Snackbar = ({ lastTouchYRef }: Props) => {
+	const [message, setMessage] = useState<SnackbarMessage & { touchY: number }>()
+	const bottom = useBottomOffset(message?.touchY)
 	useAnnouncement(message?.text)
-	useEffect(() => watchSnackbar(setMessage), [])
+	useEffect(
+		() => watchSnackbar(next => setMessage({ ...next, touchY: lastTouchYRef.current })),
+		[lastTouchYRef]
+	)
 	useEffect(() => {
 		if (!message) return
 		const timer = setTimeout(() => setMessage(undefined), SHOWN_MS)
@@ -33,7 +55,7 @@ export const Snackbar = () => {
 		<View style={styles.position(bottom)}>
 			{message && (
 				<View style={styles.bar}>
-					<Text colour='page' numberOfLines={3} style={styles.text}>
+					<Text colour='page' numberOfLines={MAX_LINE_COUNT} style={styles.text}>
 						{message.text}
 					</Text>
 					{message.action && (
@@ -52,9 +74,11 @@ export const Snackbar = () => {
 const styles = StyleSheet.create(theme => ({
 	position: (bottom: number) => ({
 		position: 'absolute',
-		left: SPACE.gutter,
-		right: SPACE.gutter,
-		bottom: bottom + LIFT
+		width: '100%',
+		maxWidth: NARROW_WIDTH,
+		alignSelf: 'center',
+		paddingHorizontal: SPACE.gutter,
+		bottom
 	}),
 	bar: {
 		flexDirection: 'row',
@@ -62,6 +86,6 @@ const styles = StyleSheet.create(theme => ({
 		borderRadius: RADIUS.control,
 		backgroundColor: theme.colours.text
 	},
-	text: { flex: 1, marginHorizontal: SPACE.inset, marginVertical: 12 },
+	text: { flex: 1, marginHorizontal: SPACE.inset, marginVertical: TEXT_MARGIN },
 	action: { justifyContent: 'center', paddingHorizontal: SPACE.inset }
 }))

@@ -10,7 +10,7 @@ import { finishedKind, type InteractionKind, type Work } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { useInteractions } from '@/hooks'
-import { POSTER_WIDTH, SPACE, TARGET } from '@/theme'
+import { SPACE, TARGET } from '@/theme'
 import { Tile } from '../atoms'
 
 const ACTIONS = {
@@ -44,7 +44,7 @@ export const WorkActions = ({ work, onArt, inRow }: Props) => {
 		: ['like', 'dislike', finished, 'watchlist']
 	const offArt = inRow ? IN_ROW : ON_PAGE
 	return (
-		<View style={[styles.row(onArt ? SPACE.small : 8), inRow && styles.underWords]}>
+		<View style={[styles.row(onArt ? SPACE.small : 8), inRow && styles.inlineRow]}>
 			{offered.map(kind => {
 				const state = kinds.includes(kind) ? 'on' : 'off'
 				return (
@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
 		flexDirection: 'row',
 		justifyContent: 'flex-start'
 	},
-	underWords: { marginLeft: POSTER_WIDTH.row + SPACE.inset, marginVertical: -SPACE.gutter, gap: 0 }
+	inlineRow: { gap: 0 }
 })

@@ -14,7 +14,7 @@ import { SPACE } from '@/theme'
 export const Account = () => {
 	const navigation = useNavigation()
 	return (
-		<Screen title='Account'>
+		<Screen narrow title='Account'>
 			<Identity />
 			<MyCountry />
 			<Section title='Theme'>

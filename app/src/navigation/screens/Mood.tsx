@@ -56,6 +56,7 @@ export const Mood = () => {
 	const isShort = length < MOOD_LENGTH.min
 	return (
 		<FormScreen
+			narrow
 			title='Mood'
 			footer={
 				<Button

@@ -63,6 +63,7 @@ export const ReportProblem = ({ route }: Props) => {
 
 	return (
 		<FormScreen
+			narrow
 			title={TITLE}
 			footer={
 				<>

@@ -21,6 +21,7 @@ export const YourName = () => {
 
 	return (
 		<FormScreen
+			narrow
 			title='Welcome to Tercet'
 			back={{ label: 'Use another address', onPress: () => void dispatch(signOut()) }}
 			footer={<Button label='Continue' busy={isLoading} onPress={submit} />}>

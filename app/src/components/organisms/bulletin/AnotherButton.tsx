@@ -6,6 +6,7 @@ import { Badge, Button } from '@/components/atoms'
 import { useAppDispatch } from '@/hooks'
 import { pickAnother } from '@/store'
 import { RADIUS, TARGET } from '@/theme'
+import { dotted } from '@/utils'
 
 export const AnotherButton = ({ entry: { work, othersLeft } }: { entry: BulletinEntry }) => {
 	const dispatch = useAppDispatch()
@@ -17,7 +18,7 @@ export const AnotherButton = ({ entry: { work, othersLeft } }: { entry: Bulletin
 		<Button
 			look='artPrimary'
 			icon={Swap}
-			label={`Show me another · ${othersLeft} left`}
+			label={dotted('Show me another', `${othersLeft} left`)}
 			busy={busy}
 			onPress={() => run(() => dispatch(pickAnother(work.id)))}
 			style={styles.pill}

@@ -17,7 +17,7 @@ const ICONS = { film: Film, series: Television, book: Book }
 export const EmptySlotCard = ({ slot: { medium, reason } }: { slot: EmptySlot }) => {
 	const dispatch = useAppDispatch()
 	const navigation = useNavigation()
-	const { minHeight, headroom } = useHeroSize()
+	const { minHeight, headroom, isCompact } = useHeroSize()
 	const [busy, run] = useTransition()
 	const { one } = MEDIUM_NAMES[medium]
 	const where = reason === 'nothing-on-services' ? 'on your services' : 'in the catalogue'
@@ -29,7 +29,7 @@ export const EmptySlotCard = ({ slot: { medium, reason } }: { slot: EmptySlot })
 					<Icon icon={ICONS[medium]} size={64} colour='onArtMuted' />
 				</View>
 			</View>
-			<Text role='heading' aria-level={2} variant='title' colour='onArt'>
+			<Text role='heading' aria-level={2} variant={isCompact ? 'section' : 'title'} colour='onArt'>
 				No {one} left {where}
 			</Text>
 			<Text variant='note' colour='onArtMuted'>

@@ -7,6 +7,7 @@ import { useInteractions, useOpenWork } from '@/hooks'
 import { SPACE } from '@/theme'
 import { WorkActions } from '../WorkActions'
 import { AnotherButton } from './AnotherButton'
+import { useHeroSize } from './heroSize'
 import { PickCard } from './PickCard'
 
 interface Props {
@@ -18,6 +19,7 @@ export const EntryCard = ({ entry, onExplain }: Props) => {
 	const { work, note, fromOtherServices } = entry
 	const { kinds } = useInteractions(work)
 	const openWork = useOpenWork()
+	const { isCompact, isSideBySide } = useHeroSize()
 
 	return (
 		<PickCard
@@ -42,7 +44,8 @@ export const EntryCard = ({ entry, onExplain }: Props) => {
 			<Wrap gap={SPACE.small}>
 				<Button
 					look='artPrimary'
-					label='See details'
+					aria-label='See details'
+					label={isCompact && !isSideBySide ? 'Details' : 'See details'}
 					onPress={() => openWork(work)}
 					style={styles.details}
 				/>
@@ -58,5 +61,5 @@ const styles = StyleSheet.create({
 	labels: { marginBottom: 8 },
 	why: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
 	details: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.gutter },
-	actions: { flexGrow: 1, flexBasis: 220 }
+	actions: { flexGrow: 1, flexBasis: 205 }
 })

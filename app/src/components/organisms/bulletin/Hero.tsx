@@ -3,20 +3,20 @@ import { useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { StyleSheet } from 'react-native-unistyles'
-import { useColumn } from '@/hooks'
 import { RADIUS } from '@/theme'
 import { EmptySlotCard } from './EmptySlotCard'
 import { EntryCard } from './EntryCard'
 import { HeroHeading } from './HeroHeading'
+import { useHeroSize } from './heroSize'
 
 interface Props {
 	bulletin: Bulletin
 	onExplain: (entry: BulletinEntry) => void
 }
 
-/** Today's three, side by side. It moves only when the person moves it. */
+/** Today's three: a pager that never advances by itself, or all at once on a tablet. */
 export const Hero = ({ bulletin: { date, entries, empty }, onExplain }: Props) => {
-	const { width } = useColumn()
+	const { width, isSideBySide } = useHeroSize()
 	const animated = !useReducedMotion()
 	const pager = useRef<ScrollView>(null)
 	const [page, setPage] = useState(0)
@@ -38,12 +38,15 @@ export const Hero = ({ bulletin: { date, entries, empty }, onExplain }: Props) =
 				ref={pager}
 				horizontal
 				pagingEnabled
+				scrollEnabled={!isSideBySide}
 				bounces={false}
 				showsHorizontalScrollIndicator={false}
 				scrollEventThrottle={32}
 				// Turning a tablet changes the pages' width, and a phone leaves the offset where it was.
 				onContentSizeChange={keepPage}
-				onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}>
+				onScroll={({ nativeEvent }) => {
+					if (!isSideBySide) setPage(Math.round(nativeEvent.contentOffset.x / width))
+				}}>
 				{MEDIA.map(medium => {
 					const entry = entries.find(other => other.medium === medium)
 					const slot = empty.find(other => other.medium === medium)

@@ -4,25 +4,21 @@ import { Pressable, View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Scrim, Text, Wrap } from '@/components/atoms'
 import { Backdrop, ServiceBadges } from '@/components/molecules'
-import { choosePalette } from '@/covers'
-import { SPACE, WIDE_FROM } from '@/theme'
+import { choosePalette, getSceneHeight } from '@/covers'
+import { NARROW_WIDTH, SPACE } from '@/theme'
 import { dotted, genreLabels, noteCredit, workLength } from '@/utils'
-import { useHeroSize } from './heroSize'
+import { useHeroSize, type HeroSize } from './heroSize'
 
-/** The art that stays clear between the heading and the words, and the fade into them. */
-const CLEAR_ART = 120
 const FADE = 60
 
-/** The art ends above the buttons, which lifts its subject clear of the title. */
-const ART_SHARE = 0.84
-/** A narrow card needs more lines for its text, so its art is shorter. */
-const MAX_ART_HEIGHT_TO_WIDTH = 1.22
+/** The height of the art's subject as a fraction of the card's width. No text overlaps it. */
+const SUBJECT_HEIGHT_RATIO = { paged: 0.5, sideBySide: 0.76 }
 
 interface Props {
 	work: Work
 	note: BulletinNote
 	/** Home's unless given. */
-	size?: ReturnType<typeof useHeroSize>
+	size?: HeroSize
 	onPress?: () => void
 	aboveTitle?: ReactNode
 	besideCredit?: ReactNode
@@ -40,10 +36,13 @@ export const PickCard = ({
 	children
 }: Props) => {
 	const heroSize = useHeroSize()
-	const { width, minHeight, headroom } = size ?? heroSize
-	const [clearArt, setClearArt] = useState(minHeight / 3)
+	const { width, minHeight, headroom, isSideBySide, isCompact } = size ?? heroSize
+	const subjectHeight = Math.round(
+		width * SUBJECT_HEIGHT_RATIO[isSideBySide ? 'sideBySide' : 'paged']
+	)
+	const [clearArt, setClearArt] = useState(subjectHeight)
 	const shade = work.posterUrl ? 'black' : choosePalette(work).deep
-	const artHeight = Math.round(Math.min(minHeight * ART_SHARE, width * MAX_ART_HEIGHT_TO_WIDTH))
+	const artHeight = headroom + getSceneHeight(subjectHeight)
 	const wordsTop = Math.min(headroom + clearArt, artHeight - FADE)
 	const stop = (depth: number, opacity: number): [number, number] => [depth / artHeight, opacity]
 
@@ -68,11 +67,17 @@ export const PickCard = ({
 			<Pressable accessible={false} tabIndex={-1} onPress={onPress} style={styles.face(headroom)}>
 				<View
 					onLayout={({ nativeEvent }) => setClearArt(nativeEvent.layout.height || clearArt)}
-					style={styles.clearing}>
+					style={[styles.clearing(subjectHeight), !isSideBySide && styles.growing]}>
 					{aboveTitle}
 				</View>
-				<View style={styles.words}>
-					<Text role='heading' aria-level={2} variant='title' colour='onArt' numberOfLines={3}>
+				{/* Side by side, spare height goes below the note, so that titles and buttons align. */}
+				<View style={[styles.words, isSideBySide && styles.growing]}>
+					<Text
+						role='heading'
+						aria-level={2}
+						variant={isCompact ? 'section' : 'title'}
+						colour='onArt'
+						numberOfLines={3}>
 						{work.title}
 					</Text>
 					<Wrap gap={SPACE.small}>
@@ -111,15 +116,15 @@ const styles = StyleSheet.create({
 	}),
 	art: (width: number, height: number) => ({ position: 'absolute', width, height }),
 	face: (paddingTop: number) => ({ flexGrow: 1, paddingTop }),
-	clearing: {
-		flexGrow: 1,
-		minHeight: CLEAR_ART,
+	clearing: (subjectHeight: number) => ({
+		minHeight: subjectHeight + SPACE.gutter,
 		justifyContent: 'flex-end',
 		paddingHorizontal: SPACE.inset
-	},
-	words: { maxWidth: WIDE_FROM, paddingHorizontal: SPACE.inset, paddingBottom: SPACE.inset },
+	}),
+	growing: { flexGrow: 1 },
+	words: { maxWidth: NARROW_WIDTH, paddingHorizontal: SPACE.inset, paddingBottom: SPACE.inset },
 	facts: { marginVertical: 4, marginRight: 3 },
-	note: { marginTop: 8 },
+	note: { flexGrow: 1, marginTop: 8 },
 	credit: { flexDirection: 'row', alignItems: 'center' },
 	author: { flex: 1, marginVertical: SPACE.small }
 })

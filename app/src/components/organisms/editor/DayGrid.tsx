@@ -1,12 +1,13 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { LOOKS, Text, Touchable } from '@/components/atoms'
-import { SPACE } from '@/theme'
+import { useColumn } from '@/hooks'
+import { SPACE, TARGET } from '@/theme'
 import { formatDate } from '@/utils'
-import { useColumnWidth, WEEK_WIDTH } from './Columns'
 
 const WEEK = 7
 const GAP = 3
+const MIN_WEEK_WIDTH = WEEK * (TARGET + GAP)
 
 interface Day {
 	date: string
@@ -46,7 +47,7 @@ const Cell = ({ date, filled, caption, meaning, onPress }: Day & Pick<Props, 'on
 
 /** A week to a row, unless that would make a day too narrow for a thumb. */
 export const DayGrid = ({ days, onPress }: Props) => {
-	const perRow = useColumnWidth().width < WEEK_WIDTH ? 5 : WEEK
+	const perRow = useColumn().contentWidth < MIN_WEEK_WIDTH ? 5 : WEEK
 	return (
 		<View style={styles.grid}>
 			{days.map(day => (

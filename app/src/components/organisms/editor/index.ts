@@ -1,4 +1,3 @@
-export * from './Columns'
 export * from './corrections/CorrectionForm'
 export * from './corrections/FactFields'
 export * from './corrections/MatchReview'

@@ -2,13 +2,17 @@ import { useNavigation } from '@react-navigation/native'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text, Tile } from '@/components/atoms'
-import { useIsOnline } from '@/hooks'
+import { useColumn, useIsOnline } from '@/hooks'
 import { SPACE } from '@/theme'
 import { FINDERS } from './finders'
+
+/** Below this width, equal tiles would wrap the longer labels. */
+const MIN_WIDTH_FOR_EQUAL_TILES = 360
 
 export const Shortcuts = () => {
 	const navigation = useNavigation()
 	const isOnline = useIsOnline()
+	const isNarrow = useColumn().width < MIN_WIDTH_FOR_EQUAL_TILES
 	return (
 		<View style={styles.shortcuts}>
 			<View style={styles.row}>
@@ -19,6 +23,7 @@ export const Shortcuts = () => {
 						label={title}
 						disabled={!isOnline}
 						onPress={() => open(navigation)}
+						style={isNarrow && styles.fittedTile}
 					/>
 				))}
 			</View>
@@ -33,5 +38,6 @@ export const Shortcuts = () => {
 
 const styles = StyleSheet.create({
 	shortcuts: { gap: SPACE.small },
-	row: { flexDirection: 'row', gap: 8 }
+	row: { flexDirection: 'row', gap: 8 },
+	fittedTile: { flexBasis: 'auto' }
 })

@@ -43,7 +43,7 @@ export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Pr
 				style={styles.card}>
 				<Poster work={work} width={width} />
 				<View style={styles.words}>
-					<Text variant='heading' numberOfLines={2}>
+					<Text variant='heading' numberOfLines={3} maxFontSizeMultiplier={1.3}>
 						{work.title}
 					</Text>
 					<Text variant='meta' colour='muted'>

@@ -41,7 +41,12 @@ export const Round = ({ pair, streak, chosenId, onChoose }: Props) => {
 	return (
 		<View style={styles.round(2 * width + SPACE.gutter)}>
 			<View style={isTall && styles.question}>
-				<Text role='heading' aria-level={2} variant={isTall ? 'title' : 'heading'} centred>
+				<Text
+					role='heading'
+					aria-level={2}
+					variant={isTall ? 'title' : 'heading'}
+					centred
+					maxFontSizeMultiplier={1.4}>
 					{questionFor(pair)}
 				</Text>
 			</View>
@@ -91,7 +96,7 @@ const styles = StyleSheet.create(theme => ({
 		alignSelf: 'center',
 		paddingVertical: 28
 	},
-	standings: { flexDirection: 'row', gap: SPACE.gutter },
+	standings: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACE.gutter },
 	standing: { flex: 1 },
 	pair: { flexDirection: 'row' },
 	hint: { marginTop: 'auto' },

@@ -2,9 +2,10 @@ import { MEDIA, MEDIUM_NAMES, type CuratedList, type Work } from '@tercet/contra
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text } from '@/components/atoms'
+import { Grid } from '@/components/molecules'
 import { useAppSelector, useColumn } from '@/hooks'
 import { selectKinds } from '@/store'
-import { POSTER_WIDTH, SPACE, WIDE_FROM } from '@/theme'
+import { NARROW_WIDTH, POSTER_WIDTH, SPACE } from '@/theme'
 import { counted, dotted, weekLabel } from '@/utils'
 import { ListedWork } from './ListedWork'
 import { PosterStack } from './PosterStack'
@@ -50,9 +51,11 @@ export const ListPage = ({ list, onPressWork }: Props) => {
 				</Text>
 				{seen > 0 && <Text variant='meta'>{`You know ${seen} of ${works.length}`}</Text>}
 			</View>
-			{works.map((work, index) => (
-				<ListedWork key={work.id} work={work} position={index + 1} onPress={onPressWork} />
-			))}
+			<Grid>
+				{works.map((work, index) => (
+					<ListedWork key={work.id} work={work} position={index + 1} onPress={onPressWork} />
+				))}
+			</Grid>
 		</View>
 	)
 }
@@ -60,7 +63,7 @@ export const ListPage = ({ list, onPressWork }: Props) => {
 const styles = StyleSheet.create(theme => ({
 	lead: {
 		width: '100%',
-		maxWidth: WIDE_FROM,
+		maxWidth: NARROW_WIDTH,
 		alignSelf: 'center',
 		alignItems: 'center',
 		gap: SPACE.small,

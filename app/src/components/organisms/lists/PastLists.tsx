@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { MoreButton, QueryState, Section } from '@/components/molecules'
+import { Grid, MoreButton, QueryState, Section } from '@/components/molecules'
 import { useGetPastListsInfiniteQuery } from '@/store'
 import { weekLabel } from '@/utils'
 import { ListRow } from './ListRow'
@@ -13,14 +13,16 @@ export const PastLists = () => {
 	return (
 		<Section title='Lists from past weeks'>
 			{!lists && <QueryState query={query} />}
-			{lists?.map(list => (
-				<ListRow
-					key={list.id}
-					list={list}
-					eyebrow={weekLabel(list.weekStart)}
-					onPress={() => navigation.navigate('CuratedList', { id: list.id })}
-				/>
-			))}
+			<Grid rowGap={8}>
+				{lists?.map(list => (
+					<ListRow
+						key={list.id}
+						list={list}
+						eyebrow={weekLabel(list.weekStart)}
+						onPress={() => navigation.navigate('CuratedList', { id: list.id })}
+					/>
+				))}
+			</Grid>
 			<MoreButton label='Earlier weeks' query={query} />
 		</Section>
 	)

@@ -1,8 +1,7 @@
 import SearchOff from '@material-symbols/svg-400/outlined/search_off.svg'
 import { MEDIUM_NAMES, type MoodReading, type MoodRequest } from '@tercet/contract'
 import { useState } from 'react'
-import { View } from 'react-native'
-import { StateBlock, Unavailable, WorkRow } from '@/components/molecules'
+import { Grid, StateBlock, Unavailable, WorkRow } from '@/components/molecules'
 import { useAnnouncement, useUser } from '@/hooks'
 import { useMatchMoodQuery } from '@/store'
 import { counted } from '@/utils'
@@ -42,11 +41,11 @@ export const MoodResults = ({ text, medium, onReword }: Props) => {
 		}
 		return (
 			<>
-				<View>
+				<Grid>
 					{reply.results.map((result, index) => (
 						<WorkRow key={result.work.id} {...result} position={index + 1} showSummary />
 					))}
-				</View>
+				</Grid>
 				{medium !== 'book' && <ServiceHint />}
 			</>
 		)

@@ -28,7 +28,7 @@ const Caption = ({ name, share }: { name: string; share: string }) => (
 export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 	const { colours, isDark } = useUnistyles().theme
 	const fontScale = useTextScale()
-	const room = useColumn().width - 2 * SPACE.gutter
+	const { contentWidth } = useColumn()
 	const ranked = rankGenres(weights)
 	const heaviest = ranked[0]?.weight
 	if (!heaviest) return null
@@ -41,7 +41,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 	}))
 	const rest = ranked.slice(wedges.length)
 	const restShare = percent(rest.reduce((sum, { weight }) => sum + weight, 0))
-	const { radius, reach, labels } = layOutWheel(wedges.length, room, fontScale)
+	const { radius, reach, labels } = layOutWheel(wedges.length, contentWidth, fontScale)
 	const inWords = wedges.map(({ name, share }) => `${name} ${share}`).join(', ')
 
 	return (
@@ -98,7 +98,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 
 const styles = StyleSheet.create({
 	wheel: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.small },
-	spaced: { paddingVertical: SPACE.small },
+	spaced: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.small },
 	centre: (top: number) => ({ position: 'absolute', top, left: '50%' }),
 	label: { position: 'absolute' },
 	legend: { justifyContent: 'center', columnGap: SPACE.inset },

@@ -7,8 +7,7 @@ import Television from '@material-symbols/svg-400/outlined/live_tv.svg'
 import Pen from '@material-symbols/svg-400/outlined/stylus_note.svg'
 import Masks from '@material-symbols/svg-400/outlined/theater_comedy.svg'
 import { useNavigation } from '@react-navigation/native'
-import { View } from 'react-native'
-import { PreferenceRow } from '@/components/molecules'
+import { Grid, PreferenceRow } from '@/components/molecules'
 import { useIsEditor } from '@/hooks'
 import type { SavedList } from '@/store'
 
@@ -18,7 +17,7 @@ export const ProfileLinks = () => {
 		navigation.navigate('Tabs', { screen: 'Saved', params: { list } })
 	const isEditor = useIsEditor()
 	return (
-		<View>
+		<Grid>
 			{isEditor && (
 				<PreferenceRow
 					icon={Pen}
@@ -49,6 +48,6 @@ export const ProfileLinks = () => {
 				onPress={() => navigation.navigate('ReportProblem', { from: 'Profile' })}
 			/>
 			<PreferenceRow icon={Person} label='Account' onPress={() => navigation.navigate('Account')} />
-		</View>
+		</Grid>
 	)
 }

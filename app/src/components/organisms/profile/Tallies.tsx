@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native'
 import type { CultureDna } from '@tercet/contract'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text, Touchable, Wrap } from '@/components/atoms'
-import { useTextScale } from '@/device/textScale'
+
+/** Keeps the three counts in one row on the smallest phone. */
+const MAX_TEXT_SCALE = 1.4
 
 const TALLIES = [
 	{ kind: 'like', label: 'Liked' },
@@ -13,7 +15,6 @@ const TALLIES = [
 /** Each count opens the works behind it. */
 export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 	const navigation = useNavigation()
-	const textScale = useTextScale()
 	return (
 		<Wrap>
 			{TALLIES.map(({ kind, label }) => (
@@ -23,20 +24,17 @@ export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 					onPress={() =>
 						navigation.navigate('Tabs', { screen: 'Saved', params: { list: 'history', kind } })
 					}
-					style={styles.tally(textScale)}>
-					<Text variant='section'>{counts[kind].toLocaleString('en-GB')}</Text>
-					<Text variant='badge'>{label}</Text>
+					style={styles.tally}>
+					<Text variant='section' maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+						{counts[kind].toLocaleString('en-GB')}
+					</Text>
+					<Text variant='badge' maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+						{label}
+					</Text>
 				</Touchable>
 			))}
 		</Wrap>
 	)
 }
 
-const styles = StyleSheet.create({
-	tally: (textScale: number) => ({
-		flexGrow: 1,
-		flexBasis: 80 * textScale,
-		alignItems: 'center',
-		padding: 8
-	})
-})
+const styles = StyleSheet.create({ tally: { flex: 1, alignItems: 'center', paddingVertical: 8 } })

@@ -9,8 +9,6 @@ import { useAppDispatch, useInteractions } from '@/hooks'
 import { LIST_KINDS, setInteraction, showSnackbar, type SavedList } from '@/store'
 import { dotted, formatDate, KIND_WORDS } from '@/utils'
 
-const UNBROKEN_DATE = 'd\u00a0MMM\u00a0yyyy'
-
 const Row = ({ work, at, list }: SavedEntry & { list: SavedList }) => {
 	const dispatch = useAppDispatch()
 	const { kinds, toggle } = useInteractions(work)
@@ -46,7 +44,7 @@ const Row = ({ work, at, list }: SavedEntry & { list: SavedList }) => {
 	return (
 		<WorkRow work={work} trailing={actions}>
 			<Text variant='meta' colour='muted'>
-				{dotted(...listed.map(kind => KIND_WORDS[kind]), formatDate(at, UNBROKEN_DATE))}
+				{dotted(...listed.map(kind => KIND_WORDS[kind]), formatDate(at))}
 			</Text>
 		</WorkRow>
 	)

@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native'
 import type { SavedEntry } from '@tercet/contract'
 import { useEffect, useRef, useState } from 'react'
-import { LongList, QueryState, WorkRowSkeletons, type LongListRef } from '@/components/molecules'
+import { LongGrid, QueryState, WorkRowSkeletons, type LongListRef } from '@/components/molecules'
 import { useAppDispatch, usePullToRefresh } from '@/hooks'
 import { syncInteractions } from '@/store'
 import { NothingMatches, NothingSaved } from './EmptyStates'
@@ -43,7 +43,7 @@ export const SavedWorks = ({ saved: { query, entries, hasMore }, ...props }: Pro
 
 	const rest = query.hasNextPage ? { ...query, refetch: fetchNextPage } : query
 	return (
-		<LongList
+		<LongGrid
 			{...refresh}
 			ref={scroller}
 			data={entries}

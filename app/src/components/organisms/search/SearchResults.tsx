@@ -3,7 +3,7 @@ import { useScrollToTop } from '@react-navigation/native'
 import { MEDIUM_NAMES, type SearchRequest, type SearchResult } from '@tercet/contract'
 import { useRef } from 'react'
 import {
-	LongList,
+	LongGrid,
 	QueryState,
 	StateBlock,
 	Unavailable,
@@ -43,7 +43,7 @@ export const SearchResults = ({ request, onWiden }: Props) => {
 		)
 	}
 	return (
-		<LongList
+		<LongGrid
 			ref={list}
 			data={results}
 			keyboardDismissMode='on-drag'

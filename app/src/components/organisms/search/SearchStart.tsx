@@ -23,7 +23,7 @@ const THEMES: Suggestion[] = [
 	{ text: 'Time travel', art: { motif: 'clock', palette: 'aurora' } },
 	{ text: 'Road trips', art: { motif: 'road', palette: 'sand' } },
 	{ text: 'Grief', art: { motif: 'birds', palette: 'storm' } },
-	{ text: 'Cooking', art: { motif: 'supper', palette: 'meadow' } },
+	{ text: 'Food', art: { motif: 'supper', palette: 'meadow' } },
 	{ text: 'Witches', art: { motif: 'wizardHat', palette: 'absinthe' } }
 ]
 

@@ -2,9 +2,8 @@ import Ticked from '@material-symbols/svg-400/outlined/check_circle-fill.svg'
 import Unticked from '@material-symbols/svg-400/outlined/circle.svg'
 import { countryName, type StreamingService } from '@tercet/contract'
 import { View } from 'react-native'
-import { StyleSheet } from 'react-native-unistyles'
 import { Icon, Skeleton } from '@/components/atoms'
-import { Banner, PreferenceRow, QueryState } from '@/components/molecules'
+import { Banner, Grid, PreferenceRow, QueryState } from '@/components/molecules'
 import { useListServicesQuery } from '@/store'
 import { SPACE } from '@/theme'
 import { counted, dotted, toggled } from '@/utils'
@@ -20,11 +19,11 @@ const holdings = ({ films, series }: StreamingService) =>
 	dotted(films > 0 && counted(films, 'film'), series > 0 && counted(series, 'series', 'series'))
 
 const Skeletons = () => (
-	<View style={styles.skeletons}>
+	<Grid rowGap={SPACE.gutter}>
 		{Array.from({ length: 6 }, (_, index) => (
 			<Skeleton key={index} height={48} />
 		))}
-	</View>
+	</Grid>
 )
 
 export const ServicePicker = ({ country, serviceIds, onChange }: Props) => {
@@ -40,29 +39,29 @@ export const ServicePicker = ({ country, serviceIds, onChange }: Props) => {
 					text={`We have no data on what is streaming in ${countryName(country)}. You will still get all three picks, marked “availability unknown”.`}
 				/>
 			)}
-			{[...known, ...services.filter(service => !holdings(service))].map(service => {
-				const owned = serviceIds.includes(service.id)
-				return (
-					<PreferenceRow
-						key={service.id}
-						role='checkbox'
-						aria-checked={owned}
-						label={service.name}
-						hint={holdings(service) || 'No data on what it carries'}
-						onPress={() => onChange(toggled(serviceIds, service.id))}
-						leading={<ServiceLogo service={service} />}
-						trailing={
-							<Icon
-								icon={owned ? Ticked : Unticked}
-								size={28}
-								colour={owned ? 'primaryText' : 'track'}
-							/>
-						}
-					/>
-				)
-			})}
+			<Grid>
+				{[...known, ...services.filter(service => !holdings(service))].map(service => {
+					const owned = serviceIds.includes(service.id)
+					return (
+						<PreferenceRow
+							key={service.id}
+							role='checkbox'
+							aria-checked={owned}
+							label={service.name}
+							hint={holdings(service) || 'No data on what it carries'}
+							onPress={() => onChange(toggled(serviceIds, service.id))}
+							leading={<ServiceLogo service={service} />}
+							trailing={
+								<Icon
+									icon={owned ? Ticked : Unticked}
+									size={28}
+									colour={owned ? 'primaryText' : 'track'}
+								/>
+							}
+						/>
+					)
+				})}
+			</Grid>
 		</View>
 	)
 }
-
-const styles = StyleSheet.create({ skeletons: { gap: SPACE.gutter } })

@@ -6,6 +6,7 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Button, Text, Touchable } from '@/components/atoms'
 import { Banner, FormField } from '@/components/molecules'
+import { useTextScale } from '@/device/textScale'
 import { useAppSelector, type CodeRequest } from '@/hooks'
 import { SPACE } from '@/theme'
 import { FormScreen } from '../FormScreen'
@@ -13,6 +14,7 @@ import { CoverFan } from './CoverFan'
 
 export const AddressStep = ({ request }: { request: CodeRequest }) => {
 	const navigation = useNavigation()
+	const textScale = useTextScale()
 	const expiredFor = useAppSelector(({ session }) =>
 		session.expired ? session.user?.email : undefined
 	)
@@ -69,8 +71,8 @@ export const AddressStep = ({ request }: { request: CodeRequest }) => {
 				<Text role='heading' variant='brand' centred maxFontSizeMultiplier={1.3}>
 					Tercet
 				</Text>
-				<Text variant='prose' colour='muted' centred>
-					One film, one series and one book,{'\n'}chosen for you every morning.
+				<Text variant='prose' colour='muted' centred style={styles.tagline(textScale)}>
+					One film, one series and one book, chosen for you every morning.
 				</Text>
 			</View>
 		</FormScreen>
@@ -79,6 +81,7 @@ export const AddressStep = ({ request }: { request: CodeRequest }) => {
 
 const styles = StyleSheet.create({
 	welcome: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
+	tagline: (textScale: number) => ({ maxWidth: 280 * textScale, alignSelf: 'center' }),
 	form: {
 		width: '100%',
 		maxWidth: 420,

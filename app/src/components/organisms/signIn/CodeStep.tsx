@@ -67,6 +67,7 @@ export const CodeStep = ({ request }: { request: CodeRequest }) => {
 
 	return (
 		<FormScreen
+			narrow
 			title='Sign in'
 			back={{ label: 'Change the address', onPress: request.changeAddress }}
 			footer={<Button label='Sign in' busy={busy} onPress={submit} />}>

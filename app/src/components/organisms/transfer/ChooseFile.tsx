@@ -11,6 +11,7 @@ export const ChooseFile = ({ upload: { sending, problem, pick } }: { upload: Upl
 	const isOnline = useIsOnline()
 	return (
 		<Screen
+			narrow
 			title='Import'
 			footer={
 				<>

@@ -14,6 +14,7 @@ export const ChooseProfile = ({
 	upload: { sending, problem, sendWith, clear }
 }: Props) => (
 	<Screen
+		narrow
 		title='Import'
 		back={{ onPress: clear }}
 		footer={problem && <Banner isError text={problem} />}>

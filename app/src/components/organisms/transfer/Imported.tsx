@@ -31,6 +31,7 @@ export const Imported = ({ preview, applied, onStartAgain }: Props) => {
 
 	return (
 		<Screen
+			narrow
 			title='Import'
 			footer={
 				<>

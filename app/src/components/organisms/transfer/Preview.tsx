@@ -84,6 +84,7 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 
 	return (
 		<Screen
+			narrow
 			title='Preview'
 			back={{ onPress: upload.clear }}
 			scroll={false}

@@ -11,7 +11,7 @@ const ART_HEIGHT = 112
 
 /** Where each site keeps the file to bring. */
 export const Sources = () => {
-	const artWidth = Math.ceil((useColumn().width - 2 * SPACE.gutter) / MEDIA.length)
+	const artWidth = Math.ceil(useColumn().contentWidth / MEDIA.length)
 	return (
 		<View tabIndex={0} style={styles.panel}>
 			<View style={styles.art}>

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { shallowEqual } from 'react-redux'
 import { Chip } from '@/components/atoms'
-import { Question, Segments, Stepper } from '@/components/molecules'
+import { Columns, Question, Segments, Stepper } from '@/components/molecules'
 import { SPACE } from '@/theme'
 import { counted } from '@/utils'
 import { useAnswers, type WizardForm } from './form'
@@ -72,22 +72,24 @@ export const LengthQuestion = ({ counts }: { counts?: WizardCounts }) => {
 					onChange={measureBy}
 				/>
 			)}
-			<View role='radiogroup' aria-label='Lengths' style={styles.presets}>
-				{presets.map(preset => (
-					<Chip
-						key={limitsInWords(preset)}
-						role='radio'
-						label={limitsInWords(preset)}
-						detail={countOf(preset)}
-						selected={shallowEqual(preset, limits)}
-						onPress={() => onChange(preset)}
-						style={styles.preset}
-					/>
-				))}
-			</View>
-			{shown.map(limit => (
-				<LimitStepper key={limit} limit={limit} limits={limits} onChange={onChange} />
-			))}
+			<Columns
+				aside={shown.map(limit => (
+					<LimitStepper key={limit} limit={limit} limits={limits} onChange={onChange} />
+				))}>
+				<View role='radiogroup' aria-label='Lengths' style={styles.presets}>
+					{presets.map(preset => (
+						<Chip
+							key={limitsInWords(preset)}
+							role='radio'
+							label={limitsInWords(preset)}
+							detail={countOf(preset)}
+							selected={shallowEqual(preset, limits)}
+							onPress={() => onChange(preset)}
+							style={styles.preset}
+						/>
+					))}
+				</View>
+			</Columns>{' '}
 		</>
 	)
 }

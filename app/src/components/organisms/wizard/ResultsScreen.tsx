@@ -1,7 +1,13 @@
 import { WIZARD_RESULTS, type WizardAnswers } from '@tercet/contract'
 import { View } from 'react-native'
 import { Button, Text } from '@/components/atoms'
-import { QueryState, WorkRow, WorkRowSkeletons, type HeaderProps } from '@/components/molecules'
+import {
+	Grid,
+	QueryState,
+	WorkRow,
+	WorkRowSkeletons,
+	type HeaderProps
+} from '@/components/molecules'
 import { ServiceHint } from '../bulletin'
 import { Screen } from '../Screen'
 import { WorkActions } from '../WorkActions'
@@ -45,24 +51,27 @@ export const ResultsScreen = ({ request, onRevise, ...header }: Props) => {
 		return <Relaxations leading title={title} relaxations={relaxations} />
 	}
 
+	const [firstRow, ...otherRows] = shown.map(
+		(match, index) =>
+			match && (
+				// Keyed by index, so that screen reader focus stays when the next match replaces this one.
+				<WorkRow
+					key={index}
+					{...match}
+					position={index + 1}
+					showSummary
+					footer={<WorkActions work={match.work} inRow />}
+				/>
+			)
+	)
+
 	return (
 		<Screen {...header}>
 			<AnswerChips onRevise={onRevise} />
 			{request.medium !== 'book' && <ServiceHint />}
 			<View>
-				{shown.map(
-					(match, index) =>
-						match && (
-							// Keyed by place, so that a screen reader's focus stays when the next best moves in.
-							<WorkRow
-								key={index}
-								{...match}
-								position={index + 1}
-								showSummary
-								footer={<WorkActions work={match.work} inRow />}
-							/>
-						)
-				)}
+				{firstRow}
+				<Grid>{otherRows}</Grid>
 			</View>
 			{whatNext()}
 		</Screen>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { Badge, Scrim, Text, Wrap } from '@/components/atoms'
 import { Backdrop, Poster } from '@/components/molecules'
+import { useTextScale } from '@/device/textScale'
 import { useColumn } from '@/hooks'
 import { POSTER_WIDTH, posterHeight, RADIUS, SPACE } from '@/theme'
 import { genreLabels, workFacts } from '@/utils'
@@ -13,6 +14,8 @@ const FRAME = 6
 const POSTER_RISE = 60
 const WIDE_POSTER_COLUMN = POSTER_WIDTH.wide + 2 * FRAME + SPACE.gutter
 const GENRES_SHOWN = 3
+/** With less width beside the poster, the title moves below it. */
+const MIN_TITLE_WIDTH = 155
 
 interface Props {
 	work: Work
@@ -23,6 +26,7 @@ interface Props {
 export const WorkPanel = ({ work, children }: Props) => {
 	const { width, isWide } = useColumn()
 	const { top } = useSafeAreaInsets()
+	const textScale = useTextScale()
 	const artHeight = Math.round(Math.min(width * 0.5, 300) + top)
 
 	return (
@@ -41,7 +45,7 @@ export const WorkPanel = ({ work, children }: Props) => {
 					<View style={[styles.poster, isWide && styles.widePoster]}>
 						<Poster work={work} width={isWide ? POSTER_WIDTH.wide : POSTER_WIDTH.detail} />
 					</View>
-					<View style={styles.words}>
+					<View style={styles.words(textScale)}>
 						<Text role='heading' variant={isWide || work.title.length <= 12 ? 'title' : 'section'}>
 							{work.title}
 						</Text>
@@ -73,7 +77,12 @@ const styles = StyleSheet.create(theme => ({
 		borderTopRightRadius: RADIUS.panel,
 		backgroundColor: theme.colours.page
 	},
-	lead: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.gutter },
+	lead: {
+		flexDirection: 'row',
+		flexWrap: 'wrap',
+		alignItems: 'flex-start',
+		columnGap: SPACE.gutter
+	},
 	poster: {
 		marginTop: -POSTER_RISE,
 		padding: FRAME,
@@ -86,7 +95,13 @@ const styles = StyleSheet.create(theme => ({
 		paddingLeft: SPACE.gutter + WIDE_POSTER_COLUMN
 	},
 	widePoster: { position: 'absolute', left: -WIDE_POSTER_COLUMN },
-	words: { flex: 1, gap: 2, paddingTop: 12 },
+	words: (textScale: number) => ({
+		flexGrow: 1,
+		flexShrink: 1,
+		flexBasis: MIN_TITLE_WIDTH * textScale,
+		gap: 2,
+		paddingTop: 12
+	}),
 	genres: { paddingTop: 6 },
 	content: { gap: SPACE.gutter, paddingTop: SPACE.gutter }
 }))

@@ -2,10 +2,9 @@ import { StackActions, useNavigation } from '@react-navigation/native'
 import { MEDIA, MEDIUM_NAMES, type Medium } from '@tercet/contract'
 import { useState } from 'react'
 import { Button } from '@/components/atoms'
-import { Banner, Segments } from '@/components/molecules'
+import { Banner, Columns, Segments } from '@/components/molecules'
 import { FormScreen } from '@/components/organisms'
 import {
-	Columns,
 	FactFields,
 	FailureBanner,
 	FormExit,

@@ -2,10 +2,9 @@ import type { StreamingService } from '@tercet/contract'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native-unistyles'
 import { Button, TextField } from '@/components/atoms'
-import { Section, Segments } from '@/components/molecules'
+import { Columns, Section, Segments } from '@/components/molecules'
 import { FormScreen } from '@/components/organisms'
 import {
-	Columns,
 	FailureBanner,
 	FormExit,
 	MatchReview,

@@ -34,6 +34,7 @@ export const MatchReview = ({ matches, change, serviceName, onBack }: Props) => 
 
 	return (
 		<Screen
+			narrow
 			title='Check the matches'
 			back={{ onPress: onBack }}
 			progress={{ unit: 'Step', value: 2, max: 2 }}

@@ -2,9 +2,9 @@ import type { Work } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Section } from '@/components/molecules'
+import { useColumn } from '@/hooks'
 import { RADIUS } from '@/theme'
 import { PickCard } from '../../bulletin'
-import { useColumnWidth } from '../Columns'
 
 /** Home's card, less the room that its heading and buttons take. */
 const SIZE = { minHeight: 440, headroom: 60 }
@@ -16,12 +16,12 @@ interface Props {
 }
 
 export const NotePreview = ({ work, text, editorName }: Props) => {
-	const { width } = useColumnWidth()
+	const { contentWidth } = useColumn()
 	const note = { text: text.trim() || 'Your note will appear here.', generated: false, editorName }
 	return (
 		<Section title='How it will look'>
 			<View role='group' aria-label='Preview' style={styles.frame}>
-				<PickCard work={work} note={note} size={{ ...SIZE, width }} />
+				<PickCard work={work} note={note} size={{ ...SIZE, width: contentWidth }} />
 			</View>
 		</Section>
 	)

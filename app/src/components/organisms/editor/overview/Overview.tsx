@@ -3,9 +3,9 @@ import Flag from '@material-symbols/svg-400/outlined/flag.svg'
 import { useNavigation } from '@react-navigation/native'
 import type { Fortnight } from '@tercet/contract'
 import { Text } from '@/components/atoms'
-import { PreferenceRow, Section } from '@/components/molecules'
+import { Columns, PreferenceRow, Section } from '@/components/molecules'
+import { useGrid } from '@/hooks'
 import { counted } from '@/utils'
-import { Columns, useColumnWidth } from '../Columns'
 import { DayGrid } from '../DayGrid'
 import { NoteRow } from '../notes/NoteRow'
 import { CatalogueLinks } from './CatalogueLinks'
@@ -22,7 +22,7 @@ const coverage = (days: Fortnight['days']) => {
 
 export const Overview = ({ days, notes, weeks, reports }: Fortnight) => {
 	const navigation = useNavigation()
-	const { isSplit } = useColumnWidth()
+	const { isSplit } = useGrid()
 	const linkTo = (screen: 'AllLists' | 'AllNotes', label: string) => ({
 		label,
 		icon: Onwards,
