@@ -1,4 +1,5 @@
 import { afterAll, expect, test } from 'vitest'
+import { MOOD_EXAMPLES } from '@/components/organisms/mood/examples'
 import { openApp } from '../support/browser.ts'
 import { startTestServer } from '../support/server.ts'
 
@@ -100,4 +101,14 @@ test('Mood shows what it understood, lets a chip go, and keeps the words', async
 	await app.see('Mood needs a connection')
 	await app.screenshot('mood-offline')
 	expect(await app.find('button', 'Find me a book').isDisabled()).toBe(true)
+})
+
+test('each mood that the app suggests is understood as intended', async () => {
+	const person = await server.signIn()
+	const leadingTones = []
+	for (const { text } of MOOD_EXAMPLES) {
+		const { understood } = await person.post('/v1/mood', { text, medium: 'film' })
+		leadingTones.push(understood.tones[0])
+	}
+	expect(leadingTones).toEqual(['cosy', 'twisty', 'eerie', 'whimsical'])
 })

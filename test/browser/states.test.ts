@@ -25,7 +25,7 @@ test.each([
 	['list', `/lists/${list.id}`, '/v1/lists', list.theme],
 	['earlier-picks', '/earlier-picks', '/v1/bulletin/earlier', 'Wednesday 6 January'],
 	['my-services', '/my-services', '/v1/services', 'Netflix'],
-	['watchlist', '/saved', '/v1/me/watchlist', '6 works'],
+	['watchlist', '/saved', '/v1/me/watchlist', '6 titles'],
 	['dna', '/profile', '/v1/me/dna', 'Top genres'],
 	['shared-with-me', '/shared-with-me', '/v1/me/received-shares', 'From Ben']
 ])(

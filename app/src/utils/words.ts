@@ -1,5 +1,12 @@
+import { countCharacters } from '@tercet/contract'
+
+// `toLocaleString` builds a formatter on every call.
+const COUNT_FORMAT = new Intl.NumberFormat('en-GB')
+
+export const formatCount = (count: number) => COUNT_FORMAT.format(count)
+
 export const counted = (count: number, one: string, many = `${one}s`) =>
-	`${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`
+	`${formatCount(count)} ${count === 1 ? one : many}`
 
 const NO_BREAK_SPACE = '\u00a0'
 /** A longer fact may not fit on one line at the largest text size. */
@@ -14,3 +21,11 @@ export const dotted = (...facts: (string | number | false | null | undefined)[])
 		.map(String)
 		.map(fact => (fact.length <= MAX_UNBROKEN_LENGTH ? preventLineBreaks(fact) : fact))
 		.join(`${NO_BREAK_SPACE}· `)
+
+/** The hint under a text field: its minimum length until that is met, then its character count. */
+export const formatLengthHint = (text: string, { min, max }: { min: number; max: number }) => {
+	const length = countCharacters(text)
+	return length < min
+		? `At least ${min} characters`
+		: `${formatCount(length)} of ${formatCount(max)} characters`
+}

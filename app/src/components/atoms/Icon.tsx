@@ -1,4 +1,4 @@
-import type { FC } from 'react'
+import { memo, type FC } from 'react'
 import { View } from 'react-native'
 import type { SvgProps } from 'react-native-svg'
 import { useUnistyles } from 'react-native-unistyles'
@@ -13,11 +13,11 @@ interface Props {
 	colour?: Colour
 }
 
-export const Icon = ({ icon: Drawing, size = 24, colour = 'text' }: Props) => {
+export const Icon = memo(({ icon: Drawing, size = 24, colour = 'text' }: Props) => {
 	const { theme } = useUnistyles()
 	return (
 		<View aria-hidden>
 			<Drawing width={size} height={size} fill={theme.colours[colour]} />
 		</View>
 	)
-}
+})

@@ -1,6 +1,7 @@
 export * from './Badge'
 export * from './Button'
 export * from './Chip'
+export * from './Deferred'
 export * from './Icon'
 export * from './IconButton'
 export * from './ProgressBar'

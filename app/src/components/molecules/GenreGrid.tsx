@@ -1,10 +1,11 @@
 import Check from '@material-symbols/svg-400/outlined/check_circle-fill.svg'
 import { genreLabel, genresOfferedFor, type Genre, type Medium } from '@tercet/contract'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { GENRE_ART, Illustration } from '@/covers'
 import { useTextScale } from '@/device/textScale'
-import { useColumn } from '@/hooks'
+import { useColumn, useStableCallback } from '@/hooks'
 import { RADIUS, SPACE } from '@/theme'
 import { toggled } from '@/utils'
 import { Icon, LOOKS, Text, Touchable, Wrap } from '../atoms'
@@ -14,6 +15,49 @@ const TILE_PADDING = 3
 /** Fits "Documentary" and its margins at the default text size. */
 const MIN_LABEL_WIDTH = 104
 const MAX_COLUMN_COUNT = 3
+
+interface TileProps {
+	genre: Genre
+	medium: Medium
+	detail?: string
+	isSelected: boolean
+	width: number
+	artSize: number
+	onToggle: (genre: Genre) => void
+}
+
+const GenreTile = memo(
+	({ genre, medium, detail, isSelected, width, artSize, onToggle }: TileProps) => {
+		const look = isSelected ? 'primary' : 'surface'
+		return (
+			<Touchable
+				role='checkbox'
+				aria-checked={isSelected}
+				look={look}
+				onPress={() => onToggle(genre)}
+				style={styles.tile(width)}>
+				<View style={styles.art}>
+					<Illustration art={GENRE_ART[genre]} width={artSize} height={artSize} />
+					{isSelected && (
+						<View style={styles.checkmark}>
+							<Icon icon={Check} size={28} colour='onArt' />
+						</View>
+					)}
+				</View>
+				<View style={styles.labels}>
+					<Text variant='control' colour={LOOKS[look].label}>
+						{genreLabel(genre, medium)}
+					</Text>
+					{detail ? (
+						<Text variant='hint' colour={isSelected ? 'onFill' : 'muted'}>
+							{detail}
+						</Text>
+					) : null}
+				</View>
+			</Touchable>
+		)
+	}
+)
 
 interface Props {
 	label: string
@@ -33,42 +77,22 @@ export const GenreGrid = ({ label, medium, selectedGenres, getDetail, onChange }
 	const fittingColumnCount = Math.floor(rowWidth / (minTileWidth + SPACE.small))
 	const columnCount = Math.max(1, Math.min(fittingColumnCount, MAX_COLUMN_COUNT))
 	const tileWidth = Math.floor(rowWidth / columnCount) - SPACE.small
+	const toggleGenre = useStableCallback((genre: Genre) => onChange(toggled(selectedGenres, genre)))
 
 	return (
 		<Wrap role='group' aria-label={label} gap={SPACE.small}>
-			{genresOfferedFor(medium).map(genre => {
-				const isSelected = selectedGenres.includes(genre)
-				const look = isSelected ? 'primary' : 'surface'
-				const detail = getDetail?.(genre)
-				return (
-					<Touchable
-						key={genre}
-						role='checkbox'
-						aria-checked={isSelected}
-						look={look}
-						onPress={() => onChange(toggled(selectedGenres, genre))}
-						style={styles.tile(tileWidth)}>
-						<View style={styles.art}>
-							<Illustration art={GENRE_ART[genre]} width={artSize} height={artSize} />
-							{isSelected && (
-								<View style={styles.checkmark}>
-									<Icon icon={Check} size={28} colour='onArt' />
-								</View>
-							)}
-						</View>
-						<View style={styles.labels}>
-							<Text variant='control' colour={LOOKS[look].label}>
-								{genreLabel(genre, medium)}
-							</Text>
-							{detail ? (
-								<Text variant='hint' colour={isSelected ? 'onFill' : 'muted'}>
-									{detail}
-								</Text>
-							) : null}
-						</View>
-					</Touchable>
-				)
-			})}
+			{genresOfferedFor(medium).map(genre => (
+				<GenreTile
+					key={genre}
+					genre={genre}
+					medium={medium}
+					detail={getDetail?.(genre)}
+					isSelected={selectedGenres.includes(genre)}
+					width={tileWidth}
+					artSize={artSize}
+					onToggle={toggleGenre}
+				/>
+			))}
 		</Wrap>
 	)
 }

@@ -14,6 +14,7 @@ import {
 import { FormScreen, Screen } from '@/components/organisms'
 import { MOOD_EXAMPLES, MoodQuote, MoodResults } from '@/components/organisms/mood'
 import { useIsOnline, useStepBack } from '@/hooks'
+import { formatLengthHint } from '@/utils'
 
 const MEDIUM_OPTIONS = MEDIA.map(value => ({ value, label: MEDIUM_NAMES[value].label }))
 
@@ -52,8 +53,7 @@ export const Mood = () => {
 		)
 	}
 
-	const length = countCharacters(typed)
-	const isShort = length < MOOD_LENGTH.min
+	const isShort = countCharacters(typed) < MOOD_LENGTH.min
 	return (
 		<FormScreen
 			narrow
@@ -76,9 +76,7 @@ export const Mood = () => {
 				placeholder='Rough day. I could use a laugh, but no romance.'
 				multiline
 				error={isShort ? undefined : formState.errors.text?.message}
-				hint={
-					isShort ? `At least ${MOOD_LENGTH.min} characters` : `${length} of ${MOOD_LENGTH.max}`
-				}
+				hint={formatLengthHint(typed, MOOD_LENGTH)}
 			/>
 			{mediumChoice}
 			{isOnline ? (

@@ -1,3 +1,4 @@
+import { Deferred } from '@/components/atoms'
 import { Section } from '@/components/molecules'
 import { Screen } from '@/components/organisms'
 import { Dna, ProfileLinks } from '@/components/organisms/profile'
@@ -6,8 +7,10 @@ import { useUser } from '@/hooks'
 export const Profile = () => (
 	<Screen>
 		<Dna />
-		<Section title={useUser().displayName}>
-			<ProfileLinks />
-		</Section>
+		<Deferred>
+			<Section title={useUser().displayName}>
+				<ProfileLinks />
+			</Section>
+		</Deferred>
 	</Screen>
 )

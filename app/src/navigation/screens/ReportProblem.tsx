@@ -1,12 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { StaticScreenProps } from '@react-navigation/native'
-import {
-	countCharacters,
-	LIMITS,
-	NewReport,
-	REPORT_CATEGORY_LABELS,
-	ReportCategory
-} from '@tercet/contract'
+import { LIMITS, NewReport, REPORT_CATEGORY_LABELS, ReportCategory } from '@tercet/contract'
 import { useController, useForm, useWatch } from 'react-hook-form'
 import type { z } from 'zod'
 import { Button, Chip, Text, Wrap } from '@/components/atoms'
@@ -15,6 +9,7 @@ import { FormScreen, LeaveGuard, Screen } from '@/components/organisms'
 import { APP_VERSION } from '@/device/version'
 import { useAppSelector, useGoBack } from '@/hooks'
 import { failureOf, selectHeldWork, useReportProblemMutation } from '@/store'
+import { formatLengthHint } from '@/utils'
 
 const TITLE = 'Report a Problem'
 
@@ -27,12 +22,6 @@ const PROMPTS: Record<ReportCategory, string> = {
 	wrong_data: 'What is wrong, and what should it say?',
 	suggestion: 'What would make Tercet better for you?',
 	other: 'What would you like to tell us?'
-}
-
-const lengthHint = (text: string) => {
-	const { min, max } = LIMITS.reportText
-	const length = countCharacters(text)
-	return length < min ? `At least ${min} characters` : `${length} of ${max} characters`
 }
 
 type Props = StaticScreenProps<{ from?: string; workId?: string } | undefined>
@@ -95,7 +84,7 @@ export const ReportProblem = ({ route }: Props) => {
 				name='text'
 				label='Description'
 				placeholder={PROMPTS[category.value]}
-				hint={lengthHint(text)}
+				hint={formatLengthHint(text, LIMITS.reportText)}
 				multiline
 			/>
 			<FormField control={control} name='screen' label='Screen (optional)' />

@@ -48,7 +48,7 @@ export const Saved = ({ route }: StaticScreenProps<Partial<SavedView> | undefine
 			trailing={
 				saved.total > 0 && (
 					<Text variant='meta' colour='muted'>
-						{counted(saved.total, 'work')}
+						{counted(saved.total, 'title')}
 					</Text>
 				)
 			}

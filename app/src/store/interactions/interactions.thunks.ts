@@ -50,7 +50,7 @@ const sendBatch = (): AppThunk<Promise<boolean>> => async (dispatch, getState) =
 	dispatch(batchAnswered({ sent: changes.map(({ id }) => id), refused }))
 	dispatch(api.util.invalidateTags(['Taste']))
 	if (refused.length > 0)
-		showSnackbar({ text: 'A change was not saved, because that work has left the catalogue.' })
+		showSnackbar({ text: 'A change was not saved, because that title has left the catalogue.' })
 	return true
 }
 

@@ -15,9 +15,20 @@ interface Props {
 	onExplain: () => void
 }
 
+/** A separate component, so that an interaction does not re-render the whole card. */
+const EntryStatus = ({ entry }: Pick<Props, 'entry'>) => {
+	const { kinds } = useInteractions(entry.work)
+	return (
+		<Wrap gap={SPACE.small} style={styles.labels}>
+			{kinds.some(kind => kind !== 'watchlist') && <AnotherButton entry={entry} />}
+			{kinds.includes('watchlist') && <Badge look='artPrimary' label='On your watchlist' />}
+			{entry.fromOtherServices && <Badge look='artPrimary' label='From other services' />}
+		</Wrap>
+	)
+}
+
 export const EntryCard = ({ entry, onExplain }: Props) => {
-	const { work, note, fromOtherServices } = entry
-	const { kinds } = useInteractions(work)
+	const { work, note } = entry
 	const openWork = useOpenWork()
 	const { isCompact, isSideBySide } = useHeroSize()
 
@@ -26,13 +37,7 @@ export const EntryCard = ({ entry, onExplain }: Props) => {
 			work={work}
 			note={note}
 			onPress={() => openWork(work)}
-			aboveTitle={
-				<Wrap gap={SPACE.small} style={styles.labels}>
-					{kinds.some(kind => kind !== 'watchlist') && <AnotherButton entry={entry} />}
-					{kinds.includes('watchlist') && <Badge look='artPrimary' label='On your watchlist' />}
-					{fromOtherServices && <Badge look='artPrimary' label='From other services' />}
-				</Wrap>
-			}
+			aboveTitle={<EntryStatus entry={entry} />}
 			besideCredit={
 				<Touchable onPress={onExplain} style={styles.why}>
 					<Icon icon={Help} size={16} colour='onArt' />

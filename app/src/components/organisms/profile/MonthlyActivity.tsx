@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text } from '@/components/atoms'
 import { SPACE } from '@/theme'
-import { counted, formatDate } from '@/utils'
+import { counted, formatCount, formatDate } from '@/utils'
 
 const TALLEST_BAR = 56
 const EMPTY_BAR = 3
@@ -21,7 +21,7 @@ export const MonthlyActivity = ({ months }: Pick<CultureDna, 'months'>) => {
 					style={styles.month}>
 					{count > 0 && (
 						<Text variant='badge' centred maxFontSizeMultiplier={1.4}>
-							{count.toLocaleString('en-GB')}
+							{formatCount(count)}
 						</Text>
 					)}
 					<View style={styles.bar(count / busiest)} />

@@ -1,4 +1,5 @@
 import { genreLabel, MEDIA, MEDIUM_NAMES, type CultureDna } from '@tercet/contract'
+import { Deferred } from '@/components/atoms'
 import { Facts, Grid, Section } from '@/components/molecules'
 import { SPACE } from '@/theme'
 import { GenreWheel } from './GenreWheel'
@@ -10,18 +11,21 @@ export const Portrait = ({ dna }: { dna: CultureDna }) => (
 		{Object.keys(dna.genreWeights).length > 0 && <GenreWheel weights={dna.genreWeights} />}
 		<>
 			<Tallies counts={dna.counts} />
-			<Section title='Top genres'>
-				<Facts
-					facts={MEDIA.map(medium => ({
-						label: MEDIUM_NAMES[medium].pluralLabel,
-						value:
-							dna.topGenres[medium].map(genre => genreLabel(genre, medium)).join(', ') || 'None yet'
-					}))}
-				/>
-			</Section>
-			<Section title='By month'>
-				<MonthlyActivity months={dna.months} />
-			</Section>
+			<Deferred>
+				<Section title='Top genres'>
+					<Facts
+						facts={MEDIA.map(medium => ({
+							label: MEDIUM_NAMES[medium].pluralLabel,
+							value:
+								dna.topGenres[medium].map(genre => genreLabel(genre, medium)).join(', ') ||
+								'None yet'
+						}))}
+					/>
+				</Section>
+				<Section title='By month'>
+					<MonthlyActivity months={dna.months} />
+				</Section>
+			</Deferred>
 		</>
 	</Grid>
 )

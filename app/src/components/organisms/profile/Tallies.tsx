@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { CultureDna } from '@tercet/contract'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text, Touchable, Wrap } from '@/components/atoms'
+import { formatCount } from '@/utils'
 
 /** Keeps the three counts in one row on the smallest phone. */
 const MAX_TEXT_SCALE = 1.4
@@ -26,7 +27,7 @@ export const Tallies = ({ counts }: Pick<CultureDna, 'counts'>) => {
 					}
 					style={styles.tally}>
 					<Text variant='section' maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-						{counts[kind].toLocaleString('en-GB')}
+						{formatCount(counts[kind])}
 					</Text>
 					<Text variant='badge' maxFontSizeMultiplier={MAX_TEXT_SCALE}>
 						{label}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native-unistyles'
 import { LOOKS, Text, Touchable, Wrap } from '@/components/atoms'
 import { SPACE } from '@/theme'
+import { formatCount } from '@/utils'
 
 interface Props {
 	parts: { label: string; count: number }[]
@@ -21,7 +22,7 @@ export const PartTabs = ({ parts, open, onOpen }: Props) => (
 					onPress={() => onOpen(position)}
 					style={styles.tab}>
 					<Text variant='heading' colour={LOOKS[look].label}>
-						{count.toLocaleString('en-GB')}
+						{formatCount(count)}
 					</Text>
 					<Text variant='badge' colour={LOOKS[look].label}>
 						{label}

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native-unistyles'
 import { Icon, Text, Touchable } from '@/components/atoms'
 import { Poster, PreferenceRow } from '@/components/molecules'
 import { POSTER_WIDTH, SPACE } from '@/theme'
-import { dotted, KIND_WORDS } from '@/utils'
+import { dotted, formatCount, KIND_WORDS } from '@/utils'
 import { SKIP_REASONS } from './words'
 
 export type PreviewItem = MatchedTitle | UnmatchedTitle | SkippedRows
@@ -92,7 +92,7 @@ export const PreviewRow = ({ item, ...choosing }: Props<PreviewItem>) => {
 			<PreferenceRow
 				label={SKIP_REASONS[item.reason]}
 				hint={dotted(...item.examples)}
-				value={item.count.toLocaleString('en-GB')}
+				value={formatCount(item.count)}
 			/>
 		)
 	}

@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form'
 import { Chip, Skeleton, Text, Wrap } from '@/components/atoms'
 import { Question } from '@/components/molecules'
 import { TARGET } from '@/theme'
-import { toggled } from '@/utils'
+import { formatCount, toggled } from '@/utils'
 import type { WizardForm } from './form'
 
 const SKELETON_WIDTHS = [120, 150, 90, 130, 110, 140]
@@ -22,7 +22,7 @@ export const SubcategoriesQuestion = ({ counts }: { counts?: WizardCounts }) => 
 					<Chip
 						key={id}
 						label={SUBCATEGORIES[id].label}
-						detail={count > 0 ? count.toLocaleString('en-GB') : 'none'}
+						detail={count > 0 ? formatCount(count) : 'none'}
 						selected={field.value.includes(id)}
 						onPress={() => field.onChange(toggled(field.value, id))}
 					/>

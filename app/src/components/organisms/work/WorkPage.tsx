@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { Deferred } from '@/components/atoms'
 import { BackButton, QueryState } from '@/components/molecules'
 import { useAppSelector, useIsOnline } from '@/hooks'
 import { selectHeldWork, useGetWorkQuery, useListSimilarWorksQuery } from '@/store'
@@ -45,12 +46,16 @@ export const WorkPage = ({ id, lead }: { id: string; lead?: ReactNode }) => {
 					<WhereToWatch availability={work.availability} link={<NotRight work={work} />} />
 				)}
 				{work.summary ? <Summary text={work.summary} /> : null}
-				<WorkFacts work={work} />
-				{!work.availability && <NotRight work={work} />}
-				<CorrectButton id={work.id} />
+				<Deferred>
+					<WorkFacts work={work} />
+					{!work.availability && <NotRight work={work} />}
+					<CorrectButton id={work.id} />
+				</Deferred>
 			</WorkPanel>
 			{(isOnline || similar.currentData) && (
-				<Shelf title='If you like this' works={similar.currentData?.works} query={similar} />
+				<Deferred>
+					<Shelf title='If you like this' works={similar.currentData?.works} query={similar} />
+				</Deferred>
 			)}
 		</Screen>
 	)

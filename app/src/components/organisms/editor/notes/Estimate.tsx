@@ -5,6 +5,7 @@ import { ProgressBar, Text } from '@/components/atoms'
 import { Banner } from '@/components/molecules'
 import { editorialApi } from '@/store'
 import { SPACE } from '@/theme'
+import { formatCount } from '@/utils'
 import { people } from './words'
 
 export const Estimate = ({ placement, workId }: { placement: Placement; workId: string }) => {
@@ -24,7 +25,7 @@ export const Estimate = ({ placement, workId }: { placement: Placement; workId: 
 		<View style={styles.estimate}>
 			<Text variant='control' aria-live='polite'>
 				{estimate
-					? `Likely to reach ${estimate.reach.toLocaleString('en-GB')} of ${people(estimate.audience)}`
+					? `Likely to reach ${formatCount(estimate.reach)} of ${people(estimate.audience)}`
 					: 'Estimating its reach…'}
 			</Text>
 			<ProgressBar label='Estimated reach' value={estimate?.reach ?? 0} max={estimate?.audience} />

@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Badge, Text } from '@/components/atoms'
 import { Banner, QueryState, Section, Segments } from '@/components/molecules'
 import { editorialApi } from '@/store'
-import { MEDIUM_SCOPES } from '@/utils'
+import { formatCount, MEDIUM_SCOPES } from '@/utils'
 import { CompactWork } from '../CompactWork'
 import { WorkPicker } from '../WorkPicker'
 import { people } from './words'
@@ -34,7 +34,7 @@ const Ranking = ({ placement, medium, onPick }: Props & { medium?: Medium }) => 
 					<CompactWork
 						key={work.id}
 						work={work}
-						trailing={<Badge label={`Reaches ${reach.toLocaleString('en-GB')}`} />}
+						trailing={<Badge label={`Reaches ${formatCount(reach)}`} />}
 						onPress={() => onPick(work)}
 					/>
 				))}
