@@ -20,7 +20,7 @@ export const dotted = (...facts: (string | number | false | null | undefined)[])
 		.filter(Boolean)
 		.map(String)
 		.map(fact => (fact.length <= MAX_UNBROKEN_LENGTH ? preventLineBreaks(fact) : fact))
-		.join(`${NO_BREAK_SPACE}· `)
+		.join(' · ')
 
 /** The hint under a text field: its minimum length until that is met, then its character count. */
 export const formatLengthHint = (text: string, { min, max }: { min: number; max: number }) => {

@@ -1,23 +1,27 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
+import { useGrid } from '@/hooks'
 import { POSTER_WIDTH, posterHeight, SPACE } from '@/theme'
 import { Skeleton } from '../atoms'
 import { Grid } from './Grid'
 
-export const WorkRowSkeletons = ({ count = 4 }: { count?: number }) => (
-	<Grid>
-		{Array.from({ length: count }, (_, index) => (
-			<View key={index} style={styles.row}>
-				<Skeleton width={POSTER_WIDTH.row} height={posterHeight(POSTER_WIDTH.row)} />
-				<View style={styles.words}>
-					<Skeleton width='65%' height={20} />
-					<Skeleton width='40%' height={14} />
-					<Skeleton height={48} />
+export const WorkRowSkeletons = ({ count = 4 }: { count?: number }) => {
+	const { isSplit } = useGrid()
+	return (
+		<Grid>
+			{Array.from({ length: isSplit ? 2 * count : count }, (_, index) => (
+				<View key={index} style={styles.row}>
+					<Skeleton width={POSTER_WIDTH.row} height={posterHeight(POSTER_WIDTH.row)} />
+					<View style={styles.words}>
+						<Skeleton width='65%' height={20} />
+						<Skeleton width='40%' height={14} />
+						<Skeleton height={48} />
+					</View>
 				</View>
-			</View>
-		))}
-	</Grid>
-)
+			))}
+		</Grid>
+	)
+}
 
 const styles = StyleSheet.create({
 	row: { flexDirection: 'row', gap: SPACE.inset, paddingVertical: 12 },

@@ -3,8 +3,8 @@ import type { StaticScreenProps } from '@react-navigation/native'
 import { LIMITS, NewReport, REPORT_CATEGORY_LABELS, ReportCategory } from '@tercet/contract'
 import { useController, useForm, useWatch } from 'react-hook-form'
 import type { z } from 'zod'
-import { Button, Chip, Text, Wrap } from '@/components/atoms'
-import { Banner, FormField, Question, StateBlock } from '@/components/molecules'
+import { Button, Text } from '@/components/atoms'
+import { Banner, FormField, Question, Segments, StateBlock } from '@/components/molecules'
 import { FormScreen, LeaveGuard, Screen } from '@/components/organisms'
 import { APP_VERSION } from '@/device/version'
 import { useAppSelector, useGoBack } from '@/hooks'
@@ -16,6 +16,11 @@ const TITLE = 'Report a Problem'
 const ReportForm = NewReport.pick({ category: true, text: true }).extend({
 	screen: NewReport.shape.screen.unwrap().unwrap()
 })
+
+const CATEGORY_OPTIONS = ReportCategory.options.map(value => ({
+	value,
+	label: REPORT_CATEGORY_LABELS[value]
+}))
 
 const PROMPTS: Record<ReportCategory, string> = {
 	bug: 'What did you do, and what happened?',
@@ -68,17 +73,12 @@ export const ReportProblem = ({ route }: Props) => {
 						: 'Tell us what went wrong, or what is missing.'
 				}
 			/>
-			<Wrap role='radiogroup' aria-label='Category'>
-				{ReportCategory.options.map(option => (
-					<Chip
-						key={option}
-						role='radio'
-						label={REPORT_CATEGORY_LABELS[option]}
-						selected={option === category.value}
-						onPress={() => category.onChange(option)}
-					/>
-				))}
-			</Wrap>
+			<Segments
+				label='Category'
+				options={CATEGORY_OPTIONS}
+				value={category.value}
+				onChange={category.onChange}
+			/>
 			<FormField
 				control={control}
 				name='text'

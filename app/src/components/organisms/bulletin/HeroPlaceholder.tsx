@@ -1,3 +1,4 @@
+import { MEDIA } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Skeleton } from '@/components/atoms'
@@ -9,17 +10,22 @@ const WORDS_HEIGHT = 190
 
 /** Holds the hero's place while the bulletin loads, or says why it has not. */
 export const HeroPlaceholder = ({ query }: { query: QueryStatus }) => {
-	const { minHeight } = useHeroSize()
+	const { minHeight, isSideBySide } = useHeroSize()
+	const cardCount = isSideBySide ? MEDIA.length : 1
 	return (
 		<View style={styles.frame(minHeight)}>
 			<QueryState
 				query={query}
 				skeleton={
-					<View style={styles.skeletons}>
-						<Skeleton height={minHeight - WORDS_HEIGHT} />
-						<Skeleton width='55%' height={32} />
-						<Skeleton height={66} />
-						<Skeleton height={52} />
+					<View style={styles.cards}>
+						{Array.from({ length: cardCount }, (_, index) => (
+							<View key={index} style={styles.card}>
+								<Skeleton height={minHeight - WORDS_HEIGHT} />
+								<Skeleton width='55%' height={32} />
+								<Skeleton height={66} />
+								<Skeleton height={52} />
+							</View>
+						))}
 					</View>
 				}
 			/>
@@ -29,5 +35,6 @@ export const HeroPlaceholder = ({ query }: { query: QueryStatus }) => {
 
 const styles = StyleSheet.create({
 	frame: (minHeight: number) => ({ minHeight, flexGrow: 1 }),
-	skeletons: { gap: SPACE.gutter }
+	cards: { flexDirection: 'row', gap: SPACE.gutter },
+	card: { flex: 1, gap: SPACE.gutter }
 })

@@ -21,7 +21,11 @@ export const ServicesSwitch = () => {
 			<SwitchRow
 				look='surface'
 				label='Only my services'
-				hint={mine?.map(({ name }) => name).join(', ')}
+				hint={
+					user.serviceIds.length === 0
+						? 'You have not added any yet'
+						: mine?.map(({ name }) => name).join(', ')
+				}
 				disabled={!canFilter}
 				on={canFilter && field.value}
 				onChange={field.onChange}

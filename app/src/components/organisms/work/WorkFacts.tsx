@@ -13,7 +13,7 @@ const factsOf = (work: Work): Fact[] => {
 		{ label: 'Episodes', value: episodeMin ? `About ${formatMinutes(episodeMin)}` : null },
 		{
 			label: franchise?.position ? `Part ${franchise.position} of` : 'Part of',
-			value: franchise?.name
+			value: franchise?.position || franchise?.name !== work.title ? franchise?.name : null
 		},
 		{ label: 'Genres', value: genreLabels(work).join(', ') },
 		{ label: 'Themes', value: subcategories.map(id => SUBCATEGORIES[id].label).join(', ') },
