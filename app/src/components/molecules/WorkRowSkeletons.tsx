@@ -5,11 +5,13 @@ import { POSTER_WIDTH, posterHeight, SPACE } from '@/theme'
 import { Skeleton } from '../atoms'
 import { Grid } from './Grid'
 
-export const WorkRowSkeletons = ({ count = 4 }: { count?: number }) => {
+const ROW_COUNT = 4
+
+export const WorkRowSkeletons = () => {
 	const { isSplit } = useGrid()
 	return (
 		<Grid>
-			{Array.from({ length: isSplit ? 2 * count : count }, (_, index) => (
+			{Array.from({ length: isSplit ? 2 * ROW_COUNT : ROW_COUNT }, (_, index) => (
 				<View key={index} style={styles.row}>
 					<Skeleton width={POSTER_WIDTH.row} height={posterHeight(POSTER_WIDTH.row)} />
 					<View style={styles.words}>

@@ -7,13 +7,14 @@ const CAST_SHOWN = 6
 
 const factsOf = (work: Work): Fact[] => {
 	const { medium, creators, cast, episodeMin, franchise, subcategories, tones } = work
+	const onlyRepeatsTitle = franchise?.name === work.title && !franchise.position
 	return [
 		{ label: MADE_BY[medium], value: creators.join(', ') },
 		{ label: 'Starring', value: cast.slice(0, CAST_SHOWN).join(', ') },
 		{ label: 'Episodes', value: episodeMin ? `About ${formatMinutes(episodeMin)}` : null },
 		{
 			label: franchise?.position ? `Part ${franchise.position} of` : 'Part of',
-			value: franchise?.position || franchise?.name !== work.title ? franchise?.name : null
+			value: onlyRepeatsTitle ? null : franchise?.name
 		},
 		{ label: 'Genres', value: genreLabels(work).join(', ') },
 		{ label: 'Themes', value: subcategories.map(id => SUBCATEGORIES[id].label).join(', ') },
