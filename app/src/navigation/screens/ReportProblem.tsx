@@ -1,20 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import type { StaticScreenProps } from '@react-navigation/native'
-import {
-	countCharacters,
-	LIMITS,
-	NewReport,
-	REPORT_CATEGORY_LABELS,
-	ReportCategory
-} from '@tercet/contract'
+import { LIMITS, NewReport, REPORT_CATEGORY_LABELS, ReportCategory } from '@tercet/contract'
 import { useController, useForm, useWatch } from 'react-hook-form'
 import type { z } from 'zod'
-import { Button, Chip, Text, Wrap } from '@/components/atoms'
-import { Banner, FormField, Question, StateBlock } from '@/components/molecules'
+import { Button, Text } from '@/components/atoms'
+import { Banner, FormField, Question, Segments, StateBlock } from '@/components/molecules'
 import { FormScreen, LeaveGuard, Screen } from '@/components/organisms'
 import { APP_VERSION } from '@/device/version'
 import { useAppSelector, useGoBack } from '@/hooks'
 import { failureOf, selectHeldWork, useReportProblemMutation } from '@/store'
+import { formatLengthHint } from '@/utils'
 
 const TITLE = 'Report a Problem'
 
@@ -22,17 +17,16 @@ const ReportForm = NewReport.pick({ category: true, text: true }).extend({
 	screen: NewReport.shape.screen.unwrap().unwrap()
 })
 
+const CATEGORY_OPTIONS = ReportCategory.options.map(value => ({
+	value,
+	label: REPORT_CATEGORY_LABELS[value]
+}))
+
 const PROMPTS: Record<ReportCategory, string> = {
 	bug: 'What did you do, and what happened?',
 	wrong_data: 'What is wrong, and what should it say?',
 	suggestion: 'What would make Tercet better for you?',
 	other: 'What would you like to tell us?'
-}
-
-const lengthHint = (text: string) => {
-	const { min, max } = LIMITS.reportText
-	const length = countCharacters(text)
-	return length < min ? `At least ${min} characters` : `${length} of ${max} characters`
 }
 
 type Props = StaticScreenProps<{ from?: string; workId?: string } | undefined>
@@ -63,6 +57,7 @@ export const ReportProblem = ({ route }: Props) => {
 
 	return (
 		<FormScreen
+			narrow
 			title={TITLE}
 			footer={
 				<>
@@ -78,23 +73,18 @@ export const ReportProblem = ({ route }: Props) => {
 						: 'Tell us what went wrong, or what is missing.'
 				}
 			/>
-			<Wrap role='radiogroup' aria-label='Category'>
-				{ReportCategory.options.map(option => (
-					<Chip
-						key={option}
-						role='radio'
-						label={REPORT_CATEGORY_LABELS[option]}
-						selected={option === category.value}
-						onPress={() => category.onChange(option)}
-					/>
-				))}
-			</Wrap>
+			<Segments
+				label='Category'
+				options={CATEGORY_OPTIONS}
+				value={category.value}
+				onChange={category.onChange}
+			/>
 			<FormField
 				control={control}
 				name='text'
 				label='Description'
 				placeholder={PROMPTS[category.value]}
-				hint={lengthHint(text)}
+				hint={formatLengthHint(text, LIMITS.reportText)}
 				multiline
 			/>
 			<FormField control={control} name='screen' label='Screen (optional)' />

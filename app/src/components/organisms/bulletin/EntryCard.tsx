@@ -7,6 +7,7 @@ import { useInteractions, useOpenWork } from '@/hooks'
 import { SPACE } from '@/theme'
 import { WorkActions } from '../WorkActions'
 import { AnotherButton } from './AnotherButton'
+import { useHeroSize } from './heroSize'
 import { PickCard } from './PickCard'
 
 interface Props {
@@ -14,23 +15,29 @@ interface Props {
 	onExplain: () => void
 }
 
+/** A separate component, so that an interaction does not re-render the whole card. */
+const EntryStatus = ({ entry }: Pick<Props, 'entry'>) => {
+	const { kinds } = useInteractions(entry.work)
+	return (
+		<Wrap gap={SPACE.small} style={styles.labels}>
+			{kinds.some(kind => kind !== 'watchlist') && <AnotherButton entry={entry} />}
+			{kinds.includes('watchlist') && <Badge look='artPrimary' label='On your watchlist' />}
+			{entry.fromOtherServices && <Badge look='artPrimary' label='From other services' />}
+		</Wrap>
+	)
+}
+
 export const EntryCard = ({ entry, onExplain }: Props) => {
-	const { work, note, fromOtherServices } = entry
-	const { kinds } = useInteractions(work)
+	const { work, note } = entry
 	const openWork = useOpenWork()
+	const { isCompact, isSideBySide } = useHeroSize()
 
 	return (
 		<PickCard
 			work={work}
 			note={note}
 			onPress={() => openWork(work)}
-			aboveTitle={
-				<Wrap gap={SPACE.small} style={styles.labels}>
-					{kinds.some(kind => kind !== 'watchlist') && <AnotherButton entry={entry} />}
-					{kinds.includes('watchlist') && <Badge look='artPrimary' label='On your watchlist' />}
-					{fromOtherServices && <Badge look='artPrimary' label='From other services' />}
-				</Wrap>
-			}
+			aboveTitle={<EntryStatus entry={entry} />}
 			besideCredit={
 				<Touchable onPress={onExplain} style={styles.why}>
 					<Icon icon={Help} size={16} colour='onArt' />
@@ -42,7 +49,8 @@ export const EntryCard = ({ entry, onExplain }: Props) => {
 			<Wrap gap={SPACE.small}>
 				<Button
 					look='artPrimary'
-					label='See details'
+					aria-label='See details'
+					label={isCompact && !isSideBySide ? 'Details' : 'See details'}
 					onPress={() => openWork(work)}
 					style={styles.details}
 				/>
@@ -58,5 +66,5 @@ const styles = StyleSheet.create({
 	labels: { marginBottom: 8 },
 	why: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
 	details: { flexGrow: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.gutter },
-	actions: { flexGrow: 1, flexBasis: 220 }
+	actions: { flexGrow: 1, flexBasis: 205 }
 })
