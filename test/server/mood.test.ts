@@ -97,6 +97,12 @@ test('returns only family works for a child, whatever else is asked for', async 
 	for (const { work } of results) expect(work.genres).toContain('family')
 })
 
+test('does not read “long” as longing', async () => {
+	expect((await ask('Long week. Nothing heavy, please')).understood.tones).not.toContain(
+		'bittersweet'
+	)
+})
+
 test('maps cue words to a sense when no example matches', async () => {
 	expect((await ask('heading to the burial tomorrow')).understood.tones[0]).toBe('gentle')
 })
