@@ -50,7 +50,11 @@ export const createCodes = (
 				// A mail server's reply may quote the address, so only its codes are logged.
 				const { code: cause, responseCode } = error as Record<string, unknown>
 				log.error({ cause, responseCode }, 'mail not sent')
-				throw new Refusal(503, 'mail-unavailable', 'We could not send the mail. Try again shortly.')
+				throw new Refusal(
+					503,
+					'mail-unavailable',
+					'We could not send the e-mail. Try again shortly.'
+				)
 			})
 		} catch (error) {
 			for (const refund of refunds) await refund()
@@ -89,7 +93,7 @@ export const createCodes = (
 			.where(row => row.and({ addressDigest, codeDigest: digest('code', email, code) }))
 			.executeTakeFirst()
 		if (!used.numDeletedRows) {
-			throw new Refusal(400, 'wrong-code', 'That is not the code we sent. Check the newest mail.')
+			throw new Refusal(400, 'wrong-code', 'That is not the code we sent. Check the newest e-mail.')
 		}
 	}
 })

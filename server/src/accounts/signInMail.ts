@@ -1,7 +1,7 @@
 import { LIMITS } from '@tercet/contract'
 import type { Mail } from '../platform/mail.ts'
 
-const TERMS = `It works once, for the next ${LIMITS.codeMinutes} minutes. If you did not ask for it, you can ignore this mail.`
+const TERMS = `It works once, for the next ${LIMITS.codeMinutes} minutes. If you did not ask for it, you can ignore this e-mail.`
 
 export const signInMail = (to: string, code: string): Mail => ({
 	to,

@@ -76,7 +76,7 @@ export const applyCorrections = ({ db, now }: Context, corrections: Correction[]
 		)
 		const records = corrections.flatMap(correction => {
 			const work = works.get(correction.workId)
-			if (!work) throw new Refusal(404, 'unknown_work', 'That work is not in the catalogue.')
+			if (!work) throw new Refusal(404, 'unknown-work', 'That work is not in the catalogue.')
 			return toRecords(correction, work, toDay(now()))
 		})
 		await storeAndMerge(transaction, records)

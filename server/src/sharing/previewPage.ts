@@ -16,11 +16,11 @@ const html = (markup: TemplateStringsArray, ...values: string[]) =>
 const STYLE = `<style>
 .preview { flex: 1; overflow: auto; display: grid; place-content: safe center; gap: 10px; padding: 20px;
 	grid-template-columns: minmax(0, 420px); overflow-wrap: anywhere; animation: preview .2s .5s backwards;
-	font: 16px/23px Inter-Regular, system-ui, sans-serif; color: light-dark(#1e2022, #fff) }
+	font: 1rem/1.44 Inter-Regular, system-ui, sans-serif; color: light-dark(#1e2022, #fff) }
 .preview > * { margin: 0 }
-.preview h1 { font: 34px/40px Fraunces-SemiBold, Georgia, serif }
-.preview .sender { font: 18px/24px Fraunces-Italic, Georgia, serif }
-.preview .facts { font-size: 14px; color: light-dark(#48555d, #b2b2b2) }
+.preview h1 { font: 2.125rem/1.18 Fraunces-SemiBold, Georgia, serif }
+.preview .sender { font: 1.125rem/1.33 Fraunces-Italic, Georgia, serif }
+.preview .facts { font-size: .875rem; color: light-dark(#48555d, #b2b2b2) }
 .preview .words { padding-bottom: 10px }
 .preview a { padding: 13px; border-radius: 6px; text-align: center; text-decoration: none;
 	font-family: Inter-SemiBold, system-ui, sans-serif;

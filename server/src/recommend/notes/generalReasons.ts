@@ -118,10 +118,10 @@ export const editorsChoice = (subject: NoteSubject): Wordings | null => {
 	return {
 		namedGenres: work.genres,
 		closers: [
-			'It is one of this week’s featured works',
+			'It is one of this week’s featured titles',
 			`It is ${introduced(subject)}, featured on Tercet this week`
 		],
-		openers: [`From this week’s featured works comes ${introduced(subject)}`]
+		openers: [`From this week’s featured titles comes ${introduced(subject)}`]
 	}
 }
 

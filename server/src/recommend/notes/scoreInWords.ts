@@ -18,12 +18,12 @@ const genreText = ({ pick, work }: NoteSubject) => {
 
 const similarityText = ({ pick, liked }: NoteSubject) => {
 	if (liked.length > 0) {
-		return `Of the works you liked, it is closest to ${listOf(liked.map(work => work.title))}`
+		return `Of the titles you liked, it is closest to ${listOf(liked.map(work => work.title))}`
 	}
 	if (pick.known.likes) return 'It has little in common with your latest likes'
 	return pick.known.dislikes
 		? 'You have no likes yet, so this mostly measures its distance from what you disliked'
-		: 'Like a few works and this will count for more'
+		: 'Like a few titles and this will count for more'
 }
 
 const editorText = (subject: NoteSubject) => {

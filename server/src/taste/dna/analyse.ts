@@ -21,7 +21,7 @@ const MONTHS = 6
 const WITHOUT_WEIGHTS = {
 	onlySaved: ['Patient collector', 'You have saved things for later, and passed no verdict yet.'],
 	unimpressed: ['Hard to please', 'So far, your dislikes cancel out everything else.'],
-	noGenres: ['Hard to place', 'We know no genres for the works that you have chosen so far.']
+	noGenres: ['Hard to place', 'We know no genres for the titles that you have chosen so far.']
 } as const
 
 const characterOf = (works: MarkedWork[], weights: GenreWeights): readonly [string, string] => {
