@@ -89,7 +89,7 @@ export const LengthQuestion = ({ counts }: { counts?: WizardCounts }) => {
 						/>
 					))}
 				</View>
-			</Columns>{' '}
+			</Columns>
 		</>
 	)
 }
