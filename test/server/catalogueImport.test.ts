@@ -127,6 +127,23 @@ describe('our own format', () => {
 	})
 })
 
+test.each([
+	["['animation']", 'TV-MA', ['adult-animation']],
+	["['animation']", 'r', ['adult-animation']],
+	["['animation']", 'PG', []],
+	["['animation', 'family']", 'R', []],
+	["['thriller']", 'R', []]
+])(
+	'JustWatch genres %s certified %s give the subcategories %j',
+	async (genres, certification, expected) => {
+		const catalogue = await openTestCatalogue()
+		await catalogue.import({
+			'titles.csv': csv([listedFilm(1, { genres, age_certification: certification })])
+		})
+		expect((await catalogue.work('Harbour 1')).subcategories).toEqual(expected)
+	}
+)
+
 describe('merging', () => {
 	const sources = Object.entries({
 		'titles.csv': csv([listedFilm(1)]),

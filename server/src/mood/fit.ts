@@ -3,6 +3,7 @@ import { addAt } from '../recommend/lists.ts'
 import {
 	addOverBits,
 	countBits,
+	FAMILY_MASK,
 	genreMask,
 	sumOverBits,
 	toneMask,
@@ -22,7 +23,6 @@ const WEIGHTS = {
 	acclaim: 0.5
 }
 
-const FAMILY_MASK = genreMask(['family'])
 const LIGHT = {
 	genres: genreMask(['comedy', 'family', 'animation']),
 	tones: toneMask(['cosy', 'funny', 'gentle', 'light', 'uplifting', 'warm', 'whimsical'])

@@ -9,6 +9,8 @@ const maskOver =
 export const genreMask = maskOver(GENRE_IDS)
 export const toneMask = maskOver(TONE_IDS)
 
+export const FAMILY_MASK = genreMask(['family'])
+
 export const lowestBit = (mask: number) => 31 - Math.clz32(mask & -mask)
 
 /** Adds the bits up in twos, fours and eights, which takes as long for a full word as an empty one. */

@@ -119,6 +119,30 @@ describe('a famous children’s book', async () => {
 	})
 })
 
+describe('a famous adult cartoon', async () => {
+	const adultAnimation = { genres: ['animation', 'comedy'], subcategories: ['adult-animation'] }
+	const library = await openLibrary([
+		work('adult cartoon', { ...adultAnimation, ...FAMOUS }),
+		work('adult series', { ...adultAnimation, medium: 'series' }),
+		...several('family cartoon', 20, { genres: ['animation', 'family'] })
+	])
+	const getPickId = (genres, interactions = []) =>
+		library.entryFor({ favouriteGenres: fanOf(...genres), interactions }).work.id
+
+	test('is not picked for someone who chose family films', () => {
+		expect(getPickId(['animation', 'comedy', 'family'])).toMatch(/^family cartoon/)
+	})
+
+	test('is picked for someone who chose animation without family films', () => {
+		expect(getPickId(['animation', 'comedy'])).toBe('adult cartoon')
+	})
+
+	test('is picked for a family viewer who liked another', () => {
+		const interactions = marks('like', 'adult series')
+		expect(getPickId(['animation', 'comedy', 'family'], interactions)).toBe('adult cartoon')
+	})
+})
+
 describe('taste crosses media', () => {
 	const novel = work('Salt', {
 		medium: 'book',

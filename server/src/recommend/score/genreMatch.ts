@@ -1,20 +1,19 @@
 import { GENRE_IDS, MEDIA, type Medium } from '@tercet/contract'
 import { addAt } from '../lists.ts'
-import { addOverBits, type ByBit, countBits, genreMask, sumOverBits, zeroByBit } from '../masks.ts'
+import { addOverBits, type ByBit, countBits, genreMask, zeroByBit } from '../masks.ts'
 import type { Taste } from '../taste.ts'
 import { type Constants, OTHER_MEDIUM } from './constants.ts'
 import { lengthOf, overlap } from './profile.ts'
 import { saturate } from './saturate.ts'
 import type { Served } from './variety.ts'
 
-interface GenreLeaning {
+export interface GenreLeaning {
 	/** Those chosen for this medium or, failing that, for the others. */
 	favourites: number
 	/** Each genre's share of their taste, less for the genres of recent picks. */
 	shares: ByBit
 	/** How much of the term a work in each genre loses for being more of the same. */
 	weariness: ByBit
-	avoidsChildrensBooks: boolean
 	/** False until they have chosen a genre or enjoyed a work. */
 	isKnown: boolean
 }
@@ -25,14 +24,6 @@ const UNKNOWN_MATCH = 0.5
 /** Choosing more genres than this does not thin out each one's share. */
 const MOST_DIVIDED = 5
 const EVERY_GENRE = genreMask(GENRE_IDS)
-
-/** The share of the term that a children's book loses for someone who neither chose nor reads them. */
-const CHILDRENS_BOOK_LOSS = 0.1
-const FAMILY = genreMask(['family'])
-/** Adults also read the children's books that have one of these genres. */
-const ALL_AGES = genreMask(['classics', 'fantasy', 'young-adult'])
-
-const isOnlyForChildren = (genres: number) => (genres & (FAMILY | ALL_AGES)) === FAMILY
 
 export const genreLeaning = (
 	{ person, histories }: Taste,
@@ -54,14 +45,10 @@ export const genreLeaning = (
 	const shares = points.map(each => (each > 0 ? (trust * each) / allPoints : 0))
 	const stated = isKnown ? favourites : EVERY_GENRE
 	addOverBits(shares, stated, (1 - trust) / Math.min(countBits(stated), MOST_DIVIDED))
-	// Adults enjoy family films, so only the history of books counts.
-	const readsChildrensBooks =
-		(favourites & FAMILY) !== 0 || sumOverBits(histories.book.genrePoints, FAMILY) > 0
 	return {
 		favourites,
 		shares: shares.map((share, genre) => share / (1 + (served.genres[genre] ?? 0))),
 		weariness: served.genres.map(times => WEARINESS * Math.min(times, 5) ** 2),
-		avoidsChildrensBooks: medium === 'book' && isKnown && !readsChildrensBooks,
 		isKnown
 	}
 }
@@ -84,8 +71,7 @@ const matchOf = (
 export const genreMatch = (leaning: GenreLeaning, constants: Constants, genres: number) => {
 	const isFavourite = (genres & leaning.favourites) !== 0
 	const match = matchOf(leaning, constants, overlap(leaning.shares, genres), isFavourite)
-	const loss = leaning.avoidsChildrensBooks && isOnlyForChildren(genres) ? CHILDRENS_BOOK_LOSS : 0
-	return match * (1 - loss) * (1 - overlap(leaning.weariness, genres))
+	return match * (1 - overlap(leaning.weariness, genres))
 }
 
 export const bestGenreMatch = (leaning: GenreLeaning, constants: Constants) =>

@@ -1,5 +1,6 @@
 import { SCORE_WEIGHTS } from '@tercet/contract'
 import { addRow, emptyRowSet, hasRow } from '../rowSet.ts'
+import { createAudiencePenalty } from './audience.ts'
 import { amountAt, sharedWithDislikes, tallyLikes } from './evidence.ts'
 import { bestGenreMatch, genreMatch } from './genreMatch.ts'
 import type { Outlook } from './outlook.ts'
@@ -34,6 +35,7 @@ export const createScorer = (outlook: Outlook) => {
 	const { index, affinities } = taste
 	const { themes, ties, learned } = tallyLikes(outlook)
 	const dislikedTraits = sharedWithDislikes(outlook)
+	const getAudiencePenalty = createAudiencePenalty(taste, outlook.medium, leaning)
 	const regard = regardForStanding(served)
 	const boosted = emptyRowSet(index.ids.length)
 	for (const row of boosts.keys()) addRow(boosted, row)
@@ -86,7 +88,7 @@ export const createScorer = (outlook: Outlook) => {
 		const likeness = belief * (shared + resemblance) + crowd
 		if (weigh(bestGenre, likeness + bestUnlike, editor) < floor) return null
 
-		const match = genreMatch(leaning, constants, genres)
+		const match = genreMatch(leaning, constants, genres) * (1 - getAudiencePenalty(row))
 		if (weigh(match, likeness + bestUnlike + ROUNDING, editor) < floor) return null
 
 		const likeDislikes =

@@ -6,6 +6,18 @@ import { defineLayout } from '../layout.ts'
 
 const CAST_KEPT = 6
 
+const ADULT_CERTIFICATIONS = ['NC-17', 'R', 'TV-MA']
+
+/** A work that is listed as "family" is not adult animation, whatever its `certification`. */
+const readGenresAndKeywords = (labels: string[] = [], certification = '') => {
+	const { genres, keywords } = readLabels(labels)
+	const isAdultAnimation =
+		ADULT_CERTIFICATIONS.includes(certification.toUpperCase()) &&
+		genres.includes('animation') &&
+		!genres.includes('family')
+	return { genres, keywords: isAdultAnimation ? [...keywords, 'adult animation'] : keywords }
+}
+
 const id = cell.needed(cell.name).transform(text => `justwatch:${text.toLowerCase()}`)
 
 export const justWatchTitles = defineLayout({
@@ -17,6 +29,7 @@ export const justWatchTitles = defineLayout({
 		type: cell.needed(cell.medium),
 		description: cell.summary,
 		release_year: cell.year,
+		age_certification: cell.name,
 		runtime: cell.count,
 		genres: cell.list,
 		production_countries: cell.countries,
@@ -39,7 +52,7 @@ export const justWatchTitles = defineLayout({
 						seasons: row.seasons,
 						creators: creatorsNamedIn(row.description)
 					}),
-			...readLabels(row.genres ?? []),
+			...readGenresAndKeywords(row.genres, row.age_certification),
 			summary: row.description,
 			countries: row.production_countries,
 			rating: row.imdb_score,
