@@ -265,6 +265,8 @@ describe('the premise of an imported work', () => {
 		`A widow ${SET_UP}, and eventually drowns.`,
 		`In a world where a widow ${SET_UP}.`,
 		`But she ${SET_UP}.`,
+		`Maybe a widow ${SET_UP}.`,
+		`To that end, a widow ${SET_UP}.`,
 		`The bestselling tale of a widow who ${SET_UP}.`,
 		`Salt is a 1985 American film about a widow who ${SET_UP}.`,
 		`A widow ${SET_UP} until...`,

@@ -35,6 +35,7 @@ const CONTINUING =
 	Meet, Join, Welcome, Not, Nor, Even, Also, Still, Until, Only, Both, Neither, Another, Later, Thus,
 	Along the way, In the process, Eventually, Suddenly, (Unf|F)ortunately, Luckily, Nevertheless, Such, What, Throughout, Subtitle, Sure, Plus,
 	Worse, To (make|complicate) (matters|things), In (addition|fact|the meantime), At (least|first|the same time),
+	Maybe, Perhaps, Rather, No longer, To (that|this) end, With (that|this),
 	Except, Because, Which, After all, [\\w-]+ \\w+ later, The (first|second|other|two|pair|result)`)
 const ENDING = matchAnyWord('eventually, ultimately, in the end, culminat\\w+')
 const NARRATING = matchAnyWord('you, your, we, my, me')
