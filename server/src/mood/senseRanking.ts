@@ -4,7 +4,7 @@ import { groupBy, unique } from '../platform/lists.ts'
 import { isNegative } from './clauses.ts'
 import { CUE_TERMS, scoreCueTerms } from './cueScore.ts'
 import { createEmbeddingScorer } from './embeddingScore.ts'
-import { EXAMPLES, SENSES, type Kind, type Sense } from './examples/index.ts'
+import { EXAMPLES, type Kind, type Sense } from './examples/index.ts'
 
 export interface Match {
 	kind: Kind
@@ -39,12 +39,15 @@ const PARSED_EXAMPLES = EXAMPLES.map(example => ({
 	phrase: normalizePhrase(example.saying),
 	isNegative: isNegative(example.saying)
 }))
-const EXAMPLE_GROUPS = [...groupBy(PARSED_EXAMPLES, ({ sense }) => sense).values()]
-const TERMS_BY_SENSE = new Map(
-	SENSES.map(sense => [
-		sense,
-		new Set([...sense.sayings, ...(sense.cueWords ?? [])].flatMap(getTerms))
-	])
+const EXAMPLE_GROUPS = Array.from(
+	groupBy(PARSED_EXAMPLES, ({ sense }) => sense),
+	([sense, examples]) => ({
+		examples,
+		senseTerms: new Set([
+			...examples.flatMap(({ terms }) => terms),
+			...(sense.cueWords ?? []).flatMap(getTerms)
+		])
+	})
 )
 const OCCURRENCES_BY_TERM = groupBy(
 	PARSED_EXAMPLES.flatMap(({ terms }) => terms),
@@ -83,7 +86,7 @@ export const rankSenses = (
 	const textPhrase = normalizePhrase(text)
 	const scoreEmbedding = model && createEmbeddingScorer(model, [...textTerms])
 
-	return EXAMPLE_GROUPS.flatMap((group): Match[] => {
+	return EXAMPLE_GROUPS.flatMap(({ examples: group, senseTerms }): Match[] => {
 		const examples = negativesOnly ? group.filter(example => example.isNegative) : group
 		if (!examples[0]) return []
 		const { kind, sense } = examples[0]
@@ -101,7 +104,7 @@ export const rankSenses = (
 						scoreEmbedding?.(sense) ?? 0
 					]
 		const score = Math.max(combineEvidence(evidence), quoted.length > 0 ? EXACT_MATCH_SCORE : 0)
-		const sharedTerms = [...textTerms].filter(term => TERMS_BY_SENSE.get(sense)?.has(term))
+		const sharedTerms = [...textTerms].filter(term => senseTerms.has(term))
 		return [{ kind, sense, quoted, score, sharedTermCount: sharedTerms.length }]
 	}).sort((a, b) => b.score - a.score)
 }
