@@ -87,6 +87,50 @@ test.each([
 	expect((await ask(text)).avoided).toEqual(avoided)
 })
 
+test.each([
+	'stay away from horror please',
+	'leave out the horror, I want suspense',
+	'instead of horror give me fantasy',
+	'I’ve had my fill of horror',
+	'too much horror lately',
+	'too fragile for anything scary',
+	'my wife hates horror',
+	'I’m not really a horror person',
+	'I am scared of horror films',
+	'horror makes me anxious',
+	'horror is a no, comedy is a yes',
+	'Horror? Absolutely not.',
+	'horror not allowed',
+	'tense is fine, horror is not',
+	'horror films are boring',
+	'a horror-free evening',
+	'something scary but not too scary'
+])('rules out horror for “%s”', async text => {
+	const { results } = await ask(text)
+	expect(results).not.toEqual([])
+	expect(results.flatMap(({ work }) => work.genres)).not.toContain('horror')
+})
+
+test.each([
+	'I wouldn’t say no to a horror',
+	'I love horror, no matter how gory',
+	'don’t leave out the gore, I want horror',
+	'I can never get enough horror',
+	'you can’t have too much horror',
+	'nothing cheers me up like a good horror',
+	'no kids tonight so bring on the horror',
+	'horror, why not'
+])('does not rule out horror for “%s”', async text => {
+	expect((await ask(text)).understood.genres).toContain('horror')
+})
+
+test.each(['too much coffee today', 'I’m over the moon', 'far away from my family'])(
+	'finds no refusal in “%s”',
+	async text => {
+		expect((await ask(text)).avoided).toEqual([])
+	}
+)
+
 test('maps the company of a young child to the family genre', async () => {
 	expect((await ask('on a train with my 7-year-old')).understood.genres[0]).toBe('family')
 })

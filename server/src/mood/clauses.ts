@@ -1,4 +1,5 @@
 import { contentWordsOf, isStopWord, wordsOf } from '../language/text/words.ts'
+import { isNegative, NEGATION, NO_REFUSAL, normalizeRefusals, NOT } from './refusals.ts'
 
 export interface Clause {
 	text: string
@@ -8,30 +9,13 @@ export interface Clause {
 	negated: string[]
 }
 
-const NOT = String.raw`(?:not|never|cannot|(?:do|does|is|are|wo|ca|could|would|should)n'?t)`
-const NEGATION = new RegExp(
-	String.raw`\b(?:${NOT}|no(?: one|body)?|nothing|none|neither|without|zero|less|except|other than|avoid\w*|skip|hate|dislike|spare me|(?:sick|tired|bored|enough|clear) of|had enough|(?:fed up|done) with|break from|non(?=[- ](?!fiction|stop)))\b`
-)
-/** These hold a negative word, and yet rule nothing out. */
-const NO_REFUSAL = new RegExp(
-	String.raw`${NOT} (?:mind|wait|stop|get enough|go wrong)|nothing (?:but|beats|like a|better)|no idea|why not|not (?:just|only)|(?:i'?m|i am) not (?!in|up|look|after|a fan|keen|ready|want|feeling (?:like|up))|${NOT} feel(?:ing)? (?!like|up)`
-)
-const UNWANTED = String.raw`(?:is|are)(?:n'?t| not)(?: really)? (?:for me|my (?:thing|cup of tea)|what i \w+)|(?:is|are) (?:the last thing i \w+|out of the question)|gives me nightmares|(?:scares|bores|upsets|depresses) me|freaks me out|(?<=\? )no(?:pe| thanks| way)`
-/** A refusal that comes after the thing refused: "horror is not for me". */
-const REFUSED_AFTERWARDS = new RegExp(
-	String.raw`(?<=^|[.!?;:,] ?|\b(?:but|though|so) )((?:(?!(?:but|though|so|that|which|to|will|something) )[\w-]+\?? ){1,4}?)(?:${UNWANTED})`,
-	'g'
-)
-/** "Take my mind off the trial" states a worry, and a subject to avoid. */
-const DISTRACTION =
-	/\b(?:stop thinking about|forget about|(?:take|get|keep) my mind off|distract(?:ion| me) from)\b/g
 /** Examples say "child" for every age up to eleven. The lookbehinds exclude "twenty-five". */
 const YOUNG_CHILD =
 	/(?<![\w-])(?<!ty )(?:(?:\d|1[01]|two|three|four|five|six|seven|eight|nine|ten|eleven)[- ]years?[- ]old|toddler)s?\b/g
 const FILLER =
 	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
 
-const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|(?:i'?m )?(?:looking|in the mood|up) for|i'?m (?:after|into)|something`
+const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|bring on|(?:i'?m )?(?:looking|in the mood|up) for|i'?m (?:after|into)|something`
 const WISH = new RegExp(
 	String.raw`\b(?:${ASKS}|feel(?:ing)? like|mood|(?:film|movie|series|show|book|novel|story)s?)\b`
 )
@@ -43,9 +27,6 @@ const BREAK =
 const FRESH_START = new RegExp(
 	String.raw`(?<!\b(?:i|i'm|we|not) )\bjust\b(?! (?:${ASKS}))|(?<=\bless [\w -]+) more |\band\b(?= (?:i|${ASKS}|an?|lots|plenty|has|is|with)\b)|(?<!(?:${NOT}|\bi|'d|would|just|really|want|need|fancy|like|love|for|with|me|watch|read)) (?=(?:${ASKS})\b)`
 )
-/** In "no gore, ghosts or war" the commas do not end the refusal. */
-const LIST_COMMA = /,(?=(?: [\w-]+){1,2}(?:,(?: [\w-]+){1,2})*,? n?or )|,(?= n?or )/g
-const BARE_LIST = /\b(?:no|without) [\w-]+(?:, [\w-]+){2,}(?! ?\w)/g
 
 const hasWords = (text: string) => contentWordsOf(text).length > 0
 
@@ -78,22 +59,8 @@ export const isWordList = (text: string) => {
 	return words.length >= MIN_WORD_LIST_LENGTH && !words.some(isStopWord)
 }
 
-export const isNegative = (text: string) => NEGATION.test(text.replaceAll('’', "'"))
-
 const partsOf = (mood: string) =>
-	mood
-		.toLowerCase()
-		.replaceAll('’', "'")
-		.replace(/\b(?:anything|everything) but\b/g, 'no')
-		.replace(DISTRACTION, ", i'm worried, no")
-		.replace(YOUNG_CHILD, 'child')
-		.replace(REFUSED_AFTERWARDS, 'no $1')
-		.replace(
-			/\bi(?:'m| am| get)? (?:(?:scared?|frightened) easily|easily (?:scared|frightened))/g,
-			'nothing scary'
-		)
-		.replace(LIST_COMMA, ' or')
-		.replace(BARE_LIST, list => list.replaceAll(',', ' or'))
+	normalizeRefusals(mood.toLowerCase().replaceAll('’', "'").replace(YOUNG_CHILD, 'child'))
 		.split(BREAK)
 		.flatMap(part => part.split(FRESH_START))
 		.flatMap(splitAtNegation)

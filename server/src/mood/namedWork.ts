@@ -3,8 +3,8 @@ import type { CatalogueWork } from '../catalogue/work.ts'
 import { bestRows } from '../language/bestRows.ts'
 import type { Library } from '../language/language.ts'
 import { entryAt, startingWith } from '../language/text/dictionary.ts'
-import { isNegative } from './clauses.ts'
 import type { Reading } from './reading.ts'
+import { isNegative } from './refusals.ts'
 
 const LIKENED =
 	/\b(?:(?:\w+thing|more|one|(?:film|movie|show|book|novel)s?|series) (\w+ )?like|similar to|i (?:loved|liked|enjoyed)) /i

@@ -5,10 +5,11 @@ import { respell } from '../language/text/spelling.ts'
 import { lookUp } from '../language/text/textIndex.ts'
 import { contentWordsOf, termOf } from '../language/text/words.ts'
 import { uniqueBy } from '../platform/lists.ts'
-import { clausesOf, isNegative, isStatement, isWordList, type Clause } from './clauses.ts'
+import { clausesOf, isStatement, isWordList, type Clause } from './clauses.ts'
 import { AVERSIONS } from './examples/aversions.ts'
 import type { Kind, Sense } from './examples/index.ts'
 import { keywordsIn, type Keyword } from './keywords.ts'
+import { isNegative } from './refusals.ts'
 import { isExampleWord, rankSenses, type Match } from './senseRanking.ts'
 
 /** What one clause was taken to say. Each sense has a weight from 0 to 1. */

@@ -1,10 +1,10 @@
 import type { EmbeddingModel } from '../language/semantic/model.ts'
 import { contentWordsOf, termOf, wordsOf } from '../language/text/words.ts'
 import { groupBy, unique } from '../platform/lists.ts'
-import { isNegative } from './clauses.ts'
 import { CUE_TERMS, scoreCueTerms } from './cueScore.ts'
 import { createEmbeddingScorer } from './embeddingScore.ts'
 import { EXAMPLES, type Kind, type Sense } from './examples/index.ts'
+import { isNegative } from './refusals.ts'
 
 export interface Match {
 	kind: Kind

@@ -10,7 +10,7 @@ export const AVERSIONS = {
 	'Nothing sad': defineSense(['sad', 'bleak'], [], `sad; tragic; tragedy; cry; tears; tearjerker; heartbreaking; an
 		unhappy ending`),
 	'Nothing heavy': defineSense(['sad', 'bleak', 'dark', 'gritty'], ['war', 'horror'], `heavy; depressing; bleak; grim;
-		miserable; upsetting; serious`),
+		gloomy; miserable; upsetting; serious`),
 	'Nothing dark': defineSense(['dark', 'bleak', 'gritty'], ['horror'], `dark; disturbing; gritty; twisted`),
 	'Nothing morbid': defineSense(['sad', 'bleak', 'violent'], ['war', 'horror', 'crime'], `death; dies; dying; grief;
 		murder`),
