@@ -1,6 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:net'
 import { DAY, MINUTE, SECOND } from '@tercet/server/platform/clock.ts'
+import { SMTPServer } from 'smtp-server'
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest'
 import { startTestServer } from '../support/server.ts'
 
@@ -144,6 +145,30 @@ describe('sending', () => {
 		onTestFinished(() => void silent.close())
 		changeSetting('SMTP_URL', `smtp://127.0.0.1:${silent.address().port}`)
 		expect((await askForCode('waiting@tercet.example')).body.code).toBe('mail-unavailable')
+	})
+
+	test('a mail server that is too slow is disconnected before it gets the message', async () => {
+		const stepDelay = 4500
+		let messageCount = 0
+		const slowServer = new SMTPServer({
+			disabledCommands: ['STARTTLS', 'AUTH'],
+			disableReverseLookup: true,
+			onMailFrom: (_address, _session, done) => void setTimeout(done, stepDelay),
+			onRcptTo: (_address, _session, done) => void setTimeout(done, stepDelay),
+			onData(stream, _session, done) {
+				messageCount += 1
+				stream.resume().on('end', done)
+			}
+		})
+		const listener = slowServer.listen(0, '127.0.0.1')
+		await once(listener, 'listening')
+		onTestFinished(() => slowServer.close())
+		const disconnection = once(listener, 'connection').then(([socket]) => once(socket, 'close'))
+		changeSetting('SMTP_URL', `smtp://127.0.0.1:${listener.address().port}`)
+
+		expect((await askForCode('delayed@tercet.example')).status).toBe(503)
+		await disconnection
+		expect(messageCount).toBe(0)
 	})
 
 	test.each(['', 'nobody', 'a@tercet.example\r\nBcc: b@tercet.example', 'a@b.example,c@d.example'])(
