@@ -96,3 +96,12 @@ test('the CSV holds no formula, and imports as the same history', async () => {
 	await bring(arrival, csv)
 	expect(await arrival.get('/v1/me/export?format=csv')).toBe(csv)
 })
+
+test.each(['0000-01-01T00:00:00+14:00', '9999-12-31T23:59:59-12:00'])(
+	'an import of the out-of-range time %s leaves an export that fits its contract',
+	async instant => {
+		const importer = await here.signIn()
+		await bring(importer, file.replace(/"(at|openedAt)":"[^"]+"/g, `"$1":"${instant}"`))
+		expect(ExportFile.safeParse(await importer.get('/v1/me/export')).error).toBeUndefined()
+	}
+)

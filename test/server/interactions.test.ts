@@ -63,6 +63,12 @@ test('a time in the future is clamped, and its replay does not undo a later chan
 	expect(await kindsOf(person)).toEqual(['dislike'])
 })
 
+test('a time whose offset precedes year 0000 is clamped, and can be listed', async () => {
+	const person = await server.signIn()
+	await send(person, { ...change('like', true), at: '0000-01-01T00:00:00+14:00' })
+	expect((await person.get('/v1/interactions')).items[0].createdAt).toBe('0000-01-01T00:00:00.000Z')
+})
+
 test('a refused change does not block the rest', async () => {
 	const person = await server.signIn()
 	const [unknown, unfit] = [change('like', true, 0, 'nothing'), change('read', true)]

@@ -10,7 +10,7 @@ import { sql } from 'kysely'
 import { z } from 'zod'
 import { withAccount } from '../accounts/users.ts'
 import { readWorks } from '../catalogue/works.ts'
-import { DAY, toInstant } from '../platform/clock.ts'
+import { DAY, parseInstant, toInstant } from '../platform/clock.ts'
 import { cutPage, readCursor } from '../platform/cursor.ts'
 import { toFlag } from '../platform/database/columns.ts'
 import type { Database } from '../platform/database/connect.ts'
@@ -31,7 +31,7 @@ const Position = z.tuple([z.int(), Id, InteractionKind])
 
 const toRows = (userId: string, change: InteractionChange, now: number): InteractionRow[] => {
 	const { id, workId, kind, on, undo } = change
-	const createdAt = Math.min(Date.parse(change.at), now)
+	const createdAt = Math.min(parseInstant(change.at), now)
 	const row = {
 		id,
 		userId,

@@ -1,6 +1,7 @@
 import type { ExportFile, WorkReference } from '@tercet/contract'
 import { bulletinDateAt } from '../../bulletin/dates.ts'
 import type { EntryRow } from '../../bulletin/tables.ts'
+import { parseInstant } from '../../platform/clock.ts'
 import { queryInBatches } from '../../platform/database/batches.ts'
 import { toJson } from '../../platform/database/columns.ts'
 import type { Database } from '../../platform/database/connect.ts'
@@ -30,7 +31,7 @@ export const findBelongings = async (db: Database, file: ExportFile): Promise<Be
 	})),
 	receivedShares: file.receivedShares.map(({ token, openedAt }) => ({
 		token,
-		openedAt: Date.parse(openedAt)
+		openedAt: parseInstant(openedAt)
 	}))
 })
 

@@ -1,4 +1,5 @@
 import { EXPORT_FORMAT, ExportFile } from '@tercet/contract'
+import { parseInstant } from '../../platform/clock.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import type { FileReading } from './record.ts'
 
@@ -24,7 +25,7 @@ export const readExport = (text: string): FileReading => {
 	}
 	const records = [...exported.history, ...exported.waiting].map(({ work, interactions }) => ({
 		clue: work,
-		marks: interactions.map(({ kind, at }) => ({ kind, at: Date.parse(at) }))
+		marks: interactions.map(({ kind, at }) => ({ kind, at: parseInstant(at) }))
 	}))
 	return { source: 'tercet', records, exported }
 }
