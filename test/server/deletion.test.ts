@@ -63,6 +63,17 @@ test('after deletion no table names the person, and their tokens and links are d
 	expect(await rowsHolding(server, `"userId":"${friend.id}"`)).toEqual(friendsRows)
 })
 
+test('people who opened each other’s links can delete their accounts concurrently', async () => {
+	const [workId] = list.workIds
+	const people = await Promise.all(Array.from({ length: 8 }, () => server.signIn()))
+	for (const sender of people) {
+		const { token } = await sender.post('/v1/shares', { workId })
+		await Promise.all(people.map(recipient => recipient.post(`/v1/shares/${token}/open`)))
+	}
+	const replies = await Promise.all(people.map(person => person.send('DELETE', '/v1/me')))
+	expect(replies.map(({ status }) => status)).toEqual(people.map(() => 204))
+})
+
 test('an editor who leaves is named nowhere, though their published list stays', async () => {
 	const { displayName } = await editor.get('/v1/me')
 	const [workId] = list.workIds

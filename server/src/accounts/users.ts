@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { perMedium, type FavouriteGenres } from '@tercet/contract'
-import type { Selectable, Updateable } from 'kysely'
+import { sql, type Selectable, type Updateable } from 'kysely'
 import { fromJson, toJson } from '../platform/database/columns.ts'
 import { isPostgres, type Database } from '../platform/database/connect.ts'
 import { Refusal } from '../platform/refusal.ts'
@@ -94,6 +94,12 @@ export const updateUser = async (db: Database, id: string, columns: Updateable<U
 			.executeTakeFirstOrThrow()
 	)
 
-/** Every row that names the person goes with it, by cascade, in this one statement. */
+/** Every row that names the person goes with it, by cascade, in one statement. */
 export const deleteUser = (db: Database, id: string) =>
-	db.deleteFrom('users').where('id', '=', id).execute()
+	db.transaction().execute(async transaction => {
+		// Two cascades can reach the same rows in opposite orders and deadlock, so they are serialised.
+		if (isPostgres(transaction)) {
+			await sql`select pg_advisory_xact_lock(hashtext('delete-user'))`.execute(transaction)
+		}
+		await transaction.deleteFrom('users').where('id', '=', id).execute()
+	})
