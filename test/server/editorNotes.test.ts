@@ -1,6 +1,6 @@
 import { readAccountByEmail } from '@tercet/server/accounts/users.ts'
 import { createSchedule } from '@tercet/server/editorial/schedule.ts'
-import { addDays, DAY, toDay } from '@tercet/server/platform/clock.ts'
+import { addDays, DAY, MINUTE, toDay } from '@tercet/server/platform/clock.ts'
 import { afterAll, beforeEach, expect, test } from 'vitest'
 import type { Profile } from '../support/client.ts'
 import { signInEditor } from '../support/editors.ts'
@@ -90,6 +90,23 @@ test('editing or withdrawing a note changes the next bulletin, and none already 
 	expect((await noteFor()).generated).toBe(true)
 	expect((await editor.send('GET', path)).status).toBe(404)
 	expect(await filmOf(early)).toEqual(made)
+})
+
+test('a retried edit of a note is not a conflict', async () => {
+	const { id, version } = await write()
+	const edit = { date: day(), workId, text: 'Second thoughts.', version }
+	const firstReply = await editor.put(`/v1/editor/notes/${id}`, edit)
+	expect(await editor.put(`/v1/editor/notes/${id}`, edit)).toEqual(firstReply)
+})
+
+test('a note stays withdrawn after the editor who withdrew it is deleted', async () => {
+	const { id } = await write()
+	expect((await noteFor()).generated).toBe(false)
+	server.clock.advance(MINUTE)
+	const otherEditor = await signInEditor(server)
+	await otherEditor.delete(`/v1/editor/notes/${id}`)
+	await otherEditor.delete('/v1/me')
+	expect((await noteFor()).generated).toBe(true)
 })
 
 test('the console counts who got a note and who saw it', async () => {

@@ -202,6 +202,14 @@ test('a deleted editor’s published list stays without their name, and their dr
 	expect(await rowsHolding(server, leaver.id, 'Departing Editor', 'Half a thought')).toEqual([])
 })
 
+test('an unpublished list survives the deletion of an editor who is not its author', async () => {
+	const { id, version } = await publish()
+	const otherEditor = await signInEditor(server)
+	await otherEditor.post(`/v1/editor/lists/${id}/unpublish`, { version })
+	await otherEditor.delete('/v1/me')
+	expect(await editor.get(`/v1/editor/lists/${id}`)).toMatchObject({ state: 'draft' })
+})
+
 test('every editor route gives a viewer 403, and an editor too once the role is revoked', async () => {
 	const former = await signInEditor(server)
 	await former.get('/v1/editor/fortnight')

@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache'
 import type { Account } from '../accounts/account.ts'
 import type { Catalogue } from '../catalogue/catalogue.ts'
+import { MINUTE } from '../platform/clock.ts'
 import type { Platform } from '../platform/platform.ts'
 import { EDITOR_BOOSTS } from '../recommend/person.ts'
 import { readWeek } from './lists/week.ts'
@@ -34,7 +35,9 @@ export const createSchedule = ({ db, now }: Platform, catalogue: Catalogue) => {
 	return {
 		/** One person's boosts and notes by work id, for today or for the days given. */
 		async featuredFor(account: Account, date = localDayAt(now(), account), lastDate = date) {
-			const key = `${date} ${lastDate} ${catalogue.snapshot().version} ${await readStamps()}`
+			// Deleting an editor can restore an earlier set of stamps, so a key also expires each minute.
+			const minute = Math.floor(now() / MINUTE)
+			const key = [date, lastDate, minute, catalogue.snapshot().version, await readStamps()].join()
 			const plan = plans.get(key) ?? (await load(date, lastDate))
 			plans.set(key, plan)
 

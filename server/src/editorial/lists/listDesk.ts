@@ -9,7 +9,7 @@ import { fromJson, toJson } from '../../platform/database/columns.ts'
 import { unique } from '../../platform/lists.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { Refusal } from '../../platform/refusal.ts'
-import { staleEdit } from '../staleEdit.ts'
+import { isRetry, staleEdit } from '../staleEdit.ts'
 import { changeSchedule } from '../stamps.ts'
 import type { ListRow } from '../tables.ts'
 import { creditedLists, unknownList, type CreditedRow } from './listRows.ts'
@@ -49,10 +49,7 @@ export const createListDesk = ({ db, now }: Platform, catalogue: Catalogue) => {
 		columns: Partial<ListRow>
 	) => {
 		const row = await readRow(id)
-		const fields = Object.keys(columns) as (keyof ListRow)[]
-		// A retry whose first reply was lost asks for what is already so.
-		const isRetry = row.version === version + 1 && fields.every(key => row[key] === columns[key])
-		if (isRetry) return present(row, editor)
+		if (isRetry<ListRow>(row, version, columns)) return present(row, editor)
 		if (row.version !== version) throw staleEdit('list')
 
 		const changes = { ...columns, version: version + 1 }
@@ -110,8 +107,11 @@ export const createListDesk = ({ db, now }: Platform, catalogue: Catalogue) => {
 		publish: (editor: Account, id: string, version: number) =>
 			change(editor, id, version, { state: 'published', draftOwnerId: null }),
 
-		unpublish: (editor: Account, id: string, version: number) =>
-			change(editor, id, version, { state: 'draft', draftOwnerId: editor.id }),
+		async unpublish(editor: Account, id: string, version: number) {
+			// A draft is deleted with its owner's account, so it returns to its author if there is one.
+			const draftOwnerId = (await readRow(id)).editorId ?? editor.id
+			return change(editor, id, version, { state: 'draft', draftOwnerId })
+		},
 
 		async delete(editor: Account, id: string, version: number) {
 			await readRow(id)

@@ -8,7 +8,7 @@ import { addDays, toDay } from '../../platform/clock.ts'
 import { cutPage, readCursor } from '../../platform/cursor.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { Refusal } from '../../platform/refusal.ts'
-import { staleEdit } from '../staleEdit.ts'
+import { isRetry, staleEdit } from '../staleEdit.ts'
 import { changeSchedule } from '../stamps.ts'
 import { readNotesBetween, standingNotes } from './noteRows.ts'
 import { createNotePresenter } from './presentNotes.ts'
@@ -17,6 +17,8 @@ const PAGE_SIZE = 20
 
 const Position = z.tuple([Day, Id])
 
+const unknownNote = () => new Refusal(404, 'unknown-note', 'That note has been withdrawn.')
+
 export type NoteDesk = ReturnType<typeof createNoteDesk>
 
 export const createNoteDesk = ({ db, now }: Platform, catalogue: Catalogue) => {
@@ -24,7 +26,7 @@ export const createNoteDesk = ({ db, now }: Platform, catalogue: Catalogue) => {
 
 	const read = async (editor: Account, id: string) => {
 		const [note] = await present(await standingNotes(db).where('id', '=', id).execute(), editor)
-		if (!note) throw new Refusal(404, 'unknown-note', 'That note has been withdrawn.')
+		if (!note) throw unknownNote()
 		return note
 	}
 
@@ -83,12 +85,14 @@ export const createNoteDesk = ({ db, now }: Platform, catalogue: Catalogue) => {
 
 		async update(editor: Account, id: string, content: NoteContent & { version: number }) {
 			const { version } = content
-			await read(editor, id)
+			const row = await standingNotes(db).where('id', '=', id).executeTakeFirstOrThrow(unknownNote)
 			const columns = await toColumns(content)
+			if (isRetry(row, version, columns)) return read(editor, id)
+
 			await changeSchedule(db, editor, transaction =>
 				transaction
 					.updateTable('editorNotes')
-					.set(row => ({ ...columns, version: row('version', '+', 1) }))
+					.set(stored => ({ ...columns, version: stored('version', '+', 1) }))
 					.where(stored => stored.and({ id, version }))
 					.returning('id')
 					.executeTakeFirstOrThrow(() => staleEdit('note'))
