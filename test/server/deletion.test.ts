@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
 import { isPostgres } from '@tercet/server/platform/database/connect.ts'
 import { sql } from 'kysely'
 import { afterAll, expect, test } from 'vitest'
@@ -61,6 +63,15 @@ test('after deletion no table names the person, and their tokens and links are d
 		expect((await friend.send('GET', path)).status).toBe(404)
 	}
 	expect(await rowsHolding(server, `"userId":"${friend.id}"`)).toEqual(friendsRows)
+})
+
+test.runIf(!isPostgres(db))('a deleted person’s name is not left in the SQLite file', async () => {
+	const displayName = 'Octavia Overwritten'
+	const person = await server.signIn({ displayName })
+	await person.delete('/v1/me')
+	await sql`pragma wal_checkpoint(truncate)`.execute(db)
+	const bytes = await readFile(join(server.storage.folder, 'tercet.sqlite'))
+	expect(bytes.includes(displayName)).toBe(false)
 })
 
 test('people who opened each other’s links can delete their accounts concurrently', async () => {

@@ -13,6 +13,8 @@ const open = (file: string) => {
 		sqlite.pragma('synchronous = FULL')
 		// Shrinks the WAL file to 8 MB after a bulk write has grown it.
 		sqlite.pragma('journal_size_limit = 8000000')
+		// Overwrites deleted rows, which would otherwise stay readable in the file's free pages.
+		sqlite.pragma('secure_delete = ON')
 		sqlite.pragma('foreign_keys = ON')
 		return sqlite
 	} catch (error) {
