@@ -79,7 +79,7 @@ export const openFeatures = async (platform: Platform) => {
 		reports: createReports(platform, catalogue, bulletins, rateLimits),
 		savedLists: createSavedLists(catalogue, recommender),
 		shares: createShares(platform, catalogue),
-		search: createSearch(platform, catalogue, language, rateLimits),
+		search: createSearch(platform, { catalogue, language, rateLimits, recommender }),
 		signIns,
 		transfers,
 		weeklyLists: createWeeklyLists(platform, catalogue),

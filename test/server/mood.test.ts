@@ -141,6 +141,10 @@ test('returns only family works for a child, whatever else is asked for', async 
 	for (const { work } of results) expect(work.genres).toContain('family')
 })
 
+test('does not read “night” as a wish for horror', async () => {
+	expect((await ask('I want a city at night')).understood.genres).not.toContain('horror')
+})
+
 test('does not read “long” as longing', async () => {
 	expect((await ask('Long week. Nothing heavy, please')).understood.tones).not.toContain(
 		'bittersweet'

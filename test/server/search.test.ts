@@ -1,6 +1,6 @@
 import { SEARCH_PAGE, type SearchResult } from '@tercet/contract'
 import fc from 'fast-check'
-import { afterAll, expect, onTestFinished, test } from 'vitest'
+import { afterAll, describe, expect, onTestFinished, test } from 'vitest'
 import { startTestServer } from '../support/server.ts'
 import { inventWork, offer } from '../support/works.ts'
 
@@ -36,6 +36,17 @@ const server = await startTestServer({
 			ratingCount: 900_000
 		}),
 		inventWork('film', 'Shamblers', { keywords: ['zombie'], genres: ['horror'] }),
+		inventWork('film', 'Top Rung'),
+		inventWork('film', 'Top Rung: Second Ladder', { ratingCount: 5 }),
+		inventWork('film', 'Loose Ladder', { keywords: ['rung'], ratingCount: 900_000 }),
+		inventWork('film', 'Shoulder Pads', { year: 2015, summary: 'A tailor prospers in the 1980s.' }),
+		inventWork('book', 'Ration Card', { genres: ['war'], subcategories: ['world-war-two'] }),
+		inventWork('film', 'Red Duel', {
+			keywords: ['fencing'],
+			tones: ['violent'],
+			ratingCount: 900_000
+		}),
+		inventWork('film', 'Foil', { keywords: ['fencing'], tones: ['gentle'] }),
 		...Array.from({ length: HEISTS }, (_, number) =>
 			inventWork('film', `Vault no${number}`, { keywords: ['heist'] })
 		)
@@ -69,11 +80,70 @@ test.each([
 	['a medium', 'a book about a lighthouse keeper', 'Skerry'],
 	['a number for a numeral', 'gale 2', 'Gale Part II'],
 	['a genre that it is not', 'zombie film but not a comedy', 'Shamblers'],
+	['a genre that it is not, as an adjective', 'zombie films that are not funny', 'Shamblers'],
+	['a tone that it lacks', 'fencing films without violence', 'Foil'],
+	['the decade of its setting', 'set in the eighties', 'Shoulder Pads'],
+	['another name of its subcategory', 'books on ww2', 'Ration Card'],
 	['nothing but hints', 'a 90s film', 'The Salt Post'],
 	['a request that begins like a medium', 'show me books about a lighthouse', 'Skerry'],
 	['a theme, the better known first', 'beekeeping', 'Much Loved']
 ])('finds a work by %s', async (_, text, title) => {
 	expect((await titles(text))[0]).toBe(title)
+})
+
+test.each([
+	'best beekeeping shows',
+	'I want a series about beekeeping',
+	'can you suggest a show on beekeeping',
+	'series featuring beekeeping',
+	'shows on the theme of beekeeping',
+	'stories that deal with beekeeping',
+	'what are some good beekeeping shows?'
+])('finds the same works for “%s” as for the theme alone', async text => {
+	expect(await titles(text)).toEqual(['Much Loved', 'Little Known'])
+})
+
+test('keeps a framing word that starts a title', async () => {
+	expect((await titles('top rung')).slice(0, 2)).toEqual(['Top Rung', 'Top Rung: Second Ladder'])
+})
+
+describe('a comparison with a named work', async () => {
+	const thriller = { genres: ['thriller'], ratingCount: 500_000 }
+	const related = { ...thriller, keywords: ['submarine'] }
+	const comparisonServer = await startTestServer({
+		works: [
+			inventWork('film', 'Deep Run', related),
+			inventWork('film', 'Periscope', related),
+			inventWork('book', 'Ballast', related),
+			inventWork('film', 'Rooftop', { ...thriller, summary: 'A courier outruns the police.' }),
+			inventWork('film', 'Something Like Rooftop', { genres: ['comedy'], ratingCount: 10 }),
+			...Array.from({ length: 10 }, (_, index) =>
+				inventWork('film', `Filler ${index}`, { genres: ['comedy'], ratingCount: 10 })
+			)
+		]
+	})
+	afterAll(() => comparisonServer.close())
+	const viewer = await comparisonServer.signIn()
+	const findTitles = async text =>
+		(await viewer.post('/v1/search', { text })).results.map(({ work }) => work.title)
+
+	test('finds similar works, without the named one', async () => {
+		expect(await findTitles('something like Deep Run')).toEqual(['Periscope', 'Rooftop'])
+	})
+
+	test('finds them in the medium that it names', async () => {
+		expect(await findTitles('recommend books similar to deep run')).toEqual(['Ballast'])
+	})
+
+	test('is a title if a work is called that', async () => {
+		expect((await findTitles('something like rooftop'))[0]).toBe('Something Like Rooftop')
+	})
+
+	test('is a description if it has more detail', async () => {
+		expect(await findTitles('a film like Deep Run but a courier outruns police')).toContain(
+			'Deep Run'
+		)
+	})
 })
 
 test('shows the passage that matched, its matching words and every service', async () => {

@@ -15,7 +15,7 @@ import type { Taste } from '../recommend/taste.ts'
 import type { WorkIndex } from '../recommend/workIndex.ts'
 import type { Recommender } from '../taste/recommender.ts'
 import { createFit } from './fit.ts'
-import { takeNamedWork, wishToRepeat } from './namedWork.ts'
+import { readLikeness } from './likeness.ts'
 import { readMood } from './reading.ts'
 import { writeMoodReason } from './reason.ts'
 import { labelsOf, understand } from './understanding.ts'
@@ -53,15 +53,6 @@ export const createMood = (
 	{ settings }: Platform,
 	{ catalogue, language, rateLimits, recommender }: Parts
 ) => {
-	const read = async (library: Library, text: string) => {
-		const { ids, isRefused, rest } = takeNamedWork(library, text)
-		const named = await catalogue.read(isRefused ? [] : ids.slice(0, 1))
-		return {
-			readings: [...readMood(library, rest), ...Array.from(named.values(), wishToRepeat)],
-			namedIds: ids
-		}
-	}
-
 	const choose = (
 		taste: Taste,
 		medium: Medium,
@@ -84,8 +75,8 @@ export const createMood = (
 	return async (account: Account, { text, medium, ignore = [] }: MoodRequest) => {
 		await rateLimits.spend(searchLimit(settings), account.id)
 		const library = await language.getLibrary()
-		const { readings, namedIds } = await read(library, text)
-		const mood = understand(readings, medium, ignore)
+		const { readings, namedIds, remainder } = await readLikeness(library, catalogue, text)
+		const mood = understand([...readMood(library, remainder), ...readings], medium, ignore)
 		const labels = labelsOf(mood)
 		const wanted = Object.values(labels.understood).flat()
 		if (wanted.length + labels.avoided.length === 0) {

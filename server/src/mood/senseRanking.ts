@@ -24,7 +24,7 @@ const RANK_WEIGHTS = [0.55, 0.3, 0.15]
 /** These occur in moods of every kind, so they are no evidence for any sense. */
 const GENERIC_TERMS = new Set(
 	`feel want need like make give take keep go going stop watch read set thing people story film
-	movie series show book today tonight please`
+	movie series show book today tonight night please`
 		.split(/\s+/)
 		.map(termOf)
 )

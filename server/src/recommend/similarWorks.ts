@@ -8,20 +8,22 @@ import { type Taste, tasteOf } from './taste.ts'
 import { mediumOf } from './workIndex.ts'
 
 const PER_MEDIUM = 4
-const SHORTLIST = 16
+/** How many picks are ranked for each one that is kept. */
+const SHORTLIST_FACTOR = 4
 
 const FACT = genreMask(FACTUAL)
 /** Fact is no answer to fiction, nor a cartoon to a film for adults, unless a tie joins the two. */
 const DIVIDES = [FACT, genreMask(['animation', 'family'])]
 
 /**
- * The ids of up to twelve works like this one, the three media taking turns: of the best picks for
- * someone who liked this work alone, the most similar. Only what the viewer disliked is hidden.
+ * Returns a function that lists the ids of up to `count` works of a medium that are like
+ * `workId`: of the best picks for someone who liked it alone, the most similar. Only what `viewer`
+ * disliked is hidden.
  */
-export const similarWorks = (viewer: Taste, workId: string): string[] => {
+export const createSimilarWorkFinder = (viewer: Taste, workId: string) => {
 	const { index, affinities, verdicts } = viewer
 	const row = index.rowOf.get(workId)
-	if (row === undefined) return []
+	if (row === undefined) return () => []
 	const admirer = tasteOf(
 		index,
 		{
@@ -41,17 +43,26 @@ export const similarWorks = (viewer: Taste, workId: string): string[] => {
 		DIVIDES.some(divide => !((index.genres[other] ?? 0) & divide) !== !(genres & divide))
 	const closeness = ({ row: other, terms }: Ranked) =>
 		terms.similarity / (isAcross(other) && amountHeld(index.ties, other, ownTies) === 0 ? 2 : 1)
-	const shelfOf = (medium: Medium) => {
+	return (medium: Medium, count: number) => {
 		const rows = findCandidates(admirer, medium).filter(
 			other => (index.genres[other] ?? 0) & wanted
 		)
-		return rank(admirer, medium, rows, { limit: SHORTLIST, onePerFranchise: true })
+		return rank(admirer, medium, rows, { limit: SHORTLIST_FACTOR * count, onePerFranchise: true })
 			.filter(ranked => verdicts.get(ranked.row) !== 'disliked')
 			.sort((a, b) => closeness(b) - closeness(a))
-			.slice(0, PER_MEDIUM)
+			.slice(0, count)
+			.map(ranked => ranked.workId)
 	}
-	const shelves = [...new Set([mediumOf(index, row), ...MEDIA])].map(shelfOf)
-	return Array.from({ length: PER_MEDIUM }, (_, place) =>
-		shelves.flatMap(shelf => shelf[place]?.workId ?? [])
+}
+
+/** The ids of up to twelve works like this one, the three media taking turns. */
+export const similarWorks = (viewer: Taste, workId: string): string[] => {
+	const row = viewer.index.rowOf.get(workId)
+	if (row === undefined) return []
+	const findSimilarIds = createSimilarWorkFinder(viewer, workId)
+	const media = [...new Set([mediumOf(viewer.index, row), ...MEDIA])]
+	const idLists = media.map(medium => findSimilarIds(medium, PER_MEDIUM))
+	return Array.from({ length: PER_MEDIUM }, (_, index) =>
+		idLists.flatMap(ids => ids[index] ?? [])
 	).flat()
 }

@@ -10,7 +10,8 @@ const FOR_THE_YOUNG = genreMask(['family', 'young-adult'])
 
 /** How likely a work is before its words are read: by its title, its fame and the hints. */
 export const createPrior = ({ index, text }: Library, query: Query) => {
-	const { medium, years, genres, deniedGenres, isAboutTheYoung, nationality, titles } = query
+	const { medium, years, genres, deniedGenres, deniedTones, isAboutTheYoung, nationality, titles } =
+		query
 	const detail = detailOf(query)
 	const weights = {
 		popularity: weightFor(query, WEIGHTS.popularity),
@@ -29,6 +30,7 @@ export const createPrior = ({ index, text }: Library, query: Query) => {
 		const isOtherMedium = medium !== undefined && medium !== mediumOf(index, row)
 		const fame = isOtherMedium || yearsOut > 1 ? 0 : popularity
 		const isForAdults = row >= index.spans.book.start && !(own & FOR_THE_YOUNG)
+		const isDenied = own & deniedGenres || (index.tones[row] ?? 0) & deniedTones
 		const ifDescribed =
 			(own & FORMS & ~genres ? WEIGHTS.unsaidForm : 0) +
 			(isAboutTheYoung && isForAdults ? WEIGHTS.bookForAdults : 0) +
@@ -38,7 +40,7 @@ export const createPrior = ({ index, text }: Library, query: Query) => {
 			weights.popularity * Math.sqrt(popularity) +
 			weights.years / (1 + yearsOut / YEARS_MISREMEMBERED) +
 			(own & genres ? weights.genre : 0) +
-			(own & deniedGenres ? WEIGHTS.deniedGenre : 0) +
+			(isDenied ? WEIGHTS.denied : 0) +
 			(text.nationalities[row] === nationality ? weights.nationality : 0) +
 			(isOtherMedium ? WEIGHTS.otherMedium : 0) +
 			((index.earlierPart[row] ?? -1) >= 0 ? WEIGHTS.sequel : 0) +

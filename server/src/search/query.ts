@@ -12,21 +12,18 @@ import {
 	wordsOf
 } from '../language/text/words.ts'
 import { unique } from '../platform/lists.ts'
+import { removeFramingPhrases, removeLeadingFraming } from './framing.ts'
 import { readGenres } from './genreHints.ts'
 import { readHints } from './hints.ts'
 import { matchTitles } from './titles.ts'
 
 export type Query = ReturnType<typeof readQuery>
 
-/** How people ask, which says nothing of what they are asking for. */
-const ASKING =
-	/\b(?:(?:i(?:['’]?m| am)? )?(?:looking for|trying to (?:find|remember))|help me(?: find)?|(?:show|find|give) me|please|i (?:think|believe|saw|read|watched|remember)|(?:i )?(?:can['’]?t|don['’]?t) remember|(?:a few |some )?years ago|at the end|(?:early|mid|late)(?=[- ]+(?:to|or|$)|[- ]{2})|plot|maybe|possibly|probably|perhaps|(?:sort|kind) of|main character|protagonist|scenes?|involving|starring|directed by|written by)\b/gi
-
 export const readQuery = ({ text, semantic }: Library, typed: string) => {
 	const { rest, ...hints } = readHints(typed)
-	const { rest: described, ...genreHints } = readGenres(rest.replace(ASKING, ''))
+	const { rest: described, ...genreHints } = readGenres(removeFramingPhrases(rest))
 	const isDescribed = contentWordsOf(described).length > 0
-	const subject = (isDescribed ? described : typed).trim()
+	const subject = isDescribed ? removeLeadingFraming(text, described.trim()) : typed.trim()
 
 	const spelt = subject.replace(WORD, (written, at: number) => {
 		const word = wordsOf(written).join('')

@@ -17,7 +17,7 @@ export const WEIGHTS = {
 	nationality: { theme: 4, description: 2 },
 	years: { theme: 5, description: 2.1 },
 	genre: { theme: 2.5, description: 1 },
-	deniedGenre: -4,
+	denied: -4,
 	/** A book about a boy or a girl was mostly written for one. */
 	bookForAdults: -2,
 	sequel: -1.5,

@@ -24,8 +24,8 @@ export const isStopWord = (word: string) => STOP_WORDS.has(word)
 
 export const contentWordsOf = (text: string) => wordsOf(text).filter(word => !isStopWord(word))
 
-/** The stemmer would confuse these with "animated", "university", "even", "new", "long" and "pine". */
-const NOT_STEMMED = /^(animal|anime|universe|evening|news|longing|pining)s?$/
+/** The stemmer conflates these with "animated", "university", "even", "new", "long", "pine" and "box". */
+const NOT_STEMMED = /^(animal|anime|universe|evening|news|longing|pining|boxing)s?$/
 
 /** People speak of a guy or a mum where a summary has a man or a mother. */
 const SAME_AS = new Map(

@@ -202,7 +202,7 @@ export const WISHES = [
 	defineSense(['atmospheric', 'dark', 'stylish'], ['crime', 'thriller'], `noir; wet streets, cigarette
 		smoke and jazz; trench coats, shadows and a femme fatale`,
 		`detective gumshoe fedora whisky whiskey smoky saxophone alley streetlights blinds dame rain
-		city night`),
+		city`),
 	defineSense(['stylish', 'atmospheric'], ['science-fiction', 'thriller'], `a neon city of the future;
 		hackers, androids and synthesisers`,
 		`neon cyberpunk cyborg android hacker synth hologram megacity chrome implants virtual`),
