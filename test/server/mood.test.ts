@@ -26,6 +26,7 @@ const server = await startTestServer({
 		film('Last Letter', 'drama romance', 'sad moving'),
 		film('Deep Run', 'war', 'tense', { keywords: ['submarine'] }),
 		film('Periscope', 'action', 'exciting', { keywords: ['submarine'] }),
+		film('Good Boy', 'adventure', 'exciting', { keywords: ['dog'] }),
 		...inventWorks(30, position => ({ tones: [TONE_IDS[position % TONE_IDS.length]] }))
 	]
 })
@@ -54,6 +55,8 @@ test.each([
 	['I’m sad, make me cry', 'sad', 'warm'],
 	['I want something sad', 'sad', 'warm'],
 	['I am so scared about tomorrow', 'gentle', 'scary'],
+	['a sad film about a dog', 'sad', 'warm'],
+	['angry at the world', 'exciting', 'whimsical'],
 	['I’m not happy at all', 'warm', 'sad'],
 	['can’t sleep again', 'gentle', 'tense'],
 	['I don’t mind gore, scare me', 'scary', 'light']
@@ -182,6 +185,16 @@ test('reads subjects as keywords, wanted or refused', async () => {
 	const titles = titlesOf(await ask('horror but no zombies'))
 	expect(titles[0]).toBe('The Cellar')
 	expect(titles).not.toContain('Shamblers')
+})
+
+test('reads what follows “about” as a subject, and not as the person’s news', async () => {
+	const reply = await ask('a film about a dog')
+	expect(reply.understood).toEqual({ genres: [], tones: [], keywords: ['dog'] })
+	expect(titlesOf(reply)).toEqual(['Good Boy'])
+})
+
+test('does not read a worry as a subject', async () => {
+	expect((await ask('I’m worried about my dog')).understood.keywords).toEqual([])
 })
 
 test('keeps a tone that is asked for beside a refusal of its neighbour', async () => {

@@ -3,8 +3,8 @@ import { isNegative, NEGATION, NO_REFUSAL, normalizeRefusals, NOT } from './refu
 
 export interface Clause {
 	text: string
-	/** What its grammar suggests: "I want…" or "I feel…". */
-	form?: 'wish' | 'feeling'
+	/** What its grammar suggests: "I want…", "I feel…" or "…about dogs". */
+	form?: 'wish' | 'feeling' | 'subject'
 	/** The things named after a "no", "not" or "nothing too". */
 	negated: string[]
 }
@@ -16,11 +16,15 @@ const FILLER =
 	/\b(?:want\w*|need|fancy|feel(?:ing)? like|like|in the mood|looking|a fan|keen|handle|face|stand|take|deal|cope|stomach|watch\w*|read\w*|see|makes?|going|give|keeps?|leave|overly|super|remotely|anything|anymore|please|thanks|tonight|today|right now|stuff|things?|films?|movies?|shows?|books?|series)\b/g
 
 const ASKS = String.raw`(?:i(?:'d| would)? )?(?:just |really )?(?:want|wanna|need|fancy|crave|craving)|i(?:'d| would) (?:like|love)|(?:give|show|make|take|tell) me|bring on|(?:i'?m )?(?:looking|in the mood|up) for|i'?m (?:after|into)|something`
-const WISH = new RegExp(
-	String.raw`\b(?:${ASKS}|feel(?:ing)? like|mood|(?:film|movie|series|show|book|novel|story)s?)\b`
-)
+const MEDIUM_NOUN = '(?:film|movie|series|show|book|novel|story)s?'
+const WISH = new RegExp(String.raw`\b(?:${ASKS}|feel(?:ing)? like|mood|${MEDIUM_NOUN})\b`)
 const FEELING =
 	/\b(?:i'?m|i am|i'?ve|we'[rv]e|i was|i feel|feeling|(?:i|we) (?:had|got|just|keep|miss)|had an?|been|my|our|day|week|today|yesterday|tomorrow)\b/
+
+/** Matches the "about" of "a film about dogs", but not that of "worried about work". */
+const SUBJECT_START = new RegExp(
+	String.raw`(?<=^\s*|\b(?:\w+thing|${MEDIUM_NOUN}|learn|to read) (?:\w+ )?)about (?!to )`
+)
 
 const BREAK =
 	/[.!?;:,()\n…—–]+|\s-\s|\b(?:but|though|although|because|instead|so(?= i\b| no| some))\b/
@@ -36,15 +40,27 @@ const plain = (text: string): Clause => {
 	return FEELING.test(text) ? { ...clause, form: 'feeling' } : clause
 }
 
+const splitAtSubject = (text: string): Clause[] => {
+	const start = text.search(SUBJECT_START)
+	if (start === -1) return [plain(text)]
+	return [
+		plain(text.slice(0, start)),
+		{ text: text.slice(start).trim(), form: 'subject', negated: [] }
+	]
+}
+
 const splitAtNegation = (text: string): Clause[] => {
 	const found = NO_REFUSAL.test(text) ? null : NEGATION.exec(text)
-	if (!found) return [plain(text)]
+	if (!found) return splitAtSubject(text)
 	const negated = text
 		.slice(found.index)
 		.split(new RegExp(String.raw`${NEGATION.source}|\b(?:n?or|and)\b|/`))
 		.map(thing => contentWordsOf(thing.replace(FILLER, '')).join(' '))
 		.filter(Boolean)
-	return [plain(text.slice(0, found.index)), { text: text.slice(found.index).trim(), negated }]
+	return [
+		...splitAtSubject(text.slice(0, found.index)),
+		{ text: text.slice(found.index).trim(), negated }
+	]
 }
 
 /** Somebody's news, unlike a string of nouns or a question, deserves the closest guess. */

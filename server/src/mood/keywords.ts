@@ -4,8 +4,9 @@ import { EXAMPLES } from './examples/index.ts'
 
 export type Keyword = IndexedTerm & { words: string }
 
-const isSubject = ({ timesSubject, subjectness }: IndexedTerm) =>
+const isUsualSubject = ({ timesSubject, subjectness }: IndexedTerm) =>
 	timesSubject >= 2 && subjectness >= 1.5
+const isEverSubject = ({ timesSubject }: IndexedTerm) => timesSubject >= 1
 
 const termFor = (words: string[]) => words.map(termOf).join(' ')
 
@@ -17,8 +18,12 @@ const TAKEN = new Set(
 	].map(saying => termFor(contentWordsOf(saying)))
 )
 
-/** The words and pairs of words in a text that the catalogue knows as subjects. */
-export const keywordsIn = (index: TextIndex, text: string) => {
+/**
+ * The words and pairs of words in `text` that the catalogue knows as subjects. If `isKnownSubject`,
+ * the grammar already says that `text` names one, so less evidence is needed.
+ */
+export const keywordsIn = (index: TextIndex, text: string, { isKnownSubject = false } = {}) => {
+	const isSubject = isKnownSubject ? isEverSubject : isUsualSubject
 	const keywords: Keyword[] = []
 	const left = contentWordsOf(text)
 	const take = (count: number) => {

@@ -23,6 +23,7 @@ export interface Reading {
 /** The score at which a sense begins to count, and counts in full, by the clause's form. */
 const SCORE_THRESHOLDS = {
 	wish: { minScore: 0.23, fullScore: 0.42 },
+	subject: { minScore: 0.23, fullScore: 0.42 },
 	feeling: { minScore: 0.17, fullScore: 0.6 },
 	statement: { minScore: 0.17, fullScore: 0.8 },
 	unmarked: { minScore: 0.4, fullScore: 0.8 }
@@ -75,6 +76,16 @@ const weighClauseMatches = (matches: Match[], { text, form }: Clause) => {
 	return weigh(candidates, 'unmarked')
 }
 
+/** A quoted example settles the kind if the clause's form agrees. Otherwise the best score does. */
+const chooseKind = (matches: Match[], form: Clause['form']) => {
+	if (form === 'subject') return 'wish'
+	const expectedKind = form ?? 'feeling'
+	if (matches.some(match => match.kind === expectedKind && isQuoted(match))) return expectedKind
+	const getScore = (kind: Kind) =>
+		(matches.find(match => match.kind === kind)?.score ?? 0) + (kind === form ? FORM_BONUS : 0)
+	return getScore('feeling') > getScore('wish') ? 'feeling' : 'wish'
+}
+
 const mainLabel = ({ tones, genres }: Sense) => tones[0] ?? genres[0]
 
 /** Any word for a wish can also be refused. */
@@ -95,14 +106,19 @@ const createClauseReader = ({ text: index, semantic }: Library) => {
 		const matches = rankSenses(semantic?.model, text, { negativesOnly }).filter(
 			({ sense }) => form !== 'feeling' || !DISTRESS.includes(sense.tones[0])
 		)
-		const ofKind = (kind: Kind) => matches.filter(match => match.kind === kind)
-		const claim = (kind: Kind) => (ofKind(kind)[0]?.score ?? 0) + (kind === form ? FORM_BONUS : 0)
-		const kind = claim('feeling') > claim('wish') ? 'feeling' : 'wish'
-		const keywords = kind === 'wish' && !negativesOnly ? keywordsIn(index, text) : []
-		const senses = weighClauseMatches(ofKind(kind), clause)
+		const kind = chooseKind(matches, form)
+		const keywords =
+			kind === 'wish' && !negativesOnly
+				? keywordsIn(index, text, { isKnownSubject: form === 'subject' })
+				: []
+		const senses = weighClauseMatches(
+			matches.filter(match => match.kind === kind),
+			clause
+		)
 		if (form === 'feeling' && senses.length + keywords.length === 0) return DEFAULT_READING
 		// "Something with dinosaurs" names a subject, and leaves the tone open. Spaceships imply sci-fi.
 		const isAllSubject =
+			(form === 'subject' && keywords.length > 0) ||
 			keywords.map(({ words }) => words).join(' ') === contentWordsOf(text).join(' ')
 		const implied = senses.filter(({ score }) => score >= MIN_IMPLIED_SENSE_SCORE)
 		if (isAllSubject) return { kind, text, senses: implied, keywords }

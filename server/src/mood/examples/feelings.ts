@@ -85,7 +85,7 @@ export const FEELINGS = [
 		runny nose throat sore migraine nausea queasy vomiting poisoning hangover ache aching injured
 		sprained ankle fracture crutches plaster bedridden stitches tooth teeth antibiotics
 		painkillers tissues chemo hospital quarantine convalescing`),
-	defineSense(['exciting'], ['action', 'thriller'], `I’m angry; furious; frustrated; I want to
+	defineSense(['exciting'], ['action', 'thriller'], `angry; furious; frustrated; I want to
 		punch a wall; my boss shouted at me; I was treated unfairly; let off steam; seething with
 		rage; fuming about an injustice; fed up with everyone; I could strangle someone; livid; I’ve
 		been cheated out of my money; it’s not fair; a colleague stole my idea; the builder took the
