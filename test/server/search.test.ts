@@ -46,7 +46,8 @@ const server = await startTestServer({
 			tones: ['violent'],
 			ratingCount: 900_000
 		}),
-		inventWork('film', 'Foil', { keywords: ['fencing'], tones: ['gentle'] }),
+		inventWork('film', 'Gentle Slope', { tones: [], ratingCount: 5 }),
+		inventWork('film', 'Foil', { keywords: ['fencing'], tones: ['gentle'], ratingCount: 500_000 }),
 		...Array.from({ length: HEISTS }, (_, number) =>
 			inventWork('film', `Vault no${number}`, { keywords: ['heist'] })
 		)
@@ -81,6 +82,7 @@ test.each([
 	['a number for a numeral', 'gale 2', 'Gale Part II'],
 	['a genre that it is not', 'zombie film but not a comedy', 'Shamblers'],
 	['a genre that it is not, as an adjective', 'zombie films that are not funny', 'Shamblers'],
+	['a tone, over a title that starts with it', 'really gentle films', 'Foil'],
 	['a tone that it lacks', 'fencing films without violence', 'Foil'],
 	['the decade of its setting', 'set in the eighties', 'Shoulder Pads'],
 	['another name of its subcategory', 'books on ww2', 'Ration Card'],

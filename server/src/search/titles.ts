@@ -1,6 +1,8 @@
+import { TONE_IDS } from '@tercet/contract'
 import { normaliseTitle } from '../catalogue/names.ts'
 import { entryAt, mistypedAs, startingWith } from '../language/text/dictionary.ts'
 import { lookUp, type IndexedTerm, type TextIndex } from '../language/text/textIndex.ts'
+import { termOf } from '../language/text/words.ts'
 import { unique } from '../platform/lists.ts'
 import { genresCalled } from './genreHints.ts'
 
@@ -9,6 +11,7 @@ const STRENGTH = { exact: 1, withoutHints: 0.6, mistyped: 0.45, begun: 0.15, beg
 /** A word in more works than this was spelt as it was meant. */
 const MOST_USES_OF_A_SLIP = 3
 const FEWEST_WORKS_OF_A_THEME = 3
+const TONE_TERMS = TONE_IDS.map(termOf)
 
 /** How surely the text names each work, from 0 to 1. The first form is the text as it was typed. */
 export const matchTitles = (text: TextIndex, forms: string[], terms: IndexedTerm[]) => {
@@ -20,6 +23,7 @@ export const matchTitles = (text: TextIndex, forms: string[], terms: IndexedTerm
 	const phrase = terms.map(({ term }) => term).join(' ')
 	const isTheme =
 		lookUp(text, phrase).timesSubject >= FEWEST_WORKS_OF_A_THEME ||
+		TONE_TERMS.includes(phrase) ||
 		genresCalled(` ${phrase} `) !== 0
 	const maySlip = terms.some(({ rows }) => rows.length <= MOST_USES_OF_A_SLIP)
 
