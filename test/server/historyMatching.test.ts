@@ -22,6 +22,15 @@ const server = await startTestServer({
 		work('series', 'The Dock', 2001, { countries: ['GB'] }),
 		work('series', 'The Dock', 2006),
 		work('book', 'Salt', 1990, { creators: ['Zoë Marsh'], externalId: 'isbn:0306406152' }),
+		work('book', 'Fern', 2008, {
+			creators: ['Zoë Marsh'],
+			franchise: { name: 'Fern', position: 1 }
+		}),
+		work('book', 'Wildfire', 2009, {
+			creators: ['Zoë Marsh'],
+			franchise: { name: 'Fern', position: 2 }
+		}),
+		work('book', 'Frost', 1866, { creators: ['Fyodor Ozerovsky', 'Liu Wen', 'Ann Le Brun'] }),
 		work('book', 'Reed: A Memoir', 1991, { creators: ['Zoë Marsh'] })
 	]
 })
@@ -75,6 +84,12 @@ test.each([
 	[played('Star Barge: Adrift'), 1966],
 	[played('Star Barge: Discovery: Season 1: Adrift'), []],
 	[played('Star Barge: The One Adrift: Part 2'), 1966],
+	[played('Star Barge: Origins: Adrift'), [1966]],
+	[played('Star Barge: UK: Episode 1'), [1966]],
+	[played('Star Barge: Star Barge 2: Adrift'), 1966],
+	[played('Star Barge: Chapter One: Adrift'), 1966],
+	[played('Star Barge: 1. évad: Adrift'), 1966],
+	[played('Tide: Minissérie: Bruma'), 2014],
 	[played('Tide: Pilot'), 2014],
 	[played('Tide: Épisode 3'), 2014],
 	[played('Star Barge: The Movie'), [1966]],
@@ -94,6 +109,15 @@ test.each([
 	[book('Salt: Homecoming'), [1990]],
 	[book('Salt: How One Rock Made the World'), 1990],
 	[book('Salt: The Play', { year: 1990 }), [1990]],
+	[book('Fern: Wildfire', { year: 2009 }), 2009],
+	[book('Fern: The Battle of the Marsh'), [2008]],
+	[book('Fern: The Illustrated Anniversary Edition'), 2008],
+	[book('Fern: The Year It All Began (Fern, #1)'), 2008],
+	[book('Fern (Fern, #3)'), []],
+	[book('Wildfire (Fern, #6)'), 2009],
+	[book('Frost', { creators: ['Wen Liu'] }), 1866],
+	[book('Frost', { creators: ['Ann LeBrun'] }), 1866],
+	[book('Frost', { creators: ['Fiódor Ozerovski'] }), [1866]],
 	[book('Reed: The Later Years'), [1991]]
 ])('%j gives the work of %j, where a list is a question', async (clue, expected) => {
 	expect(await yearsFound(server.db, clue)).toEqual([expected])
@@ -102,6 +126,16 @@ test.each([
 test('a year that is one out is no match for a work with a row of its own', async () => {
 	const found = await yearsFound(server.db, logged('The Pier', 1995), logged('The Pier', 1996))
 	expect(found).toEqual([[1996], 1996])
+})
+
+test('a named season is sure beside a plain episode of its series', async () => {
+	const clues = ['Star Barge: Origins: Adrift', 'Star Barge: Season 1: Pilot'].map(played)
+	expect(await yearsFound(server.db, ...clues)).toEqual([1966, 1966])
+})
+
+test('many episodes of a possible spin-off do not make its parent series sure', async () => {
+	const clues = [1, 2, 3, 4].map(number => played(`Star Barge: Origins: Episode ${number}`))
+	expect(await yearsFound(server.db, ...clues)).toEqual(Array(4).fill([1966]))
 })
 
 test('once Netflix’s listing is held, a little-known work that is not in it is a question', async () => {

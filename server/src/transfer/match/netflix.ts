@@ -2,7 +2,7 @@ import type { Clue, Medium } from '@tercet/contract'
 import { hasNamesake, isCalled, isEasilyMistaken } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { groupBy, unique } from '../../platform/lists.ts'
-import { readEpisode, readTag } from './netflixTitles.ts'
+import { readEpisode, readSubseries, readTag } from './netflixTitles.ts'
 import { ask, soleOf, yearsApart, type Rules, type Shelves } from './verdict.ts'
 
 const FILM_WORD = /\b(movie|film)\b/i
@@ -42,11 +42,21 @@ const judgeName = (name: string, media: Medium[], { titled }: Shelves) => {
 export const createNetflixRules = (clues: Clue[], hasListing: boolean): Rules => {
 	const rowsByName = groupBy(
 		clues.flatMap(({ naming, title }) =>
-			naming === 'netflix-play' ? readEpisode(title).names : []
+			naming === 'netflix-play'
+				? readEpisode(title).names.map(name => ({ name, subseries: readSubseries(title, name) }))
+				: []
 		),
-		name => name
+		({ name }) => name
 	)
 	const rowsUnder = (name: string) => rowsByName.get(name)?.length ?? 0
+
+	/** Names under which some row is plainly an episode, or several differently named parts are. */
+	const confirmedNames = new Set(
+		[...rowsByName].flatMap(([name, rows]) => {
+			const parts = new Set(rows.map(({ subseries }) => subseries))
+			return parts.has(undefined) || parts.size >= ROWS_OF_A_SERIES ? name : []
+		})
+	)
 
 	/** "Spider-Man: Far from Home" is no episode of "Spider-Man", though the catalogue lack it. */
 	const mayBeFilm = (text: string, name: string, series: CatalogueWork, { titled }: Shelves) => {
@@ -67,6 +77,9 @@ export const createNetflixRules = (clues: Clue[], hasListing: boolean): Rules =>
 			const verdict = judgeName(name, ['series'], shelves)
 			if (!verdict) continue
 			const { work } = verdict
+			// "Monster: The Ed Gein Story: Mother!" is no episode of "Monster".
+			const subseries = confirmedNames.has(name) ? undefined : readSubseries(title, name)
+			if (work && subseries) return { ...ask([work]), heading: `${name}: ${subseries}` }
 			const isDoubtful = work && !isEpisode && (!isPlay || mayBeFilm(title, name, work, shelves))
 			return isDoubtful ? ask([work]) : { ...verdict, heading: name }
 		}

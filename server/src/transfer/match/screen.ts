@@ -1,15 +1,34 @@
 import type { Clue } from '@tercet/contract'
 import { present } from '../../catalogue/import/cells.ts'
-import { normalisePerson, schemeOf } from '../../catalogue/names.ts'
+import { fold, normalisePerson, schemeOf } from '../../catalogue/names.ts'
 import { hasNamesake, isCalled } from '../../catalogue/namesakes.ts'
 import type { CatalogueWork } from '../../catalogue/work.ts'
 import { unique } from '../../platform/lists.ts'
 import { ask, soleOf, yearsApart, type Rules } from './verdict.ts'
 
+/** The initial, a space and four letters of the surname: equal for Dostoevsky and Dostoyevsky. */
+const NAME_PREFIX_LENGTH = 6
+
+const splitName = (name: string) => fold(name).match(/[\p{L}\p{N}]+/gu) ?? []
+
+/** Sources differ on word order and spacing: "Liu Cixin", "Cixin Liu"; "Le Guin", "LeGuin". */
+const listNameKeys = (name: string) => [
+	normalisePerson(name),
+	splitName(name).join(''),
+	splitName(name).toSorted().join('')
+]
+
+const listPrefixKeys = (name: string) => [normalisePerson(name).slice(0, NAME_PREFIX_LENGTH)]
+
+/** `unknown` if either side names nobody, or two names may be transliterations of one. */
 export const compareCreators = ({ creators = [] }: Clue, work: CatalogueWork) => {
 	if (creators.length === 0 || work.creators.length === 0) return 'unknown'
-	const theirs = work.creators.map(normalisePerson)
-	return creators.some(name => theirs.includes(normalisePerson(name))) ? 'shared' : 'different'
+	const sharesKey = (listKeys: (name: string) => string[]) => {
+		const workKeys = work.creators.flatMap(listKeys)
+		return creators.flatMap(listKeys).some(key => workKeys.includes(key))
+	}
+	if (sharesKey(listNameKeys)) return 'shared'
+	return sharesKey(listPrefixKeys) ? 'unknown' : 'different'
 }
 
 const titlesOf = ({ title, originalTitle }: Clue) => present(title, originalTitle)
