@@ -179,12 +179,21 @@ test.each([
 	[['3/1/25', '2/7/25'], '2025-03-01', null],
 	[['3/4/25'], '2025-04-03', 'day-first'],
 	[['31-Jan-25'], '2025-01-31', null],
+	[['January 31, 2025'], '2025-01-31', null],
+	[['Friday, 31 January 2025'], '2025-01-31', null],
+	[['31. Januar 2025'], '2025-01-31', null],
+	[['mar. 4 févr. 25'], '2025-02-04', null],
+	[['31 de enero de 2025'], '2025-01-31', null],
+	[['2025年1月31日'], '2025-01-31', null],
+	[['31.01.2025, 21:30'], '2025-01-31', null],
+	[['24. 12. 30.', '24. 11. 5.'], '2024-12-30', null],
+	[['24/11/15', '24/10/29'], '2024-11-15', null],
 	[['45688'], '2025-01-31', null],
 	[['45688.8125'], '2025-01-31', null],
 	[['2025-02-30'], 'undated', null],
 	[['2099-01-01'], 'undated', null]
 ])('the dates %j begin with %s', async (dates, day, dateOrder) => {
-	const file = lines(HEADERS.netflix, ...dates.map((date, row) => `Row ${row},${date}`))
+	const file = lines(HEADERS.netflix, ...dates.map((date, row) => `Row ${row},"${date}"`))
 	expect(await read({ file })).toMatchObject({ said: { 'Row 0': `watched ${day}` }, dateOrder })
 })
 
@@ -206,6 +215,20 @@ describe.each(Object.entries(FILES))('a %s file reads the same', (_, clean) => {
 		['capitals', Papa.unparse([header.map(name => name.toUpperCase()), ...rows])],
 		['a title and empty rows', Papa.unparse([['My history'], [], header, width, ...rows, width])],
 		['padding', Papa.unparse([header, ...rows].map(row => [...row, '', '']))],
+		[
+			'each line in one cell',
+			Papa.unparse(
+				clean.split('\n').map(line => [line]),
+				{ delimiter: ';' }
+			)
+		],
+		[
+			'each line in one padded cell',
+			Papa.unparse(
+				clean.split('\n').map(line => [line, '']),
+				{ delimiter: ';' }
+			)
+		],
 		['a ZIP around it', zipOf({ 'folder/mine.csv': clean })]
 	])('with %s', async (_, variant) => {
 		expect((await read({ a: variant })).entries).toEqual((await read({ a: clean })).entries)
@@ -224,6 +247,7 @@ test.each([
 	['another app’s file', () => 'Title,Author,Date\nTide,Ann,2025-01-01', /match no layout/],
 	['films with no path', () => lines(HEADERS.letterboxd, ',Tide,2002,'), /watched\.csv/],
 	['a privacy download', () => zipOf({ 'review.json': '[]' }), /privacy download.*Export Library/],
+	['a Numbers file', () => zipOf({ 'Index/Document.iwa': '' }), /Save it as CSV/],
 	['too many entries', () => zipOf(MANY), /at most 2,000 files/],
 	['too much to unpack', () => zipOf({ 'diary.csv': new Uint8Array(101 * 2 ** 20) }), /100 MB/],
 	['too many rows', () => `Title,Date\n${'a,\n'.repeat(200_001)}`, /200,000 rows/]
@@ -244,4 +268,71 @@ test('a damaged file is read or refused, and never crashes the reader', async ()
 		}
 	)
 	await fc.assert(damage, { seed: 9, numRuns: 500 })
+})
+
+const FILM_LIST = lines(HEADERS.letterboxd, '2025-01-31,Tide,2002,a')
+
+test.each([
+	['Watched (1).csv', 'watched'],
+	['WatchedFilms2025.csv', 'watched'],
+	['Watch list.csv', 'watchlist'],
+	['watchlist-robin-2025-01-31.csv', 'watchlist'],
+	['films (1).csv', 'like'],
+	['liked_films.csv', 'like']
+])('Letterboxd: the file name %s means %s', async (fileName, kind) => {
+	expect((await read({ [fileName]: FILM_LIST })).said).toEqual({ Tide: `${kind} 2025-01-31` })
+})
+
+test.each([
+	'dislikes.csv',
+	'films to watch.csv',
+	'films-seen.csv',
+	'I would like to see.csv',
+	'unwatched.csv',
+	'not watched.csv'
+])('Letterboxd: the file name %s is refused, and not guessed at', async fileName => {
+	await expect(read({ [fileName]: FILM_LIST })).rejects.toThrow('Call it watched.csv')
+})
+
+test('a ZIP that holds the exports of several sources gives them all', async () => {
+	const zip = zipOf({
+		'letterboxd/ratings.csv': FILES.letterboxd,
+		'ratings (1).csv': FILES.imdb,
+		'goodreads_library_export.csv': FILES.goodreads,
+		'NetflixViewingHistory.csv': FILES.netflix
+	})
+	expect((await read({ zip })).sources).toEqual(['letterboxd', 'imdb', 'goodreads', 'netflix'])
+})
+
+test.each(['', 'No data found\n'])(
+	'a file that holds only %j does not fail its ZIP',
+	async text => {
+		const zip = zipOf({ 'watched.csv': FILM_LIST, 'reviews.csv': text })
+		expect((await read({ zip })).said).toEqual({ Tide: 'watched 2025-01-31' })
+	}
+)
+
+test.each([
+	['couldnt-finish', 'dislike 2025-01-02'],
+	['abandoned-books', 'dislike 2025-01-02'],
+	['want-to-read', 'dislike 2025-01-02, watchlist 2025-01-02']
+])('Goodreads: one star on the shelf %s gives %s', async (shelf, expected) => {
+	const file = lines(HEADERS.goodreads, `1,Fern,Ann Lee,,,,1,,,2025/01/02,${shelf}`)
+	expect((await read({ file })).said).toEqual({ Fern: expected })
+})
+
+test('midnight on a 12-hour clock is a bare day in the person’s time zone', async () => {
+	const file = lines(HEADERS.netflix, 'Tide,1/31/2025 12:00:00 AM')
+	const { entries } = await read({ file }, { timeZone: 'America/New_York' })
+	expect(entries[0].marks[0].at).toBe(Date.parse('2025-01-31T12:00-05:00'))
+})
+
+test('right-to-left marks are dropped from titles and dates', async () => {
+	const file = lines(HEADERS.netflix, '\u200EThe Pier\u200E,31\u200F/1\u200F/2025')
+	expect((await read({ file })).said).toEqual({ 'The Pier': 'watched 2025-01-31' })
+})
+
+test('Tercet’s CSV is read whatever the case of its medium and kind', async () => {
+	const file = lines('Title,Year,Medium,Creators,Kind,At,External ids', 'Tide,2002,Film,,Like,,')
+	expect((await read({ file })).said).toEqual({ Tide: 'like undated' })
 })

@@ -34,6 +34,28 @@ async function* parseChunks(
 
 const isBlank = (cell: string) => cell.trim() === ''
 
+/**
+ * A spreadsheet whose separator is ";" puts each line of a comma-separated file in column A, split
+ * only at semicolons, and saves it as such. Returns the values of the original line.
+ */
+const unwrapRow = (values: string[]) => {
+	const line = values.slice(0, values.findLastIndex(value => !isBlank(value)) + 1).join(';')
+	return Papa.parse<string[]>(line.trim(), { delimiter: ',', newline: '\n' }).data[0] ?? []
+}
+
+/** Unwraps every row if `isPadded`, or else only those that are a single value. */
+async function* unwrapChunks(
+	chunks: AsyncIterable<Chunk>,
+	isPadded: boolean
+): AsyncIterable<Chunk> {
+	for await (const chunk of chunks) {
+		const data = chunk.data.map(values =>
+			isPadded || values.length === 1 ? unwrapRow(values) : values
+		)
+		yield { ...chunk, data }
+	}
+}
+
 async function* readRows(
 	chunks: AsyncIterable<Chunk>,
 	layout: FileLayout,
@@ -86,7 +108,9 @@ export const openCsv = <Layout extends FileLayout>(
 		for (const [index, header] of data.entries()) {
 			const layout = findLayout(layouts, header)
 			if (layout) {
-				const chunks = parseChunks(text, { delimiter, newline })
+				const isPadded = delimiter === ',' && /;\s*$/.test(header.at(-1) ?? '')
+				const parsed = parseChunks(text, { delimiter: isPadded ? ';' : delimiter, newline })
+				const chunks = delimiter === ',' ? unwrapChunks(parsed, isPadded) : parsed
 				return { layout, rows: readRows(chunks, layout, header, index + 1) }
 			}
 			tried.push(header)

@@ -40,13 +40,13 @@ export const spreadsheetLayout = defineLayout({
 	optionalColumns: [NAMING],
 	read: cell => ({
 		clue: Clue.parse({
-			medium: present(cell('Medium'))[0],
+			medium: present(cell('Medium').toLowerCase())[0],
 			externalIds: present(...unescape(cell('External ids')).split('; ')),
 			title: unescape(cell('Title')),
 			year: year.parse(cell('Year')),
 			creators: unescape(cell('Creators')).split(';'),
 			naming: present(cell(NAMING))[0]
 		}),
-		says: said([InteractionKind.parse(cell('Kind'))], [cell('At')])
+		says: said([InteractionKind.parse(cell('Kind').toLowerCase())], [cell('At')])
 	})
 })

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers'
 import { crc32 } from 'node:zlib'
 import { fromBufferPromise, type Entry } from 'yauzl'
 import { MEGABYTE } from '../../platform/http/uploads.ts'
+import { unique } from '../../platform/lists.ts'
 import { Refusal } from '../../platform/refusal.ts'
 
 export interface UploadedFile {
@@ -16,7 +17,9 @@ const MOST_UNPACKED_MEGABYTES = 100
 const ASIDE =
 	/(^|\/)(__MACOSX\/|\._|(deleted|orphaned|lists)\/|likes\/(?!films)|(profile|comments)\.csv$)/i
 const HISTORY =
-	/(^|\/)(watched|watchlist|ratings|diary|reviews|likes\/films|ViewingActivity|MyList)\.csv$/i
+	/(^|\/)(watched|watchlist|ratings|diary|reviews|likes\/films|ViewingActivity|MyList)( ?\(\d+\))?\.csv$/i
+/** Single-file exports, which a person may have packed together with the others. */
+const SINGLE_EXPORT = /(goodreads|storygraph|imdb|NetflixViewingHistory)[^/]*\.csv$/i
 
 export const isAside = (path: string) => ASIDE.test(path.replaceAll('\\', '/'))
 
@@ -34,13 +37,15 @@ const tooLarge = (limit: string) =>
 const chooseEntries = (entries: Entry[]) => {
 	const named = (pattern: RegExp) =>
 		entries.filter(({ fileName }) => pattern.test(fileName) && !isAside(fileName))
-	const chosen = [HISTORY, /\.csv$/i, /tercet[^/]*\.json$/i].map(named).find(({ length }) => length)
+	const history = named(HISTORY)
+	if (history.length > 0) return unique([...history, ...named(SINGLE_EXPORT)])
+	const chosen = [/\.csv$/i, /tercet[^/]*\.json$/i].map(named).find(({ length }) => length)
 	if (chosen) return chosen
 	if (named(/\.(json|zip)$/i).length > 0) {
 		const detail = 'This looks like Goodreads’ privacy download, not its library export.'
 		throw new Refusal(400, 'privacy-download', detail)
 	}
-	const detail = named(/^(xl\/workbook|content)\.xml$/).length
+	const detail = named(/^(xl\/workbook\.xml|content\.xml|Index\/Document\.iwa)$/).length
 		? 'This is a spreadsheet. Save it as CSV first.'
 		: 'The ZIP holds no history.'
 	throw new Refusal(400, 'unknown_layout', detail)

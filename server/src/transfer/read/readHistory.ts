@@ -27,6 +27,8 @@ const unpackAll = async (uploads: UploadedFile[]) => {
 	return files
 }
 
+const hasRows = (text: string) => /[\r\n]/.test(text.trim())
+
 const readFiles = async (files: UploadedFile[], context: ReadingContext) => {
 	let rows = 0
 	const countRow = () => {
@@ -34,11 +36,13 @@ const readFiles = async (files: UploadedFile[], context: ReadingContext) => {
 		const limit = MOST_ROWS.toLocaleString('en')
 		throw new Refusal(413, 'too-large', `An import can hold ${limit} rows. Bring it in parts.`)
 	}
+	const decoded = files.map(({ path, bytes }) => ({ path, text: decodeText(bytes) }))
+	const filled = decoded.filter(({ text }) => isExport(text) || hasRows(text))
 	const readings: FileReading[] = []
-	for (const file of files) {
-		const text = decodeText(file.bytes)
+	// An empty file is an error only if the upload holds nothing else.
+	for (const { path, text } of filled.length > 0 ? filled : decoded) {
 		if (!isExport(text)) {
-			readings.push(await readTable(file.path, text, context, countRow))
+			readings.push(await readTable(path, text, context, countRow))
 			continue
 		}
 		try {
@@ -46,7 +50,7 @@ const readFiles = async (files: UploadedFile[], context: ReadingContext) => {
 			reading.records.forEach(countRow)
 			readings.push(reading)
 		} catch (error) {
-			throw withAdvice(error, file.path, 'tercet')
+			throw withAdvice(error, path, 'tercet')
 		}
 	}
 	return readings

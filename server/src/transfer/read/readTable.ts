@@ -12,6 +12,8 @@ import type { FileReading, HistoryRecord, ReadingContext } from './record.ts'
 
 const LONGEST_NAME = 400
 const MOST_CREATORS = 5
+/** Right-to-left locales put these invisible characters in titles and dates. */
+const BIDI_MARKS = /\p{Bidi_Control}/gu
 
 const tidy = (text: string) =>
 	text
@@ -30,7 +32,7 @@ const readLine = (layout: HistoryLayout, { number, cells, fault }: Row, path: st
 	try {
 		if (!fault) {
 			const cell = (name: string) =>
-				typeof cells[name] === 'string' ? cells[name].normalize() : ''
+				typeof cells[name] === 'string' ? cells[name].normalize().replace(BIDI_MARKS, '') : ''
 			const line = layout.read(cell, path)
 			const clue = tidyClue(line.clue)
 			const isNamed = Boolean(clue.title) || Boolean(clue.externalIds?.length)
@@ -72,8 +74,8 @@ export const readTable = async (
 		typeof says === 'string' ? [] : (says[0]?.dates ?? [])
 	)
 	const settled = settleOrder(dates, now, source === 'netflix')
-	const order = settled ?? dateOrder ?? likeliestOrder(dates, country)
-	const readTime = createTimeReader(order, timeZone, now)
+	const assumedOrder = dateOrder ?? likeliestOrder(dates, country)
+	const readTime = createTimeReader(settled ?? assumedOrder, timeZone, now)
 
 	const toRecord = ({ says, ...line }: Line): HistoryRecord => {
 		if (typeof says === 'string') return { ...line, marks: [], skip: says }
@@ -83,5 +85,5 @@ export const readTable = async (
 		}))
 		return { ...line, marks }
 	}
-	return { source, records: lines.map(toRecord), dateOrder: settled ? undefined : order }
+	return { source, records: lines.map(toRecord), dateOrder: settled ? undefined : assumedOrder }
 }

@@ -4,14 +4,15 @@ import { defineLayout, said, type Line } from '../layout.ts'
 import { opinionOfStars } from '../opinions.ts'
 
 const UNFINISHED =
-	/^(currentlyreading|didnotfinish|didntfinish|dnf|paused|onhold|abandoned|unfinished|gaveup(on)?)$/
+	/^(currentlyreading|paused|onhold)$|^dnf|(not|nt|never|un)finish|abandoned|gaveup/
 
 const shelved = (book: Record<'status' | 'stars' | 'read' | 'added', string>): Line['says'] => {
 	const status = book.status.toLowerCase().replace(/[^a-z]/g, '')
 	const opinion = opinionOfStars(book.stars) ?? []
 	const dates = [book.read, book.added]
 	if (status === 'read') return said(['read', ...opinion], dates)
-	if (status === 'toread') return [...said(['watchlist'], [book.added]), ...said(opinion, dates)]
+	if (/^((want)?toread|tbr)$/.test(status))
+		return [...said(['watchlist'], [book.added]), ...said(opinion, dates)]
 	if (!UNFINISHED.test(status)) return 'unknown-status'
 	return opinion.length > 0 ? said(opinion, dates) : 'unfinished'
 }

@@ -1,4 +1,4 @@
-import { basename } from 'node:path'
+import { parse } from 'node:path'
 import type { Clue, InteractionKind } from '@tercet/contract'
 import { year } from '../../../catalogue/import/cells.ts'
 import { Refusal } from '../../../platform/refusal.ts'
@@ -17,11 +17,20 @@ const clueOf = (cell: (column: 'Name' | 'Year') => string): Clue => ({
 	naming: source
 })
 
-const kindOfFile = (path: string): InteractionKind => {
-	const name = basename(path)
-	if (/watchlist/i.test(name)) return 'watchlist'
-	if (/watched/i.test(name)) return 'watched'
-	if (/^films|like/i.test(name)) return 'like'
+// Whole words only: "unwatched" and "films I would like to see" mean something else.
+const FILE_NAMES: [RegExp, InteractionKind][] = [
+	[/\bwatch ?list\b/, 'watchlist'],
+	[/(?<!\b(not|never|be) )\bwatched\b/, 'watched'],
+	[/\b(likes|liked)\b|^films( copy)?$/, 'like']
+]
+
+const inferKind = (path: string): InteractionKind => {
+	const words = parse(path)
+		.name.replace(/(?<=\p{Ll})(?=\p{Lu})|\P{L}+/gu, ' ')
+		.trim()
+		.toLowerCase()
+	const kind = FILE_NAMES.find(([pattern]) => pattern.test(words))?.[1]
+	if (kind) return kind
 	throw new Refusal(
 		400,
 		'unknown_layout',
@@ -58,7 +67,7 @@ const films = defineLayout({
 	source,
 	columns: FILM,
 	read: (cell, path) => {
-		const kind = kindOfFile(path)
+		const kind = inferKind(path)
 		const rank = kind === 'watched' ? RANK.logged : undefined
 		return { clue: clueOf(cell), says: said([kind], [cell('Date')], rank) }
 	}
