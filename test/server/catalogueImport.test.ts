@@ -422,3 +422,20 @@ describe('the starter catalogue', () => {
 		expect(await catalogue.works()).toHaveLength(1)
 	})
 })
+
+describe('an export leaves the file at its path alone', () => {
+	test('if it is a database or a backup', async () => {
+		const catalogue = await openTestCatalogue()
+		await catalogue.import({ 'works.jsonl': manyFilms(1) })
+		const path = await catalogue.write('nightly.backup', 'SQLite format 3\0pages')
+		await expect(exportCatalogue(catalogue.db, path)).rejects.toThrow('a database or a backup')
+		expect(await readFile(path, 'utf8')).toBe('SQLite format 3\0pages')
+	})
+
+	test('if the catalogue is empty', async () => {
+		const catalogue = await openTestCatalogue()
+		const path = await catalogue.write('export.jsonl', manyFilms(1))
+		await expect(exportCatalogue(catalogue.db, path)).rejects.toThrow('TERCET_DATA_DIR')
+		expect(await readFile(path, 'utf8')).toBe(manyFilms(1))
+	})
+})

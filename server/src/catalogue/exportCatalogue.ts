@@ -1,7 +1,8 @@
-import { createWriteStream } from 'node:fs'
+import { createReadStream, createWriteStream } from 'node:fs'
 import { lstat, rename } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { PassThrough } from 'node:stream'
+import { text } from 'node:stream/consumers'
 import { pipeline } from 'node:stream/promises'
 import { createGzip } from 'node:zlib'
 import type { Database } from '../platform/database/connect.ts'
@@ -23,12 +24,32 @@ const toLine = (
 	availability: offers
 })
 
-/** Writes every work in our own format, and gives their number. A failure leaves the old file. */
-export const exportCatalogue = async (db: Database, path: string) => {
+/** The start of the live SQLite database, and of a backup from either engine. */
+const SQLITE_HEADER = 'SQLite format 3'
+
+const assertReplaceable = async (db: Database, path: string) => {
 	const existing = await lstat(path).catch(() => undefined)
-	if (existing && !existing.isFile()) {
+	if (!existing) return
+	if (!existing.isFile()) {
 		throw new Refusal(400, 'not_a_file', `${path} is not an ordinary file, so it is left alone.`)
 	}
+	if ((await text(createReadStream(path, { end: SQLITE_HEADER.length - 1 }))) === SQLITE_HEADER) {
+		throw new Refusal(
+			400,
+			'database_file',
+			`${path} is a database or a backup, so it is left alone.`
+		)
+	}
+	const anyWork = await db.selectFrom('works').select('id').limit(1).executeTakeFirst()
+	if (!anyWork && existing.size > 0) {
+		const detail = `The catalogue is empty, so ${path} is left alone. Check TERCET_DATA_DIR and DATABASE_URL.`
+		throw new Refusal(400, 'empty_catalogue', detail)
+	}
+}
+
+/** Writes every work in our own format, and gives their number. A failure leaves the old file. */
+export const exportCatalogue = async (db: Database, path: string) => {
+	await assertReplaceable(db, path)
 	const aliases = groupBy(await readAliases(db), ([, workId]) => workId)
 	let count = 0
 	async function* lines() {
