@@ -439,3 +439,19 @@ describe('an export leaves the file at its path alone', () => {
 		expect(await readFile(path, 'utf8')).toBe(manyFilms(1))
 	})
 })
+
+test('an unknown field of our own format is reported, and its work is imported', async () => {
+	const catalogue = await openTestCatalogue()
+	const { files } = await catalogue.import({ 'own.jsonl': jsonLines([film(1, { runtime: 95 })]) })
+	expect(files[0].added).toBe(1)
+	expect([...files[0].warnings.keys()]).toEqual([
+		expect.stringContaining('“runtime” is not a field')
+	])
+})
+
+test('a manifest entry with a country and no service is refused', async () => {
+	const catalogue = await openTestCatalogue()
+	const entry = { serviceId: 'hulu', country: 'US', asOf: '2026-01-01' }
+	const { error } = await catalogue.importListed(entry, csv([listedFilm(1)]))
+	expect(error).toContain('service: It is required')
+})

@@ -24,6 +24,14 @@ const SourceFile = z
 		path: ['asOf'],
 		error: 'A service’s catalogue needs its date.'
 	})
+	// A misspelt `service` would otherwise import the works and silently drop their availability.
+	.refine(
+		({ service, country, type, skipCountries }) => service ?? !(country ?? type ?? skipCountries),
+		{
+			path: ['service'],
+			error: 'It is required with country, type or skipCountries.'
+		}
+	)
 
 /** A data file, with what a manifest says about it. */
 export type SourceFile = z.infer<typeof SourceFile>

@@ -7,6 +7,7 @@ import type { Table } from '../../platform/files/row.ts'
 import { Refusal } from '../../platform/refusal.ts'
 import type { Layout, Reading, ReadingContext } from './layout.ts'
 import { LAYOUTS } from './layouts/index.ts'
+import { tercetLayout } from './layouts/tercet.ts'
 import { countRows, describeError, noteRow, type FileReport } from './report.ts'
 
 /** Opens a data file, gzipped or not, for as long as `use` runs. */
@@ -42,12 +43,17 @@ export async function* readStatements(
 	let current = 0
 	const warn = (message: string) => noteRow(report.warnings, message, current)
 	const { read, finish } = layout.createReader({ shelfNames, warn })
-	for await (const { number, cells, fault } of rows) {
+	for await (const { number, cells, fault, unknownColumns = [] } of rows) {
 		current = number
 		report.rows += 1
 		if (fault) {
 			noteRow(report.skipped, fault, number)
 			continue
+		}
+		// Published layouts have many columns that are not read. In our own, one is likely a typo.
+		if (layout === tercetLayout) {
+			for (const name of unknownColumns)
+				warn(`“${name}” is not a field that Tercet knows, and was left out.`)
 		}
 		try {
 			const reading = read(cells)

@@ -55,11 +55,13 @@ async function* respell(rows: AsyncIterable<Row>, layout: FileLayout): AsyncIter
 	const spell = columnSpeller(layout)
 	for await (const row of rows) {
 		const cells: Row['cells'] = {}
+		const unknownColumns: string[] = []
 		for (const [name, value] of Object.entries(row.cells)) {
 			const column = spell(name)
 			if (column) cells[column] = value
+			else unknownColumns.push(name)
 		}
-		yield { ...row, cells }
+		yield { ...row, cells, ...(unknownColumns.length > 0 && { unknownColumns }) }
 	}
 }
 

@@ -5,6 +5,8 @@ export interface Row {
 	number: number
 	/** By column, spelled as the layout spells it. Those of a CSV file are trimmed text. */
 	cells: Record<string, unknown>
+	/** The keys of a JSON row that the layout does not read, if there are any. */
+	unknownColumns?: string[]
 	/** Why the row could not be read. It then has no cells. */
 	fault?: string
 }
