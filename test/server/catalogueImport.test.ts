@@ -455,3 +455,9 @@ test('a manifest entry with a country and no service is refused', async () => {
 	const { error } = await catalogue.importListed(entry, csv([listedFilm(1)]))
 	expect(error).toContain('service: It is required')
 })
+
+test('a trailer’s runtime in JustWatch’s layout leaves the length unknown', async () => {
+	const catalogue = await openTestCatalogue()
+	await catalogue.import({ 'titles.csv': csv([listedFilm(1, { runtime: 1 })]) })
+	expect((await catalogue.work('Harbour 1')).runtimeMin).toBeNull()
+})

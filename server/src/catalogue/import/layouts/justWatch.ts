@@ -18,6 +18,11 @@ const readGenresAndKeywords = (labels: string[] = [], certification = '') => {
 	return { genres, keywords: isAdultAnimation ? [...keywords, 'adult animation'] : keywords }
 }
 
+/** For some works JustWatch gives the trailer's runtime, which would pass every length limit. */
+const LONGEST_TRAILER_MIN = 2
+
+const dropTrailerRuntime = (minutes = 0) => (minutes > LONGEST_TRAILER_MIN ? minutes : undefined)
+
 const id = cell.needed(cell.name).transform(text => `justwatch:${text.toLowerCase()}`)
 
 export const justWatchTitles = defineLayout({
@@ -30,7 +35,7 @@ export const justWatchTitles = defineLayout({
 		description: cell.summary,
 		release_year: cell.year,
 		age_certification: cell.name,
-		runtime: cell.count,
+		runtime: cell.count.transform(dropTrailerRuntime),
 		genres: cell.list,
 		production_countries: cell.countries,
 		seasons: cell.count,
