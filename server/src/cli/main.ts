@@ -6,6 +6,7 @@ import { addBackupCommands } from './backup.ts'
 import { addBulletinCommand } from './bulletin.ts'
 import { addCatalogueCommands } from './catalogue.ts'
 import { addIndexCommand } from './catalogueIndex.ts'
+import { ignoreBrokenPipe } from './print.ts'
 import { addReportCommands } from './reports.ts'
 import { addEditorCommands } from './editor.ts'
 import { addServeCommands } from './serve.ts'
@@ -26,6 +27,8 @@ addBulletinCommand(program)
 addEditorCommands(program)
 addReportCommands(program)
 addBackupCommands(program)
+
+process.stdout.on('error', ignoreBrokenPipe)
 
 try {
 	if (existsSync('.env')) process.loadEnvFile()

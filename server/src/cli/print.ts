@@ -9,3 +9,8 @@ const escapeCharacter = (character: string) =>
 /** `JSON.stringify` escapes only U+0000 to U+001F, so the other control characters are escaped here. */
 export const printJson = (value: unknown) =>
 	console.log(JSON.stringify(value, null, 2).replace(CONTROL_CHARACTER, escapeCharacter))
+
+/** A reader such as `head` closes its pipe early. The command still finishes its work. */
+export const ignoreBrokenPipe = (error: NodeJS.ErrnoException) => {
+	if (error.code !== 'EPIPE') throw error
+}
