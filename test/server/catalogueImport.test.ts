@@ -422,3 +422,42 @@ describe('the starter catalogue', () => {
 		expect(await catalogue.works()).toHaveLength(1)
 	})
 })
+
+describe('an export leaves the file at its path alone', () => {
+	test('if it is a database or a backup', async () => {
+		const catalogue = await openTestCatalogue()
+		await catalogue.import({ 'works.jsonl': manyFilms(1) })
+		const path = await catalogue.write('nightly.backup', 'SQLite format 3\0pages')
+		await expect(exportCatalogue(catalogue.db, path)).rejects.toThrow('a database or a backup')
+		expect(await readFile(path, 'utf8')).toBe('SQLite format 3\0pages')
+	})
+
+	test('if the catalogue is empty', async () => {
+		const catalogue = await openTestCatalogue()
+		const path = await catalogue.write('export.jsonl', manyFilms(1))
+		await expect(exportCatalogue(catalogue.db, path)).rejects.toThrow('TERCET_DATA_DIR')
+		expect(await readFile(path, 'utf8')).toBe(manyFilms(1))
+	})
+})
+
+test('an unknown field of our own format is reported, and its work is imported', async () => {
+	const catalogue = await openTestCatalogue()
+	const { files } = await catalogue.import({ 'own.jsonl': jsonLines([film(1, { runtime: 95 })]) })
+	expect(files[0].added).toBe(1)
+	expect([...files[0].warnings.keys()]).toEqual([
+		expect.stringContaining('“runtime” is not a field')
+	])
+})
+
+test('a manifest entry with a country and no service is refused', async () => {
+	const catalogue = await openTestCatalogue()
+	const entry = { serviceId: 'hulu', country: 'US', asOf: '2026-01-01' }
+	const { error } = await catalogue.importListed(entry, csv([listedFilm(1)]))
+	expect(error).toContain('service: It is required')
+})
+
+test('a trailer’s runtime in JustWatch’s layout leaves the length unknown', async () => {
+	const catalogue = await openTestCatalogue()
+	await catalogue.import({ 'titles.csv': csv([listedFilm(1, { runtime: 1 })]) })
+	expect((await catalogue.work('Harbour 1')).runtimeMin).toBeNull()
+})
