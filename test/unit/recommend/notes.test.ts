@@ -186,6 +186,11 @@ test('a row with no like behind it says what the work is, whatever the person’
 	expect(writeReasons([entry])[0].reason).toBe('A heist story from Ada Marsh')
 })
 
+test('a row with no topic or credit gives the work’s year and genre', async () => {
+	const library = await openLibrary([bareWork('Salt', { genres: ['western'], year: 1999 })])
+	expect(writeReasons([library.entryFor({})])[0].reason).toBe('A 1999 western')
+})
+
 describe('the premise of an imported work', () => {
 	const SET_UP = 'keeps the last lighthouse on a coast that the ships have abandoned'
 	const premise = (summary, known) => premiseOf(bareWork('Salt', { summary, ...known }))

@@ -1,20 +1,19 @@
-import { billingOf, praiseOf } from './facts.ts'
+import { billingOf, describeFromFacts, praiseOf } from './facts.ts'
 import { listForms, omitImpliedTopics } from './formWords.ts'
 import { capitalised, listOf, withArticle } from './prose.ts'
 import type { NoteSubject } from './reason.ts'
 import { fewTopics, sureTopicsOf } from './themeWords.ts'
 import { LIKENESSES, reasonsOf, TIES } from './tiers.ts'
 
-/** What sets a work apart from the others in a list. It names no genre, since the list has one. */
+/** What sets a work apart from the others in a list. It names a genre only for lack of anything else. */
 const meritOf = (subject: NoteSubject) => {
 	const { work } = subject
 	if (work.pitch) return work.pitch
 	const [form] = listForms(work)
 	const topics = listOf(fewTopics(omitImpliedTopics(sureTopicsOf(work), form)))
 	const noun = form?.noun ?? `${praiseOf(subject)} ${work.medium}`.trim()
-	return withArticle(
-		`${noun} ${topics ? `about ${topics}` : billingOf(work) || 'that fits your request'}`
-	)
+	const detail = topics ? `about ${topics}` : billingOf(work)
+	return detail ? withArticle(`${noun} ${detail}`) : describeFromFacts(subject, '')
 }
 
 /** One true line for each row of a list, avoiding the kinds of reason and likes used above it. */
