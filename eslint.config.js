@@ -5,6 +5,7 @@ import reactHooks from 'eslint-plugin-react-hooks'
 import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import ts from 'typescript-eslint'
+import { noTextOutsideText } from './app/scripts/noTextOutsideText.mjs'
 
 const UNSHIPPED = ['./dev', './test', './bench', './app/test']
 
@@ -43,7 +44,12 @@ export default defineConfig(
 			'@typescript-eslint/switch-exhaustiveness-check': 'error'
 		}
 	},
-	{ files: ['app/src/**'], extends: [reactHooks.configs.flat.recommended] },
+	{
+		files: ['app/src/**'],
+		extends: [reactHooks.configs.flat.recommended],
+		plugins: { tercet: { rules: { 'no-text-outside-text': noTextOutsideText } } },
+		rules: { 'tercet/no-text-outside-text': 'error' }
+	},
 	{
 		files: ['test/**', 'app/test/**', '**/*.{js,cjs,mjs}', '**/*.config.{ts,mts}'],
 		extends: [ts.configs.disableTypeChecked],

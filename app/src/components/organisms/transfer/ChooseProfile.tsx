@@ -17,7 +17,7 @@ export const ChooseProfile = ({
 		narrow
 		title='Import'
 		back={{ onPress: clear }}
-		footer={problem && <Banner isError text={problem} />}>
+		footer={problem ? <Banner isError text={problem} /> : null}>
 		<Question
 			title='Which one is you?'
 			hint='The file holds the whole household. Only your profile is imported.'

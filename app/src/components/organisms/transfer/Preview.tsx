@@ -64,7 +64,7 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 					onChange={on => setKeepProfile(!on)}
 				/>
 			)}
-			{dateOrder && (
+			{dateOrder !== null && (
 				<>
 					<Text colour='muted'>The file’s dates can be read either way.</Text>
 					<Segments

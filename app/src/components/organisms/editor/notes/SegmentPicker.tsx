@@ -38,7 +38,7 @@ export const SegmentPicker = ({ segment, onChange }: Props) => {
 					onChange={code => onChange({ country: code })}
 				/>
 			) : null}
-			{segment.genre && (
+			{segment.genre !== undefined && (
 				<Wrap role='radiogroup' aria-label='Favourite genre'>
 					{GENRE_IDS.map(genre => (
 						<Chip
