@@ -108,8 +108,10 @@ const styles = StyleSheet.create(theme => ({
 	art: { borderRadius: RADIUS.control - 2, overflow: 'hidden' },
 	checkmark: {
 		position: 'absolute',
-		width: '100%',
-		height: '100%',
+		top: 0,
+		right: 0,
+		bottom: 0,
+		left: 0,
 		alignItems: 'center',
 		justifyContent: 'center',
 		backgroundColor: theme.colours.artShade

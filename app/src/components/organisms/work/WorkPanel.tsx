@@ -84,7 +84,9 @@ const styles = StyleSheet.create(theme => ({
 		columnGap: SPACE.gutter
 	},
 	poster: {
-		marginTop: -POSTER_RISE,
+		// Yoga ignores `marginTop` when it positions an item at the start of a wrapping row.
+		top: -POSTER_RISE,
+		marginBottom: -POSTER_RISE,
 		padding: FRAME,
 		borderRadius: RADIUS.control + FRAME,
 		backgroundColor: theme.colours.page
