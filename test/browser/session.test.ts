@@ -89,6 +89,24 @@ test('a time zone that differs from the account’s is sent', async () => {
 	await expect.poll(async () => (await person.get('/v1/me')).timeZone).toBe('Europe/Paris')
 })
 
+test('a sheet stays above the home indicator while the offline strip is shown', async () => {
+	const bottomInset = 34
+	const app = await openApp(server, { person: await server.signIn(), path: '/account' })
+	await app.see('Delete account')
+	const devTools = await app.page.context().newCDPSession(app.page)
+	await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { bottom: bottomInset } })
+	await app.page.context().setOffline(true)
+	await app.see('You are offline')
+
+	await app.tap('Delete account')
+
+	const getBottomGap = async () => {
+		const { y, height } = await app.find('button', 'Keep my account').boundingBox()
+		return app.page.viewportSize().height - y - height
+	}
+	await expect.poll(getBottomGap).toBeGreaterThan(bottomInset)
+})
+
 test('signing out with an unsent change asks first, then forgets it', async () => {
 	const person = await server.signIn()
 	const app = await openApp(server, { person })

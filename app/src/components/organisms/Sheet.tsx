@@ -13,7 +13,7 @@ import Animated, {
 	useSharedValue,
 	withTiming
 } from 'react-native-reanimated'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { scheduleOnRN } from 'react-native-worklets'
 import { UNFOCUSABLE_PROPS } from '@/device/focus'
@@ -95,11 +95,14 @@ export const Sheet = ({ visible, ...panel }: Props) => (
 		supportedOrientations={['portrait', 'landscape']}
 		animationType={useReducedMotion() ? 'none' : 'fade'}
 		onRequestClose={panel.onClose}>
-		<GestureHandlerRootView style={FILL}>
-			<KeyboardAvoidingView behavior='padding' style={FILL}>
-				<Panel {...panel} />
-			</KeyboardAvoidingView>
-		</GestureHandlerRootView>
+		{/* The modal covers `OfflineStrip`, which sets the screen's bottom inset to 0. */}
+		<SafeAreaProvider>
+			<GestureHandlerRootView style={FILL}>
+				<KeyboardAvoidingView behavior='padding' style={FILL}>
+					<Panel {...panel} />
+				</KeyboardAvoidingView>
+			</GestureHandlerRootView>
+		</SafeAreaProvider>
 	</Modal>
 )
 

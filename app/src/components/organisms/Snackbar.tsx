@@ -1,5 +1,6 @@
 import { useEffect, useState, type RefObject } from 'react'
 import { useWindowDimensions, View } from 'react-native'
+import { useKeyboardState } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { StyleSheet } from 'react-native-unistyles'
 import { useTextScale } from '@/device/textScale'
@@ -18,7 +19,8 @@ const TEXT_MARGIN = 12
 
 /** Returns the distance from the bottom edge at which the bar clears the control at `touchY`. */
 const useBottomOffset = (touchY = 0) => {
-	const defaultOffset = useSafeAreaInsets().bottom + LIFT
+	const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0))
+	const defaultOffset = Math.max(useSafeAreaInsets().bottom, keyboardHeight) + LIFT
 	const touchOffset = useWindowDimensions().height - touchY
 	const maxHeight = MAX_LINE_COUNT * TYPE.body.lineHeight * useTextScale() + 2 * TEXT_MARGIN
 	const coversControl =
