@@ -30,7 +30,8 @@ const InState = ({ state }: { state: ReportState }) => {
 		<PagedList
 			query={query}
 			keyExtractor={({ id }) => id}
-			renderItem={({ item }) => <ReportCard report={item} />}
+			// The key stops a recycled card from showing another report's pending request.
+			renderItem={({ item }) => <ReportCard key={item.id} report={item} />}
 			empty={<StateBlock icon={AllDone} {...EMPTY[state]} />}
 		/>
 	)
