@@ -13,7 +13,7 @@ import {
 } from '@/components/molecules'
 import { FormScreen, Screen } from '@/components/organisms'
 import { MOOD_EXAMPLES, MoodQuote, MoodResults } from '@/components/organisms/mood'
-import { useIsOnline, useStepBack } from '@/hooks'
+import { useBackThroughSteps, useIsOnline } from '@/hooks'
 import { formatLengthHint } from '@/utils'
 
 const MEDIUM_OPTIONS = MEDIA.map(value => ({ value, label: MEDIUM_NAMES[value].label }))
@@ -28,7 +28,7 @@ export const Mood = () => {
 	const [typed, medium] = useWatch({ control, name: ['text', 'medium'] })
 	const [asked, setAsked] = useState<string>()
 	const reword = () => setAsked(undefined)
-	useStepBack(asked ? reword : undefined)
+	useBackThroughSteps(asked ? reword : undefined)
 
 	const tryExample = (text: string) => {
 		setValue('text', text, { shouldValidate: true })
