@@ -3,6 +3,7 @@ import BootSplash from 'react-native-bootsplash'
 import { getAllGenericPasswordServices, setGenericPassword } from 'react-native-keychain'
 import { saveToken } from '@/device/keychain'
 import { storage } from '@/device/storage'
+import { replies } from '../../dev/stand-in/replies'
 import { TOKEN } from '../../dev/stand-in/replies/accounts'
 import { film } from '../../dev/stand-in/works'
 import { openLink, Refused, renderApp } from './support/renderApp'
@@ -36,6 +37,18 @@ test('a 401 empties the keychain and returns to Sign-in', async () => {
 
 	expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen()
 	expect(await getAllGenericPasswordServices()).toEqual([])
+})
+
+test('the retry button of the 401 banner sends a new code to the same address', async () => {
+	const { calls } = await renderApp({ replies: { listInteractions: new Refused(401) } })
+	await screen.findByText(/You were signed out/)
+
+	fireEvent.press(screen.getByRole('button', { name: 'Try again' }))
+
+	expect(await screen.findByText('Check your e-mail')).toBeOnTheScreen()
+	expect(calls.filter(({ name }) => name === 'requestCode')).toMatchObject([
+		{ body: { email: replies.getMe.email } }
+	])
 })
 
 test('a link that starts the app opens its screen', async () => {

@@ -12,6 +12,8 @@ import { SPACE } from '@/theme'
 import { FormScreen } from '../FormScreen'
 import { CoverFan } from './CoverFan'
 
+const SESSION_EXPIRED_TEXT = 'You were signed out. Try again with a new code.'
+
 export const AddressStep = ({ request }: { request: CodeRequest }) => {
 	const navigation = useNavigation()
 	const textScale = useTextScale()
@@ -23,20 +25,14 @@ export const AddressStep = ({ request }: { request: CodeRequest }) => {
 		defaultValues: { email: request.email || (expiredFor ?? '') }
 	})
 	const submit = () => void handleSubmit(({ email }) => request.send(email))()
+	const errorText = request.failure?.detail ?? (expiredFor ? SESSION_EXPIRED_TEXT : undefined)
 
 	return (
 		<FormScreen
 			footer={
 				<View style={styles.form}>
-					{request.failure && (
-						<Banner
-							isError
-							text={request.failure.detail}
-							action={{ label: 'Try again', onPress: submit }}
-						/>
-					)}
-					{expiredFor && !request.failure ? (
-						<Banner isError text='You were signed out. Sign in again to carry on.' />
+					{errorText ? (
+						<Banner isError text={errorText} action={{ label: 'Try again', onPress: submit }} />
 					) : null}
 					<FormField
 						control={control}
