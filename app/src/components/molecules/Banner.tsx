@@ -50,7 +50,7 @@ const styles = StyleSheet.create(theme => ({
 	},
 	text: (textScale: number) => ({
 		flexGrow: 1,
-		flexShrink: 1,
+		maxWidth: '100%',
 		flexBasis: MIN_TEXT_WIDTH * textScale,
 		padding: SPACE.gutter
 	})

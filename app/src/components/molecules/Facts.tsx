@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
 	label: (textScale: number) => ({ width: LABEL_WIDTH * textScale }),
 	value: (textScale: number) => ({
 		flexGrow: 1,
-		flexShrink: 1,
+		maxWidth: '100%',
 		flexBasis: MIN_VALUE_WIDTH * textScale
 	})
 })

@@ -99,7 +99,7 @@ const styles = StyleSheet.create(theme => ({
 	widePoster: { position: 'absolute', left: -WIDE_POSTER_COLUMN },
 	words: (textScale: number) => ({
 		flexGrow: 1,
-		flexShrink: 1,
+		maxWidth: '100%',
 		flexBasis: MIN_TITLE_WIDTH * textScale,
 		gap: 2,
 		paddingTop: 12
