@@ -12,7 +12,7 @@ import { SPACE } from '@/theme'
 import { FormScreen } from '../FormScreen'
 import { CoverFan } from './CoverFan'
 
-const SESSION_EXPIRED_TEXT = 'You were signed out. Try again with a new code.'
+const SESSION_EXPIRED_TEXT = 'You were signed out. A new code will let you back in.'
 
 export const AddressStep = ({ request }: { request: CodeRequest }) => {
 	const navigation = useNavigation()
