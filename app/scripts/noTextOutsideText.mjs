@@ -9,10 +9,11 @@ const isTextType = type => {
 	return !isReactNode && members.some(member => member.flags & TEXT_FLAGS)
 }
 
+/** Looks at the nearest enclosing element that is not a fragment. */
 const isInsideText = ({ parent }) => {
+	if (!parent) return false
 	const parentName = parent.openingElement?.name.name
-	// A fragment renders no view, so its own parent decides.
-	if (parent.type === 'JSXFragment' || parentName === 'Fragment') return isInsideText(parent)
+	if (parent.type !== 'JSXElement' || parentName === 'Fragment') return isInsideText(parent)
 	return parentName === 'Text'
 }
 
