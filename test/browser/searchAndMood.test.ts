@@ -103,6 +103,18 @@ test('Mood shows what it understood, lets a chip go, and keeps the words', async
 	expect(await app.find('button', 'Find me a book').isDisabled()).toBe(true)
 })
 
+test('going back from Mood’s results returns to the typed text', async () => {
+	const [{ text }] = MOOD_EXAMPLES
+	const app = await open('/explore')
+	await app.tap(/^Mood/)
+	await app.tap(text)
+	await app.see('For your mood')
+
+	await app.page.goBack()
+
+	expect(await app.find('textbox').inputValue()).toBe(text)
+})
+
 test('each mood that the app suggests is understood as intended', async () => {
 	const person = await server.signIn()
 	const leadingTones = []
