@@ -65,7 +65,7 @@ test('Back keeps every choice, and the next run starts from the last for that me
 	await app.see('No films match so far')
 	await app.tap('At most: more')
 	await app.tap('Next: subcategories')
-	await app.tap('Heist 3', 'checkbox')
+	await app.tap('Heist 3 films', 'checkbox')
 	await app.see('3 films match')
 
 	for (let step = 4; step > 1; step--) await app.tap('Back')

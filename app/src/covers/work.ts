@@ -14,6 +14,16 @@ export type CoverWork = Pick<
 	| 'keywords'
 >
 
+/** Defaults for a picture that stands for no real work. */
+export const BLANK_WORK = {
+	year: null,
+	seasons: null,
+	creators: [],
+	subcategories: [],
+	tones: [],
+	keywords: []
+}
+
 /** Seeded by what the work is rather than by its id, so every server's copy is drawn alike. */
 export const seedOf = (work: CoverWork) => [work.medium, work.title, work.year].join()
 

@@ -1,5 +1,6 @@
 export * from './ArtBar'
 export * from './ArtCard'
+export * from './ArtCheckboxes'
 export * from './BackButton'
 export * from './Backdrop'
 export * from './Banner'

@@ -1,24 +1,17 @@
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
-import { Cover, type CoverWork } from '@/covers'
+import { BLANK_WORK, Cover, type CoverWork } from '@/covers'
 import { useColumn } from '@/hooks'
 import { posterHeight, RADIUS, SPACE } from '@/theme'
 
-const BLANK = {
-	year: null,
-	seasons: null,
-	creators: [],
-	subcategories: [],
-	tones: [],
-	keywords: []
-}
+const MAX_COVER_WIDTH = 200
 
 /** In drawing order, so that the middle one lies on top. */
 const FAN: { side: number; work: CoverWork }[] = [
 	{
 		side: -1,
 		work: {
-			...BLANK,
+			...BLANK_WORK,
 			medium: 'film',
 			title: 'One film',
 			genres: ['science-fiction'],
@@ -28,18 +21,18 @@ const FAN: { side: number; work: CoverWork }[] = [
 	{
 		side: 1,
 		work: {
-			...BLANK,
+			...BLANK_WORK,
 			medium: 'book',
 			title: 'One book',
 			genres: ['adventure'],
 			keywords: ['desert']
 		}
 	},
-	{ side: 0, work: { ...BLANK, medium: 'series', title: 'One series', genres: ['comedy'] } }
+	{ side: 0, work: { ...BLANK_WORK, medium: 'series', title: 'One series', genres: ['comedy'] } }
 ]
 
 export const CoverFan = () => {
-	const width = Math.min(Math.round(useColumn().width * 0.3), 150)
+	const width = Math.min(Math.round(useColumn().width * 0.3), MAX_COVER_WIDTH)
 	return (
 		<View aria-hidden style={styles.fan(width)}>
 			{FAN.map(({ side, work }) => (
