@@ -51,7 +51,9 @@ export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Pr
 					</Text>
 				</View>
 				<ServiceBadges work={work} />
-				<Text numberOfLines={4}>{work.summary}</Text>
+				<Text numberOfLines={4} style={styles.summary}>
+					{work.summary}
+				</Text>
 			</Touchable>
 			<Touchable aria-label={`Details of ${work.title}`} onPress={onDetails} style={styles.details}>
 				<Icon icon={Info} size={18} colour='primaryText' />
@@ -65,6 +67,7 @@ export const GameCard = ({ work, width, place, beaten, onChoose, onDetails }: Pr
 
 const styles = StyleSheet.create({
 	card: { flexGrow: 1, gap: SPACE.small, _web: { userSelect: 'none' } },
-	words: { paddingTop: SPACE.small },
+	words: { paddingTop: SPACE.small, paddingRight: SPACE.small },
+	summary: { paddingRight: SPACE.small },
 	details: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small }
 })
