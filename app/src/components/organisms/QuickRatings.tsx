@@ -8,7 +8,7 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { useTextScale } from '@/device/textScale'
-import { useAppDispatch, useInteractions } from '@/hooks'
+import { useAppDispatch, useGrid, useInteractions } from '@/hooks'
 import { setInteraction, useListWorksToRateQuery } from '@/store'
 import { SPACE } from '@/theme'
 import { dotted } from '@/utils'
@@ -20,16 +20,25 @@ const VERDICTS = [
 	{ kind: 'dislike', label: 'Dislike', off: ThumbDown, on: ThumbDownOn }
 ] as const
 
-const Row = ({ work, onSkip }: { work: Work; onSkip: () => void }) => {
+const POSTER_WIDTHS = { narrow: 64, wide: 150 }
+
+interface RowProps {
+	work: Work
+	/** Enlarges the poster and puts the buttons under the title. */
+	isLarge: boolean
+	onSkip: () => void
+}
+
+const Row = ({ work, isLarge, onSkip }: RowProps) => {
 	const dispatch = useAppDispatch()
 	const { kinds } = useInteractions(work)
 	const textScale = useTextScale()
 	return (
 		<View role='group' aria-label={work.title} style={styles.row}>
-			<Poster work={work} width={64} />
+			<Poster work={work} width={isLarge ? POSTER_WIDTHS.wide : POSTER_WIDTHS.narrow} />
 			<Wrap gap={SPACE.small} style={styles.beside}>
-				<View style={styles.words(textScale)}>
-					<Text variant='row' numberOfLines={3}>
+				<View style={[styles.words(textScale), isLarge && styles.fullWidthWords]}>
+					<Text variant={isLarge ? 'rowTitle' : 'row'} numberOfLines={3}>
 						{work.title}
 					</Text>
 					<Text variant='meta' colour='muted'>
@@ -71,6 +80,7 @@ const onShow = (works: Work[], skipped: string[]) => {
 export const QuickRatings = () => {
 	const query = useListWorksToRateQuery(undefined, { refetchOnReconnect: false })
 	const [skipped, setSkipped] = useState<string[]>([])
+	const { isSplit } = useGrid()
 	if (!query.data) return <QueryState query={query} skeleton={<WorkRowSkeletons />} />
 
 	const works = onShow(query.data.works, skipped)
@@ -86,7 +96,12 @@ export const QuickRatings = () => {
 	return (
 		<Grid>
 			{works.map(work => (
-				<Row key={work.id} work={work} onSkip={() => setSkipped([...skipped, work.id])} />
+				<Row
+					key={work.id}
+					work={work}
+					isLarge={isSplit}
+					onSkip={() => setSkipped([...skipped, work.id])}
+				/>
 			))}
 		</Grid>
 	)
@@ -103,5 +118,6 @@ const styles = StyleSheet.create(theme => ({
 		borderBottomColor: theme.colours.divider
 	},
 	beside: { flex: 1 },
-	words: (textScale: number) => ({ flexGrow: 1, flexBasis: 110 * textScale, gap: 2 })
+	words: (textScale: number) => ({ flexGrow: 1, flexBasis: 110 * textScale, gap: 2 }),
+	fullWidthWords: { flexBasis: '100%', paddingBottom: SPACE.gutter }
 }))

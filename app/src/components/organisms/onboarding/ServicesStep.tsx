@@ -1,4 +1,5 @@
 import { Question } from '@/components/molecules'
+import type { Art } from '@/covers'
 import { useAppDispatch, useAppSelector, useUser } from '@/hooks'
 import {
 	onboardingChoiceMade,
@@ -8,6 +9,8 @@ import {
 } from '@/store'
 import { CountryPicker, ServicePicker } from '../services'
 import { Step } from './Step'
+
+const ART: Art = { motif: 'sofa', palette: 'lagoon' }
 
 export const ServicesStep = () => {
 	const dispatch = useAppDispatch()
@@ -32,6 +35,7 @@ export const ServicesStep = () => {
 			<Question
 				title='Where do you watch?'
 				hint='Tick the services you pay for, and we will pick from what they carry.'
+				art={ART}
 			/>
 			<CountryPicker
 				country={country}

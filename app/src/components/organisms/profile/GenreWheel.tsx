@@ -98,7 +98,7 @@ export const GenreWheel = ({ weights }: { weights: GenreWeights }) => {
 
 const styles = StyleSheet.create({
 	wheel: { alignSelf: 'stretch', alignItems: 'center', gap: SPACE.small },
-	spaced: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE.small },
+	spaced: { paddingVertical: SPACE.small },
 	centre: (top: number) => ({ position: 'absolute', top, left: '50%' }),
 	label: { position: 'absolute' },
 	legend: { justifyContent: 'center', columnGap: SPACE.inset },

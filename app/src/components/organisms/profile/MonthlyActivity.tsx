@@ -2,7 +2,7 @@ import type { CultureDna } from '@tercet/contract'
 import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { Text } from '@/components/atoms'
-import { SPACE } from '@/theme'
+import { CHART_COLOURS, SPACE } from '@/theme'
 import { counted, formatCount, formatDate } from '@/utils'
 
 const TALLEST_BAR = 56
@@ -40,6 +40,6 @@ const styles = StyleSheet.create(theme => ({
 	bar: (share: number) => ({
 		height: EMPTY_BAR + share * TALLEST_BAR,
 		borderRadius: 4,
-		backgroundColor: share > 0 ? theme.colours.primaryText : theme.colours.divider
+		backgroundColor: share > 0 ? CHART_COLOURS[0] : theme.colours.divider
 	})
 }))

@@ -7,11 +7,11 @@ import { MonthlyActivity } from './MonthlyActivity'
 import { Tallies } from './Tallies'
 
 export const Portrait = ({ dna }: { dna: CultureDna }) => (
-	<Grid rowGap={SPACE.gutter}>
-		{Object.keys(dna.genreWeights).length > 0 && <GenreWheel weights={dna.genreWeights} />}
-		<>
-			<Tallies counts={dna.counts} />
-			<Deferred>
+	<>
+		<GenreWheel weights={dna.genreWeights} />
+		<Tallies counts={dna.counts} />
+		<Deferred>
+			<Grid rowGap={SPACE.gutter}>
 				<Section title='Top genres'>
 					<Facts
 						facts={MEDIA.map(medium => ({
@@ -25,7 +25,7 @@ export const Portrait = ({ dna }: { dna: CultureDna }) => (
 				<Section title='By month'>
 					<MonthlyActivity months={dna.months} />
 				</Section>
-			</Deferred>
-		</>
-	</Grid>
+			</Grid>
+		</Deferred>
+	</>
 )

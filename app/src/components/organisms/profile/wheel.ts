@@ -1,4 +1,8 @@
-const LARGEST_RADIUS = 130
+const LARGEST_RADIUS = 200
+/** Of the available width. It limits a wheel whose few labels are all above or below it. */
+const MAX_RADIUS_RATIO = 0.35
+/** Fits the smallest phone. */
+const RADIUS_WITH_LEGEND = 130
 /** Any smaller, and the labels move to a legend to give the wheel their room. */
 const SMALLEST_RADIUS = 80
 /** Holds "Documentary" over its share, at the usual text size. */
@@ -28,9 +32,13 @@ export const layOutWheel = (count: number, room: number, fontScale: number) => {
 	const gap = LABEL.gap * fontScale
 	const directions = Array.from({ length: count }, (_, at) => pointAt((at + 0.5) / count, 1))
 	const widest = Math.max(...directions.map(({ x }) => Math.abs(x)))
-	const radius = Math.min((room / 2 - width) / widest - gap, LARGEST_RADIUS)
+	const radius = Math.min(
+		(room / 2 - width) / widest - gap,
+		room * MAX_RADIUS_RATIO,
+		LARGEST_RADIUS
+	)
 	if (radius < SMALLEST_RADIUS * fontScale) {
-		return { radius: LARGEST_RADIUS, reach: LARGEST_RADIUS, labels: null }
+		return { radius: RADIUS_WITH_LEGEND, reach: RADIUS_WITH_LEGEND, labels: null }
 	}
 
 	const labels = directions.map(({ x, y }) => {

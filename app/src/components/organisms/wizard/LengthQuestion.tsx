@@ -5,12 +5,17 @@ import { View } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { shallowEqual } from 'react-redux'
 import { Chip } from '@/components/atoms'
-import { Columns, Question, Segments, Stepper } from '@/components/molecules'
+import { Question, Segments, Stepper } from '@/components/molecules'
+import type { Art } from '@/covers'
+import { useGrid } from '@/hooks'
 import { SPACE } from '@/theme'
 import { counted } from '@/utils'
 import { useAnswers, type WizardForm } from './form'
 import { DIALS, limitsFor, limitsInWords, SERIES_MEASURES, type Limit } from './lengths'
 import { countedWorks } from './words'
+
+const ART: Art = { motif: 'hourglass', palette: 'dusk' }
+const PRESET_HEIGHT = { narrow: 52, wide: 64 }
 
 const TITLES: Record<Medium, string> = {
 	film: 'How long have you got?',
@@ -43,6 +48,7 @@ const LimitStepper = ({ limit, limits, onChange }: LimitProps) => {
 
 export const LengthQuestion = ({ counts }: { counts?: WizardCounts }) => {
 	const { medium } = useAnswers()
+	const presetHeight = useGrid().isSplit ? PRESET_HEIGHT.wide : PRESET_HEIGHT.narrow
 	const { value: limits, onChange } = useController<WizardForm, 'limits'>({ name: 'limits' }).field
 	const [measure, setMeasure] = useState<Limit>(
 		limits.maxEpisodeMin ? 'maxEpisodeMin' : 'maxSeasons'
@@ -63,7 +69,7 @@ export const LengthQuestion = ({ counts }: { counts?: WizardCounts }) => {
 
 	return (
 		<>
-			<Question title={TITLES[medium]} hint='Pick a length, or set your own.' />
+			<Question title={TITLES[medium]} hint='Pick a length, or set your own.' art={ART} />
 			{medium === 'series' && (
 				<Segments
 					label='Measure by'
@@ -72,29 +78,27 @@ export const LengthQuestion = ({ counts }: { counts?: WizardCounts }) => {
 					onChange={measureBy}
 				/>
 			)}
-			<Columns
-				aside={shown.map(limit => (
-					<LimitStepper key={limit} limit={limit} limits={limits} onChange={onChange} />
-				))}>
-				<View role='radiogroup' aria-label='Lengths' style={styles.presets}>
-					{presets.map(preset => (
-						<Chip
-							key={limitsInWords(preset)}
-							role='radio'
-							label={limitsInWords(preset)}
-							detail={countOf(preset)}
-							selected={shallowEqual(preset, limits)}
-							onPress={() => onChange(preset)}
-							style={styles.preset}
-						/>
-					))}
-				</View>
-			</Columns>
+			<View role='radiogroup' aria-label='Lengths' style={styles.presets}>
+				{presets.map(preset => (
+					<Chip
+						key={limitsInWords(preset)}
+						role='radio'
+						label={limitsInWords(preset)}
+						detail={countOf(preset)}
+						selected={shallowEqual(preset, limits)}
+						onPress={() => onChange(preset)}
+						style={styles.preset(presetHeight)}
+					/>
+				))}
+			</View>
+			{shown.map(limit => (
+				<LimitStepper key={limit} limit={limit} limits={limits} onChange={onChange} />
+			))}
 		</>
 	)
 }
 
 const styles = StyleSheet.create({
 	presets: { gap: SPACE.small, paddingBottom: SPACE.small },
-	preset: { justifyContent: 'space-between' }
+	preset: (minHeight: number) => ({ minHeight, justifyContent: 'space-between' })
 })
