@@ -84,7 +84,9 @@ const styles = StyleSheet.create(theme => ({
 		columnGap: SPACE.gutter
 	},
 	poster: {
-		marginTop: -POSTER_RISE,
+		// Yoga ignores `marginTop` when it positions an item at the start of a wrapping row.
+		top: -POSTER_RISE,
+		marginBottom: -POSTER_RISE,
 		padding: FRAME,
 		borderRadius: RADIUS.control + FRAME,
 		backgroundColor: theme.colours.page
@@ -97,7 +99,7 @@ const styles = StyleSheet.create(theme => ({
 	widePoster: { position: 'absolute', left: -WIDE_POSTER_COLUMN },
 	words: (textScale: number) => ({
 		flexGrow: 1,
-		flexShrink: 1,
+		maxWidth: '100%',
 		flexBasis: MIN_TITLE_WIDTH * textScale,
 		gap: 2,
 		paddingTop: 12
