@@ -1,9 +1,18 @@
 import { countries } from 'countries-list'
 import { z } from 'zod'
 
+/** countries-list omits the diacritics of these. */
+const CORRECTED_NAMES: Record<string, string> = {
+	AX: 'Åland Islands',
+	BL: 'Saint Barthélemy',
+	CW: 'Curaçao',
+	RE: 'Réunion',
+	ST: 'São Tomé and Príncipe'
+}
+
 export const COUNTRIES = Object.entries(countries).map(([code, { name, native }]) => ({
 	code,
-	name,
+	name: CORRECTED_NAMES[code] ?? name,
 	nativeName: native
 }))
 
