@@ -27,7 +27,7 @@ interface Props {
 }
 
 export const Preview = ({ preview, upload, onApplied }: Props) => {
-	const { id, sources, profile, dateOrder, restoresProfile, counts } = preview
+	const { id, sources, profile, dateOrder, restoresProfile, counts, ignoredFiles } = preview
 	const [applyImport, { error, isLoading }] = useApplyImportMutation()
 	const [open, setOpen] = useState(0)
 	const [choices, setChoices] = useState<Choices>({})
@@ -52,7 +52,8 @@ export const Preview = ({ preview, upload, onApplied }: Props) => {
 				hint={dotted(
 					`From ${sourceNames(sources)}`,
 					profile,
-					counts.known > 0 && `${counted(counts.known, 'is', 'are')} already here`
+					counts.known > 0 && `${counted(counts.known, 'is', 'are')} already here`,
+					ignoredFiles.length > 0 && `${counted(ignoredFiles.length, 'file')} left out`
 				)}
 			/>
 			{restoresProfile && (
