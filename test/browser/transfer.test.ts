@@ -31,6 +31,25 @@ const review = async (app, text: string, name: string) => {
 	await app.screenshot(name)
 }
 
+test('the preview says how many chosen files were left out', async () => {
+	const app = await openApp(server, { person: await server.signIn(), path: '/profile' })
+	await app.tap(/^Account/)
+	await app.tap(/^Import your history/)
+	const chooser = app.page.waitForEvent('filechooser')
+	await app.tap('Choose a file')
+	const files = { 'letterboxd.zip': LETTERBOXD, 'comments.csv': 'Date,Content,Comment' }
+	await (
+		await chooser
+	).setFiles(
+		Object.entries(files).map(([name, content]) => ({
+			name,
+			mimeType: 'text/plain',
+			buffer: Buffer.from(content)
+		}))
+	)
+	await review(app, 'From Letterboxd · 1 file left out', 'import-file-left-out')
+})
+
 test('an import is previewed and applied, changes the DNA, and is undone', async () => {
 	const person = await server.signIn()
 	const app = await openApp(server, { person, path: '/profile' })
