@@ -1,10 +1,12 @@
-import { readFile, stat, writeFile } from 'node:fs/promises'
+import { execFileSync } from 'node:child_process'
+import { mkdir, readFile, stat, symlink, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { backUp } from '@tercet/server/backup/backup.ts'
 import { seal, unseal, withSqliteFile } from '@tercet/server/backup/backupFile.ts'
 import { restore } from '@tercet/server/backup/restore.ts'
+import { exportCatalogue } from '@tercet/server/catalogue/exportCatalogue.ts'
 import { sql } from 'kysely'
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest'
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest'
 import { readEveryRow } from '../support/everyRow.ts'
 import { openTestPlatform } from '../support/platform.ts'
 import { startTestServer } from '../support/server.ts'
@@ -70,4 +72,32 @@ test('a backup replaces an earlier backup and no other file', async () => {
 	await writeFile(beside('notes'), 'keep me')
 	await expect(backUp(server, beside('notes'))).rejects.toThrow('left alone')
 	expect(await backUp(server, file)).toEqual({ people: 2, works: 600 })
+})
+
+test('a restore from a directory names it', async () => {
+	const { folder } = server.storage
+	await expect(restore(server, folder)).rejects.toThrow(`${folder} is not a regular file`)
+})
+
+describe('neither a backup nor an export is written to', () => {
+	beforeAll(async () => {
+		await mkdir(beside('directory'))
+		await symlink(file, beside('link'))
+		execFileSync('mkfifo', [beside('pipe')])
+	})
+
+	test.each([
+		['tercet.sqlite-wal', 'a file that Tercet runs on'],
+		['tercet.sqlite-journal', 'a file that Tercet runs on'],
+		['secret', 'a file that Tercet runs on'],
+		['.env', 'a file that Tercet runs on'],
+		['link', 'symbolic link'],
+		['pipe', 'not a regular file'],
+		['directory', 'not a regular file'],
+		['missing/', 'not a regular file'],
+		['missing/file', 'directory that does not exist']
+	])('%s', async (fileName, expectedCause) => {
+		await expect(backUp(server, beside(fileName))).rejects.toThrow(expectedCause)
+		await expect(exportCatalogue(server.db, beside(fileName))).rejects.toThrow(expectedCause)
+	})
 })

@@ -1,17 +1,18 @@
-import { statSync } from 'node:fs'
 import { chmod, rename } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { sql } from 'kysely'
 import { isPostgres } from '../platform/database/connect.ts'
 import { migrate } from '../platform/database/migrate.ts'
 import { withDraft } from '../platform/drafts.ts'
+import { checkOutputPath } from '../platform/outputPath.ts'
 import type { Platform } from '../platform/platform.ts'
 import { countContents, isBackup, seal, withSqliteFile } from './backupFile.ts'
 import { copyTables, listTables } from './copyTables.ts'
 
 /** Safe while serving. An earlier backup at `file` is replaced only by a complete one. */
 export const backUp = async ({ db }: Platform, file: string) => {
-	if (statSync(file, { throwIfNoEntry: false })?.size && !(await isBackup(file))) {
+	const existingSize = await checkOutputPath(file)
+	if (existingSize > 0 && !(await isBackup(file))) {
 		throw new Error(`${file} exists and is not a Tercet backup, so it was left alone.`)
 	}
 	const { people, works } = await countContents(db)

@@ -1,4 +1,4 @@
-import { chmod, copyFile } from 'node:fs/promises'
+import { chmod, copyFile, stat } from 'node:fs/promises'
 import { migrate } from '../platform/database/migrate.ts'
 import { withDraft } from '../platform/drafts.ts'
 import type { Platform } from '../platform/platform.ts'
@@ -7,6 +7,7 @@ import { copyTables, listTables } from './copyTables.ts'
 
 /** All or nothing. It works on a copy, so that upgrading an old backup leaves the file as it was. */
 export const restore = async ({ db, settings }: Platform, file: string, { force = false } = {}) => {
+	if (!(await stat(file)).isFile()) throw new Error(`${file} is not a regular file.`)
 	if (!(await isBackup(file))) throw new Error(`${file} was not made by \`tercet backup\`.`)
 	const { people, works } = await countContents(db)
 	if (people + works > 0 && !force) {

@@ -1,5 +1,5 @@
 import { createReadStream, createWriteStream } from 'node:fs'
-import { lstat, rename } from 'node:fs/promises'
+import { rename } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import { PassThrough } from 'node:stream'
 import { text } from 'node:stream/consumers'
@@ -8,6 +8,7 @@ import { createGzip } from 'node:zlib'
 import type { Database } from '../platform/database/connect.ts'
 import { withDraft } from '../platform/drafts.ts'
 import { groupBy } from '../platform/lists.ts'
+import { checkOutputPath } from '../platform/outputPath.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { WorkLine } from './import/layouts/tercet.ts'
 import type { CatalogueWork } from './work.ts'
@@ -28,11 +29,8 @@ const toLine = (
 const SQLITE_HEADER = 'SQLite format 3'
 
 const assertReplaceable = async (db: Database, path: string) => {
-	const existing = await lstat(path).catch(() => undefined)
-	if (!existing) return
-	if (!existing.isFile()) {
-		throw new Refusal(400, 'not_a_file', `${path} is not an ordinary file, so it is left alone.`)
-	}
+	const existingSize = await checkOutputPath(path)
+	if (existingSize === 0) return
 	if ((await text(createReadStream(path, { end: SQLITE_HEADER.length - 1 }))) === SQLITE_HEADER) {
 		throw new Refusal(
 			400,
@@ -41,7 +39,7 @@ const assertReplaceable = async (db: Database, path: string) => {
 		)
 	}
 	const anyWork = await db.selectFrom('works').select('id').limit(1).executeTakeFirst()
-	if (!anyWork && existing.size > 0) {
+	if (!anyWork) {
 		const detail = `The catalogue is empty, so ${path} is left alone. Check TERCET_DATA_DIR and DATABASE_URL.`
 		throw new Refusal(400, 'empty_catalogue', detail)
 	}
