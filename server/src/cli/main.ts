@@ -1,6 +1,6 @@
-import { existsSync } from 'node:fs'
 import { Command } from 'commander'
 import { VERSION } from '../installation.ts'
+import { loadEnvFile } from '../platform/envFile.ts'
 import { asOutage } from '../platform/outages.ts'
 import { addBackupCommands } from './backup.ts'
 import { addBulletinCommand } from './bulletin.ts'
@@ -31,7 +31,7 @@ addBackupCommands(program)
 process.stdout.on('error', ignoreBrokenPipe)
 
 try {
-	if (existsSync('.env')) process.loadEnvFile()
+	loadEnvFile()
 	await program.parseAsync()
 } catch (error) {
 	const outage = asOutage(error)
