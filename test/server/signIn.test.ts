@@ -139,6 +139,12 @@ describe('sending', () => {
 		await mailedCode(email)
 	})
 
+	test('a failed TLS handshake is logged with its cause', async () => {
+		changeSetting('SMTP_URL', server.settings.SMTP_URL.replace('smtp:', 'smtps:'))
+		await askForCode('handshake@tercet.example')
+		expect(server.logged.findLast(line => line.includes('mail not sent'))).toContain('SSL routines')
+	})
+
 	test('a mail server that never answers gives a 503', async () => {
 		const silent = createServer(socket => socket.resume()).listen(0, '127.0.0.1')
 		await once(silent, 'listening')

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto'
 import { LIMITS } from '@tercet/contract'
 import { DAY, HOUR, MINUTE, SECOND } from '../platform/clock.ts'
-import { sendMail } from '../platform/mail.ts'
+import { describeMailError, sendMail } from '../platform/mail.ts'
 import type { Platform } from '../platform/platform.ts'
 import type { RateLimit, RateLimits } from '../platform/rateLimits.ts'
 import { Refusal } from '../platform/refusal.ts'
@@ -47,9 +47,7 @@ export const createCodes = (
 			refunds.push(await rateLimits.spend(WAIT_BETWEEN, email))
 			refunds.push(await rateLimits.spend(PER_ADDRESS, email))
 			await sendMail(settings, signInMail(email, code)).catch((error: unknown) => {
-				// A mail server's reply may quote the address, so only its codes are logged.
-				const { code: cause, responseCode } = error as Record<string, unknown>
-				log.error({ cause, responseCode }, 'mail not sent')
+				log.error(describeMailError(error), 'mail not sent')
 				throw new Refusal(
 					503,
 					'mail-unavailable',

@@ -22,3 +22,9 @@ export const sendMail = async (settings: Settings, mail: Mail) => {
 	const signal = AbortSignal.timeout(SEND_TIMEOUT)
 	await createTransport(url.href).sendMail({ from, ...mail, signal })
 }
+
+/** The loggable fields. Only a socket error keeps its message: an SMTP reply may quote the recipient. */
+export const describeMailError = (error: unknown) => {
+	const { code, responseCode, message } = error as Record<string, unknown>
+	return { cause: code, responseCode, detail: code === 'ESOCKET' ? message : undefined }
+}
