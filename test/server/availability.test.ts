@@ -243,3 +243,32 @@ describe('what a person is told', () => {
 		expect(servicesIn(directory, 'AQ')).toEqual([])
 	})
 })
+
+describe('a date in the future', () => {
+	const createLine = (number: number, asOf: string) => ({
+		medium: 'film',
+		externalId: `own:${number}`,
+		title: `Own ${number}`,
+		availability: [{ country: 'US', serviceId: 'hulu', asOf }]
+	})
+
+	test('on an offer skips its line and keeps the last data, with a day’s tolerance', async () => {
+		const catalogue = await open()
+		await catalogue.import({ 'own.jsonl': jsonLines([createLine(1, '2026-01-01')]) })
+		const { files } = await catalogue.import({
+			'own.jsonl': jsonLines([createLine(1, '2027-01-09'), createLine(2, '2027-01-08')])
+		})
+		expect([...files[0].skipped]).toEqual([
+			['An offer’s date, 2027-01-09, is in the future.', { count: 1, rows: [1] }]
+		])
+		expect((await catalogue.work('Own 1')).offers).toMatchObject([{ asOf: '2026-01-01' }])
+		expect((await catalogue.work('Own 2')).offers).toMatchObject([{ asOf: '2027-01-08' }])
+	})
+
+	test('on a manifest entry with no service refuses its file', async () => {
+		const catalogue = await open()
+		const { error } = await catalogue.importListed({ asOf: '2062-01-01' }, titles([1]))
+		expect(error).toBe('Its date, 2062-01-01, is in the future.')
+		expect(await catalogue.works()).toEqual([])
+	})
+})

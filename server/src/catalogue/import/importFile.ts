@@ -27,6 +27,16 @@ type Store = (readings: AsyncIterable<Reading> | Reading[]) => Promise<void>
 const sourceName = ({ file, source }: SourceFile, layout: Layout) =>
 	layout === tercetLayout ? `${layout.name}: ${source ?? basename(file)}` : layout.name
 
+// A mistyped year would outrank every later source. One day of tolerance covers all time zones.
+const isFutureDate = (run: ImportRun, asOf: string) => asOf > toDay(run.now() + DAY)
+
+const findOfferError = (run: ImportRun, { offers = [] }: Reading) => {
+	// The starter catalogue is loaded once, so a wrong system clock must not drop its rows.
+	if (run.asStarter) return undefined
+	const futureOffer = offers.find(({ asOf }) => isFutureDate(run, asOf))
+	return futureOffer && `An offer’s date, ${futureOffer.asOf}, is in the future.`
+}
+
 const createStore =
 	(run: ImportRun, name: string, asOf: string | null, report: FileReport): Store =>
 	async readings => {
@@ -50,10 +60,6 @@ const importSnapshot = async (
 	readings: Reading[],
 	store: Store
 ) => {
-	// A mistyped year would otherwise shut out every later snapshot.
-	if (source.asOf > toDay(run.now() + DAY)) {
-		throw new Refusal(400, 'future_date', `Its date, ${source.asOf}, is in the future.`)
-	}
 	if (readings.length === 0 && !run.acceptShrink) {
 		throw new Refusal(400, 'no_titles', 'It lists no titles, so the last data is kept.')
 	}
@@ -77,9 +83,14 @@ export const importFile = (
 	withDataFile(
 		source.file,
 		async table => {
+			if (source.asOf && isFutureDate(run, source.asOf)) {
+				throw new Refusal(400, 'future_date', `Its date, ${source.asOf}, is in the future.`)
+			}
 			const name = run.asStarter ? 'starter' : sourceName(source, table.layout)
 			const store = createStore(run, name, source.asOf ?? null, report)
-			const statements = readStatements(table, run.shelfNames, report)
+			const statements = readStatements(table, run.shelfNames, report, reading =>
+				findOfferError(run, reading)
+			)
 			if (!isServiceFile(source)) {
 				if (table.layout.stage === 'offers') {
 					report.availability = 'not read, since no manifest names the service and date'

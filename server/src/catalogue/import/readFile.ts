@@ -38,7 +38,8 @@ export const withDataFile = async <Result>(
 export async function* readStatements(
 	{ layout, rows }: Table<Layout>,
 	shelfNames: ReadingContext['shelfNames'],
-	report: FileReport
+	report: FileReport,
+	findRowError: (reading: Reading) => string | undefined
 ): AsyncIterable<Reading> {
 	let current = 0
 	const warn = (message: string) => noteRow(report.warnings, message, current)
@@ -57,7 +58,9 @@ export async function* readStatements(
 		}
 		try {
 			const reading = read(cells)
-			if (reading) yield reading
+			const rowError = reading && findRowError(reading)
+			if (rowError) noteRow(report.skipped, rowError, number)
+			else if (reading) yield reading
 		} catch (error) {
 			if (!(error instanceof ZodError)) throw error
 			noteRow(report.skipped, describeError(error), number)
