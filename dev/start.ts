@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process'
 import { once } from 'node:events'
-import { existsSync } from 'node:fs'
 import { networkInterfaces } from 'node:os'
 import { setTimeout as sleep } from 'node:timers/promises'
 import { parseArgs } from 'node:util'
+import { loadEnvFile } from '@tercet/server/platform/envFile.ts'
 import { startInbox } from './inbox.ts'
 import { ensureSampleEditor, SAMPLE_EDITOR } from './sampleEditor.ts'
 
@@ -20,7 +20,7 @@ const lanAddress = () => {
 	return found.address
 }
 
-if (existsSync('.env')) process.loadEnvFile()
+loadEnvFile()
 const { lan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values
 const { PORT = '4000', TERCET_BACKEND = 'server' } = process.env
 const backendArguments = BACKENDS[TERCET_BACKEND]
