@@ -9,6 +9,10 @@ const server = await startTestServer({
 	works: [inventWork('film', 'Harbour Lights'), inventWork('film', 'The Salt Road')]
 })
 afterAll(() => server.close())
+// Node would fill the `Date` header from the real clock.
+server.api.server.prependListener('request', (_, response) =>
+	response.setHeader('date', new Date(server.now()).toUTCString())
+)
 
 const { app, createPhone } = await loadPhones(server.url)
 const people = [await server.signIn(), await server.signIn()]

@@ -10,6 +10,7 @@ import axios, { isAxiosError } from 'axios'
 import { recheckConnection } from '@/device/network'
 import { SERVER_URL } from '@/device/settings'
 import { failureOf, TIMED_OUT, UNREACHABLE, type Failure } from './failure'
+import { recordServerTime } from './serverTime'
 import { sessionExpired, type SessionState } from './session/session.slice'
 
 const TIMEOUT_MS = 15_000
@@ -42,7 +43,7 @@ export const request = async <Name extends EndpointName>(
 		upload || download ? FILE_TIMEOUT_MS : TIMEOUT_MS
 	)
 	try {
-		const { data } = await axios.request<Reply<Name>>({
+		const { data, headers } = await axios.request<Reply<Name>>({
 			baseURL: SERVER_URL,
 			method,
 			url: path.replace(/:(\w+)/g, (_, key: string) => encodeURIComponent(params?.[key] ?? '')),
@@ -53,6 +54,7 @@ export const request = async <Name extends EndpointName>(
 			responseType: download ? 'blob' : undefined,
 			signal: deadline.signal
 		})
+		recordServerTime(headers.date)
 		return { data }
 	} catch (error) {
 		const response = isAxiosError(error) ? error.response : undefined

@@ -3,6 +3,7 @@ import { randomId } from '@/device/randomId'
 import { api } from '../api'
 import type { AppThunk } from '../reducer'
 import { request } from '../request'
+import { getCorrectedTime } from '../serverTime'
 import { showSnackbar } from '../snackbar'
 import {
 	batchAnswered,
@@ -22,11 +23,12 @@ export const setInteraction =
 		{ undo }: { undo?: boolean } = {}
 	): AppThunk<() => void> =>
 	(dispatch, getState) => {
-		const { session, interactions } = getState()
+		const { session, saved } = getState()
 		const before = selectKinds(getState(), workId)
-		// The later change wins, so a change must be later than those it follows in the queue.
-		const last = interactions.queue.at(-1)
-		const at = new Date(Math.max(Date.now(), last ? Date.parse(last.at) + 1 : 0)).toISOString()
+		// The later change wins, so `at` must increase even if the clock is set back.
+		const last = saved.changes.at(-1)
+		const earliestTime = last ? Date.parse(last.at) + 1 : 0
+		const at = new Date(Math.max(getCorrectedTime(), earliestTime)).toISOString()
 		dispatch(changeQueued({ id: randomId(), workId, kind, on, at, undo }))
 
 		return () => {
