@@ -13,13 +13,15 @@ export const api = createApi({
 	tagTypes: [
 		// Stale when the country, the services or "only my services" change.
 		'Availability',
+		// Stale when a pick is replaced.
+		'Bulletin',
 		// Stale when an editor saves a note or a list, or moves a report.
 		'Editorial',
 		// By id: a saved list or the watchlist's copy, stale when its members change.
 		'Saved',
 		// Stale when interactions reach the server, or favourite genres change.
 		'Taste',
-		// Stale when the app returns to the foreground, or Home is pulled down.
+		// Stale when the app returns to the foreground, the hour changes or Home is pulled down.
 		'Today'
 	],
 	endpoints: () => ({})

@@ -25,3 +25,9 @@ const UNEXPECTED: Failure = {
 }
 
 export const failureOf = (error: unknown) => Failure.safeParse(error).data ?? UNEXPECTED
+
+/** True if the server may have acted: no reply came, or a 5xx did, perhaps from a proxy. */
+export const isOutcomeUnknown = (error: unknown) => {
+	const { status } = failureOf(error)
+	return status === 0 || status >= 500
+}

@@ -1,5 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit'
 import { api } from './api'
+import { listenToBulletin } from './bulletin/bulletin.listeners'
 import { listenToCache } from './cache/cache.listeners'
 import { listenToDna } from './dna/dna.listeners'
 import { listenToInteractions } from './interactions/interactions.listeners'
@@ -13,6 +14,7 @@ import { listenToTransfer } from './transfer/transfer.listeners'
 
 export const createStore = () => {
 	const { middleware, startListening } = createListenerMiddleware<RootState, AppDispatch>()
+	listenToBulletin(startListening)
 	listenToCache(startListening)
 	listenToDna(startListening)
 	listenToInteractions(startListening)

@@ -4,7 +4,7 @@ export const bulletinApi = api.injectEndpoints({
 	endpoints: build => ({
 		getBulletin: build.query({
 			...call('getBulletin', { keepOffline: true }),
-			providesTags: ['Availability', 'Today']
+			providesTags: ['Availability', 'Bulletin', 'Today']
 		}),
 		markBulletinSeen: build.mutation(call('markBulletinSeen')),
 		listEarlierBulletins: build.infiniteQuery({

@@ -17,6 +17,8 @@ const changePick =
 		if (getState().session.token !== token) return
 		if (data) dispatch(bulletinApi.util.updateQueryData('getBulletin', undefined, () => data))
 		else showFailure(error, () => void dispatch(changePick(change)))
+		// An older reply may still be in flight, and a failed request may have changed the pick.
+		dispatch(bulletinApi.util.invalidateTags(['Bulletin']))
 	}
 
 export const pickAnother = (workId: string) => changePick({ name: 'pickAnother', body: { workId } })

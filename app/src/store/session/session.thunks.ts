@@ -1,5 +1,5 @@
 import { User } from '@tercet/contract'
-import { readToken } from '@/device/keychain'
+import { readToken, saveToken } from '@/device/keychain'
 import { deviceTimeZone } from '@/device/locale'
 import { storage } from '@/device/storage'
 import { api } from '../api'
@@ -12,11 +12,19 @@ import { queueKey, USER_KEY } from '../storageKeys'
 import { sessionApi } from './session.api'
 import { sessionOpened, sessionRestored, signedOut, userChanged } from './session.slice'
 
-const refreshUser = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-	const before = getState().session.user
+/** Resolves to undefined if the request fails, or if the profile changed while it was in flight. */
+export const fetchUser = (): AppThunk<Promise<User | undefined>> => async (dispatch, getState) => {
+	const { token, user: before } = getState().session
+	if (!token) return undefined
 	const { data: user } = await request({ name: 'getMe' }, { dispatch, getState })
-	if (!user || getState().session.user !== before) return
+	if (!user || getState().session.user !== before) return undefined
 	dispatch(userChanged(user))
+	return user
+}
+
+const refreshUser = (): AppThunk<Promise<void>> => async dispatch => {
+	const user = await dispatch(fetchUser())
+	if (!user) return
 	const timeZone = deviceTimeZone()
 	if (timeZone !== user.timeZone) {
 		await dispatch(sessionApi.endpoints.updateMe.initiate({ body: { timeZone } }))
@@ -29,8 +37,13 @@ export const catchUp = (): AppThunk<Promise<void>> => async (dispatch, getState)
 	await Promise.all([dispatch(refreshUser()), dispatch(syncInteractions())])
 }
 
-export const openSession =
-	({ token, user }: { token: string; user: User }): AppThunk<Promise<void>> =>
+interface Credentials {
+	token: string
+	user: User
+}
+
+const resumeSession =
+	({ token, user }: Credentials): AppThunk<Promise<void>> =>
 	async dispatch => {
 		const [interactions, replies] = await Promise.all([
 			readInteractions(user.id),
@@ -41,6 +54,19 @@ export const openSession =
 		void dispatch(catchUp())
 	}
 
+export const openSession =
+	({ token, user }: Credentials): AppThunk<Promise<void>> =>
+	async dispatch => {
+		try {
+			// `user` goes first, so that `token` is never stored beside the previous account's profile.
+			await storage.write(USER_KEY, user)
+			await saveToken(token)
+		} catch {
+			// Without storage, the session lasts until the app closes.
+		}
+		await dispatch(resumeSession({ token, user }))
+	}
+
 export const restoreSession = (): AppThunk<Promise<void>> => async dispatch => {
 	try {
 		const [token, saved] = await Promise.all([readToken(), storage.read(USER_KEY, User)])
@@ -48,7 +74,7 @@ export const restoreSession = (): AppThunk<Promise<void>> => async dispatch => {
 		// A damaged profile is fetched again rather than costing the sign-in.
 		const asHolder = { dispatch, getState: () => ({ session: { token } }) }
 		const user = saved ?? (await request({ name: 'getMe' }, asHolder)).data
-		if (user) await dispatch(openSession({ token, user }))
+		if (user) await dispatch(resumeSession({ token, user }))
 	} finally {
 		dispatch(sessionRestored())
 	}

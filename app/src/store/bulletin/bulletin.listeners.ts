@@ -1,0 +1,29 @@
+import { isAnyOf } from '@reduxjs/toolkit'
+import { api } from '../api'
+import { isOutcomeUnknown } from '../failure'
+import type { Listen } from '../reducer'
+import { sessionEnded } from '../session/session.slice'
+import { catchUp } from '../session/session.thunks'
+import { bulletinApi } from './bulletin.api'
+
+const RETRY_MS = 20_000
+
+const { getBulletin } = bulletinApi.endpoints
+
+/** A request can fail while `/health` still answers, and then no reconnection refetches it. */
+export const listenToBulletin = (listen: Listen) =>
+	listen({
+		predicate: getBulletin.matchRejected,
+		effect: async ({ payload }, listener) => {
+			// RTK Query also rejects, with no payload, a request that it skips as a duplicate.
+			if (!payload || !isOutcomeUnknown(payload)) return
+			listener.cancelActiveListeners()
+			const isResolved = await listener.condition(
+				isAnyOf(getBulletin.matchFulfilled, sessionEnded),
+				RETRY_MS
+			)
+			if (isResolved || !listener.getState().connection.online) return
+			listener.dispatch(api.util.invalidateTags(['Today']))
+			await listener.dispatch(catchUp())
+		}
+	})
