@@ -5,6 +5,7 @@ import { api } from './api'
 import { connectionChanged } from './connection/connection.slice'
 import { restorePreferences } from './preferences/preferences.storage'
 import type { AppThunk } from './reducer'
+import { watchHour } from './serverTime'
 import { catchUp, restoreSession } from './session/session.thunks'
 import { restoreWaitingLinks } from './sharing/sharing.thunks'
 
@@ -21,13 +22,17 @@ export const start = (): AppThunk<() => void> => (dispatch, getState) => {
 			dispatch(online ? onOnline() : onOffline())
 			if (online) void dispatch(catchUp())
 		})
-		const stopWatchingForeground = watchForeground(() => {
+		const refreshToday = () => {
 			dispatch(api.util.invalidateTags(['Today']))
 			void dispatch(catchUp())
-		})
+		}
+		const stopWatchingForeground = watchForeground(refreshToday)
+		// The bulletin changes at 04:00 and the lists on Monday at 00:00, also while the app is open.
+		const stopWatchingHour = watchHour(refreshToday)
 		return () => {
 			stopWatchingConnection()
 			stopWatchingForeground()
+			stopWatchingHour()
 		}
 	})
 }
