@@ -25,7 +25,8 @@ export const storage = {
 	},
 	write: (key: string, value: unknown) =>
 		inTurn(() => database.setItem(key, JSON.stringify(value))),
-	keysUnder: (prefix: string) => inTurn(() => keysUnder(prefix)),
+	/** An unreadable database has no keys, so that the app still starts and signs in. */
+	keysUnder: (prefix: string) => inTurn(() => keysUnder(prefix)).catch((): string[] => []),
 	remove: (keys: string[]) => inTurn(() => database.removeMany(keys)),
 	removeUnder: (prefix: string) => inTurn(async () => database.removeMany(await keysUnder(prefix)))
 }

@@ -1,9 +1,26 @@
-import { keptOffline } from '../api'
+import { api, keptOffline } from '../api'
 import { whenChanged, type Listen } from '../reducer'
 import { selectSignedInUser } from '../session/session.slice'
-import { writeReply } from './cache.storage'
+import { writeReply, type Entries } from './cache.storage'
 
 export const listenToCache = (listen: Listen) => {
+	// RTK Query removes an entry with no subscriber when it is invalidated or the connection returns.
+	listen({
+		predicate: whenChanged(state => state.api.queries),
+		effect: (action, store) => {
+			if (api.util.resetApiState.match(action)) return
+			const after = store.getState().api.queries
+			const removed = Object.entries(store.getOriginalState().api.queries).flatMap(
+				([query, entry]) => {
+					const { endpointName = '', originalArgs: arg, data: value } = entry ?? {}
+					const isRemoved = keptOffline.has(endpointName) && value && !after[query]
+					return isRemoved ? [{ endpointName, arg, value }] : []
+				}
+			)
+			if (removed.length > 0) store.dispatch(api.util.upsertQueryEntries(removed as Entries))
+		}
+	})
+
 	listen({
 		predicate: whenChanged(state => state.api.queries),
 		effect: async (_, store) => {

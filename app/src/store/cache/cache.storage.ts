@@ -64,7 +64,7 @@ const withinRoom = <Reply extends KeptReply>(replies: Reply[]) => {
 		})
 }
 
-type Entries = Parameters<typeof api.util.upsertQueryEntries>[0]
+export type Entries = Parameters<typeof api.util.upsertQueryEntries>[0]
 
 /** Drops replies that are damaged, were kept by a version with other shapes, or no longer fit. */
 export const readReplies = async (userId: string) => {
