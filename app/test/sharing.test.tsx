@@ -64,3 +64,10 @@ test('a link that meets an expired sign-in is previewed, then saved after signin
 	expect(await screen.findByText('Ana shared this film with you')).toBeOnTheScreen()
 	expect(openShare).toHaveBeenCalledTimes(2)
 })
+
+test('a right-to-left name is isolated from the sentence around it', async () => {
+	await renderApp({ link: url, replies: { openShare: { work: film, senderName: 'אבי' } } })
+
+	const expected = '\u200e\u2068אבי\u2069 shared this film with you'
+	expect(await screen.findByText(expected)).toBeOnTheScreen()
+})

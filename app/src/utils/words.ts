@@ -14,12 +14,22 @@ const MAX_UNBROKEN_LENGTH = 12
 
 export const preventLineBreaks = (text: string) => text.replaceAll(' ', NO_BREAK_SPACE)
 
+const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/
+/** The left-to-right mark keeps the line's direction when the isolate is at its start. */
+const ISOLATE_START = '\u200e\u2068'
+const ISOLATE_END = '\u2069'
+
+/** Stops right-to-left `text` from reordering the words and numbers around it. */
+export const isolateDirection = (text: string) =>
+	RIGHT_TO_LEFT_CHARACTER.test(text) ? ISOLATE_START + text + ISOLATE_END : text
+
 /** Joins the facts that are known: "2016 · 1 h 56 min". A line never breaks inside a short one. */
 export const dotted = (...facts: (string | number | false | null | undefined)[]) =>
 	facts
 		.filter(Boolean)
 		.map(String)
 		.map(fact => (fact.length <= MAX_UNBROKEN_LENGTH ? preventLineBreaks(fact) : fact))
+		.map(isolateDirection)
 		.join(' · ')
 
 /** The hint under a text field: its minimum length until that is met, then its character count. */

@@ -33,6 +33,6 @@ export const Section = ({ title, action, children }: Props) => (
 const styles = StyleSheet.create({
 	section: { gap: 8, paddingTop: SPACE.gutter },
 	row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
-	title: { flex: 1 },
+	title: { flex: 1, minWidth: 0 },
 	action: { marginVertical: (TYPE.heading.lineHeight - TARGET) / 2 }
 })

@@ -41,5 +41,5 @@ export const SharedWithMe = () => {
 
 const styles = StyleSheet.create({
 	sender: { flexDirection: 'row', alignItems: 'center', gap: 8, paddingTop: SPACE.small },
-	words: { flex: 1 }
+	words: { flex: 1, minWidth: 0 }
 })
