@@ -1,3 +1,5 @@
+import { useRef } from 'react'
+import type { GestureResponderEvent } from 'react-native'
 import { StyleSheet } from 'react-native-unistyles'
 import { SPACE } from '@/theme'
 import { Icon, type IconSource } from './Icon'
@@ -22,13 +24,23 @@ export const Button = ({
 	...props
 }: Props) => {
 	const colour = LOOKS[look].label
+	const isPressHandledRef = useRef(false)
+
+	// A blocked JavaScript thread delivers both halves of a double tap before `busy` can render.
+	const handlePress = (event: GestureResponderEvent) => {
+		if (isPressHandledRef.current) return
+		isPressHandledRef.current = true
+		requestAnimationFrame(() => (isPressHandledRef.current = false))
+		onPress?.(event)
+	}
+
 	return (
 		<Touchable
 			aria-label={label}
 			aria-busy={busy}
 			{...props}
 			look={look}
-			onPress={busy ? undefined : onPress}
+			onPress={busy ? undefined : handlePress}
 			style={[styles.button, style]}>
 			{busy ? <Spinner colour={colour} /> : icon && <Icon icon={icon} size={20} colour={colour} />}
 			<Text variant='button' colour={colour} centred style={styles.label}>

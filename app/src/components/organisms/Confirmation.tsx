@@ -38,6 +38,6 @@ export const Confirmation = ({
 			busy={busy}
 			onPress={onConfirm}
 		/>
-		<Button label={cancelLabel} look='surface' onPress={onCancel} />
+		<Button label={cancelLabel} look='surface' disabled={busy} onPress={onCancel} />
 	</Sheet>
 )

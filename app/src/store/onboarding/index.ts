@@ -1,1 +1,1 @@
-export { onboardingChoiceMade, onboardingStepOpened } from './onboarding.slice'
+export { onboardingChoiceMade, onboardingStepOpened, onboardingStepSaved } from './onboarding.slice'

@@ -17,6 +17,10 @@ export const onboardingSlice = createSlice({
 		onboardingStepOpened: (state, { payload }: PayloadAction<number>) => {
 			state.step = payload
 		},
+		/** Ignored if the step was left while it was saving. */
+		onboardingStepSaved: (state, { payload }: PayloadAction<number>) => {
+			if (state.step === payload) state.step += 1
+		},
 		onboardingChoiceMade: (state, { payload }: PayloadAction<OnboardingState['choices']>) => {
 			Object.assign(state.choices, payload)
 		}
@@ -24,4 +28,5 @@ export const onboardingSlice = createSlice({
 	extraReducers: builder => builder.addCase(sessionOpened, () => initialState)
 })
 
-export const { onboardingStepOpened, onboardingChoiceMade } = onboardingSlice.actions
+export const { onboardingStepOpened, onboardingStepSaved, onboardingChoiceMade } =
+	onboardingSlice.actions

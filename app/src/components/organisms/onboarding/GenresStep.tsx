@@ -9,7 +9,7 @@ import {
 import { useState } from 'react'
 import { Question } from '@/components/molecules'
 import { useAppDispatch, useAppSelector, useUser } from '@/hooks'
-import { onboardingChoiceMade, onboardingStepOpened, useUpdateMeMutation } from '@/store'
+import { onboardingChoiceMade, onboardingStepSaved, useUpdateMeMutation } from '@/store'
 import { GenrePicker } from '../GenrePicker'
 import { Step } from './Step'
 
@@ -30,7 +30,7 @@ export const GenresStep = () => {
 
 	const leave = async () => {
 		if (chosen && (await updateMe({ body: { favouriteGenres: chosen } })).error) return
-		dispatch(onboardingStepOpened(2))
+		dispatch(onboardingStepSaved(1))
 	}
 
 	// Taste mostly carries over, so the next medium starts from this one.

@@ -3,7 +3,7 @@ import type { Art } from '@/covers'
 import { useAppDispatch, useAppSelector, useUser } from '@/hooks'
 import {
 	onboardingChoiceMade,
-	onboardingStepOpened,
+	onboardingStepSaved,
 	useSetMyServicesMutation,
 	useUpdateMeMutation
 } from '@/store'
@@ -23,7 +23,7 @@ export const ServicesStep = () => {
 	const leave = async () => {
 		if (country !== user.country && (await updateMe({ body: { country } })).error) return
 		if (choices.serviceIds && (await setMyServices({ body: { serviceIds } })).error) return
-		dispatch(onboardingStepOpened(3))
+		dispatch(onboardingStepSaved(2))
 	}
 
 	return (

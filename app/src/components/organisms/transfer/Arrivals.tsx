@@ -7,7 +7,7 @@ import { Shelf } from '../Shelf'
 
 /** The server gives each arrival once, so the shelf holds on to it until the app is closed. */
 export const Arrivals = () => {
-	const { serviceIds } = useUser()
+	const { country, serviceIds } = useUser()
 	const arrived = useListArrivalsQuery().data?.works
 	const [markSeen] = useMarkArrivalsSeenMutation()
 	const isFocused = useIsFocused()
@@ -22,7 +22,8 @@ export const Arrivals = () => {
 	}, [arrived, isFocused, markSeen])
 
 	const isStillTheirs = ({ availability }: Work) =>
-		availability?.offers.some(
+		availability?.country === country &&
+		availability.offers.some(
 			offer => offer.type === 'flatrate' && serviceIds.includes(offer.serviceId)
 		)
 

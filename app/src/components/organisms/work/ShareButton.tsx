@@ -1,5 +1,6 @@
 import Copy from '@material-symbols/svg-400/outlined/content_copy.svg'
 import Share from '@material-symbols/svg-400/outlined/share.svg'
+import { useNavigation } from '@react-navigation/native'
 import type { Work } from '@tercet/contract'
 import { useState } from 'react'
 import { Button, IconButton, TextField } from '@/components/atoms'
@@ -15,6 +16,7 @@ const explain = () => showSnackbar({ text: 'Sharing needs a connection.' })
 
 /** Makes a link and hands it to the system's share sheet or, where there is none, shows it. */
 export const ShareButton = ({ work }: { work: Work }) => {
+	const navigation = useNavigation()
 	const isOnline = useIsOnline()
 	const [createShare, { data: link, isLoading }] = useCreateShareMutation()
 	const [showingLink, setShowingLink] = useState(false)
@@ -25,6 +27,7 @@ export const ShareButton = ({ work }: { work: Work }) => {
 	const share = async () => {
 		if (isLoading) return
 		const made = link ? { data: link } : await createShare({ body: { workId: work.id } })
+		if (!navigation.isFocused()) return
 		if (made.data) await offer(made.data.url)
 		else showFailure(made.error, () => void share())
 	}
