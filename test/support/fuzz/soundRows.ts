@@ -29,7 +29,7 @@ export const soundRow = ({ columns, optionalColumns = [] }, number: number) => {
 			id: `own${number}`,
 			creators: ['Ada Quill'],
 			franchise: { name: 'Own films', position: number },
-			availability: [offer('netflix')]
+			availability: [offer('netflix', { asOf: '2026-01-01' })]
 		})
 	}
 	const cellOf = column => CELLS.find(([pattern]) => pattern.test(column))[1](number)
