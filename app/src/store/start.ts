@@ -1,12 +1,11 @@
 import { setupListeners } from '@reduxjs/toolkit/query'
 import { watchForeground } from '@/device/foreground'
 import { watchConnection } from '@/device/network'
-import { api } from './api'
 import { connectionChanged } from './connection/connection.slice'
 import { restorePreferences } from './preferences/preferences.storage'
 import type { AppThunk } from './reducer'
 import { watchHour } from './serverTime'
-import { catchUp, restoreSession } from './session/session.thunks'
+import { catchUp, refreshToday, restoreSession } from './session/session.thunks'
 import { restoreWaitingLinks } from './sharing/sharing.thunks'
 
 /** Restores what the device holds and follows its connection. Returns the way to stop. */
@@ -22,13 +21,9 @@ export const start = (): AppThunk<() => void> => (dispatch, getState) => {
 			dispatch(online ? onOnline() : onOffline())
 			if (online) void dispatch(catchUp())
 		})
-		const refreshToday = () => {
-			dispatch(api.util.invalidateTags(['Today']))
-			void dispatch(catchUp())
-		}
-		const stopWatchingForeground = watchForeground(refreshToday)
+		const stopWatchingForeground = watchForeground(() => void dispatch(refreshToday()))
 		// The bulletin changes at 04:00 and the lists on Monday at 00:00, also while the app is open.
-		const stopWatchingHour = watchHour(refreshToday)
+		const stopWatchingHour = watchHour(() => void dispatch(refreshToday()))
 		return () => {
 			stopWatchingConnection()
 			stopWatchingForeground()

@@ -8,6 +8,7 @@ import { listenToPreferences } from './preferences/preferences.storage'
 import { reducer, type AppDispatch, type RootState } from './reducer'
 import { listenToReminder } from './reminder/reminder.listeners'
 import { listenToSaved } from './saved/saved.listeners'
+import { listenToProfile } from './session/profile.listeners'
 import { listenToSession } from './session/session.listeners'
 import { listenToSharing } from './sharing/sharing.listeners'
 import { listenToTransfer } from './transfer/transfer.listeners'
@@ -21,6 +22,7 @@ export const createStore = () => {
 	listenToPreferences(startListening)
 	listenToReminder(startListening)
 	listenToSaved(startListening)
+	listenToProfile(startListening)
 	listenToSession(startListening)
 	listenToSharing(startListening)
 	listenToTransfer(startListening)

@@ -1,9 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit'
-import { api } from '../api'
 import { isOutcomeUnknown } from '../failure'
 import type { Listen } from '../reducer'
 import { sessionEnded } from '../session/session.slice'
-import { catchUp } from '../session/session.thunks'
+import { refreshToday } from '../session/session.thunks'
 import { bulletinApi } from './bulletin.api'
 
 const RETRY_MS = 20_000
@@ -23,7 +22,6 @@ export const listenToBulletin = (listen: Listen) =>
 				RETRY_MS
 			)
 			if (isResolved || !listener.getState().connection.online) return
-			listener.dispatch(api.util.invalidateTags(['Today']))
-			await listener.dispatch(catchUp())
+			await listener.dispatch(refreshToday())
 		}
 	})

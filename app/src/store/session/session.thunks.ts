@@ -37,6 +37,12 @@ export const catchUp = (): AppThunk<Promise<void>> => async (dispatch, getState)
 	await Promise.all([dispatch(refreshUser()), dispatch(syncInteractions())])
 }
 
+/** Refetches everything that depends on the date, then catches up. */
+export const refreshToday = (): AppThunk<Promise<void>> => dispatch => {
+	dispatch(api.util.invalidateTags(['Today']))
+	return dispatch(catchUp())
+}
+
 interface Credentials {
 	token: string
 	user: User
