@@ -12,7 +12,7 @@ import { checkOutputPath } from '../platform/outputPath.ts'
 import { Refusal } from '../platform/refusal.ts'
 import type { WorkLine } from './import/layouts/tercet.ts'
 import type { CatalogueWork } from './work.ts'
-import { allWorks, readAliases } from './works.ts'
+import { allWorks, hasWorks, readAliases } from './works.ts'
 
 const toLine = (
 	{ offers, recommendable, ...work }: CatalogueWork,
@@ -38,8 +38,7 @@ const assertReplaceable = async (db: Database, path: string) => {
 			`${path} is a database or a backup, so it is left alone.`
 		)
 	}
-	const anyWork = await db.selectFrom('works').select('id').limit(1).executeTakeFirst()
-	if (!anyWork) {
+	if (!(await hasWorks(db))) {
 		const detail = `The catalogue is empty, so ${path} is left alone. Check TERCET_DATA_DIR and DATABASE_URL.`
 		throw new Refusal(400, 'empty_catalogue', detail)
 	}

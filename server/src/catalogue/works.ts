@@ -45,6 +45,9 @@ export async function* allWorks(db: Database): AsyncIterable<CatalogueWork> {
 	}
 }
 
+export const hasWorks = async (db: Database) =>
+	(await db.selectFrom('works').select('id').limit(1).executeTakeFirst()) !== undefined
+
 /** From each id lost in a merge to the id of the work it became. */
 export const readAliases = async (db: Database) => {
 	const rows = await db.selectFrom('workAliases').selectAll().execute()

@@ -20,10 +20,12 @@ export interface Reading {
 	keywords: Keyword[]
 }
 
+const WISH_THRESHOLDS = { minScore: 0.23, fullScore: 0.42 }
+
 /** The score at which a sense begins to count, and counts in full, by the clause's form. */
 const SCORE_THRESHOLDS = {
-	wish: { minScore: 0.23, fullScore: 0.42 },
-	subject: { minScore: 0.23, fullScore: 0.42 },
+	wish: WISH_THRESHOLDS,
+	subject: WISH_THRESHOLDS,
 	feeling: { minScore: 0.17, fullScore: 0.6 },
 	statement: { minScore: 0.17, fullScore: 0.8 },
 	unmarked: { minScore: 0.4, fullScore: 0.8 }

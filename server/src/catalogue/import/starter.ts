@@ -5,6 +5,7 @@ import { SHIPPED_DATA_DIR } from '../../installation.ts'
 import type { Database } from '../../platform/database/connect.ts'
 import type { Platform } from '../../platform/platform.ts'
 import { withCatalogueLock } from '../changes.ts'
+import { hasWorks } from '../works.ts'
 import { importCatalogue } from './importCatalogue.ts'
 
 const fingerprintOf = async (paths: string[]) => {
@@ -23,7 +24,7 @@ const setLoadedStarter = (db: Database, starter: string) =>
 const takesStarter = (db: Database) =>
 	withCatalogueLock(db, async transaction => {
 		if (await loadedStarter(transaction)) return true
-		if (await transaction.selectFrom('works').select('id').limit(1).executeTakeFirst()) return false
+		if (await hasWorks(transaction)) return false
 		await setLoadedStarter(transaction, 'loading')
 		return true
 	})
