@@ -20,11 +20,19 @@ const LETTERBOXD = zipOf({
 	)
 })
 
-const choose = async (app, name: string, content: string | Uint8Array) => {
+const chooseFiles = async (app, contentByName: Record<string, string | Uint8Array>) => {
 	const chooser = app.page.waitForEvent('filechooser')
 	await app.tap('Choose a file')
-	await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) })
+	const files = Object.entries(contentByName).map(([name, content]) => ({
+		name,
+		mimeType: 'text/plain',
+		buffer: Buffer.from(content)
+	}))
+	await (await chooser).setFiles(files)
 }
+
+const choose = (app, name: string, content: string | Uint8Array) =>
+	chooseFiles(app, { [name]: content })
 
 const review = async (app, text: string, name: string) => {
 	await app.see(text)
@@ -35,18 +43,7 @@ test('the preview says how many chosen files were left out', async () => {
 	const app = await openApp(server, { person: await server.signIn(), path: '/profile' })
 	await app.tap(/^Account/)
 	await app.tap(/^Import your history/)
-	const chooser = app.page.waitForEvent('filechooser')
-	await app.tap('Choose a file')
-	const files = { 'letterboxd.zip': LETTERBOXD, 'comments.csv': 'Date,Content,Comment' }
-	await (
-		await chooser
-	).setFiles(
-		Object.entries(files).map(([name, content]) => ({
-			name,
-			mimeType: 'text/plain',
-			buffer: Buffer.from(content)
-		}))
-	)
+	await chooseFiles(app, { 'letterboxd.zip': LETTERBOXD, 'comments.csv': 'Date,Content,Comment' })
 	await review(app, 'From Letterboxd · 1 file left out', 'import-file-left-out')
 })
 

@@ -2,17 +2,14 @@ import { createHash, randomUUID } from 'node:crypto'
 import fc from 'fast-check'
 import { afterAll, expect, test, vi } from 'vitest'
 import { loadPhones, NETWORKS } from '../support/phone.ts'
-import { startTestServer } from '../support/server.ts'
+import { sendTestClockInDateHeader, startTestServer } from '../support/server.ts'
 import { inventWork } from '../support/works.ts'
 
 const server = await startTestServer({
 	works: [inventWork('film', 'Harbour Lights'), inventWork('film', 'The Salt Road')]
 })
 afterAll(() => server.close())
-// Node would fill the `Date` header from the real clock.
-server.api.server.prependListener('request', (_, response) =>
-	response.setHeader('date', new Date(server.now()).toUTCString())
-)
+sendTestClockInDateHeader(server)
 
 const { app, createPhone } = await loadPhones(server.url)
 const people = [await server.signIn(), await server.signIn()]

@@ -1,6 +1,6 @@
 import { afterAll, afterEach, expect, onTestFinished, test, vi } from 'vitest'
 import { loadPhones } from '../support/phone.ts'
-import { startTestServer } from '../support/server.ts'
+import { sendTestClockInDateHeader, startTestServer } from '../support/server.ts'
 import { inventWorks } from '../support/works.ts'
 
 const HOUR_MS = 3_600_000
@@ -8,10 +8,7 @@ const HOUR_MS = 3_600_000
 const server = await startTestServer({ works: inventWorks(6) })
 afterAll(() => server.close())
 afterEach(() => vi.useRealTimers())
-// Node would fill the `Date` header from the real clock.
-server.api.server.prependListener('request', (_, response) =>
-	response.setHeader('date', new Date(server.now()).toUTCString())
-)
+sendTestClockInDateHeader(server)
 
 const { app, createPhone } = await loadPhones(server.url)
 const { endpoints } = app.api

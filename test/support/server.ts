@@ -83,3 +83,9 @@ export const startTestServer = async ({
 		}
 	}
 }
+
+/** Node would fill the `Date` header from the real clock. */
+export const sendTestClockInDateHeader = ({ api, now }: TestServer) =>
+	api.server.prependListener('request', (_, response) =>
+		response.setHeader('date', new Date(now()).toUTCString())
+	)
