@@ -16,7 +16,10 @@ export const requireMailSettings = ({ SMTP_URL, MAIL_FROM }: Settings) => {
 	throw new Error('Set SMTP_URL and MAIL_FROM: people sign in with a code sent by mail.')
 }
 
-/** Closes the connection at `SEND_TIMEOUT`, so a slow server cannot deliver a mail reported as failed. */
+/**
+ * Closes the connection at `SEND_TIMEOUT`, so that a slow server does not get a mail reported as failed.
+ * One that has already received the whole message may still deliver it.
+ */
 export const sendMail = async (settings: Settings, mail: Mail) => {
 	const { url, from } = requireMailSettings(settings)
 	const signal = AbortSignal.timeout(SEND_TIMEOUT)
